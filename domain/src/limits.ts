@@ -1,0 +1,16 @@
+/** Text lengths count code points. */
+export const LIMITS = {
+  lines: 200,
+  quantity: 100_000,
+  /** Unit prices, line totals and totals stay below this. */
+  amount: '10000000000000',
+  requirements: 10_000,
+  note: 4_000,
+  label: 500,
+  message: 4_000,
+  jsonBytes: 1_048_576,
+  fileBytes: 15 * 1_048_576,
+  pageSize: 100,
+  /** Counts that need a scan (unread messages, search matches) stop here and show as "99+". */
+  countCap: 100,
+} as const;

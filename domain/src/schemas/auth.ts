@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { ADMIN_ROLES, type AdminRole } from '../roles.ts';
+import { toAsciiDigits, withoutInvisibles } from '../text.ts';
+import { email } from './common.ts';
+
+export const signInCode = z
+  .string('Enter the six-digit code')
+  .overwrite((typed) => toAsciiDigits(withoutInvisibles(typed)).replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Enter the six-digit code');
+
+export const codeRequestBody = z.object({ email });
+export const verifyBody = z.object({ email, code: signInCode });
+export const refreshBody = z.object({ refreshToken: z.string().max(200) });
+
+export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type TokenPair = z.infer<typeof tokenPair>;
+
+export interface AccessClaims {
+  sub: string;
+  role: AdminRole;
+  exp: number;
+}
+
+export const profile = z.object({
+  id: z.string(),
+  email: z.string(),
+  name: z.string(),
+  role: z.enum(ADMIN_ROLES),
+  /** The company's, in which "today" is reckoned. */
+  timeZone: z.string(),
+});
+export type Profile = z.infer<typeof profile>;

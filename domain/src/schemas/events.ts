@@ -1,0 +1,48 @@
+import type { AuditAction } from '../audit.ts';
+import type { Message, OutgoingMessage, Thread } from './chat.ts';
+import type { ErrorAnswer } from './common.ts';
+import type { OrderSummary } from './orders.ts';
+import type { InboxEntry } from './overview.ts';
+import type { QuotationSummary } from './quotations.ts';
+
+interface ChangeOf<Type extends string, Row extends { status: string }> {
+  subjectType: Type;
+  subjectId: string;
+  ref: string;
+  action: AuditAction;
+  /** Null for a new record. */
+  from: Row['status'] | null;
+  to: Row['status'];
+  updatedAt: number;
+  /** Admins get the list row too, so that they need not fetch it. Unread counts are personal, so left out. */
+  row?: Omit<Row, 'unreadCount'>;
+}
+
+export type RecordChange = ChangeOf<'quotation', QuotationSummary> | ChangeOf<'order', OrderSummary>;
+
+/** Tells every admin that a thread grew, for the unread counts. */
+export type ThreadActivity = Pick<Thread, 'subjectType' | 'subjectId'> &
+  Pick<Message, 'threadId' | 'seq' | 'authorId'>;
+
+export type Acknowledgement<Answer> = Answer | { error: ErrorAnswer };
+
+export interface ServerEvents {
+  'status:changed': (change: RecordChange) => void;
+  /** Anything but the status changed: a document, a date, an instruction. */
+  'record:changed': (change: RecordChange) => void;
+  'message:new': (message: Message) => void;
+  'thread:activity': (activity: ThreadActivity) => void;
+  'notification:new': (entry: InboxEntry) => void;
+}
+
+export interface ClientEvents {
+  'thread:join': (
+    target: { threadId: string },
+    acknowledge: (answer: Acknowledgement<{ threadId: string; lastSeq: number }>) => void,
+  ) => void;
+  'thread:leave': (
+    target: { threadId: string },
+    acknowledge: (answer: Acknowledgement<{ threadId: string }>) => void,
+  ) => void;
+  'message:send': (message: OutgoingMessage, acknowledge: (answer: Acknowledgement<Message>) => void) => void;
+}

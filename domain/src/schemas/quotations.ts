@@ -1,0 +1,166 @@
+import { z } from 'zod';
+
+import { DOCUMENT_KINDS } from '../documents.ts';
+import { LIMITS } from '../limits.ts';
+import { GOODS_TYPES, QUOTE_SORTS, QUOTE_STATUSES } from '../quotation-flow.ts';
+import { AUTHOR_ROLES } from '../roles.ts';
+import { auditEvent } from './audit.ts';
+import {
+  calendarDate,
+  commaSeparated,
+  freeText,
+  id,
+  instant,
+  loadedVersion,
+  pageQuery,
+  person,
+  requiredText,
+} from './common.ts';
+import { quoteDocument } from './files.ts';
+
+const lineKey = requiredText(64, 'A line key cannot be empty');
+const decimalText = z.string('Send this as a string, such as "150.00"');
+
+/** The shape only: `priceLines` holds the rules, which depend on the quotation's type and currency. */
+const typedLines = z
+  .array(
+    z.object({
+      key: lineKey.optional(),
+      description: z.string('Description required'),
+      quantity: z.union([z.number(), z.string()], 'Quantity required'),
+      unitPrice: decimalText,
+      metal: z.string().nullish(),
+      stoneType: z.string().nullish(),
+      caratWeight: decimalText.nullish(),
+    }),
+  )
+  .max(LIMITS.lines, `Use at most ${LIMITS.lines} lines`);
+
+export const submissionBody = z.object({
+  customerLabel: requiredText(LIMITS.label, 'Customer label required'),
+  type: z.enum(GOODS_TYPES),
+  requirements: freeText(LIMITS.requirements),
+  requestedDate: calendarDate,
+  currency: z
+    .string('Currency required')
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code such as INR'),
+  lines: typedLines,
+});
+export type SubmissionBody = z.infer<typeof submissionBody>;
+
+export const revisionBody = loadedVersion.extend({
+  lines: typedLines,
+  requestedDate: calendarDate.optional(),
+  note: freeText(LIMITS.note).optional(),
+});
+export type RevisionBody = z.infer<typeof revisionBody>;
+
+export const resubmissionBody = revisionBody.extend({
+  requirements: freeText(LIMITS.requirements).optional(),
+});
+export type ResubmissionBody = z.infer<typeof resubmissionBody>;
+
+/** The filters that the quotation and order lists share. */
+export const listFilters = z.object({
+  storeId: id.optional(),
+  type: z.enum(GOODS_TYPES).optional(),
+  from: calendarDate.optional(),
+  to: calendarDate.optional(),
+  q: freeText(LIMITS.label).optional(),
+});
+export type ListFilters = z.infer<typeof listFilters>;
+
+export const quotationListQuery = pageQuery.extend({
+  ...listFilters.shape,
+  status: commaSeparated(QUOTE_STATUSES).optional(),
+  sort: z.enum(QUOTE_SORTS).default('newest'),
+});
+export type QuotationListQuery = z.infer<typeof quotationListQuery>;
+
+export const statusCounts = z.object({
+  counts: z.record(z.enum(QUOTE_STATUSES), z.int()),
+  /** With a search or dates, each count stops at this number; otherwise null. */
+  cap: z.int().nullable(),
+});
+export type StatusCounts = z.infer<typeof statusCounts>;
+
+export const quoteLine = z.object({
+  key: z.string(),
+  description: z.string(),
+  quantity: z.int(),
+  unitPrice: z.string(),
+  metal: z.string().nullable(),
+  stoneType: z.string().nullable(),
+  caratWeight: z.string().nullable(),
+  lineTotal: z.string(),
+});
+export type QuoteLine = z.infer<typeof quoteLine>;
+
+export const quoteRevision = z.object({
+  id: z.string(),
+  number: z.int(),
+  authorId: z.string(),
+  authorName: z.string(),
+  authorRole: z.enum(AUTHOR_ROLES),
+  note: z.string(),
+  requestedDate: z.string(),
+  requirements: z.string(),
+  total: z.string(),
+  lines: z.array(quoteLine),
+  createdAt: instant,
+});
+export type QuoteRevision = z.infer<typeof quoteRevision>;
+
+export const quotationSummary = z.object({
+  id: z.string(),
+  ref: z.string(),
+  storeId: z.string(),
+  storeName: z.string(),
+  storeCode: z.string(),
+  customerLabel: z.string(),
+  type: z.enum(GOODS_TYPES),
+  requestedDate: z.string(),
+  currency: z.string(),
+  total: z.string(),
+  status: z.enum(QUOTE_STATUSES),
+  currentRevision: z.int(),
+  /** Who opened it since the store last sent it. */
+  reviewer: person.nullable(),
+  /** The current revision is the store's answer to an admin's. */
+  resubmitted: z.boolean(),
+  /** When the store last submitted or resubmitted it. */
+  waitingSince: instant,
+  threadId: z.string(),
+  unreadCount: z.int(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type QuotationSummary = z.infer<typeof quotationSummary>;
+
+export const quotationDetail = quotationSummary.extend({
+  requirements: z.string(),
+  rejectReason: z.string().nullable(),
+  lines: z.array(quoteLine),
+  revisions: z.array(quoteRevision),
+  documents: z.array(quoteDocument),
+  requiredKinds: z.array(z.enum(DOCUMENT_KINDS)),
+  /** Oldest first. */
+  timeline: z.array(auditEvent),
+  orderId: z.string().nullable(),
+});
+export type QuotationDetail = z.infer<typeof quotationDetail>;
+
+export const partnerQuotationSummary = quotationSummary.omit({ reviewer: true, unreadCount: true });
+export const partnerQuotation = quotationDetail.omit({ reviewer: true, unreadCount: true, timeline: true });
+export type PartnerQuotation = z.infer<typeof partnerQuotation>;
+
+export const pastPricesQuery = z.object({ lineKey });
+export const pastPrice = quoteLine.omit({ key: true }).extend({
+  quotationId: z.string(),
+  ref: z.string(),
+  storeName: z.string(),
+  approvedAt: instant,
+});
+export type PastPrice = z.infer<typeof pastPrice>;

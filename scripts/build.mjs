@@ -1,0 +1,93 @@
+// Builds dist/server and dist/web, each only when its sources have changed.
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+import { build } from 'esbuild';
+
+import { ROOT, run } from './run.mjs';
+
+const NOT_SOURCE = /^(node_modules|\.expo|android|ios|dist|test|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
+const SHARED_SOURCES = ['package-lock.json', 'scripts/build.mjs', 'domain/src'];
+
+/**
+ * @param {string} path
+ * @returns {string[]}
+ */
+function filesUnder(path) {
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path)
+    .filter((name) => !NOT_SOURCE.test(name))
+    .sort()
+    .flatMap((name) => filesUnder(join(path, name)));
+}
+
+/**
+ * @param {string} name
+ * @param {string} sourceFolder
+ * @param {(folder: string) => Promise<void>} make
+ * @returns {Promise<void>}
+ */
+async function buildIfChanged(name, sourceFolder, make) {
+  const hash = createHash('sha256');
+  for (const file of [...SHARED_SOURCES, sourceFolder].flatMap((path) => filesUnder(join(ROOT, path)))) {
+    hash.update(relative(ROOT, file)).update(readFileSync(file));
+  }
+  const digest = hash.digest('hex');
+  const folder = join(ROOT, 'dist', name);
+  const stamp = `${folder}.sha256`;
+  if (existsSync(folder) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
+
+  // Built aside, so that a failed build leaves the running one whole.
+  const next = `${folder}.next`;
+  await rm(next, { recursive: true, force: true });
+  await make(next);
+  await rm(folder, { recursive: true, force: true });
+  await rename(next, folder);
+  await writeFile(stamp, digest);
+}
+
+/**
+ * @param {string} folder
+ * @returns {Promise<void>}
+ */
+async function bundleServer(folder) {
+  const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
+  await build({
+    entryPoints: [join(ROOT, 'server/src/main.ts')],
+    outdir: folder,
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+  });
+  await writeFile(join(folder, 'package.json'), '{ "type": "module" }\n');
+}
+
+/**
+ * @param {string} folder
+ * @returns {Promise<void>}
+ */
+async function exportWeb(folder) {
+  run(`npx expo export --platform web --output-dir "${folder}"`, join(ROOT, 'mobile'));
+  const compressible = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((file) =>
+    /\.(js|css|html|ttf|svg|ico)$/.test(file),
+  );
+  await Promise.all(
+    compressible.map(async (file) => {
+      const path = join(folder, file);
+      const bytes = await readFile(path);
+      const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+      await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
+      await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+    }),
+  );
+}
+
+await buildIfChanged('server', 'server/src', bundleServer);
+await buildIfChanged('web', 'mobile', exportWeb);

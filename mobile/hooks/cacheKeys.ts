@@ -1,0 +1,58 @@
+import type { ListParams } from '@/services/api/paging';
+
+export type SubjectType = 'quotation' | 'order';
+
+/** The second part of a key has a meaning: `list` holds pages of rows, and `detail` one whole record. */
+function recordKeys<Root extends string>(root: Root) {
+  return {
+    all: [root] as const,
+    lists: [root, 'list'] as const,
+    list: (params: ListParams = {}) => [root, 'list', params] as const,
+    detail: (id: string) => [root, 'detail', id] as const,
+  };
+}
+
+export const cacheKeys = {
+  quotations: {
+    ...recordKeys('quotations'),
+    /** Refetched shortly after any quotation's status changes. */
+    tallies: ['quotations', 'tally'] as const,
+    counts: (params: ListParams) => ['quotations', 'tally', 'counts', params] as const,
+    nextWaiting: (params: ListParams) => ['quotations', 'tally', 'next', params] as const,
+    pastPrices: (id: string, lineKey: string) => ['quotations', 'pastPrices', id, lineKey] as const,
+  },
+  orders: {
+    ...recordKeys('orders'),
+    eligibleUnits: (id: string) => ['orders', 'eligibleUnits', id] as const,
+  },
+  threads: {
+    all: ['threads'] as const,
+    detail: (id: string) => ['threads', 'detail', id] as const,
+    messages: (id: string) => ['threads', 'messages', id] as const,
+    search: (id: string, text: string) => ['threads', 'search', id, text] as const,
+  },
+  dashboard: {
+    /** Refetched shortly after any quotation or order changes. */
+    all: ['dashboard'] as const,
+    figures: (params: ListParams) => ['dashboard', 'figures', params] as const,
+  },
+  stores: {
+    all: ['stores'] as const,
+    keys: (id: string) => ['stores', 'keys', id] as const,
+    every: ['stores', 'every'] as const,
+  },
+  units: {
+    all: ['units'] as const,
+    keys: (id: string) => ['units', 'keys', id] as const,
+    every: ['units', 'every'] as const,
+  },
+  staff: { all: ['staff'] as const, every: ['staff', 'every'] as const },
+  notifications: {
+    all: ['notifications'] as const,
+    inbox: ['notifications', 'inbox'] as const,
+    unread: ['notifications', 'unread'] as const,
+  },
+  files: { link: (url: string) => ['files', 'link', url] as const },
+};
+
+export const keysOfSubject = { quotation: cacheKeys.quotations, order: cacheKeys.orders };

@@ -1,0 +1,27 @@
+import type { Profile, TokenPair } from '@rqa/domain/schemas/auth';
+
+import { HEALTH_TIMEOUT_MS } from '@/config/network';
+
+import { apiGet } from './client';
+import { exchange } from './transport';
+
+export function requestCode(email: string): Promise<unknown> {
+  return exchange({ method: 'POST', url: '/auth/request-code', data: { email } });
+}
+
+export function verifyCode(email: string, code: string): Promise<TokenPair> {
+  return exchange({ method: 'POST', url: '/auth/verify', data: { email, code } });
+}
+
+export function revokeSignIn({ accessToken, refreshToken }: TokenPair): Promise<unknown> {
+  const headers = { Authorization: `Bearer ${accessToken}` };
+  return exchange({ method: 'POST', url: '/auth/sign-out', data: { refreshToken }, headers });
+}
+
+export function fetchOwnProfile(): Promise<Profile> {
+  return apiGet('/me');
+}
+
+export function fetchHealth(): Promise<unknown> {
+  return exchange({ url: '/health', timeout: HEALTH_TIMEOUT_MS });
+}

@@ -1,0 +1,15 @@
+import * as Haptics from 'expo-haptics';
+
+export type Haptic = 'success' | 'failure' | 'hold' | 'select';
+
+const PATTERNS: Record<Haptic, () => Promise<void>> = {
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  failure: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+  hold: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  select: () => Haptics.selectionAsync(),
+};
+
+export function playHaptic(haptic: Haptic): void {
+  // A phone without a vibrator refuses, and that is no failure of the action.
+  PATTERNS[haptic]().catch(() => undefined);
+}

@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate, hydrate, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
+
+import { OFFLINE_LIFE_MS, queryClient } from '@/config/queryClient';
+
+type SavedQuery = DehydratedState['queries'][number];
+
+/** Raise this when an answer's shape changes: an older cache is then dropped, not misread. */
+const CACHE_FORMAT = 1;
+const SAVE_DELAY_MS = 400;
+
+// A character takes at most 3 bytes, so together these stay under Android's 2 MB for one entry. Details have
+// their own share, so that a day of reviewing cannot push the lists out.
+const CHARACTERS_FOR_DETAILS = 400_000;
+const CHARACTERS_FOR_THE_REST = 250_000;
+
+function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+}
+
+/** The first page only, and as a success even if its last refetch failed. */
+function trimmed(query: SavedQuery): SavedQuery {
+  const { data } = query.state;
+  const kept = isPaged(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+  const settled = { status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null } as const;
+  return { ...query, state: { ...query.state, ...settled, data: kept, isInvalidated: true } };
+}
+
+/** The most recently loaded queries that fit. */
+function cacheText(): string {
+  const room = { details: CHARACTERS_FOR_DETAILS, rest: CHARACTERS_FOR_THE_REST };
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.transient,
+  });
+  const kept = queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap((query) => {
+      const share = query.queryKey[1] === 'detail' ? 'details' : 'rest';
+      const text = JSON.stringify(trimmed(query));
+      if (text.length > room[share]) return [];
+      room[share] -= text.length;
+      return text;
+    });
+  return `{"format":${CACHE_FORMAT},"queries":[${kept.join(',')}]}`;
+}
+
+async function restore(entry: string): Promise<void> {
+  const text = await AsyncStorage.getItem(entry);
+  const saved = JSON.parse(text ?? '{}') as { format?: number; queries: SavedQuery[] };
+  if (saved.format !== CACHE_FORMAT) return;
+  const queries = saved.queries.filter(({ state }) => Date.now() - state.dataUpdatedAt < OFFLINE_LIFE_MS);
+  hydrate(queryClient, { queries, mutations: [] });
+}
+
+/** Loads the admin's saved queries, each marked stale, and saves changes. The function it gives erases them. */
+export async function keepCacheOnDisk(adminId: string): Promise<() => Promise<void>> {
+  const entry = `rqa/${adminId}/cache`;
+  // The server has all of this, so a cache that cannot be read or written only costs the offline view.
+  const ignore = (): void => undefined;
+  await restore(entry).catch(ignore);
+
+  let nextSave: ReturnType<typeof setTimeout> | undefined;
+  const stopSaving = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type !== 'updated') return;
+    nextSave ??= setTimeout(() => {
+      nextSave = undefined;
+      AsyncStorage.setItem(entry, cacheText()).catch(ignore);
+    }, SAVE_DELAY_MS);
+  });
+  return () => {
+    stopSaving();
+    clearTimeout(nextSave);
+    return AsyncStorage.removeItem(entry);
+  };
+}

@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+
+import { DEVELOPMENT_PORT } from '@/config/network';
+
+const ADDRESS_ENTRY = 'rqa/server-address';
+let chosenAddress = '';
+
+function developmentAddress(): string | null {
+  const bundlerHost = __DEV__ ? Constants.expoConfig?.hostUri : undefined;
+  return bundlerHost ? `http://${bundlerHost.replace(/:\d+$/, '')}:${DEVELOPMENT_PORT}` : null;
+}
+
+/** The server's origin; empty in a release build until the admin has named it. */
+export function serverAddress(): string {
+  return developmentAddress() ?? chosenAddress;
+}
+
+export function isAddressASetting(): boolean {
+  return developmentAddress() === null;
+}
+
+export async function loadServerAddress(): Promise<void> {
+  chosenAddress = (await AsyncStorage.getItem(ADDRESS_ENTRY)) ?? '';
+}
+
+export async function chooseServerAddress(origin: string): Promise<void> {
+  chosenAddress = origin;
+  await AsyncStorage.setItem(ADDRESS_ENTRY, origin);
+}

@@ -1,0 +1,35 @@
+import { combineSlices, configureStore, createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { Entries } from '@/services/keptEntries';
+
+import { connectivitySlice } from './connectivity';
+import { draftsSlice } from './drafts';
+import { filtersSlice } from './filters';
+import { sessionSlice, signedOut } from './session';
+
+const slices = combineSlices(sessionSlice, connectivitySlice, filtersSlice, draftsSlice);
+
+/**
+ * The slices kept on the device for each admin, with the version of their format. Such a slice is a record
+ * of JSON values, none of them null; each is saved as it changes.
+ */
+export const KEPT_SLICES = {
+  drafts: 1,
+} satisfies Partial<Record<keyof StoreState, number>>;
+
+export type StoreState = ReturnType<typeof slices>;
+export type KeptSlice = keyof typeof KEPT_SLICES;
+
+export const entriesLoaded = createAction<{ slice: KeptSlice; entries: Entries }>('kept/entriesLoaded');
+
+function reducer(state: StoreState | undefined, action: UnknownAction): StoreState {
+  if (state && entriesLoaded.match(action)) {
+    const { slice, entries } = action.payload;
+    const merged = Object.entries({ ...state[slice], ...entries }).filter(([, value]) => value !== null);
+    return { ...state, [slice]: Object.fromEntries(merged) };
+  }
+  // Nothing of one admin's stays in memory for the next.
+  return slices(signedOut.match(action) ? { connectivity: state?.connectivity } : state, action);
+}
+
+export const appStore = configureStore({ reducer });

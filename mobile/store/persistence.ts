@@ -1,0 +1,59 @@
+import { openShelf, type Entries } from '@/services/keptEntries';
+import type { Unsubscribe } from '@/services/signal';
+import { showToast } from '@/services/toasts';
+
+import { appStore, entriesLoaded, KEPT_SLICES, type KeptSlice } from './appStore';
+
+let writing: Promise<unknown> = Promise.resolve();
+
+/** Resolves once every change made so far has been written, or reported as failed. */
+export async function changesWritten(): Promise<void> {
+  await writing;
+}
+
+function changedEntries(before: Entries, after: Entries): Entries {
+  const names = Object.keys({ ...before, ...after }).filter((name) => before[name] !== after[name]);
+  return Object.fromEntries(names.map((name) => [name, after[name] ?? null]));
+}
+
+function reportUnsaved(): void {
+  showToast('error', 'Not saved on this device', {
+    detail: 'Its storage may be full. Keep the app open until you send.',
+  });
+}
+
+async function keepSlice(adminId: string, slice: KeptSlice): Promise<Unsubscribe> {
+  const shelf = openShelf(adminId, slice, KEPT_SLICES[slice]);
+  const current = (): Entries => appStore.getState()[slice];
+  let onDisk = current();
+  let loading = false;
+
+  const load = (entries: Entries): void => {
+    loading = true;
+    appStore.dispatch(entriesLoaded({ slice, entries }));
+    loading = false;
+    onDisk = current();
+  };
+  load(await shelf.read());
+
+  const stopLoading = shelf.onChangeElsewhere(load);
+  // There is no debounce: a killed app gives no warning, and one entry is small.
+  const stopSaving = appStore.subscribe(() => {
+    if (loading || current() === onDisk) return;
+    const changes = changedEntries(onDisk, current());
+    onDisk = current();
+    writing = Promise.all([writing, shelf.write(changes).catch(reportUnsaved)]);
+  });
+  return () => {
+    stopSaving();
+    stopLoading();
+  };
+}
+
+/** Loads this admin's kept slices and saves their changes. Stopping leaves what is on disk. */
+export async function keepSlicesOnDisk(adminId: string): Promise<Unsubscribe> {
+  const stops = await Promise.all(
+    Object.keys(KEPT_SLICES).map((slice) => keepSlice(adminId, slice as KeptSlice)),
+  );
+  return () => stops.forEach((stop) => stop());
+}

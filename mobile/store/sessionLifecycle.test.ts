@@ -1,0 +1,159 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+
+import { queryClient } from '@/config/queryClient';
+import { cacheKeys } from '@/hooks/cacheKeys';
+import { isSocketConnected } from '@/services/socket';
+import { httpStandIn, refusal } from '@/test/httpStandIn';
+import { ASHA, setReachable, signInAs, tokensFor } from '@/test/session';
+import { socketStandIn } from '@/test/socketStandIn';
+
+import { appStore } from './appStore';
+import { draftDiscarded, draftSaved } from './drafts';
+import { changesWritten } from './persistence';
+import { signOut } from './sessionLifecycle';
+
+const RAVI = { ...ASHA, id: 'admin-ravi', name: 'Ravi Shah' };
+const PATIENCE = { timeout: 20_000 };
+const state = () => appStore.getState();
+const everythingStored = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const connected = () => waitFor(() => expect(isSocketConnected()).toBe(true), PATIENCE);
+
+async function saveDraft(name: string, value: unknown) {
+  appStore.dispatch(draftSaved({ name, value }));
+  await changesWritten();
+}
+
+describe('tokens', () => {
+  test('are in the secure store and nowhere else, until sign-out removes and revokes them', async () => {
+    const tokens = await signInAs();
+    expect(JSON.parse((await SecureStore.getItemAsync('rqa.tokens'))!)).toEqual(tokens);
+    expect((await everythingStored()) + JSON.stringify(state())).not.toMatch(/refresh-|signature/);
+
+    await signOut();
+
+    expect(await SecureStore.getItemAsync('rqa.tokens')).toBeNull();
+    expect(httpStandIn.sent('POST /auth/sign-out')[0]?.body).toEqual({ refreshToken: tokens.refreshToken });
+  });
+});
+
+describe('drafts', () => {
+  test('outlast a forced sign-out and belong to one admin', async () => {
+    await signInAs(ASHA);
+    await saveDraft('message:t1', 'half a sent');
+    await signOut('expired');
+
+    await signInAs(RAVI);
+    expect(state().drafts).toEqual({});
+    await saveDraft('message:t1', 'from Ravi');
+    await signOut();
+
+    await signInAs(ASHA);
+    expect(state().drafts).toEqual({ 'message:t1': 'half a sent' });
+  });
+
+  test('once discarded, stay so', async () => {
+    await signInAs();
+    await saveDraft('rejection:q1', 'Too low');
+    appStore.dispatch(draftDiscarded('rejection:q1'));
+    await changesWritten();
+
+    expect(await everythingStored()).not.toContain('Too low');
+  });
+
+  test('of a newer format are neither read nor replaced, and a damaged one costs no other', async () => {
+    await AsyncStorage.multiSet([
+      [`rqa/${ASHA.id}/drafts/v2/message:t1`, '{"rich":true}'],
+      [`rqa/${ASHA.id}/drafts/v1/message:t2`, '"cut sho'],
+      [`rqa/${ASHA.id}/drafts/v1/message:t3`, '"whole"'],
+    ]);
+    await signInAs();
+    expect(state().drafts).toEqual({ 'message:t3': 'whole' });
+
+    await saveDraft('message:t1', 'plain');
+    expect(await AsyncStorage.getItem(`rqa/${ASHA.id}/drafts/v2/message:t1`)).toBe('{"rich":true}');
+  });
+});
+
+describe('the offline cache', () => {
+  const savedCache = () =>
+    waitFor(async () => {
+      const text = await AsyncStorage.getItem(`rqa/${ASHA.id}/cache`);
+      expect(text).not.toBeNull();
+      return text!;
+    }, PATIENCE);
+
+  test("holds first pages and the latest details, within Android's limit for one entry", async () => {
+    await signInAs();
+    const pages = [{ items: ['first page'] }, { items: ['second page'] }];
+    queryClient.setQueryData(
+      cacheKeys.quotations.list(),
+      { pages, pageParams: [null, 'next'] },
+      { updatedAt: 1 },
+    );
+    for (let n = 1; n <= 200; n++) {
+      const detail = { ref: `Q-${n}`, requirements: 'ર'.repeat(10_000) };
+      queryClient.setQueryData(cacheKeys.quotations.detail(`q${n}`), detail, { updatedAt: 1 + n });
+    }
+
+    const text = await savedCache();
+
+    expect(new Blob([text]).size).toBeLessThan(2_000_000);
+    expect(text).toContain('first page');
+    expect(text).not.toContain('second page');
+    expect(text).toContain('"Q-200"');
+    expect(text).not.toContain('"Q-1"');
+  });
+
+  test('is erased, with the profile, when the account is deactivated', async () => {
+    await signInAs();
+    queryClient.setQueryData(cacheKeys.quotations.detail('q1'), { ref: 'Q-1' });
+    await Promise.all([savedCache(), connected()]);
+
+    httpStandIn.on('GET /me', () => refusal(403, 'disabled'));
+    socketStandIn.drop();
+
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]), PATIENCE);
+    expect(state().session).toMatchObject({ admin: null, cause: 'disabled' });
+    expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+
+  test('is emptied by a change of role', async () => {
+    await signInAs();
+    await connected();
+    queryClient.getQueryCache().build(queryClient, { queryKey: cacheKeys.staff.every }).setData(['everyone']);
+    const demoted = { ...ASHA, role: 'admin' as const };
+    httpStandIn.on('GET /me', () => demoted);
+    httpStandIn.on('POST /auth/refresh', () => tokensFor(demoted));
+
+    socketStandIn.drop();
+
+    await waitFor(() => expect(state().session.admin?.role).toBe('admin'), PATIENCE);
+    expect(queryClient.getQueryData(cacheKeys.staff.every)).toBeUndefined();
+  });
+});
+
+describe('the socket', () => {
+  test('renews a token that is about to end before it connects', async () => {
+    const renewed = tokensFor(ASHA);
+    httpStandIn.on('POST /auth/refresh', () => renewed);
+    await signInAs(ASHA, tokensFor(ASHA, 5));
+    await connected();
+
+    expect(socketStandIn.tokens).toEqual([renewed.accessToken]);
+  });
+
+  test('closes in an outage, and comes back by itself once the server answers', async () => {
+    await signInAs();
+    await connected();
+    await setReachable(false);
+    expect([state().connectivity.online, isSocketConnected()]).toEqual([false, false]);
+
+    httpStandIn.reachable = true;
+
+    await connected();
+    expect(state().connectivity.online).toBe(true);
+  });
+});

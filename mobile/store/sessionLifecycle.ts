@@ -1,0 +1,132 @@
+import type { TokenPair } from '@rqa/domain/schemas/auth';
+
+import { queryClient } from '@/config/queryClient';
+import { fetchHealth, fetchOwnProfile, revokeSignIn } from '@/services/api/auth';
+import {
+  accessLost,
+  accessRenewed,
+  currentAccessToken,
+  freshAccessToken,
+  renewAccessToken,
+} from '@/services/api/renewal';
+import { onReachabilityChange, watchConnectivity } from '@/services/connectivity';
+import { afterFirstScreen } from '@/services/firstScreen';
+import { keepCacheOnDisk } from '@/services/offlineCache';
+import { readSavedProfile, writeSavedProfile } from '@/services/savedProfile';
+import { loadServerAddress } from '@/services/serverAddress';
+import type { Unsubscribe } from '@/services/signal';
+import { keepSocketOpen, onSocketConnect } from '@/services/socket';
+import { claimsOf, onTokensChangedElsewhere, readTokens, writeTokens, type Claims } from '@/services/tokens';
+
+import { appStore } from './appStore';
+import { reachabilityChanged } from './connectivity';
+import { keepSlicesOnDisk } from './persistence';
+import { adminKnown, signedOut, type SignOutCause } from './session';
+
+/** Undoes what the current sign-in started. */
+let closeSession: (() => Promise<unknown>) | null = null;
+
+const signedInAdmin = () => appStore.getState().session.admin;
+
+async function begin({ adminId, role }: Claims): Promise<void> {
+  const profile = (await readSavedProfile(adminId)) ?? (await fetchOwnProfile());
+  const [stopKeeping, eraseCache] = await Promise.all([
+    keepSlicesOnDisk(adminId),
+    keepCacheOnDisk(adminId),
+    writeSavedProfile(adminId, profile),
+  ]);
+  appStore.dispatch(adminKnown({ ...profile, role }));
+
+  const stops: Unsubscribe[] = [
+    stopKeeping,
+    onSocketConnect(checkAccess),
+    afterFirstScreen(() => stops.push(keepSocketOpen({ token: freshAccessToken, onTrouble: checkAccess }))),
+    watchConnectivity(fetchHealth),
+  ];
+  closeSession = () => {
+    stops.forEach((stop) => stop());
+    return Promise.all([eraseCache(), writeSavedProfile(adminId, null)]);
+  };
+}
+
+/** Drops the session and the company's data. Drafts and unsent messages stay on disk for the next sign-in. */
+async function end(cause: SignOutCause): Promise<void> {
+  const closing = closeSession?.();
+  closeSession = null;
+  appStore.dispatch(signedOut(cause));
+  queryClient.clear();
+  await closing;
+}
+
+async function refreshProfile(): Promise<void> {
+  const profile = await fetchOwnProfile();
+  const admin = signedInAdmin();
+  if (admin?.id !== profile.id) return;
+  const known = { ...profile, role: admin.role };
+  if (JSON.stringify(known) !== JSON.stringify(admin)) {
+    appStore.dispatch(adminKnown(known));
+    await writeSavedProfile(profile.id, profile);
+  }
+  if (profile.role !== admin.role) await renewAccessToken(await currentAccessToken());
+}
+
+/** A failure needs no handling here: the request has already reported an outage or a lost access. */
+function checkAccess(): void {
+  refreshProfile().catch(() => undefined);
+}
+
+function adoptRole({ adminId, role }: Claims): void {
+  const admin = signedInAdmin();
+  if (admin?.id !== adminId || admin.role === role) return;
+  appStore.dispatch(adminKnown({ ...admin, role }));
+  void queryClient.resetQueries();
+}
+
+let lastStep: Promise<unknown> = Promise.resolve();
+
+/** Sign-ins and sign-outs come from the admin, the server and other tabs; they must not interleave. */
+function inTurn(step: () => Promise<void>): Promise<void> {
+  const turn = lastStep.then(step);
+  lastStep = turn.catch(() => undefined);
+  return turn;
+}
+
+/** Makes the session agree with the stored tokens. */
+async function followTokens(): Promise<void> {
+  const tokens = await readTokens();
+  const claims = tokens && claimsOf(tokens.accessToken);
+  const admin = signedInAdmin();
+  if (claims && claims.adminId === admin?.id) return adoptRole(claims);
+  if (admin || !claims) await end(null);
+  if (claims) await begin(claims);
+}
+
+export function signInWith(tokens: TokenPair): Promise<void> {
+  return inTurn(async () => {
+    await writeTokens(tokens);
+    await followTokens();
+  });
+}
+
+export function signOut(cause: SignOutCause = 'chosen'): Promise<void> {
+  return inTurn(async () => {
+    const tokens = await readTokens();
+    if (!tokens) return;
+    await Promise.all([writeTokens(null), end(cause)]);
+    // Offline, the device still forgets the tokens, and the server lets them lapse.
+    if (cause === 'chosen') revokeSignIn(tokens).catch(() => undefined);
+  });
+}
+
+/** Wires the services to the store and resumes the stored sign-in, if there is one. */
+export function startSession(): Unsubscribe {
+  const resume = (): Promise<void> => followTokens().catch(() => end(null));
+  const stops = [
+    onReachabilityChange((online) => appStore.dispatch(reachabilityChanged(online))),
+    accessLost.listen((cause) => void signOut(cause)),
+    accessRenewed.listen(adoptRole),
+    onTokensChangedElsewhere(() => void inTurn(resume)),
+  ];
+  void inTurn(() => loadServerAddress().then(resume, resume));
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,59 @@
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import type { StaffMember } from '@rqa/domain/schemas/directory';
+
+import type { Api } from './api.ts';
+import { plantTokens } from './browser.ts';
+import { Company } from './company.ts';
+import { OWNER_EMAIL, TestServer } from './server.ts';
+
+interface Fixtures {
+  server: TestServer;
+  company: Company;
+  /** `page`, signed in as the super admin. It has opened nothing yet. */
+  app: Page;
+  /** A second admin, Ravi Shah, signed in on another device. */
+  colleague: StaffMember & { page: Page; api: Api };
+}
+
+/** Gives the uncaught errors and content-security refusals of every page in the context. */
+function collectErrors(context: BrowserContext): string[] {
+  const errors: string[] = [];
+  context.on('weberror', (error) => errors.push(String(error.error().stack)));
+  context.on('console', (message) => {
+    // A refused or failed request is logged by the browser itself, and many tests cause one.
+    const fromNetwork = /^(Failed to load resource|WebSocket connection)/.test(message.text());
+    if (message.type() === 'error' && !fromNetwork) errors.push(message.text());
+  });
+  return errors;
+}
+
+export const test = base.extend<Fixtures>({
+  async server({}, provide) {
+    const server = await TestServer.launch();
+    await provide(server);
+    await server.dispose();
+  },
+  baseURL: ({ server }, provide) => provide(server.url),
+  company: async ({ server }, provide) => provide(await Company.on(server)),
+  async context({ context }, provide) {
+    const errors = collectErrors(context);
+    await provide(context);
+    expect(errors).toEqual([]);
+  },
+  async app({ page, company }, provide) {
+    await plantTokens(page, await company.tokensFor(OWNER_EMAIL));
+    await provide(page);
+  },
+  async colleague({ browser, company, baseURL }, provide) {
+    const member = await company.addAdmin();
+    const context = await browser.newContext({ baseURL });
+    const errors = collectErrors(context);
+    const page = await context.newPage();
+    await plantTokens(page, await company.tokensFor(member.email));
+    await provide({ ...member, page, api: await company.apiFor(member.email) });
+    await context.close();
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

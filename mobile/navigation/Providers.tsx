@@ -1,0 +1,17 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { queryClient } from '@/config/queryClient';
+import { appStore } from '@/store/appStore';
+
+export function Providers({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <StoreProvider store={appStore}>
+      <QueryClientProvider client={queryClient}>
+        <SafeAreaProvider>{children}</SafeAreaProvider>
+      </QueryClientProvider>
+    </StoreProvider>
+  );
+}

@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Profile, TokenPair } from '@rqa/domain/schemas/auth';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup } from '@testing-library/react-native';
+
+import { queryClient } from '@/config/queryClient';
+import { reportReachable } from '@/services/connectivity';
+import { signInWith, signOut, startSession } from '@/store/sessionLifecycle';
+
+import { httpStandIn } from './httpStandIn';
+import { socketStandIn } from './socketStandIn';
+
+export const ASHA: Profile = {
+  id: 'admin-asha',
+  email: 'asha@example.com',
+  name: 'Asha Mehta',
+  role: 'super_admin',
+  timeZone: 'Asia/Kolkata',
+};
+
+let issued = 0;
+
+export function tokensFor({ id, role }: Profile, lifeSeconds = 600): TokenPair {
+  const claims = { sub: id, role, exp: Math.floor(Date.now() / 1000) + lifeSeconds, serial: ++issued };
+  return {
+    accessToken: `header.${btoa(JSON.stringify(claims))}.signature`,
+    refreshToken: `refresh-${issued}`,
+  };
+}
+
+/** Starts the real session, with the stand-ins for a server. */
+export async function signInAs(admin = ASHA, tokens = tokensFor(admin)) {
+  httpStandIn.on('GET /me', () => admin);
+  await act(() => signInWith(tokens));
+  return tokens;
+}
+
+/** Cuts or restores HTTP and the socket together. */
+export async function setReachable(reachable: boolean) {
+  httpStandIn.reachable = reachable;
+  await act(async () => reportReachable(reachable));
+}
+
+// A timer that outlives a test would keep Jest running.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ mutations, queries: { ...queries, gcTime: Infinity } });
+
+// The cache tells its observers on a timer, outside any `act` of the test's.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+let stopSession: () => void;
+
+beforeEach(() => {
+  httpStandIn.on('GET /health', () => ({}));
+  stopSession = startSession();
+});
+
+afterEach(async () => {
+  cleanup();
+  await signOut('expired');
+  reportReachable(true);
+  stopSession();
+  httpStandIn.reset();
+  socketStandIn.reset();
+  await AsyncStorage.clear();
+});

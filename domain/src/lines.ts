@@ -81,6 +81,7 @@ export function priceLine(line: TypedLine, terms: QuoteTerms): Checked<PricedLin
 export function priceLines(
   typed: readonly TypedLine[],
   terms: QuoteTerms,
+  price: typeof priceLine = priceLine,
 ): Checked<{ lines: (PricedLine & { key: string | undefined })[]; total: string }> {
   if (typed.length === 0) return { ok: false, fields: { lines: 'Add at least one line' } };
   if (typed.length > LIMITS.lines)
@@ -93,7 +94,7 @@ export function priceLines(
       if (keys.has(line.key)) fields[`lines.${index}.key`] = 'Two lines have this key';
       keys.add(line.key);
     }
-    const priced = priceLine(line, terms);
+    const priced = price(line, terms);
     if (priced.ok) return [{ key: line.key, ...priced.value }];
     for (const [name, problem] of Object.entries(priced.fields)) fields[`lines.${index}.${name}`] = problem;
     return [];

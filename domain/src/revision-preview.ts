@@ -1,0 +1,108 @@
+import Big from 'big.js';
+
+import {
+  compareRevisions,
+  isUnchanged,
+  type KeyedLine,
+  LINE_FIELDS,
+  type RevisionContent,
+  type RevisionDifference,
+} from './comparison.ts';
+import {
+  type Checked,
+  type FieldProblems,
+  type PricedLine,
+  priceLine,
+  priceLines,
+  type QuoteTerms,
+  type TypedLine,
+} from './lines.ts';
+import { type BaseRevision, type RevisionEdits, type RevisionValues, valuesFor } from './revision-edits.ts';
+import { counted } from './text.ts';
+
+export type Preview = Checked<RevisionContent & { difference: RevisionDifference }>;
+
+/** Problems name lines by their place among those sent; the form counts removed lines too. */
+export function toFormPaths(fields: FieldProblems, values: RevisionValues): FieldProblems {
+  const places = values.lines.flatMap((line, index) => (line.removed ? [] : [index]));
+  return Object.fromEntries(
+    Object.entries(fields).map(([path, problem]) => [
+      path.replace(/^lines\.(\d+)/, (_, sent: string) => `lines.${places[Number(sent)]}`),
+      problem,
+    ]),
+  );
+}
+
+/** Makes the function that prices a form. It remembers each line, so a key press prices only one. */
+export function previewerFor(base: RevisionContent, terms: QuoteTerms): (values: RevisionValues) => Preview {
+  const known = new Map<string | undefined, { typed: TypedLine; priced: Checked<PricedLine> }>();
+  const priceOnce = (typed: TypedLine): Checked<PricedLine> => {
+    const last = known.get(typed.key);
+    if (last && LINE_FIELDS.every((field) => last.typed[field] === typed[field])) return last.priced;
+    const priced = priceLine(typed, terms);
+    known.set(typed.key, { typed: { ...typed }, priced });
+    return priced;
+  };
+
+  return (values) => {
+    const kept = values.lines.filter((line) => !line.removed);
+    const priced = priceLines(kept, terms, priceOnce);
+    if (!priced.ok) return { ok: false, fields: toFormPaths(priced.fields, values) };
+    const content = {
+      // Every form line has a key.
+      lines: priced.value.lines as KeyedLine[],
+      total: priced.value.total,
+      requestedDate: values.requestedDate,
+      requirements: base.requirements,
+    };
+    return { ok: true, value: { ...content, difference: compareRevisions(base, content) } };
+  };
+}
+
+/** True when these edits are already the next revision, as after a reply that never arrived. */
+export function alreadySent(
+  edits: RevisionEdits,
+  quotation: QuoteTerms & { revisions: readonly (BaseRevision & { authorId: string; note: string })[] },
+  adminId: string,
+): boolean {
+  const [base, next] = quotation.revisions.slice(edits.base - 1);
+  if (!base || next?.authorId !== adminId || next.note !== edits.note) return false;
+  const preview = previewerFor(next, quotation)(valuesFor(base, edits));
+  return preview.ok && isUnchanged(preview.value.difference);
+}
+
+export interface Surprise {
+  line: KeyedLine;
+  before: KeyedLine | null;
+  kind: 'zero_price' | 'tenfold_price' | 'tenfold_quantity';
+}
+
+function isTenfold(before: string | number, after: string | number): boolean {
+  const [low, high] = new Big(before).lt(after) ? [before, after] : [after, before];
+  return new Big(low).gt(0) && new Big(low).times(10).lte(high);
+}
+
+/** The changes that look like a slip of the thumb. */
+export function surprisesIn({ added, changed }: RevisionDifference): Surprise[] {
+  const pairs = [...changed, ...added.map((after) => ({ before: null, after }))];
+  return pairs.flatMap(({ before, after }) => {
+    const kinds: (Surprise['kind'] | false | null)[] = [
+      new Big(after.unitPrice).eq(0) && before?.unitPrice !== after.unitPrice && 'zero_price',
+      before && isTenfold(before.unitPrice, after.unitPrice) && 'tenfold_price',
+      before && isTenfold(before.quantity, after.quantity) && 'tenfold_quantity',
+    ];
+    return kinds.flatMap((kind) => (kind ? [{ line: after, before, kind }] : []));
+  });
+}
+
+/** "2 lines changed, 1 line added, date changed". */
+export function sumUp({ added, removed, changed, requestedDate, requirements }: RevisionDifference): string {
+  const parts = [
+    changed.length > 0 && `${counted(changed.length, 'line')} changed`,
+    added.length > 0 && `${counted(added.length, 'line')} added`,
+    removed.length > 0 && `${counted(removed.length, 'line')} removed`,
+    requestedDate && 'date changed',
+    requirements && 'requirements changed',
+  ];
+  return parts.filter(Boolean).join(', ') || 'nothing changed';
+}

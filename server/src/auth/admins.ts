@@ -1,0 +1,28 @@
+import type { AdminCaller } from '../core/caller.ts';
+import type { Context } from '../core/context.ts';
+import { newId } from '../core/ids.ts';
+import type { AdminRow } from '../db/tables/people.ts';
+
+export async function hasAdmins({ db }: Context): Promise<boolean> {
+  return (await db.selectFrom('admins').select('id').limit(1).executeTakeFirst()) !== undefined;
+}
+
+/** Adds an admin on the operator's word, with no invitation. One who already has this e-mail is left as is. */
+export async function provisionAdmin(
+  { db, now }: Context,
+  admin: Pick<AdminRow, 'email' | 'role'> & Partial<Pick<AdminRow, 'name' | 'active'>>,
+): Promise<AdminCaller> {
+  const { email, role, name = email.replace(/@.*/, ''), active = 1 } = admin;
+  await db
+    .insertInto('admins')
+    .values({ id: newId(), email, name, role, active, createdAt: now(), updatedAt: now() })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .execute();
+  const stored = await db
+    .selectFrom('admins')
+    .select(['id', 'name', 'email', 'role'])
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
+  // Good for calling use cases directly, as the demo does. It belongs to no sign-in.
+  return { kind: 'admin', ...stored, signInId: '' };
+}

@@ -1,0 +1,17 @@
+import { randomToken } from '../core/ids.ts';
+import type { Db } from '../db/connection.ts';
+
+/** Made on first use and kept in the database, so that every server signs alike and none has a default. */
+export async function loadSigningSecret(db: Db): Promise<Uint8Array> {
+  await db
+    .insertInto('secrets')
+    .values({ name: 'signing', value: randomToken() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { value } = await db
+    .selectFrom('secrets')
+    .select('value')
+    .where('name', '=', 'signing')
+    .executeTakeFirstOrThrow();
+  return Buffer.from(value, 'base64url');
+}

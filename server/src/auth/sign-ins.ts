@@ -1,0 +1,117 @@
+import type { TokenPair } from '@rqa/domain/schemas/auth';
+import type { Context } from '../core/context.ts';
+import { DAY } from '../core/durations.ts';
+import { accessDisabled, signInRequired } from '../core/errors.ts';
+import { newId, randomToken, sha256 } from '../core/ids.ts';
+import { write, type Writing } from '../core/write.ts';
+import { holding } from '../db/expressions.ts';
+import type { Tables } from '../db/tables/index.ts';
+import type { AdminRow } from '../db/tables/people.ts';
+import { cutSockets, ROOMS } from '../realtime/hub.ts';
+import { signAccessToken } from './access-tokens.ts';
+
+const REFRESH_LIFETIME = 30 * DAY;
+
+async function issueTokens(
+  tx: Writing<Context>,
+  admin: Pick<AdminRow, 'id' | 'role'>,
+  signInId: string,
+  parentHash: string | null,
+): Promise<TokenPair> {
+  const refreshToken = randomToken();
+  await tx.db
+    .insertInto('refreshTokens')
+    .values({ hash: sha256(refreshToken), signInId, parentHash, expiresAt: tx.now() + REFRESH_LIFETIME })
+    .execute();
+  return { accessToken: await signAccessToken(tx, admin, signInId), refreshToken };
+}
+
+export async function startSignIn(
+  tx: Writing<Context>,
+  admin: Pick<AdminRow, 'id' | 'role'>,
+): Promise<TokenPair> {
+  const id = newId();
+  await tx.db
+    .insertInto('signIns')
+    .values({ id, adminId: admin.id, lastUsedHash: null, expiresAt: tx.now() + REFRESH_LIFETIME })
+    .execute();
+  return issueTokens(tx, admin, id, null);
+}
+
+/** Ends one device's sign-in, or all of an admin's, with their tokens and sockets. */
+export async function endSignIns(
+  tx: Writing<Context>,
+  which: { id: string } | { adminId: string },
+): Promise<void> {
+  const ended = await tx.db
+    .deleteFrom('signIns')
+    .where((row) => row.and(which))
+    .returning('id')
+    .execute();
+  tx.afterCommit(() => ended.forEach(({ id }) => cutSockets(tx.hub, ROOMS.signIn(id))));
+}
+
+function findToken({ db, now }: Context, refreshToken: string): Promise<Tables['refreshTokens'] | undefined> {
+  return db
+    .selectFrom('refreshTokens')
+    .selectAll()
+    .where('hash', '=', sha256(refreshToken))
+    .where('expiresAt', '>', now())
+    .executeTakeFirst();
+}
+
+/**
+ * Two kinds of token are good: the one used last, whose reply may have been lost, and its successors.
+ * Any other means that two parties hold this sign-in's tokens, so it is ended.
+ */
+export async function rotateTokens(context: Context, refreshToken: string): Promise<TokenPair> {
+  const tokens = await write(context, async (tx) => {
+    const token = await findToken(tx, refreshToken);
+    if (!token) return null;
+    const signIn = await tx.db
+      .selectFrom('signIns')
+      .selectAll()
+      .where('id', '=', token.signInId)
+      .$call(holding(tx.db))
+      .executeTakeFirst();
+    if (!signIn) return null;
+    if (signIn.lastUsedHash !== token.hash && signIn.lastUsedHash !== token.parentHash) {
+      await endSignIns(tx, { id: signIn.id });
+      return null;
+    }
+
+    const admin = await tx.db
+      .selectFrom('admins')
+      .select(['id', 'role', 'active'])
+      .where('id', '=', signIn.adminId)
+      .executeTakeFirstOrThrow();
+    if (!admin.active) throw accessDisabled();
+    await tx.db
+      .updateTable('signIns')
+      .set({ lastUsedHash: token.hash, expiresAt: tx.now() + REFRESH_LIFETIME })
+      .where('id', '=', signIn.id)
+      .execute();
+    return issueTokens(tx, admin, signIn.id, token.hash);
+  });
+  if (!tokens) throw signInRequired();
+  return tokens;
+}
+
+export function signOutDevice(context: Context, refreshToken: string): Promise<void> {
+  return write(context, async (tx) => {
+    const token = await findToken(tx, refreshToken);
+    if (token) await endSignIns(tx, { id: token.signInId });
+  });
+}
+
+export function forgetOldSignIns(context: Context): Promise<void> {
+  return write(context, async (tx) => {
+    await tx.db.deleteFrom('refreshTokens').where('expiresAt', '<=', tx.now()).execute();
+    const lapsed = await tx.db
+      .selectFrom('signIns')
+      .select('id')
+      .where('expiresAt', '<=', tx.now())
+      .execute();
+    for (const signIn of lapsed) await endSignIns(tx, signIn);
+  });
+}

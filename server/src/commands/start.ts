@@ -1,0 +1,39 @@
+import { createInterface } from 'node:readline/promises';
+import { email } from '@rqa/domain/schemas/common';
+import { hasAdmins, provisionAdmin } from '../auth/admins.ts';
+import { openContext, serve } from '../server.ts';
+import { readSettings } from '../settings.ts';
+import { stopOnSignal } from './shutdown.ts';
+
+async function askForFirstAdmin(): Promise<string> {
+  if (!process.stdin.isTTY) {
+    throw new Error(
+      "There is no admin yet. Set ADMIN_EMAIL to the first super admin's e-mail and start again.",
+    );
+  }
+  const terminal = createInterface({ input: process.stdin, output: process.stdout });
+  try {
+    for (;;) {
+      const typed = email.safeParse(await terminal.question('E-mail of the first super admin: '));
+      if (typed.success) return typed.data;
+      console.log(typed.error.issues[0]?.message);
+    }
+  } finally {
+    terminal.close();
+  }
+}
+
+export async function runStart(): Promise<void> {
+  const settings = readSettings(process.env);
+  const context = await openContext(settings);
+  if (!(await hasAdmins(context))) {
+    const address = settings.ADMIN_EMAIL ?? (await askForFirstAdmin());
+    await provisionAdmin(context, { email: address, role: 'super_admin' });
+    console.log(`${address} is the first super admin.`);
+  }
+
+  const server = await serve(context, settings);
+  stopOnSignal(server.stop);
+  console.log(`Retail Quotation Admin is at ${server.url}`);
+  if (!settings.SMTP_URL) console.log('SMTP_URL is not set, so sign-in codes are printed here.');
+}

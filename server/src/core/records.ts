@@ -1,0 +1,69 @@
+import type { Kysely, Selectable, Updateable } from 'kysely';
+import { holding } from '../db/expressions.ts';
+import type { Tables } from '../db/tables/index.ts';
+import type { Context } from './context.ts';
+import { notFound, staleWrite } from './errors.ts';
+import type { Writing } from './write.ts';
+
+const NOUNS = {
+  quotations: 'quotation',
+  orders: 'order',
+  documents: 'document',
+  stores: 'store',
+  units: 'unit',
+  admins: 'admin',
+} as const;
+
+type Editable = keyof typeof NOUNS;
+export type RowOf<Table extends Editable> = Selectable<Tables[Table]>;
+
+interface Versioned {
+  id: string;
+  updatedAt: number;
+}
+
+/** Kysely cannot type a query whose table is a type parameter, so these use the columns that all share. */
+const versioned = ({ db }: Context): Kysely<Record<Editable, Versioned>> =>
+  db as unknown as Kysely<Record<Editable, Versioned>>;
+
+/**
+ * Reads a record and holds it until the commit, so that checks made on it stay true.
+ * Answers 404 if it is missing or not `visible`, then 409 if `updatedAt` is given and no longer the record's.
+ */
+export async function holdRecord<Table extends Editable>(
+  tx: Writing<Context>,
+  table: Table,
+  id: string,
+  expected: { updatedAt?: number; visible?: (row: RowOf<Table>) => boolean } = {},
+): Promise<RowOf<Table>> {
+  const row = (await versioned(tx)
+    .selectFrom(table as Editable)
+    .selectAll()
+    .where('id', '=', id)
+    .$call(holding(tx.db))
+    .executeTakeFirst()) as (RowOf<Table> & Versioned) | undefined;
+  if (!row || expected.visible?.(row) === false) throw notFound(NOUNS[table]);
+  if (expected.updatedAt !== undefined && expected.updatedAt !== row.updatedAt) throw staleWrite();
+  return row;
+}
+
+/** Changes a held record and raises its `updatedAt`, even if the clock has not. Undefined values are skipped. */
+export async function saveRecord<Table extends Editable>(
+  tx: Writing<Context>,
+  table: Table,
+  held: RowOf<Table> & Versioned,
+  changes: Updateable<Tables[Table]>,
+): Promise<RowOf<Table>> {
+  const changed = {
+    ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
+    updatedAt: Math.max(tx.now(), held.updatedAt + 1),
+  };
+  const { numUpdatedRows } = await versioned(tx)
+    .updateTable(table as Editable)
+    .set(changed)
+    .where('id', '=', held.id)
+    .where('updatedAt', '=', held.updatedAt)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) throw staleWrite();
+  return { ...held, ...changed };
+}

@@ -1,0 +1,40 @@
+import { transact } from '../db/transaction.ts';
+import type { Call, Context } from './context.ts';
+import { keepAnswer, keptAnswer } from './kept-answers.ts';
+
+/** The context inside a transaction: `db` is its handle, and `now()` stands still. */
+export type Writing<Outer extends Context = Call> = Outer & {
+  /** Runs once the transaction has committed, and never if it fails. For socket events. */
+  afterCommit: (effect: () => void) => void;
+};
+
+/**
+ * Runs a use case in one transaction. What `work` returns is the answer, and must be plain JSON.
+ *
+ * A repeat with the same retry key always fails, on the use case's own checks or on keeping its answer. It is
+ * rolled back and given the first answer. Since the first holds its rows until it commits, this is also right
+ * when both arrive at once, and a first attempt pays for no look-up.
+ */
+export async function write<Outer extends Context & { retryKey?: string | null }, Answer>(
+  outer: Outer,
+  work: (tx: Writing<Outer>) => Promise<Answer>,
+): Promise<Answer> {
+  const { retryKey } = outer;
+  const effects: (() => void)[] = [];
+  let answer: Answer;
+  try {
+    answer = await transact(outer.db, async (db) => {
+      const now = outer.now();
+      const tx: Writing<Outer> = { ...outer, db, now: () => now, afterCommit: (run) => effects.push(run) };
+      const result = await work(tx);
+      if (retryKey) await keepAnswer(tx, retryKey, result);
+      return result;
+    });
+  } catch (error) {
+    const first = retryKey ? await keptAnswer(outer, retryKey) : undefined;
+    if (first === undefined) throw error;
+    return JSON.parse(first) as Answer;
+  }
+  for (const effect of effects) effect();
+  return answer;
+}

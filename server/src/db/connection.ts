@@ -1,0 +1,30 @@
+import { Kysely, PostgresAdapter, PostgresDialect, type QueryExecutorProvider } from 'kysely';
+import type { Pool } from 'pg';
+import { postgresPool } from './postgres.ts';
+import { sqliteDialect } from './sqlite.ts';
+import type { Tables } from './tables/index.ts';
+
+/** The connection, or a transaction's handle. Inside a transaction use only its handle. */
+export type Db = Kysely<Tables>;
+
+export type DatabaseLocation = { postgresUrl: string } | { sqlitePath: string };
+
+export const IN_MEMORY: DatabaseLocation = { sqlitePath: ':memory:' };
+
+export interface Connection {
+  db: Db;
+  /** Set on PostgreSQL, where several servers share their socket events through it. */
+  pool: Pool | null;
+}
+
+export function connect(location: DatabaseLocation): Connection {
+  if ('sqlitePath' in location) {
+    return { db: new Kysely({ dialect: sqliteDialect(location.sqlitePath) }), pool: null };
+  }
+  const pool = postgresPool(location.postgresUrl);
+  return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), pool };
+}
+
+export function isPostgres(db: QueryExecutorProvider): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}

@@ -1,0 +1,25 @@
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { isPostgres, type Db } from './connection.ts';
+
+/** `column in (...)` with one parameter, so that lists of every length share a prepared statement. */
+export function isAmong(db: Db, column: string, values: readonly (string | number)[]): RawBuilder<SqlBool> {
+  return isPostgres(db)
+    ? sql`${sql.ref(column)} = any(${values})`
+    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/**
+ * For `$call`: holds the selected rows until the transaction ends, against all writers (`update`) or only
+ * against those that would change them (`share`). A SQLite transaction already holds the whole database.
+ */
+export function holding(
+  db: Db,
+  strength: 'update' | 'share' = 'update',
+): <Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+) => SelectQueryBuilder<Schema, Table, Row> {
+  return (query) => {
+    if (!isPostgres(db)) return query;
+    return strength === 'share' ? query.forShare() : query.forNoKeyUpdate();
+  };
+}

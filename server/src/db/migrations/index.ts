@@ -1,0 +1,15 @@
+import type { Migration } from 'kysely';
+import * as people from './001-people.ts';
+import * as quotations from './002-quotations.ts';
+import * as chat from './003-chat.ts';
+import * as orders from './004-orders.ts';
+import * as activity from './005-activity.ts';
+
+/** Run in name order. A released migration never changes. */
+export const migrations: Record<string, Migration> = {
+  '001-people': people,
+  '002-quotations': quotations,
+  '003-chat': chat,
+  '004-orders': orders,
+  '005-activity': activity,
+};

@@ -1,0 +1,51 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+} from 'kysely';
+
+const CACHED_STATEMENTS = 500;
+
+/** A deferred transaction that later writes fails at once when another process holds the lock. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** Makes the migrator use one transaction, which is also its lock against other processes. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+/** Kysely prepares every statement anew, which costs more than running most of them. */
+function cacheStatements(file: Sqlite.Database): void {
+  const prepare = file.prepare.bind(file);
+  const statements = new Map<string, Sqlite.Statement>();
+  file.prepare = ((text: string) => {
+    const statement = statements.get(text) ?? prepare(text);
+    statements.delete(text);
+    statements.set(text, statement);
+    if (statements.size > CACHED_STATEMENTS) statements.delete(statements.keys().next().value as string);
+    return statement;
+  }) as typeof file.prepare;
+}
+
+export function sqliteDialect(path: string): Dialect {
+  const database = new Sqlite(path, { timeout: 10_000 });
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  cacheStatements(database);
+
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new ImmediateDriver({ database }),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+}

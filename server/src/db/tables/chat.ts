@@ -1,0 +1,42 @@
+import type { AuthorRole } from '@rqa/domain/roles';
+import type { PartyKind } from './people.ts';
+
+export interface ThreadRow {
+  id: string;
+  subjectType: 'quotation' | 'order';
+  subjectId: string;
+  /** The subject's reference. */
+  ref: string;
+  audience: PartyKind;
+  /** The store or unit on the other side. */
+  partyId: string;
+  lastSeq: number;
+  createdAt: number;
+}
+
+export interface ChatTables {
+  threads: ThreadRow;
+  messages: {
+    id: string;
+    threadId: string;
+    seq: number;
+    authorId: string;
+    authorName: string;
+    authorRole: AuthorRole;
+    body: string;
+    fileId: string | null;
+    clientId: string;
+    createdAt: number;
+  };
+  readMarks: { threadId: string; adminId: string; seq: number };
+  files: {
+    id: string;
+    name: string;
+    mime: string;
+    sizeBytes: number;
+    uploaderId: string;
+    /** The store or unit that uploaded it; null for an admin. */
+    partyId: string | null;
+    createdAt: number;
+  };
+}

@@ -1,0 +1,36 @@
+import type { DocumentKind, DocumentState } from '@rqa/domain/documents';
+import type { OrderStage } from '@rqa/domain/order-flow';
+import type { GoodsType } from '@rqa/domain/quotation-flow';
+import type { Instruction, ProductionUpdate } from '@rqa/domain/schemas/orders';
+import type { Selectable } from 'kysely';
+import type { ListedColumns } from './quotations.ts';
+
+export interface OrderTables {
+  documents: {
+    id: string;
+    quotationId: string;
+    kind: DocumentKind;
+    fileId: string;
+    state: DocumentState;
+    rejectReason: string | null;
+    uploadedAt: number;
+    updatedAt: number;
+  };
+  orders: ListedColumns<OrderStage> & {
+    quotationId: string;
+    unitId: string | null;
+    unitThreadId: string | null;
+    promisedDate: string;
+    productionDue: string | null;
+    carrier: string | null;
+    trackingRef: string | null;
+    cancelReason: string | null;
+    confirmedBy: string;
+  };
+  /** Kept by triggers. `unitId` is '' for orders with no unit. */
+  orderCounts: { storeId: string; unitId: string; type: GoodsType; status: OrderStage; count: number };
+  instructions: Instruction;
+  productionUpdates: ProductionUpdate;
+}
+
+export type OrderRow = Selectable<OrderTables['orders']>;

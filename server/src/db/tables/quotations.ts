@@ -1,0 +1,67 @@
+import type { GoodsType, QuoteStatus } from '@rqa/domain/quotation-flow';
+import type { AuthorRole } from '@rqa/domain/roles';
+import type { QuoteLine } from '@rqa/domain/schemas/quotations';
+import type { Generated, Selectable } from 'kysely';
+import type { Flag } from '../columns.ts';
+
+/** The columns that the list machinery needs, which quotations and orders share. */
+export interface ListedColumns<Status> {
+  serial: Generated<number>;
+  id: string;
+  ref: string;
+  storeId: string;
+  customerLabel: string;
+  type: GoodsType;
+  status: Status;
+  currency: string;
+  total: string;
+  totalHundredths: number;
+  /** The thread with the store. */
+  threadId: string;
+  searchText: string;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export interface QuotationTables {
+  quotations: ListedColumns<QuoteStatus> & {
+    requestedDate: string;
+    currentRevision: number;
+    rejectReason: string | null;
+    reviewerId: string | null;
+    resubmitted: Flag;
+    waitingSince: number;
+    /** Orders the `waiting` sort. */
+    queuePosition: number;
+    /** Null once the quotation is decided or the reminder sent. */
+    remindAt: number | null;
+    orderId: string | null;
+  };
+  /** Kept by triggers. */
+  quotationCounts: { storeId: string; type: GoodsType; status: QuoteStatus; count: number };
+  revisions: {
+    quotationId: string;
+    number: number;
+    id: string;
+    authorId: string;
+    authorName: string;
+    authorRole: AuthorRole;
+    note: string;
+    requestedDate: string;
+    requirements: string;
+    total: string;
+    createdAt: number;
+  };
+  lineItems: QuoteLine & { quotationId: string; revision: number; position: number };
+  /** Points at each approved line, for looking up past prices. */
+  approvedLines: {
+    likeness: string;
+    approvedAt: number;
+    quotationId: string;
+    revision: number;
+    position: number;
+  };
+  referenceCounters: { prefix: string; last: number };
+}
+
+export type QuotationRow = Selectable<QuotationTables['quotations']>;

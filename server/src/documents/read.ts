@@ -1,0 +1,16 @@
+import type { QuoteDocument } from '@rqa/domain/schemas/files';
+import type { Context } from '../core/context.ts';
+
+/** Oldest first. */
+export async function documentsOf({ db }: Context, quotationId: string): Promise<QuoteDocument[]> {
+  const rows = await db
+    .selectFrom('documents')
+    .innerJoin('files', 'files.id', 'documents.fileId')
+    .selectAll('documents')
+    .select(['name', 'mime', 'sizeBytes'])
+    .where('quotationId', '=', quotationId)
+    .orderBy('uploadedAt')
+    .orderBy('documents.id')
+    .execute();
+  return rows.map(({ fileId, ...document }) => ({ ...document, fileUrl: `/files/${fileId}` }));
+}

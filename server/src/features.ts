@@ -1,0 +1,26 @@
+import { auditRoutes } from './audit/routes.ts';
+import { forgetOldCodes } from './auth/codes.ts';
+import { authRoutes } from './auth/routes.ts';
+import { forgetOldSignIns } from './auth/sign-ins.ts';
+import type { Chore } from './core/chores.ts';
+import { forgetOldAnswers } from './core/kept-answers.ts';
+import type { Router } from './http/router.ts';
+import { keyRoutes } from './keys/routes.ts';
+import { partnerQuotationRoutes } from './quotations/partner-routes.ts';
+import { remindOfWaiting } from './quotations/queue.ts';
+import { quotationRoutes } from './quotations/routes.ts';
+import type { SocketEvent } from './realtime/sockets.ts';
+import { storeRoutes } from './stores/routes.ts';
+
+export const ROUTES: ((router: Router) => void | Promise<void>)[] = [
+  authRoutes,
+  storeRoutes,
+  keyRoutes,
+  quotationRoutes,
+  partnerQuotationRoutes,
+  auditRoutes,
+];
+
+export const SOCKET_EVENTS: SocketEvent[] = [];
+
+export const CHORES: Chore[] = [remindOfWaiting, forgetOldAnswers, forgetOldCodes, forgetOldSignIns];

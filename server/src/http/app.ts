@@ -1,0 +1,106 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { LIMITS } from '@rqa/domain/limits';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../core/context.ts';
+import { notFound } from '../core/errors.ts';
+import type { Settings } from '../settings.ts';
+import { guardRoutes } from './access.ts';
+import { answerFor } from './error-answers.ts';
+import { createRouter, type Router } from './router.ts';
+import { serveWebBuild } from './web-build.ts';
+
+const CONTENT_POLICY = {
+  defaultSrc: ["'self'"],
+  scriptSrc: ["'self'"],
+  // react-native-web writes its styles into the page.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'blob:', 'data:'],
+  fontSrc: ["'self'", 'data:'],
+  connectSrc: ["'self'", 'blob:', 'data:'],
+  frameSrc: ["'self'", 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  // The route's pattern is logged, never the URL, which may be a signed link.
+  const { status, body } = answerFor(error, request.log.child({ route: request.routeOptions.url }));
+  void reply.code(status).send(body);
+}
+
+export async function createHttpApp(
+  context: Context,
+  settings: Settings,
+  features: ((router: Router) => void | Promise<void>)[],
+  print: (line: string) => void,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: LIMITS.jsonBytes,
+    trustProxy: settings.TRUST_PROXY ?? false,
+    exposeHeadRoutes: false,
+    frameworkErrors: sendError,
+    logger: {
+      level: 'warn',
+      serializers: { req: ({ method }) => ({ method }) },
+      stream: { write: (line: string) => print(line.trimEnd()) },
+    },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound('route'), request, reply));
+  app.removeContentTypeParser('text/plain');
+
+  // Callers prove who they are with a header, never a cookie, so other origins gain nothing by being let in.
+  await app.register(cors, { origin: '*', methods: ['GET', 'POST', 'PATCH'], maxAge: 86_400 });
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    // HTTPS is the reverse proxy's business.
+    strictTransportSecurity: false,
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Retail Quotation Admin', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await guardRoutes(app, context, settings.RATE_LIMIT);
+
+  app.addHook('preValidation', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    if (request.method !== 'GET') request.body ??= {};
+    // `?storeId=` is how forms and scripts say "no filter".
+    request.query = Object.fromEntries(
+      Object.entries(request.query ?? {}).filter(([, value]) => value !== ''),
+    );
+  });
+
+  const router = createRouter(app, context);
+  router.get('/health', {
+    summary: 'Check that the server and its database answer',
+    access: 'public',
+    answer: z.object({ status: z.string() }),
+    handle: async ({ db }) => {
+      await sql`select 1`.execute(db);
+      return { status: 'ok' };
+    },
+  });
+  router.get('/openapi.json', {
+    summary: 'This document',
+    access: 'public',
+    handle: async () => app.swagger(),
+  });
+  for (const addRoutes of features) await addRoutes(router);
+  await serveWebBuild(app, settings.WEB_DIR);
+  return app;
+}

@@ -1,0 +1,67 @@
+import { errorAnswer } from '@rqa/domain/schemas/common';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { ACCESS_RULES, type Access, type CallerByAccess } from '../core/caller.ts';
+import type { Call, Context } from '../core/context.ts';
+import { sha256 } from '../core/ids.ts';
+
+interface Route<Who extends Access, Params, Query, Body, Answer> {
+  summary: string;
+  access: Who;
+  params?: z.ZodType<Params>;
+  query?: z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+  /** Fields that it does not name are left out of the answer. Omit it only to send a file through `reply`. */
+  answer?: z.ZodType<Answer>;
+  handle: (
+    call: Call<CallerByAccess[Who]>,
+    input: { params: Params; query: Query; body: Body; request: FastifyRequest; reply: FastifyReply },
+  ) => Promise<NoInfer<Answer>>;
+}
+
+type AddRoute = <Who extends Access, Params, Query, Body, Answer>(
+  url: string,
+  route: Route<Who, Params, Query, Body, Answer>,
+) => void;
+
+export interface Router {
+  get: AddRoute;
+  post: AddRoute;
+  patch: AddRoute;
+  /** For registering a plugin that a feature's routes need. */
+  app: FastifyInstance;
+}
+
+/** An Idempotency-Key counts only for the same caller, route and body. */
+function retryKeyOf({ headers, caller, method, url, body }: FastifyRequest): string | null {
+  const key = headers['idempotency-key'];
+  return key && caller ? sha256(JSON.stringify([key, caller.id, method, url, body])) : null;
+}
+
+export function createRouter(app: FastifyInstance, context: Context): Router {
+  const adder =
+    (method: 'GET' | 'POST' | 'PATCH'): AddRoute =>
+    (url, { summary, access, params, query, body, answer, handle }) => {
+      app.route({
+        method,
+        url,
+        config: { access },
+        schema: {
+          summary,
+          description: `For ${ACCESS_RULES[access].who}.`,
+          security: access === 'public' ? [] : [{ bearer: [] }],
+          ...(params && { params }),
+          ...(query && { querystring: query }),
+          ...(body && { body }),
+          response: { ...(answer && { 200: answer }), '4xx': errorAnswer },
+        },
+        handler: (request, reply) => {
+          // The access hook and the schemas have already checked what these casts claim.
+          const call = { ...context, caller: request.caller, retryKey: retryKeyOf(request) };
+          const input = { params: request.params, query: request.query, body: request.body, request, reply };
+          return handle(call as Parameters<typeof handle>[0], input as Parameters<typeof handle>[1]);
+        },
+      });
+    };
+  return { get: adder('GET'), post: adder('POST'), patch: adder('PATCH'), app };
+}

@@ -1,0 +1,35 @@
+import nodemailer from 'nodemailer';
+import { Refusal } from '../core/errors.ts';
+
+export interface Letter {
+  to: string;
+  subject: string;
+  text: string;
+  /** The line that the server prints instead when it has no mail server. */
+  printed: string;
+}
+
+export type Mailer = (letter: Letter) => Promise<void>;
+
+const PATIENCE_MS = 8000;
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = nodemailer.createTransport({
+    url,
+    connectionTimeout: PATIENCE_MS,
+    greetingTimeout: PATIENCE_MS,
+    socketTimeout: PATIENCE_MS,
+  });
+  return async ({ to, subject, text }) => {
+    try {
+      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+    } catch (cause) {
+      const message = 'The mail server did not take the e-mail. Try again in a moment.';
+      throw new Refusal(503, 'mail_failed', message, undefined, { cause });
+    }
+  };
+}
+
+export function printingMailer(print: (line: string) => void): Mailer {
+  return async (letter) => print(letter.printed);
+}

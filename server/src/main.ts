@@ -1,0 +1,28 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { runDemo } from './commands/demo.ts';
+import { runStart } from './commands/start.ts';
+
+const SETTINGS_HELP = `
+Settings are environment variables:
+  PORT, HOST           where to listen (4000, 127.0.0.1)
+  DATA_DIR             the SQLite database and uploaded files (data)
+  DATABASE_URL         use this PostgreSQL database instead of SQLite
+  ADMIN_EMAIL          the first super admin, while there is no admin
+  SMTP_URL, MAIL_FROM  how to send sign-in codes; without them codes are printed
+  TIME_ZONE            the company's time zone (this machine's)
+  RATE_LIMIT           requests a minute for each caller (1200)
+  TRUST_PROXY          addresses of reverse proxies whose X-Forwarded-For is believed
+  WEB_DIR              serve the web app from this folder`;
+
+const program = new Command('retail-quotation-admin')
+  .description('The server of Retail Quotation Admin, with its web app')
+  .addHelpText('afterAll', SETTINGS_HELP);
+
+program.command('start').description("run the server on the company's data").action(runStart);
+program.command('demo').description('run it in memory, with a sample company').action(runDemo);
+
+program.parseAsync().catch((error: Error & { code?: string }) => {
+  console.error(error.message || error.code);
+  process.exit(1);
+});

@@ -1,0 +1,48 @@
+import { QUOTE_MOVES, quoteMoveProblem, type QuoteMove } from '@rqa/domain/quotation-flow';
+import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
+import type { Updateable } from 'kysely';
+import { reportChange, type Change } from '../core/changes.ts';
+import { refuseIf } from '../core/errors.ts';
+import { holdRecord, saveRecord } from '../core/records.ts';
+import type { Writing } from '../core/write.ts';
+import type { Tables } from '../db/tables/index.ts';
+import type { QuotationRow } from '../db/tables/quotations.ts';
+import { detailOf, maySeeQuotation, readSummary } from './detail.ts';
+import { queueChange } from './queue.ts';
+import { listRowOf } from './summaries.ts';
+
+/** Holds a quotation for a move: 404 unless the caller may see it, 409 if stale, 422 if its status forbids it. */
+export async function holdForMove(
+  tx: Writing,
+  id: string,
+  updatedAt: number,
+  move: QuoteMove,
+): Promise<QuotationRow> {
+  const visible = (row: QuotationRow): boolean => maySeeQuotation(tx.caller, row);
+  const held = await holdRecord(tx, 'quotations', id, { updatedAt, visible });
+  refuseIf(quoteMoveProblem(held.status, move));
+  return held;
+}
+
+/** Audits and announces what was just done to a quotation, and reads it as it now stands. */
+export async function reportQuotation(
+  tx: Writing,
+  id: string,
+  change: Pick<Change, 'action' | 'note' | 'audited'> & { from: QuotationRow['status'] | null },
+): Promise<QuotationDetail> {
+  const summary = await readSummary(tx, id);
+  await reportChange(tx, { ...change, subjectType: 'quotation', row: listRowOf(summary) });
+  return detailOf(tx, summary);
+}
+
+/** The one way in which a quotation's status changes. */
+export async function moveQuotation(
+  tx: Writing,
+  held: QuotationRow,
+  move: QuoteMove,
+  { changes, note }: { changes?: Updateable<Tables['quotations']>; note?: string } = {},
+): Promise<QuotationDetail> {
+  const status = QUOTE_MOVES[move].to;
+  await saveRecord(tx, 'quotations', held, { ...changes, ...queueChange(held, status, tx.now()), status });
+  return reportQuotation(tx, held.id, { action: `quotation.${move}`, from: held.status, note: note || null });
+}

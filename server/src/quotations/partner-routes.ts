@@ -1,0 +1,47 @@
+import { idParams, pageOf } from '@rqa/domain/schemas/common';
+import {
+  partnerQuotation,
+  partnerQuotationSummary,
+  quotationListQuery,
+  resubmissionBody,
+  submissionBody,
+} from '@rqa/domain/schemas/quotations';
+import type { Router } from '../http/router.ts';
+import { readQuotation } from './detail.ts';
+import { listQuotations } from './list.ts';
+import { resubmitQuotation, submitQuotation } from './submission.ts';
+
+export function partnerQuotationRoutes(router: Router): void {
+  router.post('/partner/quotations', {
+    summary: 'Submit a quotation',
+    access: 'store',
+    body: submissionBody,
+    answer: partnerQuotation,
+    handle: (call, { body }) => submitQuotation(call, body),
+  });
+
+  router.get('/partner/quotations', {
+    summary: "List the store's own quotations",
+    access: 'store',
+    query: quotationListQuery.omit({ storeId: true }),
+    answer: pageOf(partnerQuotationSummary),
+    handle: (call, { query }) => listQuotations(call, query),
+  });
+
+  router.get('/partner/quotations/:id', {
+    summary: "Read one of the store's own quotations",
+    access: 'store',
+    params: idParams,
+    answer: partnerQuotation,
+    handle: (call, { params }) => readQuotation(call, params.id),
+  });
+
+  router.post('/partner/quotations/:id/resubmit', {
+    summary: 'Answer a requested revision',
+    access: 'store',
+    params: idParams,
+    body: resubmissionBody,
+    answer: partnerQuotation,
+    handle: (call, { params, body }) => resubmitQuotation(call, params.id, body),
+  });
+}

@@ -1,0 +1,88 @@
+import { showMoney } from '@rqa/domain/money';
+import type { QuotationDetail, ResubmissionBody, SubmissionBody } from '@rqa/domain/schemas/quotations';
+import { startThread } from '../chat/new-thread.ts';
+import type { PartnerCaller } from '../core/caller.ts';
+import type { Call } from '../core/context.ts';
+import { forbidden } from '../core/errors.ts';
+import { newId } from '../core/ids.ts';
+import { nextReference } from '../core/references.ts';
+import { write, type Writing } from '../core/write.ts';
+import { listedSearchText } from '../lists/search-text.ts';
+import { notifyAdmins } from '../notifications/notify.ts';
+import { steadyStore } from '../stores/stores.ts';
+import { holdForMove, moveQuotation, reportQuotation } from './moves.ts';
+import { joinQueue } from './queue.ts';
+import { appendRevision, currentRevisionOf, draftRevision, revisionColumns } from './revisions.ts';
+
+function announce(tx: Writing, quotation: QuotationDetail): Promise<void> {
+  const { id, ref, storeName, customerLabel, total, currency, resubmitted } = quotation;
+  return notifyAdmins(tx, {
+    category: resubmitted ? 'pending_approval' : 'new_quote',
+    subjectType: 'quotation',
+    subjectId: id,
+    ref,
+    text: `${storeName} ${resubmitted ? 'resubmitted' : 'submitted'} ${showMoney(total, currency)} for ${customerLabel}`,
+  });
+}
+
+export function submitQuotation(call: Call<PartnerCaller>, body: SubmissionBody): Promise<QuotationDetail> {
+  return write(call, async (tx) => {
+    const store = await steadyStore(tx, tx.caller.partyId);
+    if (!store.active) throw forbidden('This store is deactivated, so it cannot submit quotations');
+    const draft = draftRevision(body, body);
+
+    const id = newId();
+    const ref = await nextReference(tx, 'Q');
+    const subject = { subjectType: 'quotation', subjectId: id, ref } as const;
+    await tx.db
+      .insertInto('quotations')
+      .values({
+        id,
+        ref,
+        storeId: store.id,
+        customerLabel: body.customerLabel,
+        type: body.type,
+        currency: body.currency,
+        status: 'submitted',
+        resubmitted: 0,
+        threadId: await startThread(tx, { ...subject, audience: 'store', partyId: store.id }),
+        searchText: listedSearchText(store, [ref], body.customerLabel),
+        ...revisionColumns(1, draft),
+        ...joinQueue(tx.now()),
+        createdAt: tx.now(),
+        updatedAt: tx.now(),
+      })
+      .execute();
+    await appendRevision(tx, { quotationId: id, number: 1 }, draft, '');
+
+    const quotation = await reportQuotation(tx, id, { action: 'quotation.submit', from: null });
+    await announce(tx, quotation);
+    return quotation;
+  });
+}
+
+/** The store's answer to a revision. Sending the admin's lines unchanged accepts them. */
+export function resubmitQuotation(
+  call: Call<PartnerCaller>,
+  id: string,
+  body: ResubmissionBody,
+): Promise<QuotationDetail> {
+  return write(call, async (tx) => {
+    const held = await holdForMove(tx, id, body.updatedAt, 'resubmit');
+    const current = await currentRevisionOf(tx, held);
+    const {
+      lines,
+      requestedDate = current.requestedDate,
+      requirements = current.requirements,
+      note = '',
+    } = body;
+    const draft = draftRevision({ lines, requestedDate, requirements }, held, current.lines);
+
+    const number = current.number + 1;
+    await appendRevision(tx, { quotationId: id, number }, draft, note);
+    const changes = { ...revisionColumns(number, draft), resubmitted: 1 as const, reviewerId: null };
+    const quotation = await moveQuotation(tx, held, 'resubmit', { changes, note });
+    await announce(tx, quotation);
+    return quotation;
+  });
+}

@@ -1,0 +1,58 @@
+import { quotationSummary, type QuotationSummary } from '@rqa/domain/schemas/quotations';
+import type { Expression, SqlBool } from 'kysely';
+import { unreadCountIn } from '../chat/unread.ts';
+import type { Call } from '../core/context.ts';
+import type { QuotationRow } from '../db/tables/quotations.ts';
+
+/** A list row, with the few stored values that the detail and the paging need besides. */
+export type LoadedSummary = QuotationSummary &
+  Pick<QuotationRow, 'serial' | 'rejectReason' | 'orderId'> & { requiredDocuments: string };
+
+const OWN_COLUMNS = [
+  'quotations.id',
+  'quotations.createdAt',
+  'quotations.updatedAt',
+  'serial',
+  'ref',
+  'storeId',
+  'customerLabel',
+  'type',
+  'requestedDate',
+  'currency',
+  'total',
+  'status',
+  'currentRevision',
+  'reviewerId',
+  'resubmitted',
+  'waitingSince',
+  'threadId',
+  'rejectReason',
+  'orderId',
+] as const;
+
+export async function loadSummaries(
+  { db, caller }: Call,
+  which: Expression<SqlBool>,
+): Promise<LoadedSummary[]> {
+  const rows = await db
+    .selectFrom('quotations')
+    .innerJoin('stores', 'stores.id', 'quotations.storeId')
+    .leftJoin('admins', 'admins.id', 'quotations.reviewerId')
+    .select(OWN_COLUMNS)
+    .select(['stores.name as storeName', 'stores.code as storeCode', 'requiredDocuments'])
+    .select(['admins.name as reviewerName', unreadCountIn('quotations.threadId', caller).as('unreadCount')])
+    .where(which)
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    resubmitted: row.resubmitted === 1,
+    reviewer: row.reviewerId && row.reviewerName ? { id: row.reviewerId, name: row.reviewerName } : null,
+  }));
+}
+
+const sharedRow = quotationSummary.omit({ unreadCount: true });
+
+/** The list row that every admin is sent when the quotation changes. */
+export function listRowOf(quotation: QuotationSummary): Omit<QuotationSummary, 'unreadCount'> {
+  return sharedRow.parse(quotation);
+}

@@ -1,0 +1,36 @@
+import { QUOTE_STATUSES } from '@rqa/domain/quotation-flow';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { seedDemo } from '../src/demo/demo.ts';
+import { startTestServer, type TestAdmin, type TestServer } from './support/server.ts';
+
+let server: TestServer;
+let admin: TestAdmin;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  const company = await seedDemo(server.context);
+  admin = await server.signIn(company.superAdmin.email);
+});
+afterAll(() => server.stop());
+
+test.each(QUOTE_STATUSES.filter((status) => status !== 'converted'))(
+  'the sample company has %s quotations',
+  async (status) => {
+    const { counts } = await admin.get('/quotations/counts');
+    expect(counts[status]).toBeGreaterThan(0);
+    expect(await admin.all(`/quotations?status=${status}&limit=2`)).toHaveLength(counts[status]);
+  },
+);
+
+test('a resubmitted sample has its revisions and past prices', async () => {
+  const { items } = await admin.get('/quotations?q=priya');
+  const quotation = await admin.post(`/quotations/${items[0].id}/open`);
+  expect(quotation).toMatchObject({ resubmitted: true, currentRevision: 3, status: 'under_review' });
+  const prices = await admin.get(`/quotations/${quotation.id}/past-prices?lineKey=${quotation.lines[0].key}`);
+  expect(prices.items.length).toBeGreaterThan(1);
+});
+
+test('the API describes itself', async () => {
+  const { paths } = await server.anonymous.get('/openapi.json');
+  expect(paths['/quotations/{id}/approve'].post.requestBody).toBeDefined();
+});

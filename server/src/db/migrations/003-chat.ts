@@ -34,6 +34,7 @@ export async function up(db: Unmigrated): Promise<void> {
     authorName: 'text',
     authorRole: 'text',
     body: 'text',
+    searchText: 'text',
     fileId: idOf('files', 'text?'),
     clientId: 'text',
     createdAt: 'integer',

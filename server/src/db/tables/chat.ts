@@ -24,6 +24,8 @@ export interface ChatTables {
     authorName: string;
     authorRole: AuthorRole;
     body: string;
+    /** The folded body and attachment name. */
+    searchText: string;
     fileId: string | null;
     clientId: string;
     createdAt: number;

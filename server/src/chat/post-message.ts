@@ -1,0 +1,61 @@
+import type { Message } from '@rqa/domain/schemas/chat';
+import { foldText } from '@rqa/domain/text';
+import { newId } from '../core/ids.ts';
+import type { Writing } from '../core/write.ts';
+import { urlOfFile, type FileRecord } from '../files/access.ts';
+import { ROOMS } from '../realtime/hub.ts';
+
+/**
+ * Adds a message in the caller's name, inside the caller's transaction, and delivers it after the commit.
+ * It checks no access. Taking the number holds the thread until the commit, so numbers appear in order.
+ */
+export async function postToThread(
+  tx: Writing,
+  threadId: string,
+  { body, file = null, clientId = newId() }: { body: string; file?: FileRecord | null; clientId?: string },
+): Promise<Message> {
+  const { db, caller, hub } = tx;
+  const { seq, partyId, ...subject } = await db
+    .updateTable('threads')
+    .set((row) => ({ lastSeq: row('lastSeq', '+', 1) }))
+    .where('id', '=', threadId)
+    .returning(['lastSeq as seq', 'partyId', 'subjectType', 'subjectId'])
+    .executeTakeFirstOrThrow();
+  const previous = await db
+    .selectFrom('messages')
+    .select('createdAt')
+    .where('threadId', '=', threadId)
+    .where('seq', '=', seq - 1)
+    .executeTakeFirst();
+
+  const stored = {
+    id: newId(),
+    threadId,
+    seq,
+    authorId: caller.id,
+    authorName: caller.name,
+    authorRole: caller.kind,
+    body,
+    clientId,
+    // A writer that waited for the thread, or a server with a slow clock, must not answer before the question.
+    createdAt: Math.max(tx.now(), previous?.createdAt ?? 0),
+  };
+  const searchText = (file ? [body, file.name] : [body]).map(foldText).join('\n');
+  await db
+    .insertInto('messages')
+    .values({ ...stored, searchText, fileId: file?.id ?? null })
+    .execute();
+
+  const message: Message = {
+    ...stored,
+    attachmentUrl: file && urlOfFile(file.id),
+    attachment: file && { name: file.name, mime: file.mime, sizeBytes: file.sizeBytes },
+  };
+  tx.afterCommit(() => {
+    hub.to(ROOMS.thread(threadId)).emit('message:new', message);
+    hub
+      .to([ROOMS.admins, ROOMS.party(partyId)])
+      .emit('thread:activity', { ...subject, threadId, seq, authorId: caller.id });
+  });
+  return message;
+}

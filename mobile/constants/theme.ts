@@ -7,6 +7,7 @@ export const color = {
   page: '#F4F7F5',
   card: '#FFFFFF',
   hairline: '#E5ECE9',
+  rule: '#D5DFDA',
   inputBorder: '#7F8C87',
   text: '#0D0F0E',
   secondary: '#3A4844',
@@ -19,6 +20,7 @@ export const color = {
   reject: '#B91C1C',
   bar: '#1C1C1E',
   barIdle: '#8E8E93',
+
   backdrop: 'rgba(13, 15, 14, 0.5)',
 } as const;
 
@@ -58,13 +60,18 @@ export const shadow = {
  * A font size or line height that follows the user's text-size setting. Phones scale points by themselves;
  * browsers scale only rem, which react-native-web accepts though React Native's types do not.
  */
-export function textLength(points: number): number {
-  return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+export function textLength(points: number, maxScale?: number): number {
+  if (Platform.OS !== 'web') return points;
+  const rem = `${points / 16}rem`;
+  return (maxScale ? `min(${rem}, ${points * maxScale}px)` : rem) as unknown as number;
 }
 
-function typeStyle(points: number, line: number, fontWeight: TextStyle['fontWeight']): TextStyle {
-  return { fontSize: textLength(points), lineHeight: textLength(line), fontWeight };
+function typeStyle(points: number, line: number, fontWeight: TextStyle['fontWeight'], maxScale?: number): TextStyle {
+  return { fontSize: textLength(points, maxScale), lineHeight: textLength(line, maxScale), fontWeight };
 }
+
+/** Text in the bars grows only this far, as in the platforms' own bars, so that content keeps the screen. */
+export const maxTextScale = { barTitle: 1.25, badge: 1.3, tab: 1 } as const;
 
 export const typeScale = {
   hero: { ...typeStyle(36, 42, '800'), letterSpacing: -0.5 },
@@ -80,6 +87,9 @@ export const typeScale = {
   meta: typeStyle(12, 16, '600'),
   caps: { ...typeStyle(12, 16, '800'), letterSpacing: 0.8, textTransform: 'uppercase' },
   pill: typeStyle(11, 14, '800'),
+  barTitle: { ...typeStyle(15, 20, '900', maxTextScale.barTitle), letterSpacing: 1, textTransform: 'uppercase' },
+  badge: typeStyle(10, 13, '800', maxTextScale.badge),
+  tab: typeStyle(10, 13, '600', maxTextScale.tab),
 } as const satisfies Record<string, TextStyle>;
 
 export type TypeVariant = keyof typeof typeScale;

@@ -1,0 +1,64 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { color } from '@/constants/theme';
+import { AppText } from './AppText';
+import { Hairline } from './Hairline';
+import { Icon } from './Icon';
+import { IconRow } from './IconRow';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+interface OptionSheetProps<Value> {
+  visible: boolean;
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  /** Followed by onClose. */
+  onChange: (value: Value) => void;
+  onClose: () => void;
+}
+
+const MOST_WITHOUT_SEARCH = 10;
+
+export function OptionSheet<Value extends string | number | null>({ options, value, onChange, ...sheet }: OptionSheetProps<Value>): ReactElement {
+  const [search, setSearch] = useState('');
+  const wanted = search.trim().toLowerCase();
+  const shown = options.filter(({ label, detail = '' }) => `${label} ${detail}`.toLowerCase().includes(wanted));
+  const choose = (chosen: Value): void => {
+    onChange(chosen);
+    sheet.onClose();
+  };
+  return (
+    <Sheet {...sheet} onHidden={() => setSearch('')}>
+      {options.length > MOST_WITHOUT_SEARCH && <SearchField label="Search the choices" value={search} onChangeText={setSearch} />}
+      {shown.length === 0 ? (
+        <AppText tone="muted">{wanted ? 'Nothing matches. Try fewer letters.' : 'There is nothing to choose yet.'}</AppText>
+      ) : (
+        <View role="radiogroup" aria-label={sheet.title}>
+          {shown.map((option, index) => {
+            const checked = option.value === value;
+            return (
+              <Fragment key={String(option.value)}>
+                {index > 0 && <Hairline />}
+                <IconRow
+                  role="radio"
+                  aria-checked={checked}
+                  label={option.label}
+                  detail={option.detail}
+                  onPress={() => choose(option.value)}
+                  trailing={<Icon name={checked ? 'checkmark-circle' : 'ellipse-outline'} size={22} color={checked ? color.accent : color.inputBorder} />}
+                />
+              </Fragment>
+            );
+          })}
+        </View>
+      )}
+    </Sheet>
+  );
+}

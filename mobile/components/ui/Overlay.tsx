@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { color } from '@/constants/theme';
+import { KeyboardSafe } from './KeyboardSafe';
+
+export interface OverlayProps {
+  visible: boolean;
+  label: string;
+  onClose: () => void;
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+/** The dimmed layer on which a sheet rises. */
+export function Overlay({ visible, onClose, onHidden, children }: OverlayProps): ReactElement {
+  return (
+    <Modal
+      isVisible={visible}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      backdropColor={color.backdrop}
+      backdropOpacity={1}
+      animationInTiming={200}
+      animationOutTiming={160}
+      backdropTransitionInTiming={200}
+      backdropTransitionOutTiming={160}
+      useNativeDriverForBackdrop
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      style={styles.modal}
+    >
+      <KeyboardSafe accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.stage}>
+        {children}
+      </KeyboardSafe>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});

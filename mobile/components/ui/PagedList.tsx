@@ -1,0 +1,115 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { color, space } from '@/constants/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { useBottomClearance } from './clearance';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { FailedState } from './FailedState';
+import { LoadingState } from './LoadingState';
+import { Notice } from './Notice';
+import { Row } from './Row';
+import { useRefreshing } from './useRefreshing';
+
+/** How the loading stands. A TanStack query result, paged or not, fits as it is. */
+export interface PageSource {
+  isPending: boolean;
+  isFetching: boolean;
+  /** Waiting for a connection. */
+  isPaused?: boolean;
+  error: { message: string } | null;
+  refetch: () => Promise<unknown>;
+  hasNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+type PassedOn = 'getItemType' | 'extraData' | 'onScroll' | 'maintainVisibleContentPosition' | 'testID';
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedOn> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  source: PageSource;
+  empty: EmptyStateProps;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  /** A count or a sort button above the rows. On the web it shares its line with Refresh. */
+  summary?: ReactNode;
+  underTabBar?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const OFFLINE_CAUSE = 'This will load when the connection is back.';
+const canPull = Platform.OS !== 'web';
+
+export function PagedList<Item>({ items, keyOf, renderItem, source, empty, header, summary, underTabBar = false, ...list }: PagedListProps<Item>): ReactElement {
+  const clearance = useBottomClearance(underTabBar);
+  const asked = useRefreshing(source.refetch);
+  const refreshing = asked.refreshing && !source.isPaused;
+  const hasRows = items.length > 0;
+  const loadMore = (): void => {
+    if (source.hasNextPage && !source.isFetching && !source.isFetchNextPageError) source.fetchNextPage?.();
+  };
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      onRefresh={canPull ? asked.refresh : undefined}
+      refreshing={canPull && refreshing}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={canPull ? 'on-drag' : 'none'}
+      contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom: clearance }}
+      ListHeaderComponent={
+        <View style={canPull && styles.row}>
+          {header}
+          <Row spread style={styles.summary}>
+            {typeof summary === 'string' ? (
+              <AppText variant="meta" tone="muted">
+                {summary}
+              </AppText>
+            ) : (
+              summary
+            )}
+            {!canPull && <Button label="Refresh" icon="refresh" variant="plain" compact busy={refreshing} onPress={asked.refresh} style={styles.refresh} />}
+          </Row>
+          {hasRows && source.error && !source.isFetchNextPageError && (
+            <View style={styles.row}>
+              <Notice kind="warning" title="Could not refresh" message={source.error.message} action={{ label: 'Retry', onPress: asked.refresh }} />
+            </View>
+          )}
+        </View>
+      }
+      ListEmptyComponent={<NoRows source={source} empty={empty} />}
+      ListFooterComponent={hasRows ? <NextPage source={source} /> : null}
+      {...list}
+    />
+  );
+}
+
+function NoRows({ source, empty }: { source: PageSource; empty: EmptyStateProps }): ReactElement {
+  if (source.error) return <FailedState cause={source.error.message} retrying={source.isFetching} onRetry={() => void source.refetch()} />;
+  if (!source.isPending) return <EmptyState {...empty} />;
+  return source.isPaused ? <EmptyState icon="cloud-offline-outline" message={OFFLINE_CAUSE} /> : <LoadingState />;
+}
+
+function NextPage({ source }: { source: PageSource }): ReactElement | null {
+  if (!source.hasNextPage) return null;
+  const load = (): void => void source.fetchNextPage?.();
+  if (source.isPaused) return <Notice icon="cloud-offline-outline" message="More will load when the connection is back." />;
+  if (source.isFetching) return <ActivityIndicator aria-label="Loading more" color={color.accent} style={styles.spinner} />;
+  if (source.isFetchNextPageError) return <Notice kind="danger" title="Could not load more" message={source.error?.message} action={{ label: 'Retry', onPress: load }} />;
+  // Seen only when the end was reached during a refetch, which loading more would have cancelled.
+  return <Button label="Show more" variant="plain" onPress={load} />;
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.gutter },
+  summary: { paddingLeft: space.xs },
+  refresh: { marginLeft: 'auto' },
+  spinner: { minHeight: 48 },
+});

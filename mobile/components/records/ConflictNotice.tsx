@@ -1,0 +1,30 @@
+import { AUDIT_PHRASES } from '@rqa/domain/audit';
+import type { AuditEvent } from '@rqa/domain/schemas/audit';
+import { WORDING } from '@rqa/domain/wording';
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
+import { timeText } from '@/utils/instants';
+
+interface ConflictNoticeProps {
+  /** What has happened since the admin loaded the record, where that is known. */
+  events?: readonly AuditEvent[];
+  onReload: () => void;
+}
+
+const EVENTS_NAMED = 3;
+
+export function ConflictNotice({ events = [], onReload }: ConflictNoticeProps): ReactElement {
+  const story = events
+    .slice(-EVENTS_NAMED)
+    .map(({ actorName, action, at }) => `${actorName} ${AUDIT_PHRASES[action]} at ${timeText(at)}.`)
+    .join(' ');
+  return (
+    <Notice
+      kind="danger"
+      title={WORDING.conflict}
+      message={story}
+      action={{ label: 'Reload', onPress: onReload }}
+    />
+  );
+}

@@ -13,6 +13,9 @@ declare module '@tanstack/react-query' {
 export const MINUTE_MS = 60_000;
 export const OFFLINE_LIFE_MS = 7 * 24 * 60 * MINUTE_MS;
 
+/** Options for a query made anew at each key press. */
+export const SEARCH_QUERY = { meta: { transient: true }, gcTime: MINUTE_MS };
+
 /**
  * Nothing waits for the network: offline, a query fails at once and keeps the data it had, and a write is
  * never queued. The socket keeps data fresh, and the catch-up after a reconnect repeats what failed.

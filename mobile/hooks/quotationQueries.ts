@@ -1,7 +1,9 @@
-import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
-import type { QueryFunction, QueryKey } from '@tanstack/react-query';
+import type { QuotationDetail, StatusCounts } from '@rqa/domain/schemas/quotations';
+import { keepPreviousData, useQuery, type QueryFunction, type QueryKey } from '@tanstack/react-query';
 
-import { fetchQuotation } from '@/services/api/quotations';
+import { queryClient, SEARCH_QUERY } from '@/config/queryClient';
+import type { ListParams } from '@/services/api/paging';
+import { fetchQuotation, fetchStatusCounts } from '@/services/api/quotations';
 
 import { cacheKeys } from './cacheKeys';
 
@@ -11,4 +13,17 @@ export function quotationDetailQuery(id: string): {
   queryFn: QueryFunction<QuotationDetail>;
 } {
   return { queryKey: cacheKeys.quotations.detail(id), queryFn: () => fetchQuotation(id) };
+}
+
+export function prefetchQuotation(id: string): void {
+  void queryClient.prefetchQuery(quotationDetailQuery(id));
+}
+
+export function useStatusCounts(params: ListParams): StatusCounts | undefined {
+  return useQuery({
+    queryKey: cacheKeys.quotations.counts(params),
+    queryFn: ({ signal }) => fetchStatusCounts(params, signal),
+    placeholderData: keepPreviousData,
+    ...(params.q && SEARCH_QUERY),
+  }).data;
 }

@@ -12,9 +12,9 @@ function everyTick(onTick: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-/** The time, rounded up to the minute, for "waiting 3 h" and the like. */
+/** The time, to the minute, for "waiting 3 h" and the like. */
 export function useNow(): number {
-  return useSyncExternalStore(everyTick, () => Math.ceil(Date.now() / MINUTE_MS) * MINUTE_MS);
+  return useSyncExternalStore(everyTick, () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
 }
 
 /** Today's date in the company's time zone. It changes at that zone's midnight. */

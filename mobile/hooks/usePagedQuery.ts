@@ -5,11 +5,14 @@ import {
   useInfiniteQuery,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { MINUTE_MS, queryClient } from '@/config/queryClient';
+import type { PageSource } from '@/components/ui/PagedList';
+import { queryClient, SEARCH_QUERY } from '@/config/queryClient';
 import type { ApiFailure } from '@/services/api/failure';
 import type { PageRequest } from '@/services/api/paging';
+
+import { useOnline } from './useOnline';
 
 interface PagedOptions<Item> {
   queryKey: QueryKey;
@@ -20,20 +23,16 @@ interface PagedOptions<Item> {
   watched?: boolean;
 }
 
-export interface Paged<Item> {
-  /** Undefined until something has loaded. A failed refetch keeps the items. */
-  items: Item[] | undefined;
-  failure: ApiFailure | null;
+/** It is also the `source` of a PagedList. */
+export interface Paged<Item> extends Required<PageSource> {
+  /** A failed refetch keeps the items. */
+  items: Item[];
   /** The items are the previous key's, shown until this key's arrive. */
   outdated: boolean;
-  fetching: boolean;
-  loadingMore: boolean;
-  hasMore: boolean;
-  loadMore(): void;
-  /** True only during `refresh`, for the pull-down spinner. */
-  refreshing: boolean;
-  /** Starts again from the first page. */
-  refresh(): Promise<void>;
+  /** Null when the cause is the connection, which the banner and `isPaused` already tell. */
+  error: ApiFailure | null;
+  /** Starts again from the first page, and says whether that worked. */
+  refetch(): Promise<boolean>;
 }
 
 /** A row whose sort value changes between two pages comes twice; the first is kept. */
@@ -44,38 +43,37 @@ function distinctItems<Item extends { id: string }>(pages: Page<Item>[]): Item[]
 
 export function usePagedQuery<Item extends { id: string }>(options: PagedOptions<Item>): Paged<Item> {
   const { queryKey, fetchPage, transient = false, watched = true } = options;
-  const [refreshing, setRefreshing] = useState(false);
+  const online = useOnline();
   const paging = infiniteQueryOptions({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam ?? undefined, signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    meta: { transient },
-    ...(transient && { gcTime: MINUTE_MS }),
+    ...(transient && SEARCH_QUERY),
   });
   const query = useInfiniteQuery({ ...paging, placeholderData: keepPreviousData, subscribed: watched });
   const pages = query.data?.pages;
-  const items = useMemo(() => pages && distinctItems(pages), [pages]);
+  const items = useMemo(() => distinctItems(pages ?? []), [pages]);
 
-  const refresh = async (): Promise<void> => {
-    setRefreshing(true);
-    await queryClient.cancelQueries({ queryKey, exact: true });
-    // Asking for one page leaves the old ones in place should the request fail.
-    await queryClient.prefetchInfiniteQuery({ ...paging, pages: 1, staleTime: 0 });
-    setRefreshing(false);
-  };
+  const cutOff = query.error?.kind === 'offline';
 
   return {
     items,
-    failure: query.error,
     outdated: query.isPlaceholderData,
-    fetching: query.isFetching,
-    loadingMore: query.isFetchingNextPage,
-    hasMore: query.hasNextPage,
-    loadMore: () => {
-      if (query.hasNextPage && !query.isPlaceholderData) void query.fetchNextPage({ cancelRefetch: false });
+    isPending: pages === undefined,
+    isFetching: query.isFetching,
+    isPaused: !online,
+    error: cutOff ? null : query.error,
+    hasNextPage: query.hasNextPage && !query.isPlaceholderData,
+    isFetchNextPageError: query.isFetchNextPageError && !cutOff,
+    fetchNextPage: () => online && query.fetchNextPage({ cancelRefetch: false }),
+    async refetch() {
+      await queryClient.cancelQueries({ queryKey, exact: true });
+      // Asking for one page leaves the old ones in place should the request fail.
+      return queryClient.fetchInfiniteQuery({ ...paging, pages: 1, staleTime: 0 }).then(
+        () => true,
+        () => false,
+      );
     },
-    refreshing,
-    refresh,
   };
 }

@@ -23,7 +23,7 @@ export interface RecordList<Row> extends Paged<Row>, ChoicesHandle {
   params: ListParams;
   /** Whether a search or a filter narrows the list. */
   narrowed: boolean;
-  /** Records that have come to belong here and are held back until `refresh`, so that no row moves. */
+  /** Records that have come to belong here and are held back until `refetch`, so that no row moves. */
   arrivals: number;
 }
 
@@ -61,13 +61,13 @@ export function useRecordList<Row extends { id: string }>(
       change.subjectType === 'order' && change.row !== undefined && isOverdue(change.row, today);
     const fits = fitsChoices(row, choices, timeZone) && (overdue || !choices.overdue);
     if (!fits) return setHeld((now) => ({ ...now, ids: now.ids.filter((id) => id !== row.id) }));
-    if (!paged.items?.length || paged.outdated) return refreshQueries(queryKey);
+    if (paged.items.length === 0 || paged.outdated) return refreshQueries(queryKey);
 
     // Any other record that is not among the loaded rows is simply further down the list.
     const changedStatusGroup =
       from !== null && choices.statuses.length > 0 && !choices.statuses.includes(from);
     const isNewHere =
-      from === null || (from !== to && to === 'submitted') || changedStatusGroup || !paged.hasMore;
+      from === null || (from !== to && to === 'submitted') || changedStatusGroup || !paged.hasNextPage;
     if (isNewHere && !paged.items.some(({ id }) => id === row.id)) {
       setHeld((now) => ({ ...now, ids: [...new Set([...now.ids, row.id])] }));
     }
@@ -76,7 +76,7 @@ export function useRecordList<Row extends { id: string }>(
   useServerEvent('record:changed', onChange);
 
   const items = useMemo(
-    () => (held.ids.length === 0 ? paged.items : paged.items?.filter(({ id }) => !held.ids.includes(id))),
+    () => (held.ids.length === 0 ? paged.items : paged.items.filter(({ id }) => !held.ids.includes(id))),
     [paged.items, held.ids],
   );
 
@@ -88,10 +88,11 @@ export function useRecordList<Row extends { id: string }>(
     items,
     narrowed: Object.keys(params).some((param) => param !== 'sort'),
     arrivals: held.ids.length,
-    async refresh() {
-      const shown = held.ids;
-      await paged.refresh();
-      setHeld((now) => ({ ...now, ids: now.ids.filter((id) => !shown.includes(id)) }));
+    async refetch() {
+      const expected = held.ids;
+      const loaded = await paged.refetch();
+      if (loaded) setHeld((now) => ({ ...now, ids: now.ids.filter((id) => !expected.includes(id)) }));
+      return loaded;
     },
   };
 }

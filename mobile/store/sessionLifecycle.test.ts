@@ -15,11 +15,10 @@ import { changesWritten } from './persistence';
 import { signOut } from './sessionLifecycle';
 
 const RAVI = { ...ASHA, id: 'admin-ravi', name: 'Ravi Shah' };
-const PATIENCE = { timeout: 20_000 };
 const state = () => appStore.getState();
 const everythingStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-const connected = () => waitFor(() => expect(isSocketConnected()).toBe(true), PATIENCE);
+const connected = () => waitFor(() => expect(isSocketConnected()).toBe(true));
 
 async function saveDraft(name: string, value: unknown) {
   appStore.dispatch(draftSaved({ name, value }));
@@ -83,7 +82,7 @@ describe('the offline cache', () => {
       const text = await AsyncStorage.getItem(`rqa/${ASHA.id}/cache`);
       expect(text).not.toBeNull();
       return text!;
-    }, PATIENCE);
+    });
 
   test("holds first pages and the latest details, within Android's limit for one entry", async () => {
     await signInAs();
@@ -115,7 +114,7 @@ describe('the offline cache', () => {
     httpStandIn.on('GET /me', () => refusal(403, 'disabled'));
     socketStandIn.drop();
 
-    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]), PATIENCE);
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
     expect(state().session).toMatchObject({ admin: null, cause: 'disabled' });
     expect(queryClient.getQueryCache().getAll()).toEqual([]);
   });
@@ -130,7 +129,7 @@ describe('the offline cache', () => {
 
     socketStandIn.drop();
 
-    await waitFor(() => expect(state().session.admin?.role).toBe('admin'), PATIENCE);
+    await waitFor(() => expect(state().session.admin?.role).toBe('admin'));
     expect(queryClient.getQueryData(cacheKeys.staff.every)).toBeUndefined();
   });
 });

@@ -1,0 +1,26 @@
+import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
+
+export function quotationRowSample(number: number, fields: Partial<QuotationSummary> = {}): QuotationSummary {
+  return {
+    id: `quotation-${number}`,
+    ref: `Q-2027-${String(number).padStart(5, '0')}`,
+    storeId: 'store-1',
+    storeName: 'Zaveri Bazaar',
+    storeCode: 'S01',
+    customerLabel: 'Meera Iyer',
+    type: 'jewellery',
+    requestedDate: '2027-03-31',
+    currency: 'INR',
+    total: '125000.50',
+    status: 'submitted',
+    currentRevision: 1,
+    reviewer: null,
+    resubmitted: false,
+    waitingSince: number,
+    threadId: `thread-${number}`,
+    unreadCount: 0,
+    createdAt: number,
+    updatedAt: number,
+    ...fields,
+  };
+}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { ToastHost } from '@/components/shell/ToastHost';
 import { queryClient } from '@/config/queryClient';
 import { appStore } from '@/store/appStore';
 
@@ -10,7 +11,10 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
   return (
     <StoreProvider store={appStore}>
       <QueryClientProvider client={queryClient}>
-        <SafeAreaProvider>{children}</SafeAreaProvider>
+        <SafeAreaProvider>
+          {children}
+          <ToastHost />
+        </SafeAreaProvider>
       </QueryClientProvider>
     </StoreProvider>
   );

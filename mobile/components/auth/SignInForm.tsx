@@ -1,0 +1,132 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { codeRequestBody } from '@rqa/domain/schemas/auth';
+import { WORDING } from '@rqa/domain/wording';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { GemMark } from '@/components/ui/GemMark';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { TextField } from '@/components/ui/TextField';
+import { size, space } from '@/constants/theme';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { signInProblem, useCodeRequest, type CodeRequest } from '@/hooks/useSignIn';
+import { isAddressASetting, serverAddress } from '@/services/serverAddress';
+import { readTypedAddress } from '@/services/typedAddress';
+
+import { CodeSheet } from './CodeSheet';
+
+const signInFields = codeRequestBody.extend({
+  address: z
+    .string()
+    .transform(readTypedAddress)
+    .pipe(z.string('Enter an address such as quotes.company.com'))
+    .optional(),
+});
+
+const ADVICE: Record<string, string> = {
+  [WORDING.accessDisabled]: 'A super admin can turn your account back on.',
+  [WORDING.unknownAdmin]: 'Check the address, or ask a super admin to invite you.',
+};
+
+export function SignInForm(): ReactElement {
+  const cause = useAppSelector(({ session }) => session.cause);
+  const request = useCodeRequest();
+  const [sent, setSent] = useState<CodeRequest | null>(null);
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const asksAddress = isAddressASetting();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(signInFields),
+    defaultValues: { email: '', address: asksAddress ? serverAddress() : undefined },
+  });
+
+  const submit = handleSubmit((fields) => {
+    if (request.isPending) return;
+    request.mutate(fields, {
+      onSuccess() {
+        setSent(fields);
+        setSheetOpen(true);
+      },
+    });
+  });
+  const lastEnding = request.isIdle ? cause : null;
+  const problem = request.error
+    ? signInProblem(request.error)
+    : lastEnding === 'disabled' && WORDING.accessDisabled;
+
+  return (
+    <ScrollScreen background="card" contentStyle={styles.page}>
+      <Row>
+        <GemMark size={32} />
+        <AppText variant="barTitle">Quotation Admin</AppText>
+      </Row>
+      <View style={styles.words}>
+        <AppText variant="hero" heading={1}>
+          Welcome back
+        </AppText>
+        <AppText tone="muted">Enter your company address, and we will send you a six-digit code.</AppText>
+      </View>
+      {problem ? <Notice kind="danger" title={problem} message={ADVICE[problem]} /> : null}
+      {lastEnding === 'expired' && (
+        <Notice title="Your sign-in has ended" message="Your drafts and unsent messages are kept." />
+      )}
+      {asksAddress && (
+        <Controller
+          control={control}
+          name="address"
+          render={({ field: { onChange, ...field }, fieldState }) => (
+            <TextField
+              {...field}
+              {...VERBATIM}
+              label="Server address"
+              placeholder="quotes.company.com"
+              inputMode="url"
+              error={fieldState.error?.message}
+              onChangeText={onChange}
+            />
+          )}
+        />
+      )}
+      <Controller
+        control={control}
+        name="email"
+        render={({ field: { onChange, ...field }, fieldState }) => (
+          <TextField
+            {...field}
+            {...VERBATIM}
+            label="Work e-mail"
+            placeholder="name@company.com"
+            inputMode="email"
+            autoComplete="email"
+            enterKeyHint="send"
+            error={fieldState.error?.message}
+            onChangeText={onChange}
+            onSubmitEditing={() => void submit()}
+          />
+        )}
+      />
+      <Button label="Send code" busy={request.isPending} onPress={submit} style={styles.submit} />
+      {sent && (
+        <CodeSheet
+          key={request.submittedAt}
+          visible={sheetOpen}
+          request={sent}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const VERBATIM = { large: true, autoCapitalize: 'none', autoCorrect: false } as const;
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xl, gap: space.xl },
+  words: { gap: space.sm },
+  submit: { minHeight: size.largeInput },
+});

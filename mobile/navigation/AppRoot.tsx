@@ -1,0 +1,38 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+
+import { useAppSelector } from '@/hooks/useAppStore';
+import { startSession } from '@/store/sessionLifecycle';
+
+import { CrashBoundary } from './CrashBoundary';
+import { late } from './late';
+import { Providers } from './Providers';
+import { SignedInApp } from './SignedInApp';
+import { forgetStartingLink } from './startingLink';
+
+const SignIn = late('SignInRoute');
+
+function SessionGate(): ReactElement | null {
+  const starting = useAppSelector(({ session }) => session.starting);
+  const adminId = useAppSelector(({ session }) => session.admin?.id);
+  const choseToLeave = useAppSelector(({ session }) => session.cause === 'chosen');
+  useEffect(startSession, []);
+  // After a forced sign-out the admin returns to where they were; after a chosen one, to the start.
+  useEffect(() => {
+    if (choseToLeave) forgetStartingLink();
+  }, [choseToLeave]);
+
+  if (starting) return null;
+  return adminId ? <SignedInApp key={adminId} /> : <SignIn />;
+}
+
+export function AppRoot(): ReactElement {
+  return (
+    <Providers>
+      <StatusBar style="dark" />
+      <CrashBoundary>
+        <SessionGate />
+      </CrashBoundary>
+    </Providers>
+  );
+}

@@ -1,0 +1,5 @@
+// Everything that the first screen does not need. It is one chunk on purpose: Expo moves whatever two
+// late chunks share, such as zod, into a script that loads before the first paint.
+export { SignInRoute } from '@/app/auth/SignInRoute';
+export { QuotationFiltersRoute } from '@/app/quotations/QuotationFiltersRoute';
+export { SettingsRoute } from '@/app/settings/SettingsRoute';

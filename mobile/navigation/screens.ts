@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+import { QuotationsRoute } from '@/app/quotations/QuotationsRoute';
+
+import { late } from './late';
+import type { StackName, StackProps, TabName, TabProps } from './routes';
+
+/** In the tab bar's order; the first is home. Only a screen on which the app starts is imported directly. */
+export const TAB_SCREENS: { [Name in TabName]?: ComponentType<TabProps<Name>> } = {
+  Quotations: QuotationsRoute,
+};
+
+export const STACK_SCREENS: { [Name in StackName]?: ComponentType<StackProps<Name>> } = {
+  QuotationFilters: late('QuotationFiltersRoute'),
+  Settings: late('SettingsRoute'),
+};

@@ -1,0 +1,76 @@
+import {
+  blockServer,
+  expectAccessible,
+  expectStored,
+  goOffline,
+  goOnline,
+  offlineBanner,
+  openLive,
+} from './support/browser.ts';
+import { expect, test } from './support/fixtures.ts';
+import { expectQuotations, quotationRow } from './support/lists.ts';
+
+const LIST = '/app/quotations';
+
+test('offline, the rows stay and other screens open; what was missed comes with the connection', async ({
+  app,
+  company,
+}) => {
+  const first = await company.submit();
+  await openLive(app, LIST);
+  await goOffline(app);
+  await company.decide(first.id, 'approve');
+  const second = await company.submit();
+
+  await expectQuotations(app, [first]);
+  await expect(quotationRow(app, first)).toContainText('Submitted');
+  await expectAccessible(app);
+  await app.getByRole('button', { name: 'Filters' }).tap();
+  await app.getByRole('button', { name: 'Cancel' }).tap();
+  await app.getByRole('radio', { name: /^Approved/ }).tap();
+  await expect(app.getByText('This will load when the connection is back.')).toBeVisible();
+
+  await goOnline(app);
+  await expectQuotations(app, [first]);
+  await app.getByRole('radio', { name: 'All, 2' }).tap();
+  await expectQuotations(app, [second, first]);
+});
+
+test('a cold start with no server shows the saved list, twice over, and recovers by itself', async ({
+  app,
+  company,
+}) => {
+  const first = await company.submit();
+  await app.goto(LIST);
+  await expectStored(app, first.ref);
+  const unblock = await blockServer(app);
+  const second = await company.submit();
+
+  for (let start = 0; start < 2; start++) {
+    await app.reload();
+    await expect(offlineBanner(app)).toBeVisible();
+    await expectQuotations(app, [first]);
+    await app.waitForRequest('**/health');
+  }
+
+  unblock();
+  await expect(offlineBanner(app)).toBeHidden();
+  await expectQuotations(app, [second, first]);
+});
+
+test('a server restart shows as Offline, and live updates resume after it', async ({
+  app,
+  company,
+  server,
+}) => {
+  const quotation = await company.submit();
+  await openLive(app, LIST);
+
+  await server.stop();
+  await expect(offlineBanner(app)).toBeVisible();
+  await server.start();
+  await expect(offlineBanner(app)).toBeHidden();
+
+  await company.decide(quotation.id, 'reject');
+  await expect(quotationRow(app, quotation)).toContainText('Rejected');
+});

@@ -11,7 +11,8 @@ interface ChipProps {
   /** A button acts; a radio is one of several; a checkbox is any of several. */
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
-  count?: number;
+  /** As text where it is not exact, such as "99+". */
+  count?: number | string;
   icon?: IconName;
   /** The sky look with a cross, for a filter that a press takes away. */
   removable?: boolean;

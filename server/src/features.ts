@@ -2,8 +2,12 @@ import { auditRoutes } from './audit/routes.ts';
 import { forgetOldCodes } from './auth/codes.ts';
 import { authRoutes } from './auth/routes.ts';
 import { forgetOldSignIns } from './auth/sign-ins.ts';
+import { chatEvents } from './chat/events.ts';
+import { chatRoutes } from './chat/routes.ts';
 import type { Chore } from './core/chores.ts';
 import { forgetOldAnswers } from './core/kept-answers.ts';
+import { forgetPartialUploads } from './files/disk.ts';
+import { fileRoutes } from './files/routes.ts';
 import type { Router } from './http/router.ts';
 import { keyRoutes } from './keys/routes.ts';
 import { partnerQuotationRoutes } from './quotations/partner-routes.ts';
@@ -18,9 +22,17 @@ export const ROUTES: ((router: Router) => void | Promise<void>)[] = [
   keyRoutes,
   quotationRoutes,
   partnerQuotationRoutes,
+  chatRoutes,
+  fileRoutes,
   auditRoutes,
 ];
 
-export const SOCKET_EVENTS: SocketEvent[] = [];
+export const SOCKET_EVENTS: SocketEvent[] = chatEvents;
 
-export const CHORES: Chore[] = [remindOfWaiting, forgetOldAnswers, forgetOldCodes, forgetOldSignIns];
+export const CHORES: Chore[] = [
+  remindOfWaiting,
+  forgetOldAnswers,
+  forgetOldCodes,
+  forgetOldSignIns,
+  forgetPartialUploads,
+];

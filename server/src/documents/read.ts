@@ -1,5 +1,6 @@
 import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import type { Context } from '../core/context.ts';
+import { urlOfFile } from '../files/access.ts';
 
 /** Oldest first. */
 export async function documentsOf({ db }: Context, quotationId: string): Promise<QuoteDocument[]> {
@@ -12,5 +13,5 @@ export async function documentsOf({ db }: Context, quotationId: string): Promise
     .orderBy('uploadedAt')
     .orderBy('documents.id')
     .execute();
-  return rows.map(({ fileId, ...document }) => ({ ...document, fileUrl: `/files/${fileId}` }));
+  return rows.map(({ fileId, ...document }) => ({ ...document, fileUrl: urlOfFile(fileId) }));
 }

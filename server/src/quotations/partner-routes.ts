@@ -1,4 +1,5 @@
 import { idParams, pageOf } from '@rqa/domain/schemas/common';
+import { newDocumentBody, quoteDocument } from '@rqa/domain/schemas/files';
 import {
   partnerQuotation,
   partnerQuotationSummary,
@@ -6,6 +7,7 @@ import {
   resubmissionBody,
   submissionBody,
 } from '@rqa/domain/schemas/quotations';
+import { attachDocument } from '../documents/attach.ts';
 import type { Router } from '../http/router.ts';
 import { readQuotation } from './detail.ts';
 import { listQuotations } from './list.ts';
@@ -43,5 +45,14 @@ export function partnerQuotationRoutes(router: Router): void {
     body: resubmissionBody,
     answer: partnerQuotation,
     handle: (call, { params, body }) => resubmitQuotation(call, params.id, body),
+  });
+
+  router.post('/partner/quotations/:id/documents', {
+    summary: 'Attach an uploaded file to a quotation',
+    access: 'store',
+    params: idParams,
+    body: newDocumentBody,
+    answer: quoteDocument,
+    handle: (call, { params, body }) => attachDocument(call, params.id, body),
   });
 }

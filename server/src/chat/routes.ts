@@ -1,0 +1,57 @@
+import {
+  message,
+  messageQuery,
+  newMessageBody,
+  partnerThread,
+  readMarkBody,
+  thread,
+} from '@rqa/domain/schemas/chat';
+import { idParams, pageOf, pageQuery } from '@rqa/domain/schemas/common';
+import type { Router } from '../http/router.ts';
+import { listMessages, sendMessage } from './messages.ts';
+import { listOwnThreads, markThreadRead, readThread } from './threads.ts';
+
+export function chatRoutes(router: Router): void {
+  router.get('/threads/:id', {
+    summary: 'Read a thread, with how far the admin has read it',
+    access: 'admin_or_partner',
+    params: idParams,
+    answer: thread,
+    handle: (call, { params }) => readThread(call, params.id),
+  });
+
+  router.post('/threads/:id/read', {
+    summary: 'Mark a thread as read up to a message',
+    access: 'admin',
+    params: idParams,
+    body: readMarkBody,
+    answer: thread,
+    handle: (call, { params, body }) => markThreadRead(call, params.id, body.seq),
+  });
+
+  router.get('/threads/:id/messages', {
+    summary: "List or search a thread's messages: newest first, or with afterSeq oldest first",
+    access: 'admin_or_partner',
+    params: idParams,
+    query: messageQuery,
+    answer: pageOf(message),
+    handle: (call, { params, query }) => listMessages(call, params.id, query),
+  });
+
+  router.post('/threads/:id/messages', {
+    summary: 'Send a message; a repeated clientId answers with the stored one',
+    access: 'admin_or_partner',
+    params: idParams,
+    body: newMessageBody,
+    answer: message,
+    handle: (call, { params, body }) => sendMessage(call, { ...body, threadId: params.id }),
+  });
+
+  router.get('/partner/threads', {
+    summary: "List the store's or unit's own threads",
+    access: 'partner',
+    query: pageQuery,
+    answer: pageOf(partnerThread),
+    handle: (call, { query }) => listOwnThreads(call, query),
+  });
+}

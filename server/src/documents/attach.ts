@@ -1,0 +1,53 @@
+import { acceptsDocuments, DOCUMENT_KIND_LABELS } from '@rqa/domain/documents';
+import { QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
+import type { NewDocumentBody, QuoteDocument } from '@rqa/domain/schemas/files';
+import { reportChange } from '../core/changes.ts';
+import type { PartnerCaller } from '../core/caller.ts';
+import type { Call } from '../core/context.ts';
+import { refuseIf } from '../core/errors.ts';
+import { newId } from '../core/ids.ts';
+import { holdRecord } from '../core/records.ts';
+import { write } from '../core/write.ts';
+import { usableFileAt } from '../files/access.ts';
+import { maySeeQuotation, readSummary } from '../quotations/detail.ts';
+import { listRowOf } from '../quotations/summaries.ts';
+
+/** The quotation's `updatedAt` stays as it is, so an upload never spoils a decision that an admin is making. */
+export function attachDocument(
+  call: Call<PartnerCaller>,
+  quotationId: string,
+  { kind, fileUrl }: NewDocumentBody,
+): Promise<QuoteDocument> {
+  return write(call, async (tx) => {
+    const { status } = await holdRecord(tx, 'quotations', quotationId, {
+      visible: (row) => maySeeQuotation(tx.caller, row),
+    });
+    if (!acceptsDocuments(status)) {
+      refuseIf(`Cannot add a document to this quotation: its status is ${QUOTE_STATUS_LABELS[status]}`);
+    }
+    const { id: fileId, name, mime, sizeBytes } = await usableFileAt(tx, fileUrl);
+
+    const document = {
+      id: newId(),
+      quotationId,
+      kind,
+      state: 'pending',
+      rejectReason: null,
+      uploadedAt: tx.now(),
+      updatedAt: tx.now(),
+    } as const;
+    await tx.db
+      .insertInto('documents')
+      .values({ ...document, fileId })
+      .execute();
+    await reportChange(tx, {
+      subjectType: 'quotation',
+      row: listRowOf(await readSummary(tx, quotationId)),
+      action: 'document.upload',
+      from: status,
+      audited: { from: null, to: document.state },
+      note: `${DOCUMENT_KIND_LABELS[kind]}: ${name}`,
+    });
+    return { ...document, fileUrl, name, mime, sizeBytes };
+  });
+}

@@ -1,0 +1,65 @@
+import { open } from 'node:fs/promises';
+import multipart from '@fastify/multipart';
+import { idParams } from '@rqa/domain/schemas/common';
+import { signedLink, storedFile } from '@rqa/domain/schemas/files';
+import contentDisposition from 'content-disposition';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import type { Context } from '../core/context.ts';
+import type { Router } from '../http/router.ts';
+import { usableFile, type FileRecord } from './access.ts';
+import { downloadName } from './content.ts';
+import { pathOfFile } from './disk.ts';
+import { fileOfLink, signLink } from './links.ts';
+import { FORM_LIMITS, receiveUpload } from './multipart.ts';
+
+/** Nothing in a file may run. `sandbox`, or no `object-src`, would also stop browsers' own PDF viewers. */
+const FILE_POLICY =
+  "default-src 'none'; img-src 'self'; object-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'self'";
+
+async function sendContent(context: Context, file: FileRecord, reply: FastifyReply): Promise<FastifyReply> {
+  const content = await open(pathOfFile(context, file.id));
+  return reply
+    .headers({
+      'content-type': file.mime,
+      'content-length': file.sizeBytes,
+      'content-disposition': contentDisposition(downloadName(file), { type: 'inline' }),
+      'content-security-policy': FILE_POLICY,
+    })
+    .send(content.createReadStream());
+}
+
+export async function fileRoutes(router: Router): Promise<void> {
+  await router.app.register(multipart, { limits: FORM_LIMITS });
+
+  router.post('/files', {
+    summary: 'Upload an image or PDF, as the multipart field "file"',
+    access: 'admin_or_partner',
+    answer: storedFile,
+    handle: (call, { request }) => receiveUpload(call, request),
+  });
+
+  router.get('/files/:id', {
+    summary: 'Download a file',
+    access: 'admin_or_partner',
+    params: idParams,
+    handle: async (call, { params, reply }) => sendContent(call, await usableFile(call, params.id), reply),
+  });
+
+  router.get('/files/:id/link', {
+    summary: 'Get a link that opens the file with no token, for five minutes',
+    access: 'admin_or_partner',
+    params: idParams,
+    answer: signedLink,
+    handle: (call, { params }) => signLink(call, params.id),
+  });
+
+  router.get('/files/:id/content', {
+    summary: 'Open a file by its signed link',
+    access: 'public',
+    params: idParams,
+    query: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+    handle: async (call, { params, query, reply }) =>
+      sendContent(call, await fileOfLink(call, params.id, query), reply),
+  });
+}

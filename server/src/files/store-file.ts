@@ -1,0 +1,33 @@
+import { rm } from 'node:fs/promises';
+import type { StoredFile } from '@rqa/domain/schemas/files';
+import type { Call } from '../core/context.ts';
+import { newId, sha256 } from '../core/ids.ts';
+import { write } from '../core/write.ts';
+import { isDiskFull } from '../db/faults.ts';
+import { urlOfFile } from './access.ts';
+import { pathOfFile, writeToDisk, type Content } from './disk.ts';
+
+/** The content is on disk before its record is committed, so no record ever names a missing file. */
+export async function storeFile(call: Call, name: string, content: Content): Promise<StoredFile> {
+  const { caller } = call;
+  const id = newId();
+  const { digest, ...facts } = await writeToDisk(call, id, content);
+  const discard = (): Promise<void> => rm(pathOfFile(call, id), { force: true });
+
+  // An Idempotency-Key counts only for the same body, which here is the file.
+  const retryKey = call.retryKey && sha256(JSON.stringify([call.retryKey, name, digest]));
+  const stored = await write({ ...call, retryKey }, async ({ db, now }) => {
+    const partyId = caller.kind === 'admin' ? null : caller.partyId;
+    await db
+      .insertInto('files')
+      .values({ id, name, ...facts, uploaderId: caller.id, partyId, createdAt: now() })
+      .execute();
+    return { url: urlOfFile(id), name, ...facts };
+  }).catch(async (error: unknown) => {
+    // After any other fault, such as a lost connection, the commit may have happened.
+    if (isDiskFull(error)) await discard();
+    throw error;
+  });
+  if (stored.url !== urlOfFile(id)) await discard();
+  return stored;
+}

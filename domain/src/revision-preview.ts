@@ -20,7 +20,8 @@ import {
 import { type BaseRevision, type RevisionEdits, type RevisionValues, valuesFor } from './revision-edits.ts';
 import { counted } from './text.ts';
 
-export type Preview = Checked<RevisionContent & { difference: RevisionDifference }>;
+export type PreviewedRevision = RevisionContent & { difference: RevisionDifference };
+export type Preview = Checked<PreviewedRevision>;
 
 /** Problems name lines by their place among those sent; the form counts removed lines too. */
 export function toFormPaths(fields: FieldProblems, values: RevisionValues): FieldProblems {
@@ -73,7 +74,6 @@ export function alreadySent(
 
 export interface Surprise {
   line: KeyedLine;
-  before: KeyedLine | null;
   kind: 'zero_price' | 'tenfold_price' | 'tenfold_quantity';
 }
 
@@ -91,7 +91,7 @@ export function surprisesIn({ added, changed }: RevisionDifference): Surprise[] 
       before && isTenfold(before.unitPrice, after.unitPrice) && 'tenfold_price',
       before && isTenfold(before.quantity, after.quantity) && 'tenfold_quantity',
     ];
-    return kinds.flatMap((kind) => (kind ? [{ line: after, before, kind }] : []));
+    return kinds.flatMap((kind) => (kind ? [{ line: after, kind }] : []));
   });
 }
 

@@ -3,3 +3,6 @@
 export { SignInRoute } from '@/app/auth/SignInRoute';
 export { QuotationFiltersRoute } from '@/app/quotations/QuotationFiltersRoute';
 export { SettingsRoute } from '@/app/settings/SettingsRoute';
+export { QuotationRoute } from '@/app/quotations/QuotationRoute';
+export { ReviseRoute } from '@/app/quotations/ReviseRoute';
+export { CompareRoute } from '@/app/quotations/CompareRoute';

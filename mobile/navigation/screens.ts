@@ -12,5 +12,8 @@ export const TAB_SCREENS: { [Name in TabName]?: ComponentType<TabProps<Name>> } 
 
 export const STACK_SCREENS: { [Name in StackName]?: ComponentType<StackProps<Name>> } = {
   QuotationFilters: late('QuotationFiltersRoute'),
+  Quotation: late('QuotationRoute'),
+  Revise: late('ReviseRoute'),
+  Compare: late('CompareRoute'),
   Settings: late('SettingsRoute'),
 };

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { QuotationLoader } from '@/components/review/QuotationLoader';
+import { QuotationReview } from '@/components/review/QuotationReview';
+import type { StackProps } from '@/navigation/routes';
+
+export function QuotationRoute({ route: { params } }: StackProps<'Quotation'>): ReactElement {
+  return (
+    <QuotationLoader key={params.id} id={params.id} title="Quotation details">
+      {(quotation) => <QuotationReview quotation={quotation} />}
+    </QuotationLoader>
+  );
+}

@@ -1,0 +1,63 @@
+import { showDate } from '@rqa/domain/calendar';
+import { showMoney } from '@rqa/domain/money';
+import { counted } from '@rqa/domain/text';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { FactRow } from '@/components/ui/FactRow';
+import { Hairline } from '@/components/ui/Hairline';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDecision } from '@/hooks/useQuotationReview';
+import { useRevisionDraft } from '@/hooks/useRevisionDraft';
+import { approveQuotation } from '@/services/api/quotations';
+
+import { useDecisionSheet, type DecisionSheetProps } from './useDecisionSheet';
+
+export function ApproveSheet(props: DecisionSheetProps): ReactElement {
+  const { id, updatedAt, unreadCount } = props.quotation;
+  const draft = useRevisionDraft(props.quotation);
+  const approval = useDecision(id, approveQuotation, draft.discard);
+  const { seen, problem, confirm } = useDecisionSheet(props, approval);
+
+  return (
+    <Sheet
+      visible
+      title={`Approve ${seen.ref}?`}
+      onClose={props.onClose}
+      footer={
+        <>
+          {problem}
+          <Button
+            label="Confirm approval"
+            variant="approve"
+            {...confirm}
+            onPress={() => void approval.run({ updatedAt })}
+          />
+        </>
+      }
+    >
+      <AppText tone="secondary" numberOfLines={3}>
+        {seen.customerLabel} · {seen.storeName}
+      </AppText>
+      <FactRow
+        label="Version"
+        value={`Revision ${seen.currentRevision}, ${counted(seen.lines.length, 'line')}`}
+      />
+      <FactRow label="Requested date" value={showDate(seen.requestedDate)} />
+      <Hairline />
+      <FactRow label="Total" value={showMoney(seen.total, seen.currency)} total />
+      {unreadCount > 0 && (
+        <Notice
+          kind="warning"
+          icon="chatbubbles-outline"
+          message={`${counted(unreadCount, 'unread message')} in the chat.`}
+        />
+      )}
+      {draft.value && (
+        <Notice kind="warning" message="Your unsent edits are not part of this, and will be discarded." />
+      )}
+    </Sheet>
+  );
+}

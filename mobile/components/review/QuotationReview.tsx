@@ -1,0 +1,88 @@
+import { awaitsDecision } from '@rqa/domain/quotation-flow';
+import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+
+import { AuditTimeline } from '@/components/records/AuditTimeline';
+import { StackHeader } from '@/components/shell/StackHeader';
+import { Notice } from '@/components/ui/Notice';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useOpening, useQuotation } from '@/hooks/useQuotationReview';
+import { useSignedInAdmin } from '@/hooks/useSession';
+import { decisionOn } from '@/utils/quotationFacts';
+
+import { ApproveSheet } from './ApproveSheet';
+import { DecisionBar } from './DecisionBar';
+import { DraftNotice } from './DraftNotice';
+import { NextBar } from './NextBar';
+import { OutcomeCard } from './OutcomeCard';
+import { PricedLines } from './PricedLines';
+import { QuotationOverview } from './QuotationOverview';
+import { RejectSheet } from './RejectSheet';
+import { ResubmissionChanges } from './ResubmissionChanges';
+import { RevisionHistory } from './RevisionHistory';
+import { SharePdfButton } from './SharePdfButton';
+
+export function QuotationReview({ quotation }: { quotation: QuotationDetail }): ReactElement {
+  const { id, status } = quotation;
+  const { refetch, error } = useQuotation(id);
+  const opening = useOpening(id, quotation);
+  const admin = useSignedInAdmin();
+  const decision = decisionOn(quotation);
+  const [sheet, setSheet] = useState<'approve' | 'reject' | null>(null);
+  // Read from the record, so that a sheet also closes when the decision's own reply was lost.
+  if (sheet && decision?.actorId === admin.id) setSheet(null);
+  const pastFirstPaint = useDeferredValue(true, false);
+
+  const loadProblem = (status === 'submitted' && opening.failure) || error;
+  const retry = (): void => void (status === 'submitted' ? opening.run() : refetch());
+  const sheetProps = { quotation, onClose: () => setSheet(null) };
+
+  return (
+    <>
+      <ScrollScreen
+        // A new revision starts again at the top, where its changes are.
+        key={quotation.currentRevision}
+        onRefresh={refetch}
+        header={
+          <StackHeader
+            title="Quotation details"
+            offlineDetail="Decisions need a connection"
+            actions={<SharePdfButton quotation={quotation} />}
+          />
+        }
+        footer={
+          <>
+            {loadProblem && !opening.unavailable && (
+              <Notice
+                kind="warning"
+                message={loadProblem.message}
+                action={{ label: 'Retry', onPress: retry }}
+              />
+            )}
+            {decision ? (
+              <NextBar quotation={quotation} decision={decision} />
+            ) : (
+              <DecisionBar quotation={quotation} onAsk={setSheet} />
+            )}
+          </>
+        }
+      >
+        <QuotationOverview quotation={quotation} />
+        {decision && <OutcomeCard quotation={quotation} decision={decision} />}
+        <DraftNotice quotation={quotation} />
+        {quotation.resubmitted && awaitsDecision(status) && <ResubmissionChanges quotation={quotation} />}
+        <PricedLines quotation={quotation} firstPaint={!pastFirstPaint} />
+        {pastFirstPaint && (
+          <>
+            <RevisionHistory quotation={quotation} />
+            <SectionHeading title="Timeline" />
+            <AuditTimeline events={quotation.timeline} />
+          </>
+        )}
+      </ScrollScreen>
+      {sheet === 'approve' && <ApproveSheet {...sheetProps} />}
+      {sheet === 'reject' && <RejectSheet {...sheetProps} />}
+    </>
+  );
+}

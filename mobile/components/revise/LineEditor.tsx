@@ -1,0 +1,154 @@
+import type { LineField } from '@rqa/domain/comparison';
+import { priceLine } from '@rqa/domain/lines';
+import { showMoney } from '@rqa/domain/money';
+import { retypedFields, toFormLine, type FormLine, type RevisionValues } from '@rqa/domain/revision-edits';
+import type { QuotationDetail, QuoteLine } from '@rqa/domain/schemas/quotations';
+import { useState, type ReactElement } from 'react';
+import { useWatch, type Control, type UseFormSetValue } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { OldAndNew } from '@/components/compare/OldAndNew';
+import { LineHeading } from '@/components/records/LineHeading';
+import { PastPricesSheet } from '@/components/review/PastPricesSheet';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { SideBySide } from '@/components/ui/SideBySide';
+import { color, space } from '@/constants/theme';
+import { lineDetailText } from '@/utils/lineText';
+
+import { LineInput } from './LineInput';
+
+const DETAIL_FIELDS = ['description', 'metal', 'stoneType', 'caratWeight'] as const;
+
+interface LineEditorProps {
+  control: Control<RevisionValues>;
+  setValue: UseFormSetValue<RevisionValues>;
+  index: number;
+  /** Undefined for a line that the admin added. */
+  original: QuoteLine | undefined;
+  quotation: QuotationDetail;
+}
+
+export function LineEditor({ control, setValue, index, original, quotation }: LineEditorProps): ReactElement {
+  const line = useWatch({ control, name: `lines.${index}` });
+  const number = index + 1;
+  const priced = priceLine(line, quotation);
+  const retyped = original ? retypedFields(line, toFormLine(original)) : [];
+  const [detailed, setDetailed] = useState(
+    !original || DETAIL_FIELDS.some((field) => retyped.includes(field)),
+  );
+  const [askingPrices, setAskingPrices] = useState(false);
+  const replace = (next: FormLine): void => setValue(`lines.${index}`, next);
+  const title = line.description || 'New line';
+
+  if (line.removed) {
+    return (
+      <Card style={styles.card}>
+        <LineHeading number={number} title={title} detail="Removed">
+          <Button
+            label="Restore"
+            accessibleName={`Restore line ${number}`}
+            variant="plain"
+            compact
+            onPress={() => replace({ ...line, removed: false })}
+          />
+        </LineHeading>
+      </Card>
+    );
+  }
+
+  const money = (amount: string): string => showMoney(amount, quotation.currency);
+  const input = (field: LineField): ReactElement => (
+    <LineInput
+      control={control}
+      index={index}
+      field={field}
+      problem={priced.ok ? undefined : priced.fields[field]}
+      original={original}
+      currency={quotation.currency}
+    />
+  );
+  const lineTotal = priced.ok ? money(priced.value.lineTotal) : '—';
+
+  return (
+    <Card
+      testID={`editor-line-${number}`}
+      style={[styles.card, (!original || retyped.length > 0) && styles.edited]}
+    >
+      <LineHeading
+        number={number}
+        title={title}
+        detail={
+          priced.ok
+            ? lineDetailText(priced.value, quotation)
+            : original && lineDetailText(original, quotation)
+        }
+      >
+        <IconButton
+          icon="remove-circle-outline"
+          label={`Remove line ${number}`}
+          onPress={() => replace({ ...line, removed: true })}
+        />
+      </LineHeading>
+      {!original && input('description')}
+      <SideBySide minWidth={120}>
+        {input('quantity')}
+        {input('unitPrice')}
+      </SideBySide>
+      {detailed && original && input('description')}
+      {detailed && (
+        <SideBySide minWidth={120}>
+          {input('metal')}
+          {input('stoneType')}
+        </SideBySide>
+      )}
+      {(detailed || quotation.type === 'raw_stone') && input('caratWeight')}
+      {original && money(original.lineTotal) !== lineTotal ? (
+        <OldAndNew label="Line total" before={money(original.lineTotal)} after={lineTotal} />
+      ) : (
+        <FactRow label="Line total" value={lineTotal} />
+      )}
+      {original && (
+        <Row style={styles.tools}>
+          <Button
+            label="Past prices"
+            accessibleName={`Past prices of line ${number}`}
+            variant="plain"
+            compact
+            onPress={() => setAskingPrices(true)}
+          />
+          {!detailed && (
+            <Button
+              label="Edit details"
+              accessibleName={`Edit details of line ${number}`}
+              variant="plain"
+              compact
+              onPress={() => setDetailed(true)}
+            />
+          )}
+          {retyped.length > 0 && (
+            <Button
+              label="Reset"
+              accessibleName={`Reset line ${number}`}
+              variant="plainDanger"
+              compact
+              onPress={() => replace(toFormLine(original))}
+            />
+          )}
+        </Row>
+      )}
+      {askingPrices && original && (
+        <PastPricesSheet quotation={quotation} line={original} onClose={() => setAskingPrices(false)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: space.gutter, paddingTop: space.sm },
+  edited: { borderColor: color.revise },
+  tools: { marginHorizontal: -space.sm, marginTop: -space.sm, marginBottom: -space.md },
+});

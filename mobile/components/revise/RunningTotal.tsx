@@ -1,0 +1,56 @@
+import { showChange, showMoney } from '@rqa/domain/money';
+import type { RevisionValues } from '@rqa/domain/revision-edits';
+import { sumUp } from '@rqa/domain/revision-preview';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconText } from '@/components/ui/IconText';
+import { Row } from '@/components/ui/Row';
+import { Touchable } from '@/components/ui/Touchable';
+
+import type { RevisionForm } from './useRevisionForm';
+
+interface RunningTotalProps {
+  editor: RevisionForm;
+  currency: string;
+  onShowChanges: () => void;
+  onProblemAt: (path: string) => void;
+}
+
+/** The new total and the changes in a few words, or the first thing that keeps them from being worked out. */
+export function RunningTotal({
+  editor,
+  currency,
+  onShowChanges,
+  onProblemAt,
+}: RunningTotalProps): ReactElement {
+  const preview = editor.previewOf(useWatch({ control: editor.form.control }) as RevisionValues);
+  const [path = '', problem] = preview.ok ? [] : (Object.entries(preview.fields)[0] ?? []);
+  const line = Number(path.split('.')[1]) + 1;
+  const change = preview.ok && preview.value.difference.total;
+
+  return (
+    <Touchable testID="running-total" onPress={preview.ok ? onShowChanges : () => onProblemAt(path)}>
+      <Row spread>
+        <AppText variant="cardTitle">New total</AppText>
+        <AppText variant="reference" tone="accent" figures>
+          {preview.ok ? showMoney(preview.value.total, currency) : '—'}
+        </AppText>
+      </Row>
+      <Row spread>
+        <IconText
+          icon={preview.ok ? 'git-compare-outline' : 'alert-circle-outline'}
+          tone={preview.ok ? 'accent' : 'reject'}
+        >
+          {preview.ok ? sumUp(preview.value.difference) : line ? `Line ${line} is not complete` : problem}
+        </IconText>
+        {change && change.direction !== 'same' && (
+          <AppText variant="meta" tone="revise" figures>
+            {showChange(change, currency)}
+          </AppText>
+        )}
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,14 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+// In points. iOS ignores the page's own @page rule.
+const A4 = { width: 595, height: 842, margins: { top: 45, right: 45, bottom: 45, left: 45 } };
+
+/** Makes a PDF of the page and offers it to the phone's share sheet. */
+export async function shareAsPdf(html: string, name: string): Promise<void> {
+  const { uri } = await printToFileAsync({ html, ...A4 });
+  const named = new File(Paths.cache, `${name}.pdf`);
+  await new File(uri).move(named, { overwrite: true });
+  await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
+}

@@ -59,7 +59,7 @@ test('an amount is echoed as understood, or refused at its field', async ({ app,
     ['1.250,50', '₹1,250.50'],
   ]) {
     await price(app, 1).fill(typed);
-    await expect(line).toContainText(`${understood} · was ₹1,25,000.50`);
+    await expect(line).toContainText(`${understood} was ₹1,25,000.50`);
   }
   await price(app, 1).fill('1,2345');
   await button(app, 'Send revision').tap();

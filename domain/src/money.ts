@@ -64,5 +64,6 @@ export function showChange({ amount, percent, direction }: AmountChange, currenc
   if (direction === 'same') return 'No change';
   const sign = direction === 'up' ? '+' : '−';
   const money = sign + showMoney(amount.replace('-', ''), currency);
-  return percent === null ? money : `${money} (${sign}${percent.replace('-', '')}%)`;
+  if (percent === null) return money;
+  return `${money} (${Number(percent) === 0 ? '<0.1' : sign + percent.replace('-', '')}%)`;
 }

@@ -113,6 +113,7 @@ test('changes, percentages and prices per carat are exact', () => {
   expect(showChange(changeBetween('200000.00', '190000.00'), 'INR')).toBe('−₹10,000.00 (−5.0%)');
   expect(showChange(changeBetween('0.00', '0.10'), 'INR')).toBe('+₹0.10');
   expect(showChange(changeBetween('5.00', '5'), 'INR')).toBe('No change');
+  expect(showChange(changeBetween('90000.00', '89999.00'), 'INR')).toBe('−₹1.00 (<0.1%)');
   expect(applyPercent('19.99', '-5')).toBe('18.99');
   expect(applyPercent('1.005', '10')).toBe('1.1055');
   expect(pricePerCarat({ lineTotal: '1000.00', caratWeight: '0.3' })).toBe('3333.33');

@@ -7,12 +7,13 @@ import { color, radius, space } from '@/constants/theme';
 interface LineHeadingProps {
   number: number;
   title: string;
+  titleLines?: number;
   detail?: string;
   /** After the title: an icon or buttons. */
   children?: ReactNode;
 }
 
-export function LineHeading({ number, title, detail, children }: LineHeadingProps): ReactElement {
+export function LineHeading({ number, title, titleLines, detail, children }: LineHeadingProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.tile}>
@@ -21,7 +22,9 @@ export function LineHeading({ number, title, detail, children }: LineHeadingProp
         </AppText>
       </View>
       <View style={styles.words}>
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant="strong" numberOfLines={titleLines}>
+          {title}
+        </AppText>
         {detail ? (
           <AppText variant="meta" tone="muted">
             {detail}

@@ -1,7 +1,7 @@
 import { showDate } from '@rqa/domain/calendar';
 import { showMoney } from '@rqa/domain/money';
 import { counted } from '@rqa/domain/text';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -15,11 +15,19 @@ import { approveQuotation } from '@/services/api/quotations';
 
 import { useDecisionSheet, type DecisionSheetProps } from './useDecisionSheet';
 
+// Confirm rises where Approve was, so a double tap must not reach it.
+const DOUBLE_TAP_MS = 300;
+
 export function ApproveSheet(props: DecisionSheetProps): ReactElement {
   const { id, updatedAt, unreadCount } = props.quotation;
   const draft = useRevisionDraft(props.quotation);
   const approval = useDecision(id, approveQuotation, draft.discard);
   const { seen, problem, confirm } = useDecisionSheet(props, approval);
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Sheet
@@ -32,7 +40,8 @@ export function ApproveSheet(props: DecisionSheetProps): ReactElement {
           <Button
             label="Confirm approval"
             variant="approve"
-            {...confirm}
+            busy={confirm.busy}
+            disabled={confirm.disabled || !armed}
             onPress={() => void approval.run({ updatedAt })}
           />
         </>

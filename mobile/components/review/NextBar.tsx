@@ -29,6 +29,7 @@ export function NextBar({
     <>
       <Notice
         kind={decision.kind}
+        icon="checkmark-circle"
         testID="queue"
         title={`${decision.verdict}. ${queue ? queueText(queue) : ''}`}
       />

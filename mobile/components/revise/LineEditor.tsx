@@ -47,7 +47,7 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
   if (line.removed) {
     return (
       <Card style={styles.card}>
-        <LineHeading number={number} title={title} detail="Removed">
+        <LineHeading number={number} title={title} titleLines={3} detail="Removed">
           <Button
             label="Restore"
             accessibleName={`Restore line ${number}`}
@@ -81,6 +81,7 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
       <LineHeading
         number={number}
         title={title}
+        titleLines={3}
         detail={
           priced.ok
             ? lineDetailText(priced.value, quotation)

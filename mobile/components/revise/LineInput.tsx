@@ -60,7 +60,7 @@ export function LineInput({
       selectTextOnFocus={field in KEYPADS}
       autoCorrect={!(field in KEYPADS)}
       autoComplete="off"
-      hint={[problem ?? understood, was].filter(Boolean).join(' · ')}
+      hint={[problem ?? understood, was].filter(Boolean).join('\n')}
       error={error?.type === 'server' ? error.message : settled ? problem : undefined}
     />
   );

@@ -25,7 +25,7 @@ export function RevisionScreen({
       header={
         <StackHeader
           title="Revise quotation"
-          subtitle={`${seen.ref} · from revision ${seen.currentRevision}`}
+          subtitle={seen.ref}
           offlineDetail="Your edits are saved on this device"
           actions={<DiscardEditsButton id={seen.id} />}
         />

@@ -67,7 +67,7 @@ export function SignInForm(): ReactElement {
       </Row>
       <View style={styles.words}>
         <AppText variant="hero" heading={1}>
-          Welcome back
+          Sign in
         </AppText>
         <AppText tone="muted">Enter your company address, and we will send you a six-digit code.</AppText>
       </View>

@@ -5,7 +5,7 @@ import { draftDiscarded, draftSaved } from '@/store/drafts';
 
 import { useAppSelector } from './useAppStore';
 
-export type DraftKind = 'revision' | 'rejection' | 'message';
+export type DraftKind = 'revision' | 'rejection' | 'message' | 'assignment' | 'instruction' | 'dispatch';
 
 export interface DraftHandle<Value> {
   read(): Value | undefined;

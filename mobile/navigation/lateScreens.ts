@@ -1,6 +1,10 @@
 // Everything that the first screen does not need. It is one chunk on purpose: Expo moves whatever two
 // late chunks share, such as zod, into a script that loads before the first paint.
 export { SignInRoute } from '@/app/auth/SignInRoute';
+export { AssignUnitRoute } from '@/app/orders/AssignUnitRoute';
+export { OrderFiltersRoute } from '@/app/orders/OrderFiltersRoute';
+export { OrderRoute } from '@/app/orders/OrderRoute';
+export { OrdersRoute } from '@/app/orders/OrdersRoute';
 export { QuotationFiltersRoute } from '@/app/quotations/QuotationFiltersRoute';
 export { SettingsRoute } from '@/app/settings/SettingsRoute';
 export { QuotationRoute } from '@/app/quotations/QuotationRoute';

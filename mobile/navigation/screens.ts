@@ -8,6 +8,7 @@ import type { StackName, StackProps, TabName, TabProps } from './routes';
 /** In the tab bar's order; the first is home. Only a screen on which the app starts is imported directly. */
 export const TAB_SCREENS: { [Name in TabName]?: ComponentType<TabProps<Name>> } = {
   Quotations: QuotationsRoute,
+  Orders: late('OrdersRoute'),
 };
 
 export const STACK_SCREENS: { [Name in StackName]?: ComponentType<StackProps<Name>> } = {
@@ -15,5 +16,8 @@ export const STACK_SCREENS: { [Name in StackName]?: ComponentType<StackProps<Nam
   Quotation: late('QuotationRoute'),
   Revise: late('ReviseRoute'),
   Compare: late('CompareRoute'),
+  OrderFilters: late('OrderFiltersRoute'),
+  Order: late('OrderRoute'),
+  AssignUnit: late('AssignUnitRoute'),
   Settings: late('SettingsRoute'),
 };

@@ -1,0 +1,15 @@
+import { isOverdue } from '@rqa/domain/order-flow';
+import type { OrderSummary } from '@rqa/domain/schemas/orders';
+import type { ReactElement } from 'react';
+
+import { Pill } from '@/components/ui/Pill';
+
+/** The pills that say an order needs attention. They go in a Row. */
+export function OrderMarks({ order, today }: { order: OrderSummary; today: string }): ReactElement {
+  return (
+    <>
+      {order.status === 'confirmed' && <Pill label="Needs a unit" hue="amber" icon="construct-outline" />}
+      {isOverdue(order, today) && <Pill label="Overdue" hue="red" icon="alarm-outline" />}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import type { ActionState } from '@/hooks/useSeenAction';
+
+import { ActionNotice } from './ActionNotice';
+
+interface ActionSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
+  action: ActionState;
+  confirmLabel: string;
+  onConfirm: () => void;
+}
+
+/** An open sheet that ends in one action. */
+export function ActionSheet({ action, confirmLabel, onConfirm, ...sheet }: ActionSheetProps): ReactElement {
+  return (
+    <Sheet
+      visible
+      {...sheet}
+      footer={
+        <>
+          <ActionNotice action={action} />
+          <Button label={confirmLabel} busy={action.busy} disabled={action.disabled} onPress={onConfirm} />
+        </>
+      }
+    />
+  );
+}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import type { ActionState } from '@/hooks/useSeenAction';
 
 import { ActionNotice } from './ActionNotice';
@@ -14,6 +15,7 @@ interface ActionSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'child
 
 /** An open sheet that ends in one action. */
 export function ActionSheet({ action, confirmLabel, onConfirm, ...sheet }: ActionSheetProps): ReactElement {
+  const armed = usePastDoubleTap();
   return (
     <Sheet
       visible
@@ -21,7 +23,12 @@ export function ActionSheet({ action, confirmLabel, onConfirm, ...sheet }: Actio
       footer={
         <>
           <ActionNotice action={action} />
-          <Button label={confirmLabel} busy={action.busy} disabled={action.disabled} onPress={onConfirm} />
+          <Button
+            label={confirmLabel}
+            busy={action.busy}
+            disabled={action.disabled || !armed}
+            onPress={onConfirm}
+          />
         </>
       }
     />

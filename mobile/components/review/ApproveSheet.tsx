@@ -1,7 +1,7 @@
 import { showDate } from '@rqa/domain/calendar';
 import { showMoney } from '@rqa/domain/money';
 import { counted } from '@rqa/domain/text';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -9,25 +9,19 @@ import { FactRow } from '@/components/ui/FactRow';
 import { Hairline } from '@/components/ui/Hairline';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { useDecision } from '@/hooks/useQuotationReview';
 import { useRevisionDraft } from '@/hooks/useRevisionDraft';
 import { approveQuotation } from '@/services/api/quotations';
 
 import { useDecisionSheet, type DecisionSheetProps } from './useDecisionSheet';
 
-// Confirm rises where Approve was, so a double tap must not reach it.
-const DOUBLE_TAP_MS = 300;
-
 export function ApproveSheet(props: DecisionSheetProps): ReactElement {
   const { id, updatedAt, unreadCount } = props.quotation;
   const draft = useRevisionDraft(props.quotation);
   const approval = useDecision(id, approveQuotation, draft.discard);
   const { seen, problem, confirm } = useDecisionSheet(props, approval);
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const armed = usePastDoubleTap();
 
   return (
     <Sheet

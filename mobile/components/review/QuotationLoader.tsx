@@ -1,10 +1,7 @@
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
 
-import { StackHeader } from '@/components/shell/StackHeader';
-import { FailedState } from '@/components/ui/FailedState';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { RecordLoader } from '@/components/records/RecordLoader';
 import { useQuotation } from '@/hooks/useQuotationReview';
 
 interface QuotationLoaderProps {
@@ -14,16 +11,6 @@ interface QuotationLoaderProps {
   children: (quotation: QuotationDetail) => ReactElement;
 }
 
-export function QuotationLoader({ id, title, children }: QuotationLoaderProps): ReactElement {
-  const { data, error, isFetching, refetch } = useQuotation(id);
-  if (data) return children(data);
-  return (
-    <ScrollScreen header={<StackHeader title={title} />}>
-      {error ? (
-        <FailedState cause={error.message} retrying={isFetching} onRetry={() => void refetch()} />
-      ) : (
-        <LoadingState cards={3} />
-      )}
-    </ScrollScreen>
-  );
+export function QuotationLoader({ id, ...loader }: QuotationLoaderProps): ReactElement {
+  return <RecordLoader query={useQuotation(id)} {...loader} />;
 }

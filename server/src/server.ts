@@ -1,15 +1,16 @@
 import { mkdirSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { loadSigningSecret } from './auth/secret.ts';
 import { startChores } from './core/chores.ts';
 import type { Context } from './core/context.ts';
+import { dataFolder } from './data-folder.ts';
 import { connect, type DatabaseLocation } from './db/connection.ts';
 import { migrate } from './db/migrate.ts';
 import { CHORES, ROUTES, SOCKET_EVENTS } from './features.ts';
 import { createHttpApp } from './http/app.ts';
 import { printingMailer, smtpMailer } from './mail/mailer.ts';
+import { joinOtherServers } from './realtime/cluster.ts';
 import { createHub } from './realtime/hub.ts';
 import { serveSockets } from './realtime/sockets.ts';
 import type { Settings } from './settings.ts';
@@ -17,7 +18,7 @@ import type { Settings } from './settings.ts';
 type Print = (line: string) => void;
 
 export function databaseLocation({ DATABASE_URL, DATA_DIR }: Settings): DatabaseLocation {
-  return DATABASE_URL ? { postgresUrl: DATABASE_URL } : { sqlitePath: join(DATA_DIR, 'database.sqlite') };
+  return DATABASE_URL ? { postgresUrl: DATABASE_URL } : { sqlitePath: dataFolder(DATA_DIR).database };
 }
 
 /** Opens and migrates the database. End with `context.db.destroy()`, or hand the context to `serve`. */
@@ -27,7 +28,7 @@ export async function openContext(
 ): Promise<Context> {
   const { database = databaseLocation(settings), now = Date.now, print = console.log } = options;
   const { DATA_DIR, SMTP_URL, MAIL_FROM, TIME_ZONE } = settings;
-  const filesDir = join(DATA_DIR, 'files');
+  const filesDir = dataFolder(DATA_DIR).files;
   mkdirSync(filesDir, { recursive: true, mode: 0o700 });
 
   const { db, pool } = connect(database);
@@ -55,6 +56,7 @@ export async function serve(
   print: Print = console.log,
 ): Promise<RunningServer> {
   const app = await createHttpApp(context, settings, ROUTES, print);
+  const leaveOthers = context.pool && (await joinOtherServers(context.hub, context.pool, app.log));
   context.hub.attach(app.server);
   serveSockets(context, SOCKET_EVENTS, { rateLimit: settings.RATE_LIMIT, log: app.log });
   // Closing the transports, rather than disconnecting the sockets, makes clients reconnect by themselves.
@@ -70,6 +72,7 @@ export async function serve(
     app,
     stop: async () => {
       await Promise.all([app.close(), stopChores()]);
+      leaveOthers?.();
       await context.db.destroy();
     },
   };

@@ -1,14 +1,19 @@
 import type { ClientEvents, ServerEvents } from '@rqa/domain/schemas/events';
 import { LIMITS } from '@rqa/domain/limits';
-import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { Server, type Socket } from 'socket.io';
 import type { Caller } from '../core/caller.ts';
+
+/** What the servers on one database tell each other. */
+interface PeerEvents {
+  'events:lost': () => void;
+}
 
 interface SocketData {
   caller: Caller;
 }
 
-export type Hub = Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
-export type CallerSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
+export type Hub = Server<ClientEvents, ServerEvents, PeerEvents, SocketData>;
+export type CallerSocket = Socket<ClientEvents, ServerEvents, PeerEvents, SocketData>;
 
 export const ROOMS = {
   admins: 'admins',

@@ -4,6 +4,7 @@ import * as quotations from './002-quotations.ts';
 import * as chat from './003-chat.ts';
 import * as orders from './004-orders.ts';
 import * as activity from './005-activity.ts';
+import * as socketEvents from './006-socket-events.ts';
 
 /** Run in name order. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const migrations: Record<string, Migration> = {
   '003-chat': chat,
   '004-orders': orders,
   '005-activity': activity,
+  '006-socket-events': socketEvents,
 };

@@ -1,6 +1,9 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { runBackup, runRestore } from './commands/backup.ts';
 import { runDemo } from './commands/demo.ts';
+import { runMoveToPostgres } from './commands/move-to-postgres.ts';
+import { runRestoreAccess } from './commands/restore-access.ts';
 import { runStart } from './commands/start.ts';
 
 const SETTINGS_HELP = `
@@ -21,6 +24,25 @@ const program = new Command('retail-quotation-admin')
 
 program.command('start').description("run the server on the company's data").action(runStart);
 program.command('demo').description('run it in memory, with a sample company').action(runDemo);
+program
+  .command('backup')
+  .argument('<folder>')
+  .description('copy the SQLite database and the files; the server may be running')
+  .action(runBackup);
+program
+  .command('restore')
+  .argument('<folder>')
+  .description('copy a backup into a DATA_DIR that has no database')
+  .action(runRestore);
+program
+  .command('move-to-postgres')
+  .description('move the SQLite database into the empty one at DATABASE_URL')
+  .action(runMoveToPostgres);
+program
+  .command('restore-access')
+  .argument('<email>')
+  .description('make this e-mail an active super admin, and lift its sign-in limits')
+  .action(runRestoreAccess);
 
 program.parseAsync().catch((error: Error & { code?: string }) => {
   console.error(error.message || error.code);

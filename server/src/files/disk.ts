@@ -23,11 +23,12 @@ async function incomingFolder({ filesDir }: Context): Promise<string> {
   return folder;
 }
 
-async function syncFolder(path: string): Promise<void> {
-  // Windows cannot open a folder, and journals the rename by itself.
+/** Makes a file's content, or a folder's list of names, survive a power cut. */
+export async function syncToDisk(path: string): Promise<void> {
+  // Windows syncs nothing that is open for reading only, and journals a rename by itself.
   if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
+  const entry = await open(path, 'r');
+  await entry.sync().finally(() => entry.close());
 }
 
 /** Resolves once the file and its name would survive a power cut. If it fails, nothing is left behind. */
@@ -52,7 +53,7 @@ export async function writeToDisk(
     const mime = await acceptedType(head.subarray(0, sizeBytes));
     await file.sync();
     await rename(partial, pathOfFile(context, id));
-    await syncFolder(context.filesDir);
+    await syncToDisk(context.filesDir);
     return { mime, sizeBytes, digest: hash.digest('base64url') };
   } finally {
     await file.close();

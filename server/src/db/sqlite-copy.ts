@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
+
+const PAGES_A_STEP = 2000;
+
+export function openExisting(path: string): Sqlite.Database {
+  if (!existsSync(path)) throw new Error(`There is no database at ${path}.`);
+  return new Sqlite(path, { timeout: 10_000 });
+}
+
+/** Copies one moment of a database that a server may be writing to, into a single checked file. */
+export async function copySqlite(
+  source: Sqlite.Database,
+  path: string,
+  onProgress: (done: number, all: number) => void,
+): Promise<Sqlite.Database> {
+  // Without a read transaction, every write by the server would start the copy again.
+  source.exec('begin; select count(*) from sqlite_schema');
+  const { totalPages } = await source.backup(path, {
+    progress: ({ totalPages: all, remainingPages }) => {
+      onProgress(all - remainingPages, all);
+      return PAGES_A_STEP;
+    },
+  });
+  source.exec('commit');
+  onProgress(totalPages, totalPages);
+
+  const copy = new Sqlite(path);
+  copy.pragma('journal_mode = DELETE');
+  const verdict = copy.pragma('quick_check', { simple: true });
+  if (verdict !== 'ok') throw new Error(`The database at ${source.name} is damaged: ${String(verdict)}`);
+  return copy;
+}

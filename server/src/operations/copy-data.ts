@@ -1,0 +1,51 @@
+import { existsSync } from 'node:fs';
+import { copyFile, mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { dataFolder } from '../data-folder.ts';
+import { copySqlite, openExisting } from '../db/sqlite-copy.ts';
+import { syncToDisk } from '../files/disk.ts';
+import type { Progress } from './progress.ts';
+
+/**
+ * Copies a SQLite installation, for both backup and restore. The database gets its name last, so a folder
+ * that has one is whole. Files never change and are on disk before their records, so each one that the
+ * copied database names is there to be copied.
+ *
+ * Resolves to the files that were missing or cut short in the source. They do not stop the rest being saved.
+ */
+export async function copyData(fromFolder: string, toFolder: string, progress: Progress): Promise<string[]> {
+  const from = dataFolder(fromFolder);
+  const to = dataFolder(toFolder);
+  const occupant = [to.database, `${to.database}-wal`].find((path) => existsSync(path));
+  if (occupant)
+    throw new Error(`${occupant} exists, and is never overwritten. Move its folder aside, or name another.`);
+
+  const source = openExisting(from.database);
+  const partial = `${to.database}.partial`;
+  await mkdir(to.files, { recursive: true, mode: 0o700 });
+  await rm(`${partial}-journal`, { force: true });
+  await writeFile(partial, '', { mode: 0o600 });
+  const copy = await copySqlite(source, partial, (done, all) => progress('Database', done, all));
+  source.close();
+
+  const files = copy
+    .prepare<[], { id: string; sizeBytes: number }>('select "id", "sizeBytes" from "files"')
+    .all();
+  copy.close();
+  const damaged: string[] = [];
+  for (const [index, { id, sizeBytes }] of files.entries()) {
+    const path = join(from.files, id);
+    if (existsSync(path) && (await stat(path)).size === sizeBytes) {
+      await copyFile(path, join(to.files, id));
+      await syncToDisk(join(to.files, id));
+    } else {
+      damaged.push(path);
+    }
+    progress('Files', index + 1, files.length);
+  }
+
+  await syncToDisk(to.files);
+  await rename(partial, to.database);
+  await syncToDisk(toFolder);
+  return damaged;
+}

@@ -66,15 +66,18 @@ export async function createTable(
   await table.execute();
 }
 
+/** Shortened, since PostgreSQL cuts names at 63 characters. */
+export function indexName(table: string, columns: string[]): string {
+  return [table, ...columns.map((column) => column.slice(0, 7))].join('_');
+}
+
 export async function createIndex(
   db: Unmigrated,
   table: string,
   columns: string[],
   options: { unique?: true; where?: RawBuilder<boolean> } = {},
 ): Promise<void> {
-  // PostgreSQL cuts names at 63 characters.
-  const name = [table, ...columns.map((column) => column.slice(0, 7))].join('_');
-  let index = db.schema.createIndex(name).on(table).columns(columns);
+  let index = db.schema.createIndex(indexName(table, columns)).on(table).columns(columns);
   if (options.unique) index = index.unique();
   if (options.where) index = index.where(options.where);
   await index.execute();

@@ -1,5 +1,20 @@
-import { createIndex, createTable, idOf, UNIQUE_TEXT, type Column, type Unmigrated } from './columns.ts';
+import { sql, type RawBuilder } from 'kysely';
+import {
+  createIndex,
+  createTable,
+  idOf,
+  indexName,
+  UNIQUE_TEXT,
+  type Column,
+  type Unmigrated,
+} from './columns.ts';
+import { isPostgres, type Db } from './connection.ts';
 import { createSearchIndex } from './search-index.ts';
+
+/** `createdAt` comes last in each, so that a date range is tested without reading the row. */
+function sortIndexColumns(owner: string | null, sortColumn: string): string[] {
+  return [...new Set([...(owner ? [owner] : []), 'status', 'type', sortColumn, 'serial', 'createdAt'])];
+}
 
 /**
  * Creates a table that can be filtered, sorted and searched at any size. Each sort has an index that is split
@@ -28,9 +43,38 @@ export async function createListedTable(
     searchText: 'text',
   });
   for (const sortColumn of layout.sortColumns) {
-    for (const owner of [[], ...layout.owners.map((column) => [column])]) {
-      await createIndex(db, table, [...owner, 'status', 'type', sortColumn, 'serial']);
+    for (const owner of [null, ...layout.owners]) {
+      await createIndex(db, table, sortIndexColumns(owner, sortColumn));
     }
   }
   await createSearchIndex(db, table);
+}
+
+/** The table, to be read through one of its sort indexes. SQLite keeps no statistics here, so it is told which. */
+export function throughSortIndex(
+  db: Db,
+  table: string,
+  owner: string | null,
+  sortColumn: string,
+): RawBuilder<unknown> {
+  if (isPostgres(db)) return sql.table(table);
+  return sql`${sql.table(table)} indexed by ${sql.id(indexName(table, sortIndexColumns(owner, sortColumn)))}`;
+}
+
+/** The table, to be read by serial. */
+export function throughSerials(db: Db, table: string): RawBuilder<unknown> {
+  return isPostgres(db) ? sql.table(table) : sql`${sql.table(table)} not indexed`;
+}
+
+/** Merges selects that can each be read in `order`, reading no more of any than the first `limit` rows need. */
+export function mergeInOrder<Row>(
+  db: Db,
+  selects: RawBuilder<unknown>[],
+  order: RawBuilder<unknown>,
+  limit: number,
+): RawBuilder<Row> {
+  const ending = sql`order by ${order} limit ${sql.lit(limit)}`;
+  // PostgreSQL merges only parts that are ordered themselves; SQLite only those that are not.
+  const parts = isPostgres(db) ? selects.map((select) => sql`(${select} ${ending})`) : selects;
+  return sql`${sql.join(parts, sql` union all `)} ${isPostgres(db) && parts.length === 1 ? sql`` : ending}`;
 }

@@ -9,12 +9,11 @@ import type {
 } from '@rqa/domain/schemas/quotations';
 import type { Call, Context } from '../core/context.ts';
 import { isAmong } from '../db/expressions.ts';
-import type { Ordering } from '../lists/paging.ts';
-import { countRecords, listRecords, sortedBy } from '../lists/record-list.ts';
+import { countRecords, listRecords, sortedBy, type ListOrdering } from '../lists/record-list.ts';
 import { needleFor } from '../lists/search-text.ts';
 import { loadSummaries } from './summaries.ts';
 
-const ORDERINGS: Record<QuoteSort, Ordering> = {
+const ORDERINGS: Record<QuoteSort, ListOrdering> = {
   newest: sortedBy('createdAt', 'integer', 'desc'),
   waiting: sortedBy('queuePosition', 'integer', 'asc'),
   due: sortedBy('requestedDate', 'text', 'asc'),

@@ -1,0 +1,170 @@
+import { QUOTE_SORTS, QUOTE_STATUSES } from '@rqa/domain/quotation-flow';
+import fc from 'fast-check';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { DAY, HOUR } from '../src/core/durations.ts';
+import { newId } from '../src/core/ids.ts';
+import { SHORTLIST } from '../src/lists/record-list.ts';
+import { listedSearchText } from '../src/lists/search-text.ts';
+import { approved, submitted, underReview } from './support/quotations.ts';
+import { withCompany } from './support/server.ts';
+
+describe('search', () => {
+  const company = withCompany();
+  const LABELS = ['Asha Rao', 'ÉMILIE Größe', 'ΟΔΟΣ Иванов', 'પટેલ પરિવાર', '100% "pure" gold_bar', "D'Souza"];
+  beforeAll(async () => {
+    for (const customerLabel of LABELS) await submitted(company, { customerLabel });
+  });
+
+  test.each([
+    ['  SHA   rao ', [0]],
+    ['emilie grösse', [1]],
+    ['ИВАН', [2]],
+    ['οδος', [2]],
+    ['રિવા', [3]],
+    ['પ', [3]],
+    ['ra', [0]],
+    ['ao', []],
+    ['g', [4, 1]],
+    ['so', [5]],
+    ['d’souza', [5]],
+    ['% "pu', [4]],
+    ['a_h', []],
+    ['%%%', []],
+    ['zqa', []],
+    ['-००००२', [1]],
+    ['store 2', [5, 4, 3, 2, 1, 0]],
+    ['s2', [5, 4, 3, 2, 1, 0]],
+  ])('%j finds %j', async (q, expected) => {
+    const items = await company.admin.all(`/quotations?q=${encodeURIComponent(q)}`);
+    expect(items.map((item) => LABELS.indexOf(item.customerLabel))).toEqual(expected);
+  });
+
+  test('a broken cursor, or one from another sort, is refused', async () => {
+    const { nextCursor } = await company.admin.get('/quotations?limit=1');
+    for (const query of [
+      'cursor=%00',
+      `cursor=${nextCursor.slice(0, 9)}`,
+      `cursor=${nextCursor}&sort=total`,
+    ]) {
+      const { status, body } = await company.admin.send('GET', `/quotations?${query}`);
+      expect([status, body.fields]).toEqual([422, { cursor: 'Not a cursor from this list' }]);
+    }
+  });
+});
+
+describe('the queue', () => {
+  const company = withCompany();
+
+  test('has undecided quotations first, by how long since the store last sent them', async () => {
+    const { admin, store, server } = company;
+    const [decided, returned, opened] = [
+      await approved(company),
+      await underReview(company),
+      await underReview(company),
+    ];
+    const revised = await admin.post(`/quotations/${returned.id}/revise`, { ...returned, note: 'Check' });
+    server.advanceClock(1000);
+    await store.post(`/partner/quotations/${revised.id}/resubmit`, revised);
+    const queue = await admin.all('/quotations?sort=waiting&limit=1');
+    expect(queue.map(({ id }) => id)).toEqual([opened.id, returned.id, decided.id]);
+  });
+});
+
+describe('with more rows than a shortlist holds', () => {
+  const company = withCompany();
+  const KOLKATA_NEW_YEAR = Date.parse('2026-01-01T00:00:00+05:30');
+  const dateOf = (day: number) => new Date(Date.parse('2026-01-01') + day * DAY).toISOString().slice(0, 10);
+  const storeIds: string[] = [];
+
+  const shapes = fc.sample(
+    fc.noBias(
+      fc.record({
+        store: fc.constantFrom(0, 0, 0, 1),
+        status: fc.constantFrom(...QUOTE_STATUSES),
+        type: fc.constantFrom('jewellery' as const, 'raw_stone' as const),
+        customerLabel: fc.constantFrom(...Array<string>(8).fill('Asha Rao'), 'Vijay Rao', 'Neha Kapoor'),
+        rank: fc.nat(40),
+      }),
+    ),
+    { seed: 1, numRuns: SHORTLIST * 1.5 },
+  );
+  // Two rows at each time, on the hour, so there are ties and rows at midnight exactly.
+  const rows = shapes.map((shape, index) => ({
+    ...shape,
+    id: newId(),
+    index,
+    day: Math.floor(index / 48),
+    createdAt: KOLKATA_NEW_YEAR + Math.floor(index / 2) * HOUR,
+  }));
+  type Row = (typeof rows)[number];
+  const ORDERS: Record<string, (a: Row, b: Row) => number> = {
+    newest: (a, b) => b.index - a.index,
+    waiting: (a, b) => b.rank - a.rank || a.index - b.index,
+    due: (a, b) => a.rank - b.rank || a.index - b.index,
+    total: (a, b) => b.rank - a.rank || b.index - a.index,
+  };
+
+  beforeAll(async () => {
+    storeIds.push(company.store.id, (await company.server.addStore(company.admin)).id);
+    const stored = rows.map(({ id, index, store, status, type, customerLabel, rank, createdAt }) => ({
+      ...{ id, status, type, customerLabel, createdAt, updatedAt: createdAt, waitingSince: createdAt },
+      ...{
+        ref: `R${index}`,
+        storeId: storeIds[store]!,
+        threadId: id,
+        currentRevision: 1,
+        resubmitted: 0 as const,
+      },
+      ...{ currency: 'INR', total: `${rank}.00`, totalHundredths: rank * 100 },
+      ...{ requestedDate: dateOf(rank), queuePosition: 100 - rank },
+      searchText: listedSearchText({ name: 'Fort', code: 'F1' }, [], customerLabel),
+    }));
+    await company.server.context.db.insertInto('quotations').values(stored).execute();
+  });
+
+  test('every mix of filters, sort and page gives what filtering and sorting all rows gives', async () => {
+    const maybe = <Value>(...values: Value[]) => fc.constantFrom(undefined, undefined, ...values);
+    const anyQuery = fc.record({
+      sort: fc.constantFrom(...QUOTE_SORTS),
+      statuses: fc.oneof(fc.constant([]), fc.subarray([...QUOTE_STATUSES])),
+      store: maybe(0, 1),
+      type: maybe('raw_stone'),
+      from: maybe(1, 25),
+      to: maybe(3, 29),
+      q: maybe('rao', 'as', 'kapoor', 'v', 'nobody'),
+    });
+
+    await fc.assert(
+      fc.asyncProperty(fc.noBias(anyQuery), async ({ sort, statuses, store, type, from, to, q }) => {
+        const filters = new URLSearchParams({
+          storeId: store === undefined ? '' : storeIds[store]!,
+          type: type ?? '',
+          from: from ? dateOf(from) : '',
+          to: to ? dateOf(to) : '',
+          q: q ?? '',
+        });
+        const matching = rows
+          .filter((row) => row.store === (store ?? row.store) && row.type === (type ?? row.type))
+          .filter((row) => row.day >= (from ?? 0) && row.day <= (to ?? Infinity))
+          .filter((row) => row.customerLabel.toLowerCase().includes(q ?? ''));
+        const expected = matching
+          .filter((row) => statuses.length === 0 || statuses.includes(row.status))
+          .sort(ORDERS[sort]);
+
+        const listed = await company.admin.all(
+          `/quotations?${filters}&status=${statuses}&sort=${sort}&limit=100`,
+        );
+        expect(listed.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
+
+        const { counts, cap } = await company.admin.get(`/quotations/counts?${filters}`);
+        expect(cap).toBe(q || from || to ? 100 : null);
+        for (const status of QUOTE_STATUSES) {
+          expect(counts[status]).toBe(
+            Math.min(matching.filter((row) => row.status === status).length, cap ?? Infinity),
+          );
+        }
+      }),
+      { seed: 7, numRuns: 80 },
+    );
+  });
+});

@@ -1,0 +1,162 @@
+import { sql } from 'kysely';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { DAY, HOUR, MINUTE } from '../src/core/durations.ts';
+import { forgetOldAnswers } from '../src/core/kept-answers.ts';
+import { write } from '../src/core/write.ts';
+import { migrate } from '../src/db/migrate.ts';
+import { remindOfWaiting } from '../src/quotations/queue.ts';
+import { onPostgres } from './support/database.ts';
+import { approved, submission, submitted, underReview } from './support/quotations.ts';
+import { startTestServer, withCompany } from './support/server.ts';
+
+describe('Idempotency-Key', () => {
+  const company = withCompany();
+  const keyed = (key: string) => ({ 'idempotency-key': key });
+
+  test('an approval retried, at once or later, is one approval with one answer', async () => {
+    const { id, updatedAt } = await underReview(company);
+    const approve = () => company.admin.post(`/quotations/${id}/approve`, { updatedAt }, keyed('a'));
+    const answers = [...(await Promise.all([approve(), approve(), approve()])), await approve()];
+    const stored = await company.admin.get(`/quotations/${id}`);
+    expect(answers).toEqual(Array(4).fill(stored));
+    expect(stored.timeline).toHaveLength(3);
+  });
+
+  test('a repeated submission makes one quotation, one event and no gap in the references', async () => {
+    const listener = await company.store.connect();
+    const submit = () => company.store.post('/partner/quotations', submission(), keyed('b'));
+    const answers = await Promise.all([submit(), submit(), submit()]);
+    expect(answers).toEqual(Array(3).fill(await submit()));
+
+    const next = await submitted(company);
+    expect(Number(next.ref.slice(-5))).toBe(Number(answers[0].ref.slice(-5)) + 1);
+    await expect
+      .poll(() => listener.received('status:changed').map(({ ref }) => ref))
+      .toEqual([answers[0].ref, next.ref]);
+  });
+
+  test("a key does not reach another caller's or another body's answer", async () => {
+    const { id, updatedAt } = await underReview(company);
+    const path = `/quotations/${id}/reject`;
+    await company.admin.post(path, { updatedAt, reason: 'Low' }, keyed('c'));
+    const other = await company.server.addAdmin();
+    expect((await other.send('POST', path, { updatedAt, reason: 'Low' }, keyed('c'))).status).toBe(409);
+    expect((await company.admin.send('POST', path, { updatedAt, reason: 'Late' }, keyed('c'))).status).toBe(
+      409,
+    );
+  });
+
+  test('an issued key is never kept', async () => {
+    const { key } = await company.admin.post(
+      `/stores/${company.store.id}/keys`,
+      { label: 'Till' },
+      keyed('d'),
+    );
+    const kept = await company.server.context.db.selectFrom('keptAnswers').select('answer').execute();
+    expect(JSON.stringify(kept)).not.toContain(key);
+  });
+
+  test('an answer is kept for a day', async () => {
+    const submit = () => company.store.post('/partner/quotations', submission(), keyed('e'));
+    const first = await submit();
+    company.server.advanceClock(DAY - MINUTE);
+    expect((await submit()).id).toBe(first.id);
+    company.server.advanceClock(MINUTE);
+    expect((await submit()).id).not.toBe(first.id);
+    await forgetOldAnswers(company.server.context);
+    expect(
+      await company.server.context.db.selectFrom('keptAnswers').select('retryKey').execute(),
+    ).toHaveLength(1);
+  });
+});
+
+describe('the database', () => {
+  const company = withCompany();
+
+  test('of simultaneous writes, one that fails leaves nothing and takes no other with it', async () => {
+    const { context } = company.server;
+    const announced: string[] = [];
+    const outcomes = await Promise.allSettled(
+      ['A', 'B', 'C'].map((prefix) =>
+        write(context, async (tx) => {
+          await tx.db.insertInto('referenceCounters').values({ prefix, last: -1 }).execute();
+          tx.afterCommit(() => announced.push(prefix));
+          if (prefix === 'B')
+            await tx.db.insertInto('referenceCounters').values({ prefix, last: -1 }).execute();
+        }),
+      ),
+    );
+    expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+    expect(announced.sort()).toEqual(['A', 'C']);
+    const stored = await context.db
+      .selectFrom('referenceCounters')
+      .select('prefix')
+      .where('last', '=', -1)
+      .execute();
+    expect(stored.map(({ prefix }) => prefix).sort()).toEqual(['A', 'C']);
+  });
+
+  test('updatedAt rises even when the clock goes back', async () => {
+    const { id, updatedAt } = await submitted(company);
+    company.server.advanceClock(-MINUTE);
+    expect((await company.admin.post(`/quotations/${id}/open`)).updatedAt).toBe(updatedAt + 1);
+  });
+
+  test.each([
+    ['revisions', 'note'],
+    ['lineItems', 'description'],
+    ['auditEvents', 'note'],
+    ['messages', 'body'],
+  ])('refuses to change or delete %s', async (table, column) => {
+    const { db } = company.server.context;
+    const { id, threadId } = await approved(company);
+    const author = { authorId: id, authorName: 'A', authorRole: 'admin' } as const;
+    await db
+      .insertInto('messages')
+      .values({ id, threadId, seq: 1, ...author, body: 'Hi', clientId: id, createdAt: 1 })
+      .execute();
+    await expect(sql`update ${sql.table(table)} set ${sql.ref(column)} = 'x'`.execute(db)).rejects.toThrow(
+      'append-only',
+    );
+    await expect(sql`delete from ${sql.table(table)}`.execute(db)).rejects.toThrow('append-only');
+  });
+
+  test('is refused when a newer program has migrated it', async () => {
+    const { db } = company.server.context;
+    await migrate(db);
+    await sql`insert into kysely_migration values ('999-future', '2999-01-01T00:00:00.000Z')`.execute(db);
+    await expect(migrate(db)).rejects.toThrow('newer version of the program');
+  });
+});
+
+describe('the reminder', () => {
+  const company = withCompany();
+
+  test('is sent once, a day after the store last sent a quotation, whichever of two servers looks', async () => {
+    const { server, admin, store } = company;
+    // A SQLite file has one server, so there the same one looks twice at once.
+    const second = onPostgres ? await startTestServer(server.environment) : server;
+    if (onPostgres) onTestFinished(second.stop);
+    const remindedAfter = async (wait: number) => {
+      for (const each of new Set([server, second])) each.advanceClock(wait);
+      await Promise.all([server, second].map(({ context }) => remindOfWaiting(context)));
+      const sent = await server.context.db.selectFrom('notifications').selectAll().orderBy('ref').execute();
+      return sent.filter(({ category }) => category === 'pending_approval').map(({ subjectId }) => subjectId);
+    };
+    const [waiting, opened, returned] = [
+      await submitted(company),
+      await underReview(company),
+      await underReview(company),
+    ];
+    await approved(company);
+    const revised = await admin.post(`/quotations/${returned.id}/revise`, { ...returned, note: 'Check' });
+
+    expect(await remindedAfter(23 * HOUR)).toEqual([]);
+    await store.post(`/partner/quotations/${revised.id}/resubmit`, revised);
+    expect(await remindedAfter(0)).toEqual([revised.id]);
+    expect(await remindedAfter(HOUR)).toEqual([waiting.id, opened.id, revised.id]);
+    expect(await remindedAfter(23 * HOUR)).toEqual([waiting.id, opened.id, revised.id, revised.id]);
+    expect(await remindedAfter(5 * DAY)).toHaveLength(4);
+    expect((await store.get(`/partner/quotations/${opened.id}`)).updatedAt).toBe(opened.updatedAt);
+  });
+});

@@ -66,7 +66,12 @@ export function textLength(points: number, maxScale?: number): number {
   return (maxScale ? `min(${rem}, ${points * maxScale}px)` : rem) as unknown as number;
 }
 
-function typeStyle(points: number, line: number, fontWeight: TextStyle['fontWeight'], maxScale?: number): TextStyle {
+function typeStyle(
+  points: number,
+  line: number,
+  fontWeight: TextStyle['fontWeight'],
+  maxScale?: number,
+): TextStyle {
   return { fontSize: textLength(points, maxScale), lineHeight: textLength(line, maxScale), fontWeight };
 }
 
@@ -87,7 +92,11 @@ export const typeScale = {
   meta: typeStyle(12, 16, '600'),
   caps: { ...typeStyle(12, 16, '800'), letterSpacing: 0.8, textTransform: 'uppercase' },
   pill: typeStyle(11, 14, '800'),
-  barTitle: { ...typeStyle(15, 20, '900', maxTextScale.barTitle), letterSpacing: 1, textTransform: 'uppercase' },
+  barTitle: {
+    ...typeStyle(15, 20, '900', maxTextScale.barTitle),
+    letterSpacing: 1,
+    textTransform: 'uppercase',
+  },
   badge: typeStyle(10, 13, '800', maxTextScale.badge),
   tab: typeStyle(10, 13, '600', maxTextScale.tab),
 } as const satisfies Record<string, TextStyle>;

@@ -16,13 +16,28 @@ export interface AppTextProps extends TextProps {
 
 const scaleLimits: Partial<Record<TypeVariant, number>> = maxTextScale;
 
-export function AppText({ variant = 'body', tone = 'text', align, heading, figures, style, ...rest }: AppTextProps): ReactElement {
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  align,
+  heading,
+  figures,
+  style,
+  ...rest
+}: AppTextProps): ReactElement {
   return (
     <Text
       maxFontSizeMultiplier={scaleLimits[variant]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[styles.base, variants[variant], tones[tone], align && styles[align], figures && styles.figures, style]}
+      style={[
+        styles.base,
+        variants[variant],
+        tones[tone],
+        align && styles[align],
+        figures && styles.figures,
+        style,
+      ]}
     />
   );
 }

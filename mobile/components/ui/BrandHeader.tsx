@@ -16,13 +16,26 @@ interface BrandHeaderProps {
   actions?: ReactNode;
 }
 
-export function BrandHeader({ title = 'Quotation Admin', unread, onBellPress, actions }: BrandHeaderProps): ReactElement {
+export function BrandHeader({
+  title = 'Quotation Admin',
+  unread,
+  onBellPress,
+  actions,
+}: BrandHeaderProps): ReactElement {
   return (
     <HeaderBar
       right={
         <>
           {actions}
-          {onBellPress && <IconButton icon="notifications-outline" label="Notifications" variant="round" count={unread} onPress={onBellPress} />}
+          {onBellPress && (
+            <IconButton
+              icon="notifications-outline"
+              label="Notifications"
+              variant="round"
+              count={unread}
+              onPress={onBellPress}
+            />
+          )}
         </>
       }
     >

@@ -35,7 +35,18 @@ export interface ButtonProps {
   testID?: string;
 }
 
-export function Button({ label, onPress, variant = 'accent', icon, busy = false, disabled = false, compact, accessibleName, style, testID }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'accent',
+  icon,
+  busy = false,
+  disabled = false,
+  compact,
+  accessibleName,
+  style,
+  testID,
+}: ButtonProps): ReactElement {
   const tone = disabled ? 'muted' : inks[variant];
   const bare = variant === 'plain' || variant === 'plainDanger';
   return (
@@ -45,9 +56,19 @@ export function Button({ label, onPress, variant = 'accent', icon, busy = false,
       aria-busy={busy}
       aria-label={accessibleName ?? label}
       testID={testID}
-      style={[styles.button, (compact || bare) && styles.compact, looks[variant], disabled && !bare && styles.disabled, style]}
+      style={[
+        styles.button,
+        (compact || bare) && styles.compact,
+        looks[variant],
+        disabled && !bare && styles.disabled,
+        style,
+      ]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={color[tone]} /> : icon && <Icon name={icon} size={compact ? 16 : 18} color={color[tone]} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={color[tone]} />
+      ) : (
+        icon && <Icon name={icon} size={compact ? 16 : 18} color={color[tone]} />
+      )}
       <AppText variant={compact ? 'label' : 'strong'} tone={tone} align="center">
         {label}
       </AppText>

@@ -15,17 +15,39 @@ interface CardProps {
   testID?: string;
 }
 
-export function Card({ variant = 'plain', onPress, accessibleName, style, ...rest }: CardProps): ReactElement {
+export function Card({
+  variant = 'plain',
+  onPress,
+  accessibleName,
+  style,
+  ...rest
+}: CardProps): ReactElement {
   const look = [styles.card, looks[variant], style];
-  return onPress ? <Touchable onPress={onPress} aria-label={accessibleName} style={look} {...rest} /> : <View style={look} {...rest} />;
+  return onPress ? (
+    <Touchable onPress={onPress} aria-label={accessibleName} style={look} {...rest} />
+  ) : (
+    <View style={look} {...rest} />
+  );
 }
 
 const looks = StyleSheet.create({
   plain: { paddingVertical: space.card, gap: space.sm + 2 },
   rows: { paddingVertical: space.xs },
-  accent: { paddingVertical: space.lg, gap: space.sm, backgroundColor: color.accent, borderColor: color.accent },
+  accent: {
+    paddingVertical: space.lg,
+    gap: space.sm,
+    backgroundColor: color.accent,
+    borderColor: color.accent,
+  },
 });
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.card, backgroundColor: color.card, borderRadius: radius.card, borderWidth: 1, borderColor: color.hairline, boxShadow: shadow.card },
+  card: {
+    paddingHorizontal: space.card,
+    backgroundColor: color.card,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: color.hairline,
+    boxShadow: shadow.card,
+  },
 });

@@ -21,7 +21,17 @@ interface ChipProps {
 }
 
 /** Drawn 34 high inside a 44-high target, so rows of chips need no gap between them. */
-export function Chip({ label, onPress, role = 'button', selected = false, count, icon, removable, disabled, accessibleName }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  role = 'button',
+  selected = false,
+  count,
+  icon,
+  removable,
+  disabled,
+  accessibleName,
+}: ChipProps): ReactElement {
   const ink = removable ? hues.sky.ink : selected ? color.inverse : color.secondary;
   const leading = role === 'checkbox' && selected ? 'checkmark' : icon;
   return (
@@ -51,7 +61,19 @@ export function Chip({ label, onPress, role = 'button', selected = false, count,
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 3 },
-  chip: { minHeight: 34, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: 20, borderWidth: 1, borderColor: color.rule, backgroundColor: color.card },
+  chip: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: 20,
+    borderWidth: 1,
+    borderColor: color.rule,
+    backgroundColor: color.card,
+  },
   selected: { backgroundColor: color.accent, borderColor: color.accent },
   removable: { backgroundColor: hues.sky.fill, borderColor: hues.sky.fill },
   count: { flexShrink: 0 },

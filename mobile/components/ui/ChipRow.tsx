@@ -6,7 +6,12 @@ import { space } from '@/constants/theme';
 export function ChipRow({ scroll, ...row }: Omit<ViewProps, 'style'> & { scroll?: boolean }): ReactElement {
   if (!scroll) return <View {...row} style={[styles.row, styles.wrapping]} />;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       <View {...row} style={[styles.row, styles.inset]} />
     </ScrollView>
   );

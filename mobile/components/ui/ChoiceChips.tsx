@@ -18,11 +18,26 @@ interface ChoiceChipsProps<Value> {
   disabled?: boolean;
 }
 
-export function ChoiceChips<Value extends string | number | null>({ label, options, value, onChange, scroll, disabled }: ChoiceChipsProps<Value>): ReactElement {
+export function ChoiceChips<Value extends string | number | null>({
+  label,
+  options,
+  value,
+  onChange,
+  scroll,
+  disabled,
+}: ChoiceChipsProps<Value>): ReactElement {
   return (
     <ChipRow role="radiogroup" aria-label={label} scroll={scroll}>
       {options.map((option) => (
-        <Chip key={String(option.value)} role="radio" label={option.label} count={option.count} selected={option.value === value} disabled={disabled} onPress={() => onChange(option.value)} />
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          count={option.count}
+          selected={option.value === value}
+          disabled={disabled}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </ChipRow>
   );

@@ -18,7 +18,18 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
 }
 
 /** A question, or a short form given as children, with Cancel and one action. */
-export function ConfirmSheet({ message, confirmLabel, cancelLabel = 'Cancel', variant, onConfirm, busy, disabled, error, children, ...sheet }: ConfirmSheetProps): ReactElement {
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  variant,
+  onConfirm,
+  busy,
+  disabled,
+  error,
+  children,
+  ...sheet
+}: ConfirmSheetProps): ReactElement {
   return (
     <Sheet
       {...sheet}
@@ -27,7 +38,13 @@ export function ConfirmSheet({ message, confirmLabel, cancelLabel = 'Cancel', va
           {error ? <Notice kind="danger" message={error} /> : null}
           <SideBySide>
             <Button label={cancelLabel} variant="outline" onPress={sheet.onClose} />
-            <Button label={confirmLabel} variant={variant} onPress={onConfirm} busy={busy} disabled={disabled} />
+            <Button
+              label={confirmLabel}
+              variant={variant}
+              onPress={onConfirm}
+              busy={busy}
+              disabled={disabled}
+            />
           </SideBySide>
         </>
       }

@@ -4,7 +4,13 @@ import { color, radius, space } from '@/constants/theme';
 import { AppText } from './AppText';
 
 /** Hidden from screen readers: the control that it sits on says the count in its name. */
-export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function CountBadge({
+  count,
+  style,
+}: {
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
   if (count <= 0) return null;
   return (
     <View aria-hidden style={[styles.badge, style]}>

@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { showDate } from '@rqa/domain/calendar';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { color } from '@/constants/theme';
@@ -6,7 +7,6 @@ import { calendarDayOf, noonOf } from '@/utils/pickerDate';
 import { Field, inputLook, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { PickerButton } from './PickerButton';
-import { showDate } from '@rqa/domain/calendar';
 
 export interface DateFieldProps extends FieldProps {
   /** YYYY-MM-DD, as are min and max. */
@@ -19,7 +19,17 @@ export interface DateFieldProps extends FieldProps {
   testID?: string;
 }
 
-export function DateField({ accessibleName, value, onChange, min, max, clearable, disabled, testID, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  accessibleName,
+  value,
+  onChange,
+  min,
+  max,
+  clearable,
+  disabled,
+  testID,
+  ...field
+}: DateFieldProps): ReactElement {
   // The day on which the picker opened, or null while it is shut.
   const [openedOn, setOpenedOn] = useState<Date | null>(null);
   const name = accessibleName ?? field.label;
@@ -29,9 +39,27 @@ export function DateField({ accessibleName, value, onChange, min, max, clearable
   };
   return (
     <Field {...field}>
-      <View style={[inputLook.box, openedOn && inputLook.focused, Boolean(field.error) && inputLook.invalid, disabled && inputLook.disabled]}>
-        <PickerButton name={name} text={value ? showDate(value) : undefined} placeholder="Choose a date" icon="calendar-outline" expanded={openedOn !== null} disabled={disabled} testID={testID} onPress={toggle} />
-        {clearable && value && !disabled ? <IconButton icon="close" label={`Clear ${name}`} onPress={() => onChange(null)} /> : null}
+      <View
+        style={[
+          inputLook.box,
+          openedOn && inputLook.focused,
+          Boolean(field.error) && inputLook.invalid,
+          disabled && inputLook.disabled,
+        ]}
+      >
+        <PickerButton
+          name={name}
+          text={value ? showDate(value) : undefined}
+          placeholder="Choose a date"
+          icon="calendar-outline"
+          expanded={openedOn !== null}
+          disabled={disabled}
+          testID={testID}
+          onPress={toggle}
+        />
+        {clearable && value && !disabled ? (
+          <IconButton icon="close" label={`Clear ${name}`} onPress={() => onChange(null)} />
+        ) : null}
       </View>
       {/* Inline on iOS, since a second modal could not open over a sheet. Android shows its own dialog. */}
       {openedOn && (

@@ -8,13 +8,30 @@ import { IconButton } from './IconButton';
 // Without a maximum, browsers accept six-digit years.
 const LAST_DAY = '9999-12-31';
 
-export function DateField({ accessibleName, value, onChange, min, max = LAST_DAY, clearable, disabled, testID, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  accessibleName,
+  value,
+  onChange,
+  min,
+  max = LAST_DAY,
+  clearable,
+  disabled,
+  testID,
+  ...field
+}: DateFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const messageId = useId();
   const name = accessibleName ?? field.label;
   return (
     <Field {...field} messageId={messageId}>
-      <View style={[inputLook.box, focused && inputLook.focused, Boolean(field.error) && inputLook.invalid, disabled && inputLook.disabled]}>
+      <View
+        style={[
+          inputLook.box,
+          focused && inputLook.focused,
+          Boolean(field.error) && inputLook.invalid,
+          disabled && inputLook.disabled,
+        ]}
+      >
         <input
           type="date"
           aria-label={name}
@@ -30,7 +47,9 @@ export function DateField({ accessibleName, value, onChange, min, max = LAST_DAY
           onBlur={() => setFocused(false)}
           style={{ ...input, color: value ? color.text : color.muted }}
         />
-        {clearable && value && !disabled ? <IconButton icon="close" label={`Clear ${name}`} onPress={() => onChange(null)} /> : null}
+        {clearable && value && !disabled ? (
+          <IconButton icon="close" label={`Clear ${name}`} onPress={() => onChange(null)} />
+        ) : null}
       </View>
     </Field>
   );

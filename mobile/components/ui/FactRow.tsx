@@ -21,7 +21,14 @@ export function FactRow({ label, value, tone, total, testID }: FactRowProps): Re
         {label}
       </AppText>
       {typeof value === 'string' || typeof value === 'number' ? (
-        <AppText variant={total ? 'reference' : 'strong'} tone={tone ?? (total ? 'accent' : 'text')} align="right" figures selectable style={styles.value}>
+        <AppText
+          variant={total ? 'reference' : 'strong'}
+          tone={tone ?? (total ? 'accent' : 'text')}
+          align="right"
+          figures
+          selectable
+          style={styles.value}
+        >
           {value}
         </AppText>
       ) : (

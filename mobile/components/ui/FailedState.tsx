@@ -10,11 +10,21 @@ interface FailedStateProps {
   retrying?: boolean;
 }
 
-export function FailedState({ title = 'Could not load', cause, onRetry, retrying }: FailedStateProps): ReactElement {
+export function FailedState({
+  title = 'Could not load',
+  cause,
+  onRetry,
+  retrying,
+}: FailedStateProps): ReactElement {
   useAnnouncement(`${title}. ${cause}`);
   return (
     <View role="alert">
-      <EmptyState icon="alert-circle-outline" title={title} message={cause} action={{ label: 'Retry', icon: 'refresh', variant: 'accent', busy: retrying, onPress: onRetry }} />
+      <EmptyState
+        icon="alert-circle-outline"
+        title={title}
+        message={cause}
+        action={{ label: 'Retry', icon: 'refresh', variant: 'accent', busy: retrying, onPress: onRetry }}
+      />
     </View>
   );
 }

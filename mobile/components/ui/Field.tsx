@@ -21,7 +21,14 @@ interface FieldFrameProps extends Omit<FieldProps, 'accessibleName'> {
 }
 
 /** The label above an input and the hint or error below it. */
-export function Field({ label, hint, error, messageId, trackedLabel, children }: FieldFrameProps): ReactElement {
+export function Field({
+  label,
+  hint,
+  error,
+  messageId,
+  trackedLabel,
+  children,
+}: FieldFrameProps): ReactElement {
   useAnnouncement(error);
   return (
     <View style={styles.field}>
@@ -44,12 +51,30 @@ export function Field({ label, hint, error, messageId, trackedLabel, children }:
 
 /** The outline and text that every kind of input shares. */
 export const inputLook = StyleSheet.create({
-  box: { minHeight: size.touch + 2, flexDirection: 'row', alignItems: 'center', backgroundColor: color.card, borderWidth: 1, borderColor: color.inputBorder, borderRadius: radius.input },
+  box: {
+    minHeight: size.touch + 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: color.card,
+    borderWidth: 1,
+    borderColor: color.inputBorder,
+    borderRadius: radius.input,
+  },
   focused: { borderColor: color.accent, boxShadow: `0 0 0 1px ${color.accent}` },
   invalid: { borderColor: color.reject, boxShadow: `0 0 0 1px ${color.reject}` },
   disabled: { backgroundColor: color.page, borderColor: color.faint },
   // The box shows the focus, so the browser's own ring is off.
-  text: { ...typeScale.input, flex: 1, minWidth: 0, alignSelf: 'stretch', paddingHorizontal: space.md, paddingVertical: space.sm, color: color.text, outlineStyle: 'solid', outlineWidth: 0 },
+  text: {
+    ...typeScale.input,
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    color: color.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });
 
 const styles = StyleSheet.create({ field: { gap: 6 } });

@@ -10,14 +10,32 @@ export interface ActiveFilter {
 }
 
 /** The filters in force, each removable. Nothing shows when there are none. */
-export function FilterChips({ filters, onClear }: { filters: readonly ActiveFilter[]; onClear: () => void }): ReactElement | null {
+export function FilterChips({
+  filters,
+  onClear,
+}: {
+  filters: readonly ActiveFilter[];
+  onClear: () => void;
+}): ReactElement | null {
   if (filters.length === 0) return null;
   return (
     <ChipRow>
       {filters.map(({ key, label, onRemove }) => (
-        <Chip key={key} removable label={label} accessibleName={`Remove filter ${label}`} onPress={onRemove} />
+        <Chip
+          key={key}
+          removable
+          label={label}
+          accessibleName={`Remove filter ${label}`}
+          onPress={onRemove}
+        />
       ))}
-      <Button label="Clear" accessibleName="Clear all filters" variant="plainDanger" compact onPress={onClear} />
+      <Button
+        label="Clear"
+        accessibleName="Clear all filters"
+        variant="plainDanger"
+        compact
+        onPress={onClear}
+      />
     </ChipRow>
   );
 }

@@ -25,7 +25,12 @@ interface FloatingTabBarProps<Key extends string> {
 
 const NARROWEST_WITH_LABELS = 375;
 
-export function FloatingTabBar<Key extends string>({ tabs, activeKey, onSelect, onMenuPress }: FloatingTabBarProps<Key>): ReactElement {
+export function FloatingTabBar<Key extends string>({
+  tabs,
+  activeKey,
+  onSelect,
+  onMenuPress,
+}: FloatingTabBarProps<Key>): ReactElement {
   const bottom = useTabBarOffset();
   const labelled = useWindowDimensions().width >= NARROWEST_WITH_LABELS;
   return (
@@ -35,7 +40,14 @@ export function FloatingTabBar<Key extends string>({ tabs, activeKey, onSelect, 
           const active = key === activeKey;
           const ink = active ? color.inverse : color.barIdle;
           return (
-            <Touchable key={key} role="tab" aria-selected={active} aria-label={count > 0 ? `${label}, ${count} unread` : label} onPress={() => onSelect(key)} style={[styles.slot, styles.tab]}>
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={active}
+              aria-label={count > 0 ? `${label}, ${count} unread` : label}
+              onPress={() => onSelect(key)}
+              style={[styles.slot, styles.tab]}
+            >
               <View>
                 <Icon name={active ? activeIcon : icon} size={22} color={ink} />
                 <CountBadge count={count} style={styles.badge} />
@@ -62,8 +74,21 @@ export function FloatingTabBar<Key extends string>({ tabs, activeKey, onSelect, 
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', left: size.tabBarInset, right: size.tabBarInset, flexDirection: 'row', justifyContent: 'center', gap: space.sm, pointerEvents: 'box-none' },
-  capsule: { minHeight: size.tabBar, borderRadius: radius.round, backgroundColor: color.bar, boxShadow: shadow.floating },
+  dock: {
+    position: 'absolute',
+    left: size.tabBarInset,
+    right: size.tabBarInset,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  capsule: {
+    minHeight: size.tabBar,
+    borderRadius: radius.round,
+    backgroundColor: color.bar,
+    boxShadow: shadow.floating,
+  },
   tabs: { flex: 1, maxWidth: 420, flexDirection: 'row', paddingHorizontal: space.sm },
   slot: { alignItems: 'center', justifyContent: 'center', gap: 3 },
   tab: { flexGrow: 1 },

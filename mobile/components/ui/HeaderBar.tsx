@@ -15,7 +15,9 @@ export function HeaderBar({ left, right, children }: HeaderBarProps): ReactEleme
   const insets = useSafeAreaInsets();
   const [rightWidth, setRightWidth] = useState<number>(size.touch);
   return (
-    <View style={[styles.bar, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      style={[styles.bar, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <View style={[styles.row, column]}>
         <View style={[styles.left, { flexBasis: rightWidth }]}>{left}</View>
         <View style={styles.middle}>{children}</View>
@@ -29,8 +31,21 @@ export function HeaderBar({ left, right, children }: HeaderBarProps): ReactEleme
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: color.card, borderBottomWidth: 1, borderBottomColor: color.hairline },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: 6, minHeight: 56 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: 6,
+    minHeight: 56,
+  },
   left: { minWidth: size.touch, flexShrink: 1000, flexDirection: 'row' },
   middle: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
-  right: { minWidth: size.touch, flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'center', gap: 6 },
+  right: {
+    minWidth: size.touch,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: 6,
+  },
 });

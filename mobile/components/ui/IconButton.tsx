@@ -20,7 +20,18 @@ interface IconButtonProps {
   testID?: string;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain', tone, count = 0, countLabel = 'unread', busy = false, disabled = false, testID }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  tone,
+  count = 0,
+  countLabel = 'unread',
+  busy = false,
+  disabled = false,
+  testID,
+}: IconButtonProps): ReactElement {
   const ink = color[tone ?? (variant === 'accent' ? 'inverse' : 'secondary')];
   return (
     <Touchable
@@ -41,7 +52,12 @@ const looks = StyleSheet.create({
   plain: { borderRadius: radius.round },
   round: { borderRadius: radius.round, backgroundColor: color.page },
   square: { borderRadius: radius.button, backgroundColor: color.page },
-  outline: { borderRadius: radius.input, backgroundColor: color.card, borderWidth: 1, borderColor: color.inputBorder },
+  outline: {
+    borderRadius: radius.input,
+    backgroundColor: color.card,
+    borderWidth: 1,
+    borderColor: color.inputBorder,
+  },
   accent: { borderRadius: radius.round, backgroundColor: color.accent },
 });
 

@@ -6,7 +6,10 @@ import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface IconRowProps extends Pick<TouchableProps, 'onPress' | 'disabled' | 'role' | 'aria-checked' | 'testID'> {
+export interface IconRowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'disabled' | 'role' | 'aria-checked' | 'testID'
+> {
   label: string;
   detail?: string;
   icon?: IconName;
@@ -16,7 +19,15 @@ export interface IconRowProps extends Pick<TouchableProps, 'onPress' | 'disabled
   accessibleName?: string;
 }
 
-export function IconRow({ label, detail, icon, hue, trailing, accessibleName, ...control }: IconRowProps): ReactElement {
+export function IconRow({
+  label,
+  detail,
+  icon,
+  hue,
+  trailing,
+  accessibleName,
+  ...control
+}: IconRowProps): ReactElement {
   const content = (
     <>
       {icon && <IconCircle icon={icon} hue={hue} />}
@@ -28,11 +39,19 @@ export function IconRow({ label, detail, icon, hue, trailing, accessibleName, ..
           </AppText>
         ) : null}
       </View>
-      {trailing === undefined && control.onPress ? <Icon name="chevron-forward" size={16} color={color.inputBorder} /> : trailing}
+      {trailing === undefined && control.onPress ? (
+        <Icon name="chevron-forward" size={16} color={color.inputBorder} />
+      ) : (
+        trailing
+      )}
     </>
   );
   return control.onPress ? (
-    <Touchable {...control} aria-label={accessibleName} style={[styles.row, control.disabled && styles.disabled]}>
+    <Touchable
+      {...control}
+      aria-label={accessibleName}
+      style={[styles.row, control.disabled && styles.disabled]}
+    >
       {content}
     </Touchable>
   ) : (
@@ -43,7 +62,13 @@ export function IconRow({ label, detail, icon, hue, trailing, accessibleName, ..
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 52, paddingVertical: space.sm + 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingVertical: space.sm + 2,
+  },
   words: { flex: 1, gap: space.xxs },
   disabled: { opacity: 0.5 },
 });

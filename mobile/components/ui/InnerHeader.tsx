@@ -14,7 +14,10 @@ interface InnerHeaderProps {
 export function InnerHeader({ title, subtitle, onBack, actions }: InnerHeaderProps): ReactElement {
   const [firstWord = ''] = title.split(' ');
   return (
-    <HeaderBar left={<IconButton icon="chevron-back" label="Back" variant="square" onPress={onBack} />} right={actions}>
+    <HeaderBar
+      left={<IconButton icon="chevron-back" label="Back" variant="square" onPress={onBack} />}
+      right={actions}
+    >
       <AppText variant="barTitle" heading={1} align="center">
         <AppText variant="barTitle" tone="accent">
           {firstWord}

@@ -10,7 +10,13 @@ const boneWidths: readonly (readonly [DimensionValue, DimensionValue])[] = [
 ];
 
 /** Grey cards in the shape of what is coming. */
-export function LoadingState({ label = 'Loading', cards = 4 }: { label?: string; cards?: number }): ReactElement {
+export function LoadingState({
+  label = 'Loading',
+  cards = 4,
+}: {
+  label?: string;
+  cards?: number;
+}): ReactElement {
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.stack}>
       {Array.from({ length: cards }, (_, card) => (

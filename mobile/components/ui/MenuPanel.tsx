@@ -27,7 +27,13 @@ interface MenuPanelProps<Key extends string> {
 }
 
 /** A sheet of places or actions to choose from. */
-export function MenuPanel<Key extends string>({ entries, onSelect, title = 'Menu', children, ...sheet }: MenuPanelProps<Key>): ReactElement {
+export function MenuPanel<Key extends string>({
+  entries,
+  onSelect,
+  title = 'Menu',
+  children,
+  ...sheet
+}: MenuPanelProps<Key>): ReactElement {
   const choose = (key: Key): void => {
     sheet.onClose();
     onSelect(key);

@@ -27,5 +27,13 @@ export function Note({ children, label, hue = 'accent', numberOfLines }: NotePro
 }
 
 const styles = StyleSheet.create({
-  note: { gap: space.xxs, paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: color.page, borderLeftWidth: 3, borderTopRightRadius: radius.input, borderBottomRightRadius: radius.input },
+  note: {
+    gap: space.xxs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    backgroundColor: color.page,
+    borderLeftWidth: 3,
+    borderTopRightRadius: radius.input,
+    borderBottomRightRadius: radius.input,
+  },
 });

@@ -27,7 +27,11 @@ export function Notice({ kind = 'info', title, message, icon, action, testID }: 
   const { ink, fill } = hues[kinds[kind].hue];
   useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
-    <View role={kind === 'danger' ? 'alert' : 'status'} testID={testID} style={[styles.notice, { backgroundColor: fill }]}>
+    <View
+      role={kind === 'danger' ? 'alert' : 'status'}
+      testID={testID}
+      style={[styles.notice, { backgroundColor: fill }]}
+    >
       <Row spread>
         <View style={styles.main}>
           <Icon name={icon ?? kinds[kind].icon} size={20} color={ink} />
@@ -53,8 +57,20 @@ export function Notice({ kind = 'info', title, message, icon, action, testID }: 
 }
 
 const styles = StyleSheet.create({
-  notice: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.md, borderRadius: radius.button },
-  main: { flexGrow: 1, flexBasis: 200, maxWidth: '100%', flexDirection: 'row', gap: space.sm, paddingVertical: space.sm + 2 },
+  notice: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.button,
+  },
+  main: {
+    flexGrow: 1,
+    flexBasis: 200,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingVertical: space.sm + 2,
+  },
   words: { flex: 1 },
   action: { marginLeft: 'auto', maxWidth: '100%', justifyContent: 'center', alignItems: 'flex-end' },
   link: { textDecorationLine: 'underline' },

@@ -7,7 +7,11 @@ import { Row } from './Row';
 import { useAnnouncement } from './useAnnouncement';
 
 /** A strip for under the header. Render it only while offline. */
-export function OfflineBanner({ detail = 'Showing what was saved on this device' }: { detail?: string }): ReactElement {
+export function OfflineBanner({
+  detail = 'Showing what was saved on this device',
+}: {
+  detail?: string;
+}): ReactElement {
   useAnnouncement(`Offline. ${detail}`);
   return (
     <Row role="status" style={styles.strip}>
@@ -22,5 +26,11 @@ export function OfflineBanner({ detail = 'Showing what was saved on this device'
 }
 
 const styles = StyleSheet.create({
-  strip: { justifyContent: 'center', rowGap: 0, paddingHorizontal: space.md, paddingVertical: 6, backgroundColor: color.secondary },
+  strip: {
+    justifyContent: 'center',
+    rowGap: 0,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    backgroundColor: color.secondary,
+  },
 });

@@ -26,19 +26,30 @@ interface OptionSheetProps<Value> {
 
 const MOST_WITHOUT_SEARCH = 10;
 
-export function OptionSheet<Value extends string | number | null>({ options, value, onChange, ...sheet }: OptionSheetProps<Value>): ReactElement {
+export function OptionSheet<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  ...sheet
+}: OptionSheetProps<Value>): ReactElement {
   const [search, setSearch] = useState('');
   const wanted = search.trim().toLowerCase();
-  const shown = options.filter(({ label, detail = '' }) => `${label} ${detail}`.toLowerCase().includes(wanted));
+  const shown = options.filter(({ label, detail = '' }) =>
+    `${label} ${detail}`.toLowerCase().includes(wanted),
+  );
   const choose = (chosen: Value): void => {
     onChange(chosen);
     sheet.onClose();
   };
   return (
     <Sheet {...sheet} onHidden={() => setSearch('')}>
-      {options.length > MOST_WITHOUT_SEARCH && <SearchField label="Search the choices" value={search} onChangeText={setSearch} />}
+      {options.length > MOST_WITHOUT_SEARCH && (
+        <SearchField label="Search the choices" value={search} onChangeText={setSearch} />
+      )}
       {shown.length === 0 ? (
-        <AppText tone="muted">{wanted ? 'Nothing matches. Try fewer letters.' : 'There is nothing to choose yet.'}</AppText>
+        <AppText tone="muted">
+          {wanted ? 'Nothing matches. Try fewer letters.' : 'There is nothing to choose yet.'}
+        </AppText>
       ) : (
         <View role="radiogroup" aria-label={sheet.title}>
           {shown.map((option, index) => {
@@ -52,7 +63,13 @@ export function OptionSheet<Value extends string | number | null>({ options, val
                   label={option.label}
                   detail={option.detail}
                   onPress={() => choose(option.value)}
-                  trailing={<Icon name={checked ? 'checkmark-circle' : 'ellipse-outline'} size={22} color={checked ? color.accent : color.inputBorder} />}
+                  trailing={
+                    <Icon
+                      name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+                      size={22}
+                      color={checked ? color.accent : color.inputBorder}
+                    />
+                  }
                 />
               </Fragment>
             );

@@ -44,7 +44,17 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedOn> {
 const OFFLINE_CAUSE = 'This will load when the connection is back.';
 const canPull = Platform.OS !== 'web';
 
-export function PagedList<Item>({ items, keyOf, renderItem, source, empty, header, summary, underTabBar = false, ...list }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  source,
+  empty,
+  header,
+  summary,
+  underTabBar = false,
+  ...list
+}: PagedListProps<Item>): ReactElement {
   const clearance = useBottomClearance(underTabBar);
   const asked = useRefreshing(source.refetch);
   const refreshing = asked.refreshing && !source.isPaused;
@@ -75,11 +85,26 @@ export function PagedList<Item>({ items, keyOf, renderItem, source, empty, heade
             ) : (
               summary
             )}
-            {!canPull && <Button label="Refresh" icon="refresh" variant="plain" compact busy={refreshing} onPress={asked.refresh} style={styles.refresh} />}
+            {!canPull && (
+              <Button
+                label="Refresh"
+                icon="refresh"
+                variant="plain"
+                compact
+                busy={refreshing}
+                onPress={asked.refresh}
+                style={styles.refresh}
+              />
+            )}
           </Row>
           {hasRows && source.error && !source.isFetchNextPageError && (
             <View style={styles.row}>
-              <Notice kind="warning" title="Could not refresh" message={source.error.message} action={{ label: 'Retry', onPress: asked.refresh }} />
+              <Notice
+                kind="warning"
+                title="Could not refresh"
+                message={source.error.message}
+                action={{ label: 'Retry', onPress: asked.refresh }}
+              />
             </View>
           )}
         </View>
@@ -92,17 +117,38 @@ export function PagedList<Item>({ items, keyOf, renderItem, source, empty, heade
 }
 
 function NoRows({ source, empty }: { source: PageSource; empty: EmptyStateProps }): ReactElement {
-  if (source.error) return <FailedState cause={source.error.message} retrying={source.isFetching} onRetry={() => void source.refetch()} />;
+  if (source.error)
+    return (
+      <FailedState
+        cause={source.error.message}
+        retrying={source.isFetching}
+        onRetry={() => void source.refetch()}
+      />
+    );
   if (!source.isPending) return <EmptyState {...empty} />;
-  return source.isPaused ? <EmptyState icon="cloud-offline-outline" message={OFFLINE_CAUSE} /> : <LoadingState />;
+  return source.isPaused ? (
+    <EmptyState icon="cloud-offline-outline" message={OFFLINE_CAUSE} />
+  ) : (
+    <LoadingState />
+  );
 }
 
 function NextPage({ source }: { source: PageSource }): ReactElement | null {
   if (!source.hasNextPage) return null;
   const load = (): void => void source.fetchNextPage?.();
-  if (source.isPaused) return <Notice icon="cloud-offline-outline" message="More will load when the connection is back." />;
-  if (source.isFetching) return <ActivityIndicator aria-label="Loading more" color={color.accent} style={styles.spinner} />;
-  if (source.isFetchNextPageError) return <Notice kind="danger" title="Could not load more" message={source.error?.message} action={{ label: 'Retry', onPress: load }} />;
+  if (source.isPaused)
+    return <Notice icon="cloud-offline-outline" message="More will load when the connection is back." />;
+  if (source.isFetching)
+    return <ActivityIndicator aria-label="Loading more" color={color.accent} style={styles.spinner} />;
+  if (source.isFetchNextPageError)
+    return (
+      <Notice
+        kind="danger"
+        title="Could not load more"
+        message={source.error?.message}
+        action={{ label: 'Retry', onPress: load }}
+      />
+    );
   // Seen only when the end was reached during a refetch, which loading more would have cancelled.
   return <Button label="Show more" variant="plain" onPress={load} />;
 }

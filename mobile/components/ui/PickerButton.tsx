@@ -17,9 +17,21 @@ interface PickerButtonProps {
 }
 
 /** The inside of a field whose value is picked rather than typed. */
-export function PickerButton({ name, text, placeholder, icon, expanded, ...control }: PickerButtonProps): ReactElement {
+export function PickerButton({
+  name,
+  text,
+  placeholder,
+  icon,
+  expanded,
+  ...control
+}: PickerButtonProps): ReactElement {
   return (
-    <Touchable aria-label={`${name}: ${text ?? placeholder}`} aria-expanded={expanded} style={styles.button} {...control}>
+    <Touchable
+      aria-label={`${name}: ${text ?? placeholder}`}
+      aria-expanded={expanded}
+      style={styles.button}
+      {...control}
+    >
       <AppText variant="input" tone={text ? 'text' : 'muted'}>
         {text ?? placeholder}
       </AppText>
@@ -29,5 +41,13 @@ export function PickerButton({ name, text, placeholder, icon, expanded, ...contr
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
 });

@@ -25,7 +25,18 @@ interface RecordCardProps {
 }
 
 /** A quotation or an order in a list. Screen readers get all of its text as the button's name. */
-export function RecordCard({ reference, status, customer, store, date, late, amount, children, onPress, testID }: RecordCardProps): ReactElement {
+export function RecordCard({
+  reference,
+  status,
+  customer,
+  store,
+  date,
+  late,
+  amount,
+  children,
+  onPress,
+  testID,
+}: RecordCardProps): ReactElement {
   return (
     <Card onPress={onPress} testID={testID} style={styles.card}>
       <Row spread>

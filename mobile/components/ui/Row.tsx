@@ -8,6 +8,13 @@ export function Row({ spread, style, ...rest }: ViewProps & { spread?: boolean }
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs, maxWidth: '100%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+    maxWidth: '100%',
+  },
   spread: { justifyContent: 'space-between' },
 });

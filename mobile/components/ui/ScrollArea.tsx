@@ -1,5 +1,13 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Keyboard, ScrollView, TextInput, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  TextInput,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 export type ScrollHandle = Pick<ScrollView, 'scrollTo' | 'scrollToEnd'>;
 

@@ -15,14 +15,30 @@ interface ScrollScreenProps extends ScreenProps {
 }
 
 /** A screen whose children are stacked, with gutters and gaps, in one scrolling column. */
-export function ScrollScreen({ underTabBar = false, onRefresh, contentStyle, scrollRef, children, ...screen }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({
+  underTabBar = false,
+  onRefresh,
+  contentStyle,
+  scrollRef,
+  children,
+  ...screen
+}: ScrollScreenProps): ReactElement {
   const clearance = useBottomClearance(underTabBar);
   const { refreshing, refresh } = useRefreshing(onRefresh);
   return (
     <Screen {...screen}>
       <ScrollArea
         ref={scrollRef}
-        refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={color.accent} colors={[color.accent]} />}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={refreshing}
+              onRefresh={refresh}
+              tintColor={color.accent}
+              colors={[color.accent]}
+            />
+          )
+        }
         contentStyle={[styles.content, { paddingBottom: screen.footer ? space.md : clearance }, contentStyle]}
       >
         {children}

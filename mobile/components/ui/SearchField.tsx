@@ -5,7 +5,10 @@ import { inputLook } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-export interface SearchFieldProps extends Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'maxLength' | 'onSubmitEditing' | 'testID'> {
+export interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'placeholder' | 'autoFocus' | 'maxLength' | 'onSubmitEditing' | 'testID'
+> {
   /** Its name, and its placeholder unless one is given. */
   label: string;
   value: string;
@@ -30,7 +33,14 @@ export function SearchField({ label, placeholder = label, ...input }: SearchFiel
         style={[inputLook.text, styles.text]}
         {...input}
       />
-      {input.value !== '' && <IconButton icon="close-circle" tone="muted" label="Clear search" onPress={() => input.onChangeText('')} />}
+      {input.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          tone="muted"
+          label="Clear search"
+          onPress={() => input.onChangeText('')}
+        />
+      )}
     </View>
   );
 }

@@ -12,7 +12,12 @@ interface SearchRowProps extends SearchFieldProps {
   actions?: ReactNode;
 }
 
-export function SearchRow({ onFilterPress, filterCount = 0, actions, ...search }: SearchRowProps): ReactElement {
+export function SearchRow({
+  onFilterPress,
+  filterCount = 0,
+  actions,
+  ...search
+}: SearchRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.search}>
@@ -20,7 +25,15 @@ export function SearchRow({ onFilterPress, filterCount = 0, actions, ...search }
       </View>
       {actions}
       {onFilterPress && (
-        <IconButton icon={filterCount > 0 ? 'funnel' : 'funnel-outline'} label="Filters" variant="outline" tone="accent" count={filterCount} countLabel="active" onPress={onFilterPress} />
+        <IconButton
+          icon={filterCount > 0 ? 'funnel' : 'funnel-outline'}
+          label="Filters"
+          variant="outline"
+          tone="accent"
+          count={filterCount}
+          countLabel="active"
+          onPress={onFilterPress}
+        />
       )}
     </View>
   );

@@ -25,7 +25,15 @@ export function SectionHeading({ title, action }: SectionHeadingProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, minHeight: 28, marginTop: space.xs, paddingHorizontal: space.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    minHeight: 28,
+    marginTop: space.xs,
+    paddingHorizontal: space.xs,
+  },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
   bar: { width: 3, height: 14, borderRadius: 2, backgroundColor: color.accent },
   line: { flexGrow: 1, height: 1, backgroundColor: color.rule },

@@ -14,11 +14,22 @@ interface SelectFieldProps<Value> extends FieldProps {
   testID?: string;
 }
 
-export function SelectField<Value extends string | number | null>({ accessibleName, options, value, onChange, placeholder = 'Choose', disabled, testID, ...field }: SelectFieldProps<Value>): ReactElement {
+export function SelectField<Value extends string | number | null>({
+  accessibleName,
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose',
+  disabled,
+  testID,
+  ...field
+}: SelectFieldProps<Value>): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <Field {...field}>
-      <View style={[inputLook.box, Boolean(field.error) && inputLook.invalid, disabled && inputLook.disabled]}>
+      <View
+        style={[inputLook.box, Boolean(field.error) && inputLook.invalid, disabled && inputLook.disabled]}
+      >
         <PickerButton
           name={accessibleName ?? field.label}
           text={options.find((option) => option.value === value)?.label}
@@ -29,7 +40,14 @@ export function SelectField<Value extends string | number | null>({ accessibleNa
           testID={testID}
           onPress={() => setOpen(true)}
         />
-        <OptionSheet visible={open} title={field.label} options={options} value={value} onChange={onChange} onClose={() => setOpen(false)} />
+        <OptionSheet
+          visible={open}
+          title={field.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
       </View>
     </Field>
   );

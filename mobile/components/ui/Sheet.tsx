@@ -25,7 +25,10 @@ export function Sheet({ title, footer, children, testID, ...overlay }: SheetProp
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} {...overlay}>
-      <View testID={testID} style={[styles.sheet, column, { marginTop: insets.top + space.xl, paddingBottom: insets.bottom }]}>
+      <View
+        testID={testID}
+        style={[styles.sheet, column, { marginTop: insets.top + space.xl, paddingBottom: insets.bottom }]}
+      >
         <View style={styles.head}>
           <AppText variant="title" heading={2}>
             {title}
@@ -42,9 +45,28 @@ export function Sheet({ title, footer, children, testID, ...overlay }: SheetProp
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, backgroundColor: color.card, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm, paddingBottom: space.xxs },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: color.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingTop: space.sm,
+    paddingBottom: space.xxs,
+  },
   scroller: { flexGrow: 0, flexShrink: 1 },
   body: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg, gap: space.md },
-  footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm, borderTopWidth: 1, borderTopColor: color.hairline },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: color.hairline,
+  },
 });

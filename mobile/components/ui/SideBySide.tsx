@@ -14,11 +14,13 @@ export function SideBySide({ children, minWidth }: SideBySideProps): ReactElemen
   const basis = minWidth !== undefined && { flexBasis: textLength(minWidth * fontScale) };
   return (
     <View style={styles.row}>
-      {Children.toArray(children).filter(isValidElement).map((child) => (
-        <View key={child.key} style={[styles.cell, basis]}>
-          {child}
-        </View>
-      ))}
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child) => (
+          <View key={child.key} style={[styles.cell, basis]}>
+            {child}
+          </View>
+        ))}
     </View>
   );
 }

@@ -15,13 +15,37 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'editab
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, accessibleName, hint, error, prefix, suffix, large, disabled, onFocus, onBlur, style, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  accessibleName,
+  hint,
+  error,
+  prefix,
+  suffix,
+  large,
+  disabled,
+  onFocus,
+  onBlur,
+  style,
+  ...input
+}: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const messageId = useId();
-  const described = { 'aria-invalid': Boolean(error), 'aria-describedby': error || hint ? messageId : undefined };
+  const described = {
+    'aria-invalid': Boolean(error),
+    'aria-describedby': error || hint ? messageId : undefined,
+  };
   return (
     <Field label={label} hint={hint} error={error} messageId={messageId} trackedLabel={large}>
-      <View style={[inputLook.box, large && styles.large, focused && inputLook.focused, Boolean(error) && inputLook.invalid, disabled && inputLook.disabled]}>
+      <View
+        style={[
+          inputLook.box,
+          large && styles.large,
+          focused && inputLook.focused,
+          Boolean(error) && inputLook.invalid,
+          disabled && inputLook.disabled,
+        ]}
+      >
         {prefix ? (
           <AppText variant="strong" tone="muted" style={styles.prefix}>
             {prefix}
@@ -58,7 +82,12 @@ export function TextField({ label, accessibleName, hint, error, prefix, suffix, 
 
 const styles = StyleSheet.create({
   large: { minHeight: size.largeInput },
-  multiline: { minHeight: textLength(96, 1.5), maxHeight: 200, paddingTop: space.sm + 2, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: textLength(96, 1.5),
+    maxHeight: 200,
+    paddingTop: space.sm + 2,
+    textAlignVertical: 'top',
+  },
   prefix: { flexShrink: 0, marginLeft: space.md, marginRight: -6 },
   suffix: { flexShrink: 0, marginRight: space.md },
 });

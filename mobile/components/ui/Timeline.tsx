@@ -25,7 +25,12 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
         return (
           <View key={key} role="listitem" style={styles.step}>
             <View style={styles.rail}>
-              <View style={[styles.dot, upcoming ? styles.hollow : { backgroundColor: hues[hue].ink, borderColor: hues[hue].fill }]} />
+              <View
+                style={[
+                  styles.dot,
+                  upcoming ? styles.hollow : { backgroundColor: hues[hue].ink, borderColor: hues[hue].fill },
+                ]}
+              />
               {!last && <View style={styles.line} />}
             </View>
             <View style={[styles.words, !last && styles.spaced]}>

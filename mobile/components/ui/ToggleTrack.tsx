@@ -6,7 +6,11 @@ import { color } from '@/constants/theme';
 export function ToggleTrack({ on }: { on: boolean }): ReactElement {
   return (
     <View aria-hidden pointerEvents="none">
-      <Switch value={on} thumbColor={color.card} trackColor={{ true: color.accent, false: color.inputBorder }} />
+      <Switch
+        value={on}
+        thumbColor={color.card}
+        trackColor={{ true: color.accent, false: color.inputBorder }}
+      />
     </View>
   );
 }

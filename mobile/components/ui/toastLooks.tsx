@@ -44,6 +44,15 @@ export const toastLooks: ToastConfig = {
 
 const styles = StyleSheet.create({
   region: { maxWidth: '92%', pointerEvents: 'none' },
-  toast: { maxWidth: 480, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius.card, boxShadow: shadow.floating },
+  toast: {
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+    boxShadow: shadow.floating,
+  },
   words: { flexShrink: 1 },
 });

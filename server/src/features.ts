@@ -6,24 +6,38 @@ import { chatEvents } from './chat/events.ts';
 import { chatRoutes } from './chat/routes.ts';
 import type { Chore } from './core/chores.ts';
 import { forgetOldAnswers } from './core/kept-answers.ts';
+import { dashboardRoutes } from './dashboard/routes.ts';
+import { documentRoutes } from './documents/routes.ts';
 import { forgetPartialUploads } from './files/disk.ts';
 import { fileRoutes } from './files/routes.ts';
 import type { Router } from './http/router.ts';
 import { keyRoutes } from './keys/routes.ts';
+import { notificationRoutes } from './notifications/routes.ts';
+import { partnerOrderRoutes } from './orders/partner-routes.ts';
+import { orderRoutes } from './orders/routes.ts';
 import { partnerQuotationRoutes } from './quotations/partner-routes.ts';
 import { remindOfWaiting } from './quotations/queue.ts';
 import { quotationRoutes } from './quotations/routes.ts';
 import type { SocketEvent } from './realtime/sockets.ts';
+import { staffRoutes } from './staff/routes.ts';
 import { storeRoutes } from './stores/routes.ts';
+import { unitRoutes } from './units/routes.ts';
 
 export const ROUTES: ((router: Router) => void | Promise<void>)[] = [
   authRoutes,
   storeRoutes,
+  unitRoutes,
   keyRoutes,
+  staffRoutes,
   quotationRoutes,
   partnerQuotationRoutes,
+  documentRoutes,
+  orderRoutes,
+  partnerOrderRoutes,
   chatRoutes,
   fileRoutes,
+  dashboardRoutes,
+  notificationRoutes,
   auditRoutes,
 ];
 

@@ -47,6 +47,20 @@ export function listOwnThreads(
   return fetchPage(own, NEWEST_FIRST, page);
 }
 
+/** The threads about one record, oldest first. It checks no access. */
+export function threadsAbout(
+  { db, caller }: Call,
+  subjectId: string,
+): Promise<Pick<Thread, 'id' | 'audience' | 'partyName' | 'unreadCount'>[]> {
+  return db
+    .selectFrom('threads')
+    .select(['id', 'audience', PARTY_NAME, unreadCountIn('threads.id', caller).as('unreadCount')])
+    .where('subjectId', '=', subjectId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
+
 /** A mark only moves forward, and never past the last message, so marks may arrive late or in any order. */
 export function markThreadRead(call: Call<AdminCaller>, threadId: string, seq: number): Promise<Thread> {
   return write(call, async (tx) => {

@@ -24,6 +24,7 @@ export async function up(db: Unmigrated): Promise<void> {
   await createIndex(db, 'auditEvents', ['subjectId', 'serial']);
   await createIndex(db, 'auditEvents', ['storeId', 'serial']);
   await createIndex(db, 'auditEvents', ['unitId', 'serial'], { where: sql`"unitId" is not null` });
+  await createIndex(db, 'auditEvents', ['unitId', 'storeId', 'serial'], { where: sql`"unitId" is not null` });
   await makeAppendOnly(db, 'auditEvents');
 
   await createTable(db, 'notifications', {

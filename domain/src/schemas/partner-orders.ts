@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { orderDetail, orderListQuery, orderSummary, productionUpdate } from './orders.ts';
+import { quoteLine } from './quotations.ts';
+
+// Each side is shown only the fields that are named here, so a field added to an order stays private.
+
+const FOR_BOTH = { id: true, ref: true, type: true, status: true, createdAt: true, updatedAt: true } as const;
+
+const storeRow = orderSummary
+  .pick({
+    ...FOR_BOTH,
+    quotationId: true,
+    customerLabel: true,
+    currency: true,
+    total: true,
+    promisedDate: true,
+    carrier: true,
+    trackingRef: true,
+    threadId: true,
+  })
+  .extend({ audience: z.literal('store') });
+
+const unitRow = orderSummary
+  .pick({ ...FOR_BOTH, productionDue: true, unitThreadId: true })
+  .extend({ audience: z.literal('unit') });
+
+export const partnerOrderSummary = z.discriminatedUnion('audience', [storeRow, unitRow]);
+
+export const partnerOrder = z.discriminatedUnion('audience', [
+  storeRow.extend({
+    ...orderDetail.pick({ quotationRef: true, requirements: true, lines: true, cancelReason: true }).shape,
+    updates: z.array(productionUpdate.pick({ id: true, stage: true, percent: true, createdAt: true })),
+  }),
+  unitRow.extend({
+    ...orderDetail.pick({ requirements: true, instructions: true, updates: true }).shape,
+    lines: z.array(
+      quoteLine.pick({
+        key: true,
+        description: true,
+        quantity: true,
+        metal: true,
+        stoneType: true,
+        caratWeight: true,
+      }),
+    ),
+  }),
+]);
+
+/** No search and no sort, since either would let a unit work out customers and totals. */
+export const partnerOrdersQuery = orderListQuery.pick({
+  status: true,
+  type: true,
+  cursor: true,
+  limit: true,
+});

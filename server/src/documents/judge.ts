@@ -1,0 +1,68 @@
+import { acceptsDocuments, DOCUMENT_KIND_LABELS } from '@rqa/domain/documents';
+import { QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
+import type { LoadedVersion, ReasonBody } from '@rqa/domain/schemas/common';
+import type { QuoteDocument } from '@rqa/domain/schemas/files';
+import type { AdminCaller } from '../core/caller.ts';
+import { reportChange } from '../core/changes.ts';
+import type { Call } from '../core/context.ts';
+import { notFound, refuseIf } from '../core/errors.ts';
+import { holdRecord, saveRecord } from '../core/records.ts';
+import { write } from '../core/write.ts';
+import { urlOfFile } from '../files/access.ts';
+import { readSummary } from '../quotations/detail.ts';
+import { listRowOf } from '../quotations/summaries.ts';
+
+type Verdict = { state: 'verified'; rejectReason: null } | { state: 'rejected'; rejectReason: string };
+
+/** A verdict can be reversed until the quotation closes. Like an upload, it leaves the quotation's `updatedAt` alone. */
+function judge(
+  call: Call<AdminCaller>,
+  id: string,
+  updatedAt: number,
+  verdict: Verdict,
+): Promise<QuoteDocument> {
+  return write(call, async (tx) => {
+    const found = await tx.db
+      .selectFrom('documents')
+      .innerJoin('files', 'files.id', 'documents.fileId')
+      .select(['quotationId', 'name', 'mime', 'sizeBytes'])
+      .where('documents.id', '=', id)
+      .executeTakeFirst();
+    if (!found) throw notFound('document');
+
+    // Holding the quotation keeps its order from being confirmed on a document that is being rejected.
+    const { status } = await holdRecord(tx, 'quotations', found.quotationId);
+    const held = await holdRecord(tx, 'documents', id, { updatedAt });
+    if (!acceptsDocuments(status)) {
+      refuseIf(`Cannot judge this document: its quotation's status is ${QUOTE_STATUS_LABELS[status]}`);
+    }
+    if (held.state === verdict.state) refuseIf(`This document is already ${held.state}`);
+
+    const { fileId, ...document } = await saveRecord(tx, 'documents', held, verdict);
+    await reportChange(tx, {
+      subjectType: 'quotation',
+      row: listRowOf(await readSummary(tx, found.quotationId)),
+      action: verdict.state === 'verified' ? 'document.verify' : 'document.reject',
+      from: status,
+      audited: { from: held.state, to: verdict.state },
+      note: `${DOCUMENT_KIND_LABELS[held.kind]}: ${verdict.rejectReason ?? found.name}`,
+    });
+    return { ...found, ...document, fileUrl: urlOfFile(fileId) };
+  });
+}
+
+export function verifyDocument(
+  call: Call<AdminCaller>,
+  id: string,
+  body: LoadedVersion,
+): Promise<QuoteDocument> {
+  return judge(call, id, body.updatedAt, { state: 'verified', rejectReason: null });
+}
+
+export function rejectDocument(
+  call: Call<AdminCaller>,
+  id: string,
+  body: ReasonBody,
+): Promise<QuoteDocument> {
+  return judge(call, id, body.updatedAt, { state: 'rejected', rejectReason: body.reason });
+}

@@ -1,0 +1,53 @@
+import { LIMITS } from '@rqa/domain/limits';
+import type { Page } from '@rqa/domain/schemas/common';
+import type { InboxEntry, UnreadTotal } from '@rqa/domain/schemas/overview';
+import type { AdminCaller } from '../core/caller.ts';
+import type { Call } from '../core/context.ts';
+import { notFound } from '../core/errors.ts';
+import { write } from '../core/write.ts';
+import { fetchPage, mapPage, NEWEST_FIRST, type PageRequest } from '../lists/paging.ts';
+
+type AdminCall = Call<AdminCaller>;
+
+export async function listInbox({ db, caller }: AdminCall, page: PageRequest): Promise<Page<InboxEntry>> {
+  const own = db.selectFrom('notifications').selectAll().where('adminId', '=', caller.id);
+  return mapPage(await fetchPage(own, NEWEST_FIRST, page), (row) => ({ ...row, read: row.read === 1 }));
+}
+
+export function countUnread({ db, caller }: AdminCall): Promise<UnreadTotal> {
+  const unread = db
+    .selectFrom('notifications')
+    .select('read')
+    .where('adminId', '=', caller.id)
+    .where('read', '=', 0)
+    .limit(LIMITS.countCap);
+  return db
+    .selectFrom(unread.as('unread'))
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+}
+
+export function markEntryRead(call: AdminCall, id: string): Promise<UnreadTotal> {
+  return write(call, async (tx) => {
+    const { numUpdatedRows } = await tx.db
+      .updateTable('notifications')
+      .set({ read: 1 })
+      .where('id', '=', id)
+      .where('adminId', '=', tx.caller.id)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) throw notFound('notification');
+    return countUnread(tx);
+  });
+}
+
+export function markInboxRead(call: AdminCall): Promise<UnreadTotal> {
+  return write(call, async (tx) => {
+    await tx.db
+      .updateTable('notifications')
+      .set({ read: 1 })
+      .where('adminId', '=', tx.caller.id)
+      .where('read', '=', 0)
+      .execute();
+    return countUnread(tx);
+  });
+}

@@ -1,0 +1,95 @@
+import { showDate } from '@rqa/domain/calendar';
+import { canTakeOrder, WITH_UNIT_STAGES } from '@rqa/domain/order-flow';
+import { GOODS_LABELS } from '@rqa/domain/quotation-flow';
+import type { Unit } from '@rqa/domain/schemas/directory';
+import type { AssignBody, EligibleUnit, OrderDetail } from '@rqa/domain/schemas/orders';
+import { startThread } from '../chat/new-thread.ts';
+import { postToThread } from '../chat/post-message.ts';
+import type { AdminCaller } from '../core/caller.ts';
+import type { Call } from '../core/context.ts';
+import { invalidFields } from '../core/errors.ts';
+import { write, type Writing } from '../core/write.ts';
+import { holding } from '../db/expressions.ts';
+import type { OrderRow } from '../db/tables/orders.ts';
+import { toUnit } from '../units/units.ts';
+import { readOrderRow } from './detail.ts';
+import { changeOrder, holdOrder, type OrderEvent } from './moves.ts';
+import { lateAcceptance, storeInstruction } from './planning.ts';
+
+/** The active units that can make this order, least loaded first. */
+export async function eligibleUnitsFor(call: Call<AdminCaller>, orderId: string): Promise<EligibleUnit[]> {
+  const { type } = await readOrderRow(call, orderId);
+  const units = await call.db.selectFrom('units').selectAll().orderBy('code').execute();
+  const loads = await call.db
+    .selectFrom('orderCounts')
+    .select(({ fn, cast }) => ['unitId', cast<number>(fn.sum('count'), 'bigint').as('count')])
+    .where('status', 'in', WITH_UNIT_STAGES)
+    .groupBy('unitId')
+    .execute();
+  const loadOf = new Map(loads.map(({ unitId, count }) => [unitId, count]));
+  return units
+    .map((row) => ({ ...toUnit(row), openLoad: loadOf.get(row.id) ?? 0 }))
+    .filter((unit) => canTakeOrder(unit, type))
+    .sort((first, second) => first.openLoad - second.openLoad);
+}
+
+/** The unit cannot be deactivated until the commit. */
+async function steadyUnitFor({ db }: Writing, order: OrderRow, unitId: string): Promise<Unit> {
+  const row = await db
+    .selectFrom('units')
+    .selectAll()
+    .where('id', '=', unitId)
+    .$call(holding(db, 'share'))
+    .executeTakeFirst();
+  if (!row) throw invalidFields({ unitId: 'No such unit' });
+  const unit = toUnit(row);
+  if (unit.id === order.unitId) throw invalidFields({ unitId: `${unit.name} already has this order` });
+  if (!canTakeOrder(unit, order.type)) {
+    const why = unit.active
+      ? `does not take ${GOODS_LABELS[order.type].toLowerCase()} orders`
+      : 'is deactivated';
+    throw invalidFields({ unitId: `${unit.name} ${why}` });
+  }
+  return unit;
+}
+
+/** A unit that gets an order back carries on in its old thread. */
+async function threadWithUnit(tx: Writing, { id, ref }: OrderRow, unitId: string): Promise<string> {
+  const earlier = await tx.db
+    .selectFrom('threads')
+    .select('id')
+    .where('subjectId', '=', id)
+    .where('partyId', '=', unitId)
+    .executeTakeFirst();
+  return (
+    earlier?.id ??
+    startThread(tx, { subjectType: 'order', subjectId: id, ref, audience: 'unit', partyId: unitId })
+  );
+}
+
+/** Gives the order its first unit, or moves it to another, where it keeps its stage. */
+export function assignUnit(call: Call<AdminCaller>, id: string, body: AssignBody): Promise<OrderDetail> {
+  return write(call, async (tx) => {
+    const { productionDue } = body;
+    const held = await holdOrder(tx, id, body.updatedAt, 'assign');
+    const unit = await steadyUnitFor(tx, held, body.unitId);
+    const further = lateAcceptance({ ...held, productionDue }, body.acceptLate);
+    if (body.instruction) further.push(await storeInstruction(tx, id, body.instruction));
+
+    const due = `production due ${showDate(productionDue)}`;
+    let event: OrderEvent = { action: 'order.assign', note: `${unit.name}, ${due}` };
+    if (held.unitThreadId) {
+      const { unitName } = await readOrderRow(tx, id);
+      const audited = { from: held.unitId, to: unit.id };
+      event = { action: 'order.change_unit', audited, note: `${unitName} → ${unit.name}, ${due}` };
+      await postToThread(tx, held.unitThreadId, {
+        body: `${held.ref} has moved to another unit. Please stop work on it.`,
+      });
+    }
+    const unitThreadId = await threadWithUnit(tx, held, unit.id);
+    await postToThread(tx, unitThreadId, { body: `${held.ref} is assigned to you, ${due}.` });
+
+    const status = held.status === 'confirmed' ? 'assigned' : held.status;
+    return changeOrder(tx, held, { status, unitId: unit.id, unitThreadId, productionDue }, event, ...further);
+  });
+}

@@ -1,0 +1,72 @@
+import { showDate } from '@rqa/domain/calendar';
+import { missingDocumentsProblem } from '@rqa/domain/documents';
+import { showMoney } from '@rqa/domain/money';
+import type { ConfirmOrderBody, OrderDetail } from '@rqa/domain/schemas/orders';
+import { startThread } from '../chat/new-thread.ts';
+import type { AdminCaller } from '../core/caller.ts';
+import type { Call } from '../core/context.ts';
+import { refuseIf } from '../core/errors.ts';
+import { newId } from '../core/ids.ts';
+import { nextReference } from '../core/references.ts';
+import { write } from '../core/write.ts';
+import { documentsOf } from '../documents/read.ts';
+import { listedSearchText } from '../lists/search-text.ts';
+import { readSummary } from '../quotations/detail.ts';
+import { holdForMove, moveQuotation } from '../quotations/moves.ts';
+import { requiredDocumentsOf, steadyStore } from '../stores/stores.ts';
+import { reportOrder } from './moves.ts';
+
+/** Of two admins who confirm at once, the second finds the quotation changed. */
+export function confirmOrder(
+  call: Call<AdminCaller>,
+  quotationId: string,
+  body: ConfirmOrderBody,
+): Promise<OrderDetail> {
+  return write(call, async (tx) => {
+    const store = await steadyStore(tx, (await readSummary(tx, quotationId)).storeId);
+    const quotation = await holdForMove(tx, quotationId, body.updatedAt, 'convert');
+    const { customerLabel, type, currency, total, totalHundredths } = quotation;
+    refuseIf(missingDocumentsProblem(requiredDocumentsOf(store)[type], await documentsOf(tx, quotationId)));
+
+    const id = newId();
+    const ref = await nextReference(tx, 'O');
+    const promisedDate = body.promisedDate ?? quotation.requestedDate;
+    await moveQuotation(tx, quotation, 'convert', { changes: { orderId: id }, note: ref });
+    await tx.db
+      .insertInto('orders')
+      .values({
+        id,
+        ref,
+        quotationId,
+        storeId: store.id,
+        customerLabel,
+        type,
+        currency,
+        total,
+        totalHundredths,
+        promisedDate,
+        status: 'confirmed',
+        confirmedBy: tx.caller.id,
+        threadId: await startThread(tx, {
+          subjectType: 'order',
+          subjectId: id,
+          ref,
+          audience: 'store',
+          partyId: store.id,
+        }),
+        searchText: listedSearchText(store, [ref, quotation.ref], customerLabel),
+        createdAt: tx.now(),
+        updatedAt: tx.now(),
+      })
+      .execute();
+
+    const text = `${tx.caller.name} confirmed ${showMoney(total, currency)} for ${customerLabel}`;
+    return reportOrder(tx, { id, status: null }, [
+      {
+        action: 'order.confirm',
+        note: `Promised for ${showDate(promisedDate)}`,
+        alert: { category: 'order_confirmed', text },
+      },
+    ]);
+  });
+}

@@ -1,0 +1,65 @@
+import type { OrderDetail } from '@rqa/domain/schemas/orders';
+import { sql } from 'kysely';
+import { timelineOf } from '../audit/audit-log.ts';
+import { threadsAbout } from '../chat/threads.ts';
+import type { Caller } from '../core/caller.ts';
+import type { Call, Context } from '../core/context.ts';
+import { notFound } from '../core/errors.ts';
+import type { OrderRow } from '../db/tables/orders.ts';
+import { currentRevisionOf } from '../quotations/revisions.ts';
+import { loadOrders, type LoadedOrder } from './summaries.ts';
+
+/** A unit sees an order only while it holds it. */
+export function maySeeOrder(caller: Caller, order: Pick<OrderRow, 'storeId' | 'unitId'>): boolean {
+  return caller.kind === 'admin' || caller.partyId === order[`${caller.kind}Id`];
+}
+
+/** Answers 404 for another store's or unit's order. */
+export async function readOrderRow(call: Call, id: string): Promise<LoadedOrder> {
+  const [order] = await loadOrders(call, sql`"orders"."id" = ${id}`);
+  if (!order || !maySeeOrder(call.caller, order)) throw notFound('order');
+  return order;
+}
+
+/** What is to be made: the quotation's approved revision, which never changes. */
+async function goodsOf(
+  context: Context,
+  quotationId: string,
+): Promise<Pick<OrderDetail, 'quotationRef' | 'requirements' | 'lines'>> {
+  const quotation = await context.db
+    .selectFrom('quotations')
+    .select(['id', 'ref', 'currentRevision'])
+    .where('id', '=', quotationId)
+    .executeTakeFirstOrThrow();
+  const { requirements, lines } = await currentRevisionOf(context, quotation);
+  return { quotationRef: quotation.ref, requirements, lines };
+}
+
+export async function orderDetailOf(call: Call, order: LoadedOrder): Promise<OrderDetail> {
+  const { db } = call;
+  const { id } = order;
+  return {
+    ...order,
+    ...(await goodsOf(call, order.quotationId)),
+    instructions: await db
+      .selectFrom('instructions')
+      .selectAll()
+      .where('orderId', '=', id)
+      .orderBy('createdAt')
+      .orderBy('id')
+      .execute(),
+    updates: await db
+      .selectFrom('productionUpdates')
+      .selectAll()
+      .where('orderId', '=', id)
+      .orderBy('createdAt')
+      .orderBy('id')
+      .execute(),
+    timeline: await timelineOf(call, id),
+    threads: await threadsAbout(call, id),
+  };
+}
+
+export async function readOrder(call: Call, id: string): Promise<OrderDetail> {
+  return orderDetailOf(call, await readOrderRow(call, id));
+}

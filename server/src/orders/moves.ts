@@ -1,0 +1,66 @@
+import { orderMoveProblem, type OrderMove } from '@rqa/domain/order-flow';
+import { orderSummary, type OrderDetail } from '@rqa/domain/schemas/orders';
+import type { Updateable } from 'kysely';
+import { reportChange, type Change } from '../core/changes.ts';
+import { refuseIf } from '../core/errors.ts';
+import { holdRecord, saveRecord } from '../core/records.ts';
+import type { Writing } from '../core/write.ts';
+import type { Tables } from '../db/tables/index.ts';
+import type { OrderRow } from '../db/tables/orders.ts';
+import { notifyAdmins, type Notice } from '../notifications/notify.ts';
+import { maySeeOrder, orderDetailOf, readOrderRow } from './detail.ts';
+
+const sharedRow = orderSummary.omit({ unreadCount: true });
+
+export interface OrderEvent extends Pick<Change, 'action' | 'note' | 'audited'> {
+  /** What goes in every admin's inbox. */
+  alert?: Pick<Notice, 'category' | 'text'>;
+}
+
+/** Holds an order for a move: 404 unless the caller may see it, 409 if stale, 422 if its status forbids it. */
+export async function holdOrder(
+  tx: Writing,
+  id: string,
+  updatedAt: number | undefined,
+  move: OrderMove,
+): Promise<OrderRow> {
+  const held = await holdRecord(tx, 'orders', id, {
+    updatedAt,
+    visible: (row) => maySeeOrder(tx.caller, row),
+  });
+  refuseIf(orderMoveProblem(held.status, move));
+  return held;
+}
+
+/** Audits and announces what was just done to an order, and reads it as it now stands. The first event carries any change of status. */
+export async function reportOrder(
+  tx: Writing,
+  before: { id: string; status: OrderRow['status'] | null },
+  events: OrderEvent[],
+): Promise<OrderDetail> {
+  const order = await readOrderRow(tx, before.id);
+  const row = sharedRow.parse(order);
+  for (const [index, { alert, ...event }] of events.entries()) {
+    await reportChange(tx, {
+      ...event,
+      subjectType: 'order',
+      row,
+      from: index === 0 ? before.status : row.status,
+    });
+    if (alert) {
+      const subject = { subjectType: 'order', subjectId: order.id, ref: order.ref } as const;
+      await notifyAdmins(tx, { ...subject, ...alert });
+    }
+  }
+  return orderDetailOf(tx, order);
+}
+
+export async function changeOrder(
+  tx: Writing,
+  held: OrderRow,
+  changes: Updateable<Tables['orders']>,
+  ...events: OrderEvent[]
+): Promise<OrderDetail> {
+  await saveRecord(tx, 'orders', held, changes);
+  return reportOrder(tx, held, events);
+}

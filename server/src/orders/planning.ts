@@ -1,0 +1,68 @@
+import { showDate } from '@rqa/domain/calendar';
+import { breaksPromise } from '@rqa/domain/order-flow';
+import type { DatesBody, InstructionBody, OrderDetail } from '@rqa/domain/schemas/orders';
+import type { AdminCaller } from '../core/caller.ts';
+import type { Call } from '../core/context.ts';
+import { invalidFields, refuseIf } from '../core/errors.ts';
+import { newId } from '../core/ids.ts';
+import { write, type Writing } from '../core/write.ts';
+import type { OrderRow } from '../db/tables/orders.ts';
+import { changeOrder, holdOrder, type OrderEvent } from './moves.ts';
+
+type Dates = Pick<OrderRow, 'productionDue' | 'promisedDate'>;
+
+const DATE_LABELS = { productionDue: 'Production due', promisedDate: 'Promised' } as const;
+
+const shown = (date: string | null): string => (date === null ? 'none' : showDate(date));
+
+/** Refuses production that ends after the promised date, unless the admin accepts it, which is then an event. */
+export function lateAcceptance({ productionDue, promisedDate }: Dates, acceptLate = false): OrderEvent[] {
+  if (!breaksPromise(productionDue, promisedDate)) return [];
+  const conflict = `${shown(productionDue)} is after the promised date, ${shown(promisedDate)}`;
+  if (!acceptLate)
+    throw invalidFields({ productionDue: conflict, acceptLate: 'Confirm to go ahead with these dates' });
+  return [{ action: 'order.accept_late', note: conflict }];
+}
+
+export function changeDates(call: Call<AdminCaller>, id: string, body: DatesBody): Promise<OrderDetail> {
+  return write(call, async (tx) => {
+    const held = await holdOrder(tx, id, body.updatedAt, 'dates');
+    const { productionDue = held.productionDue, promisedDate = held.promisedDate } = body;
+    const dates = { productionDue, promisedDate };
+    const note = (['productionDue', 'promisedDate'] as const)
+      .filter((field) => dates[field] !== held[field])
+      .map((field) => `${DATE_LABELS[field]}: ${shown(held[field])} → ${shown(dates[field])}`)
+      .join('; ');
+    if (!note) refuseIf('Change at least one of the dates');
+    return changeOrder(
+      tx,
+      held,
+      dates,
+      { action: 'order.dates', note },
+      ...lateAcceptance(dates, body.acceptLate),
+    );
+  });
+}
+
+export async function storeInstruction(
+  { db, caller, now }: Writing,
+  orderId: string,
+  text: string,
+): Promise<OrderEvent> {
+  await db
+    .insertInto('instructions')
+    .values({ id: newId(), orderId, authorId: caller.id, authorName: caller.name, text, createdAt: now() })
+    .execute();
+  return { action: 'order.instruct', note: text };
+}
+
+export function addInstruction(
+  call: Call<AdminCaller>,
+  id: string,
+  body: InstructionBody,
+): Promise<OrderDetail> {
+  return write(call, async (tx) => {
+    const held = await holdOrder(tx, id, body.updatedAt, 'instruct');
+    return changeOrder(tx, held, {}, await storeInstruction(tx, id, body.text));
+  });
+}

@@ -1,0 +1,112 @@
+import {
+  nextProductionStage,
+  ORDER_STAGE_LABELS,
+  type OrderStage,
+  type ProductionStage,
+} from '@rqa/domain/order-flow';
+import type { LoadedVersion, ReasonBody } from '@rqa/domain/schemas/common';
+import type { AdvanceBody, DispatchBody, OrderDetail, ProgressBody } from '@rqa/domain/schemas/orders';
+import type { AdminCaller, PartnerCaller } from '../core/caller.ts';
+import type { Call } from '../core/context.ts';
+import { invalidFields } from '../core/errors.ts';
+import { newId } from '../core/ids.ts';
+import { write } from '../core/write.ts';
+import { changeOrder, holdOrder, reportOrder, type OrderEvent } from './moves.ts';
+
+type AdminCall = Call<AdminCaller>;
+
+function requireNextStage(status: OrderStage, stage: ProductionStage, field: string): void {
+  if (stage === nextProductionStage(status)) return;
+  const [from, to] = [ORDER_STAGE_LABELS[status], ORDER_STAGE_LABELS[stage]];
+  throw invalidFields({
+    [field]: `An order moves forward one stage at a time, so not from ${from} to ${to}`,
+  });
+}
+
+/** An update within a stage leaves `updatedAt` alone, so that it never spoils an admin's edit. */
+export function reportProgress(
+  call: Call<PartnerCaller>,
+  id: string,
+  body: ProgressBody,
+): Promise<OrderDetail> {
+  return write(call, async (tx) => {
+    const { stage, percent, note = '' } = body;
+    const held = await holdOrder(tx, id, undefined, 'report');
+    if (stage !== held.status) requireNextStage(held.status, stage, 'stage');
+
+    const author = { authorId: tx.caller.id, authorName: tx.caller.name, authorRole: tx.caller.kind };
+    await tx.db
+      .insertInto('productionUpdates')
+      .values({ ...author, id: newId(), orderId: id, stage, percent, note, createdAt: tx.now() })
+      .execute();
+
+    const progress = `${ORDER_STAGE_LABELS[stage]}, ${percent}%`;
+    const event: OrderEvent = {
+      action: 'order.report',
+      note: note ? `${progress}: ${note}` : progress,
+      alert: {
+        category: 'production',
+        text: `${tx.caller.name} reported on the order for ${held.customerLabel}: ${progress}`,
+      },
+    };
+    return stage === held.status
+      ? reportOrder(tx, held, [event])
+      : changeOrder(tx, held, { status: stage }, event);
+  });
+}
+
+export function advanceOrder(
+  call: AdminCall,
+  id: string,
+  { updatedAt, status }: AdvanceBody,
+): Promise<OrderDetail> {
+  return write(call, async (tx) => {
+    const held = await holdOrder(tx, id, updatedAt, 'advance');
+    requireNextStage(held.status, status, 'status');
+    const text = `${tx.caller.name} moved the order for ${held.customerLabel} to ${ORDER_STAGE_LABELS[status]}`;
+    return changeOrder(
+      tx,
+      held,
+      { status },
+      { action: 'order.advance', alert: { category: 'production', text } },
+    );
+  });
+}
+
+export function dispatchOrder(call: AdminCall, id: string, body: DispatchBody): Promise<OrderDetail> {
+  return write(call, async (tx) => {
+    const held = await holdOrder(tx, id, body.updatedAt, 'dispatch');
+    const shipment = { carrier: body.carrier, trackingRef: body.trackingRef || null };
+    const note = Object.values(shipment).filter(Boolean).join(', ');
+    const text = `The order for ${held.customerLabel} was dispatched: ${note}`;
+    return changeOrder(
+      tx,
+      held,
+      { ...shipment, status: 'dispatched' },
+      { action: 'order.dispatch', note, alert: { category: 'dispatch', text } },
+    );
+  });
+}
+
+export function completeOrder(call: AdminCall, id: string, body: LoadedVersion): Promise<OrderDetail> {
+  return write(call, async (tx) => {
+    const held = await holdOrder(tx, id, body.updatedAt, 'complete');
+    return changeOrder(tx, held, { status: 'completed' }, { action: 'order.complete' });
+  });
+}
+
+export function cancelOrder(
+  call: AdminCall,
+  id: string,
+  { updatedAt, reason }: ReasonBody,
+): Promise<OrderDetail> {
+  return write(call, async (tx) => {
+    const held = await holdOrder(tx, id, updatedAt, 'cancel');
+    return changeOrder(
+      tx,
+      held,
+      { status: 'cancelled', cancelReason: reason },
+      { action: 'order.cancel', note: reason },
+    );
+  });
+}

@@ -1,0 +1,93 @@
+import { ADMIN_ROLE_LABELS } from '@rqa/domain/roles';
+import type { Page } from '@rqa/domain/schemas/common';
+import type { InviteBody, StaffMember, StaffPatchBody } from '@rqa/domain/schemas/directory';
+import { audit } from '../audit/audit-log.ts';
+import type { AdminCaller } from '../core/caller.ts';
+import type { Call, Context } from '../core/context.ts';
+import { describeEdit, refusingDuplicate } from '../core/directory.ts';
+import { forbidden, refuseIf } from '../core/errors.ts';
+import { newId } from '../core/ids.ts';
+import { holdRecord, saveRecord } from '../core/records.ts';
+import { write, type Writing } from '../core/write.ts';
+import { toFlag } from '../db/columns.ts';
+import { holding } from '../db/expressions.ts';
+import type { AdminRow } from '../db/tables/people.ts';
+import { fetchPage, mapPage, NEWEST_FIRST, type PageRequest } from '../lists/paging.ts';
+import type { Letter } from '../mail/mailer.ts';
+import { cutSockets, ROOMS } from '../realtime/hub.ts';
+
+const toMember = (row: AdminRow): StaffMember => ({ ...row, active: row.active === 1 });
+
+const subjectOf = ({ id, email }: AdminRow) =>
+  ({ subjectType: 'admin', subjectId: id, subjectRef: email }) as const;
+
+export async function listStaff({ db }: Context, page: PageRequest): Promise<Page<StaffMember>> {
+  return mapPage(await fetchPage(db.selectFrom('admins').selectAll(), NEWEST_FIRST, page), toMember);
+}
+
+function invitation(from: AdminCaller, { email, name, role }: InviteBody): Letter {
+  return {
+    to: email,
+    subject: 'You are invited to Retail Quotation Admin',
+    text: [
+      `Hello ${name},`,
+      `${from.name} (${from.email}) has given you access to Retail Quotation Admin. Your role: ${ADMIN_ROLE_LABELS[role]}.`,
+      `Open the app and enter ${email}. A sign-in code will be sent to this address.`,
+    ].join('\n\n'),
+    printed: `Invited ${email}, who can now sign in`,
+  };
+}
+
+export async function inviteAdmin(call: Call<AdminCaller>, body: InviteBody): Promise<StaffMember> {
+  // The letter goes first: if the mail server refuses it, nothing is stored and the form can be sent again.
+  const known = await call.db
+    .selectFrom('admins')
+    .select('id')
+    .where('email', '=', body.email)
+    .executeTakeFirst();
+  if (!known) await call.mailer(invitation(call.caller, body));
+
+  return write(call, async (tx) => {
+    const row: AdminRow = { ...body, id: newId(), active: 1, createdAt: tx.now(), updatedAt: tx.now() };
+    await refusingDuplicate(tx.db.insertInto('admins').values(row).execute(), {
+      email: 'An admin with this e-mail already exists',
+    });
+    await audit(tx, { ...subjectOf(row), action: 'staff.invite', note: ADMIN_ROLE_LABELS[row.role] });
+    return toMember(row);
+  });
+}
+
+/** Holding them all, in one order, makes two super admins who remove each other take turns. */
+async function holdSuperAdmins({ db }: Writing<Context>): Promise<string[]> {
+  const rows = await db
+    .selectFrom('admins')
+    .select('id')
+    .where('role', '=', 'super_admin')
+    .where('active', '=', 1)
+    .orderBy('id')
+    .$call(holding(db))
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export function editAdmin(call: Call<AdminCaller>, id: string, body: StaffPatchBody): Promise<StaffMember> {
+  return write(call, async (tx) => {
+    const { updatedAt, active, ...changes } = body;
+    const superAdmins = await holdSuperAdmins(tx);
+    if (!superAdmins.includes(tx.caller.id)) throw forbidden('Only a super admin can do this');
+
+    const before = await holdRecord(tx, 'admins', id, { updatedAt });
+    const after = await saveRecord(tx, 'admins', before, {
+      ...changes,
+      active: active === undefined ? undefined : toFlag(active),
+    });
+    if (after.role !== before.role || after.active !== before.active) {
+      if (superAdmins.every((superAdmin) => superAdmin === id)) {
+        refuseIf('The last active super admin can be neither demoted nor deactivated');
+      }
+      tx.afterCommit(() => cutSockets(tx.hub, ROOMS.caller(id)));
+    }
+    await audit(tx, { ...subjectOf(after), action: 'staff.update', ...describeEdit(before, after) });
+    return toMember(after);
+  });
+}

@@ -19,11 +19,14 @@ const FILE_POLICY =
 
 async function sendContent(context: Context, file: FileRecord, reply: FastifyReply): Promise<FastifyReply> {
   const content = await open(pathOfFile(context, file.id));
+  const name = downloadName(file);
+  // Left to itself, the library sends Latin-1 letters as raw bytes, which clients read in different ways.
+  const fallback = name.replace(/[^ -~]/g, '_');
   return reply
     .headers({
       'content-type': file.mime,
       'content-length': file.sizeBytes,
-      'content-disposition': contentDisposition(downloadName(file), { type: 'inline' }),
+      'content-disposition': contentDisposition(name, { type: 'inline', fallback }),
       'content-security-policy': FILE_POLICY,
     })
     .send(content.createReadStream());

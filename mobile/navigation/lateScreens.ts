@@ -5,6 +5,7 @@ export { AssignUnitRoute } from '@/app/orders/AssignUnitRoute';
 export { OrderFiltersRoute } from '@/app/orders/OrderFiltersRoute';
 export { OrderRoute } from '@/app/orders/OrderRoute';
 export { OrdersRoute } from '@/app/orders/OrdersRoute';
+export { DocumentsRoute } from '@/app/quotations/DocumentsRoute';
 export { QuotationFiltersRoute } from '@/app/quotations/QuotationFiltersRoute';
 export { SettingsRoute } from '@/app/settings/SettingsRoute';
 export { QuotationRoute } from '@/app/quotations/QuotationRoute';

@@ -16,6 +16,7 @@ export const STACK_SCREENS: { [Name in StackName]?: ComponentType<StackProps<Nam
   Quotation: late('QuotationRoute'),
   Revise: late('ReviseRoute'),
   Compare: late('CompareRoute'),
+  Documents: late('DocumentsRoute'),
   OrderFilters: late('OrderFiltersRoute'),
   Order: late('OrderRoute'),
   AssignUnit: late('AssignUnitRoute'),

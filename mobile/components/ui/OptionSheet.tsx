@@ -1,10 +1,6 @@
-import { Fragment, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { color } from '@/constants/theme';
+import { useState, type ReactElement } from 'react';
 import { AppText } from './AppText';
-import { Hairline } from './Hairline';
-import { Icon } from './Icon';
-import { IconRow } from './IconRow';
+import { RadioRows } from './RadioRows';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
@@ -51,30 +47,7 @@ export function OptionSheet<Value extends string | number | null>({
           {wanted ? 'Nothing matches. Try fewer letters.' : 'There is nothing to choose yet.'}
         </AppText>
       ) : (
-        <View role="radiogroup" aria-label={sheet.title}>
-          {shown.map((option, index) => {
-            const checked = option.value === value;
-            return (
-              <Fragment key={String(option.value)}>
-                {index > 0 && <Hairline />}
-                <IconRow
-                  role="radio"
-                  aria-checked={checked}
-                  label={option.label}
-                  detail={option.detail}
-                  onPress={() => choose(option.value)}
-                  trailing={
-                    <Icon
-                      name={checked ? 'checkmark-circle' : 'ellipse-outline'}
-                      size={22}
-                      color={checked ? color.accent : color.inputBorder}
-                    />
-                  }
-                />
-              </Fragment>
-            );
-          })}
-        </View>
+        <RadioRows label={sheet.title} options={shown} value={value} onChange={choose} />
       )}
     </Sheet>
   );

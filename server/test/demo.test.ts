@@ -1,3 +1,4 @@
+import { ORDER_STAGES } from '@rqa/domain/order-flow';
 import { QUOTE_STATUSES } from '@rqa/domain/quotation-flow';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seedDemo } from '../src/demo/demo.ts';
@@ -13,14 +14,17 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test.each(QUOTE_STATUSES.filter((status) => status !== 'converted'))(
-  'the sample company has %s quotations',
-  async (status) => {
-    const { counts } = await admin.get('/quotations/counts');
-    expect(counts[status]).toBeGreaterThan(0);
-    expect(await admin.all(`/quotations?status=${status}&limit=2`)).toHaveLength(counts[status]);
-  },
-);
+test.each(QUOTE_STATUSES)('the sample company has %s quotations', async (status) => {
+  const { counts } = await admin.get('/quotations/counts');
+  expect(counts[status]).toBeGreaterThan(0);
+  expect(await admin.all(`/quotations?status=${status}&limit=2`)).toHaveLength(counts[status]);
+});
+
+test('the sample company has orders in every status, and one is overdue', async () => {
+  const orders = await admin.all('/orders');
+  expect(new Set(orders.map((order) => order.status))).toEqual(new Set(ORDER_STAGES));
+  expect((await admin.get('/dashboard')).overdue.count).toBe(1);
+});
 
 test('a resubmitted sample has its revisions and past prices', async () => {
   const { items } = await admin.get('/quotations?q=priya');

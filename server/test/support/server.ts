@@ -80,6 +80,13 @@ export async function startTestServer(environment: Environment = {}) {
     return addKey(superAdmin, 'store', store.id);
   }
 
+  /** A new unit, as a client with its key. */
+  async function addUnit(superAdmin: Client, fields: object = {}) {
+    const named = { code: `U${++made}`, name: `Unit ${made}`, capabilities: ['jewellery', 'raw_stone'] };
+    const unit = await superAdmin.post('/units', { ...named, ...fields });
+    return addKey(superAdmin, 'unit', unit.id, 'Workshop');
+  }
+
   return {
     url: running.url,
     app: running.app,
@@ -94,6 +101,7 @@ export async function startTestServer(environment: Environment = {}) {
     addAdmin,
     addKey,
     addStore,
+    addUnit,
     /** Moves the server's clock. Access tokens last ten minutes, so sign in again after a longer jump. */
     advanceClock: (milliseconds: number) => void (clockOffset += milliseconds),
     async stop() {

@@ -39,6 +39,14 @@ function editInPlace<Data>(query: Query, edit: (data: Data) => Data): void {
   if (edited !== data) query.setState({ ...query.state, data: edited });
 }
 
+/** Edits what is cached under this key. A request on its way may undo the edit, so it is then repeated. */
+export function editQuery<Data>(queryKey: QueryKey, edit: (data: Data) => Data): void {
+  for (const query of queriesUnder(queryKey)) {
+    editInPlace(query, edit);
+    if (query.state.fetchStatus === 'fetching') refreshQueries(query.queryKey);
+  }
+}
+
 function editRow(list: Query, id: string, edit: RowEdit): void {
   editInPlace<Pages>(list, (data) => {
     const holder = data.pages.find((page) => page.items.some((row) => row.id === id));

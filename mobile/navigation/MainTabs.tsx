@@ -3,6 +3,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { FloatingTabBar, type TabEntry } from '@/components/ui/FloatingTabBar';
 import { MenuPanel, type MenuEntry } from '@/components/ui/MenuPanel';
+import { useUnreadTotal } from '@/hooks/useInbox';
 import { useIsSuperAdmin } from '@/hooks/useSession';
 
 import { DETACH_COVERED_TABS, HiddenWhenCovered } from './covering';
@@ -31,7 +32,13 @@ const TAB_ENTRIES = Object.entries(TAB_SCREENS) as [TabName, ComponentType][];
 function Dock({ state, navigation }: BottomTabBarProps): ReactElement {
   const [menuOpen, setMenuOpen] = useState(false);
   const isSuperAdmin = useIsSuperAdmin();
-  const tabs = state.routes.map(({ key, name }) => ({ key, label: name, ...TAB_ICONS[name as TabName] }));
+  const unread = useUnreadTotal();
+  const tabs = state.routes.map(({ key, name }) => ({
+    key,
+    label: name,
+    count: name === 'Notifications' ? unread : 0,
+    ...TAB_ICONS[name as TabName],
+  }));
 
   const select = (key: string): void => {
     // A list listens for this, to scroll to its top when its own tab is pressed again.

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 
 import { color } from '@/constants/theme';
+import { useAlerts } from '@/hooks/useAlerts';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useOnline } from '@/hooks/useOnline';
 import { afterFirstScreen } from '@/services/firstScreen';
@@ -27,6 +28,7 @@ const STACK_ENTRIES = Object.entries(STACK_SCREENS) as [StackName, ComponentType
 /** Work that lasts as long as the sign-in. It is apart, so that it never re-renders the navigator. */
 function BackgroundWork(): null {
   useLiveUpdates();
+  useAlerts();
   const online = useOnline();
   // Fetched ahead, so that every screen opens at once, and opens offline too.
   useEffect(() => afterFirstScreen(() => void loadLateScreens().catch(() => undefined)), [online]);

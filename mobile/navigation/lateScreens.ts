@@ -11,3 +11,4 @@ export { SettingsRoute } from '@/app/settings/SettingsRoute';
 export { QuotationRoute } from '@/app/quotations/QuotationRoute';
 export { ReviseRoute } from '@/app/quotations/ReviseRoute';
 export { CompareRoute } from '@/app/quotations/CompareRoute';
+export { NotificationsRoute } from '@/app/notifications/NotificationsRoute';

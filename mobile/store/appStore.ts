@@ -6,8 +6,9 @@ import { connectivitySlice } from './connectivity';
 import { draftsSlice } from './drafts';
 import { filtersSlice } from './filters';
 import { sessionSlice, signedOut } from './session';
+import { silencedSlice } from './silenced';
 
-const slices = combineSlices(sessionSlice, connectivitySlice, filtersSlice, draftsSlice);
+const slices = combineSlices(sessionSlice, connectivitySlice, filtersSlice, draftsSlice, silencedSlice);
 
 /**
  * The slices kept on the device for each admin, with the version of their format. Such a slice is a record
@@ -15,6 +16,7 @@ const slices = combineSlices(sessionSlice, connectivitySlice, filtersSlice, draf
  */
 export const KEPT_SLICES = {
   drafts: 1,
+  silenced: 1,
 } satisfies Partial<Record<keyof StoreState, number>>;
 
 export type StoreState = ReturnType<typeof slices>;

@@ -8,6 +8,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useSignedInAdmin } from '@/hooks/useSession';
 import { serverAddress } from '@/services/serverAddress';
 
+import { AlertSettings } from './AlertSettings';
 import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
 
@@ -16,6 +17,7 @@ export function AccountSettings(): ReactElement {
   return (
     <ScrollScreen header={<StackHeader title="Settings" />}>
       <ProfileCard admin={admin} />
+      <AlertSettings />
       <SectionHeading title="Company" />
       <Card variant="rows">
         <IconRow icon="time-outline" hue="sky" label="Time zone" detail={admin.timeZone} />

@@ -12,6 +12,8 @@ export interface IconRowProps extends Pick<
 > {
   label: string;
   detail?: string;
+  /** Cuts the label and the detail, where a press leads to their whole text. */
+  maxLines?: number;
   icon?: IconName;
   hue?: Hue;
   /** Takes the place of a pressable row's chevron; null leaves it out. */
@@ -22,6 +24,7 @@ export interface IconRowProps extends Pick<
 export function IconRow({
   label,
   detail,
+  maxLines,
   icon,
   hue,
   trailing,
@@ -32,9 +35,11 @@ export function IconRow({
     <>
       {icon && <IconCircle icon={icon} hue={hue} />}
       <View style={styles.words}>
-        <AppText variant="strong">{label}</AppText>
+        <AppText variant="strong" numberOfLines={maxLines}>
+          {label}
+        </AppText>
         {detail ? (
-          <AppText variant="meta" tone="muted">
+          <AppText variant="meta" tone="muted" numberOfLines={maxLines}>
             {detail}
           </AppText>
         ) : null}

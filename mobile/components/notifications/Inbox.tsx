@@ -1,0 +1,76 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { InboxEntry } from '@rqa/domain/schemas/overview';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { TabHeader } from '@/components/shell/TabHeader';
+import { Button } from '@/components/ui/Button';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { cacheKeys } from '@/hooks/cacheKeys';
+import { refreshQueries } from '@/hooks/recordCache';
+import { useNow } from '@/hooks/useClock';
+import { useInbox, useMarkAllRead, useUnreadTotal } from '@/hooks/useInbox';
+import { dayHeading } from '@/utils/instants';
+
+import { InboxRow } from './InboxRow';
+
+/** A day's heading, or an entry. */
+type Line = string | InboxEntry;
+
+function underDayHeadings(entries: readonly InboxEntry[], now: number): Line[] {
+  const days = new Map<string, Line[]>();
+  for (const entry of entries) {
+    const day = dayHeading(entry.createdAt, now);
+    if (!days.has(day)) days.set(day, [day]);
+    days.get(day)?.push(entry);
+  }
+  return [...days.values()].flat();
+}
+
+export function Inbox(): ReactElement {
+  const inbox = useInbox();
+  const unread = useUnreadTotal();
+  const markAll = useMarkAllRead();
+  const lines = underDayHeadings(inbox.items, useNow());
+  const list = useRef<FlashListRef<Line>>(null);
+  const [atTop, setAtTop] = useState(true);
+  useScrollToTop(list);
+
+  const refetch = (): Promise<boolean> => {
+    refreshQueries(cacheKeys.notifications.unread);
+    return inbox.refetch();
+  };
+
+  return (
+    <Screen header={<TabHeader title="Notifications" />}>
+      <PagedList
+        ref={list}
+        testID="inbox"
+        items={lines}
+        source={{ ...inbox, refetch }}
+        keyOf={(line) => (typeof line === 'string' ? line : line.id)}
+        getItemType={(line) => typeof line}
+        renderItem={(line) =>
+          typeof line === 'string' ? <SectionHeading title={line} /> : <InboxRow entry={line} />
+        }
+        underTabBar
+        summary={
+          <Button
+            label="Mark all read"
+            icon="checkmark-done"
+            variant="plain"
+            compact
+            busy={markAll.busy}
+            disabled={markAll.unavailable || (unread === 0 && inbox.items.every(({ read }) => read))}
+            onPress={() => void markAll.run()}
+          />
+        }
+        empty={{ icon: 'notifications-outline', message: 'No notifications yet.' }}
+        maintainVisibleContentPosition={{ disabled: atTop }}
+        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
+      />
+    </Screen>
+  );
+}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import type { ActionState } from '@/hooks/useSeenAction';
@@ -10,11 +10,18 @@ import { ActionNotice } from './ActionNotice';
 interface ActionSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
   action: ActionState;
   confirmLabel: string;
+  variant?: ButtonVariant;
   onConfirm: () => void;
 }
 
 /** An open sheet that ends in one action. */
-export function ActionSheet({ action, confirmLabel, onConfirm, ...sheet }: ActionSheetProps): ReactElement {
+export function ActionSheet({
+  action,
+  confirmLabel,
+  variant,
+  onConfirm,
+  ...sheet
+}: ActionSheetProps): ReactElement {
   const armed = usePastDoubleTap();
   return (
     <Sheet
@@ -25,6 +32,7 @@ export function ActionSheet({ action, confirmLabel, onConfirm, ...sheet }: Actio
           <ActionNotice action={action} />
           <Button
             label={confirmLabel}
+            variant={variant}
             busy={action.busy}
             disabled={action.disabled || !armed}
             onPress={onConfirm}

@@ -3,13 +3,11 @@ import { showMoney } from '@rqa/domain/money';
 import { counted } from '@rqa/domain/text';
 import type { ReactElement } from 'react';
 
+import { ActionSheet } from '@/components/records/ActionSheet';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { FactRow } from '@/components/ui/FactRow';
 import { Hairline } from '@/components/ui/Hairline';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
-import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { useDecision } from '@/hooks/useQuotationReview';
 import { useRevisionDraft } from '@/hooks/useRevisionDraft';
 import { approveQuotation } from '@/services/api/quotations';
@@ -20,26 +18,16 @@ export function ApproveSheet(props: DecisionSheetProps): ReactElement {
   const { id, updatedAt, unreadCount } = props.quotation;
   const draft = useRevisionDraft(props.quotation);
   const approval = useDecision(id, approveQuotation, draft.discard);
-  const { seen, problem, confirm } = useDecisionSheet(props, approval);
-  const armed = usePastDoubleTap();
+  const { seen, ...action } = useDecisionSheet(props, approval);
 
   return (
-    <Sheet
-      visible
+    <ActionSheet
       title={`Approve ${seen.ref}?`}
       onClose={props.onClose}
-      footer={
-        <>
-          {problem}
-          <Button
-            label="Confirm approval"
-            variant="approve"
-            busy={confirm.busy}
-            disabled={confirm.disabled || !armed}
-            onPress={() => void approval.run({ updatedAt })}
-          />
-        </>
-      }
+      action={action}
+      confirmLabel="Confirm approval"
+      variant="approve"
+      onConfirm={() => void approval.run({ updatedAt })}
     >
       <AppText tone="secondary" numberOfLines={3}>
         {seen.customerLabel} · {seen.storeName}
@@ -61,6 +49,6 @@ export function ApproveSheet(props: DecisionSheetProps): ReactElement {
       {draft.value && (
         <Notice kind="warning" message="Your unsent edits are not part of this, and will be discarded." />
       )}
-    </Sheet>
+    </ActionSheet>
   );
 }

@@ -12,6 +12,7 @@ import { useSignedInAdmin } from '@/hooks/useSession';
 import { decisionOn } from '@/utils/quotationFacts';
 
 import { ApproveSheet } from './ApproveSheet';
+import { Attachments } from './Attachments';
 import { DecisionBar } from './DecisionBar';
 import { DraftNotice } from './DraftNotice';
 import { NextBar } from './NextBar';
@@ -75,6 +76,7 @@ export function QuotationReview({ quotation }: { quotation: QuotationDetail }): 
         <PricedLines quotation={quotation} firstPaint={!pastFirstPaint} />
         {pastFirstPaint && (
           <>
+            <Attachments quotation={quotation} />
             <RevisionHistory quotation={quotation} />
             <SectionHeading title="Timeline" />
             <AuditTimeline events={quotation.timeline} />

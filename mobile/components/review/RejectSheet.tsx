@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ReasonSheet } from '@/components/records/ReasonSheet';
+import { KeptReasonSheet } from '@/components/records/KeptReasonSheet';
 import { AppText } from '@/components/ui/AppText';
 import { useDraftHandle } from '@/hooks/useDraft';
 import { useDecision } from '@/hooks/useQuotationReview';
@@ -21,22 +21,19 @@ export function RejectSheet(props: DecisionSheetProps): ReactElement {
   const { id, updatedAt } = props.quotation;
   const draft = useDraftHandle<string>('rejection', id);
   const rejection = useDecision(id, rejectQuotation, draft.discard);
-  const { seen, problem, confirm } = useDecisionSheet(props, rejection);
+  const { seen, ...action } = useDecisionSheet(props, rejection);
 
   return (
-    <ReasonSheet
-      visible
+    <KeptReasonSheet
       title={`Reject ${seen.ref}?`}
       onClose={props.onClose}
       suggestions={COMMON_REASONS}
-      initialReason={draft.read()}
-      onReasonChange={(reason) => (reason ? draft.save(reason) : draft.discard())}
-      problem={problem}
+      action={action}
+      draft={draft}
       confirmLabel="Confirm rejection"
       onConfirm={(reason) => void rejection.run({ updatedAt, reason })}
-      {...confirm}
     >
       <AppText tone="secondary">A rejection is final, and the store sees what you write.</AppText>
-    </ReasonSheet>
+    </KeptReasonSheet>
   );
 }

@@ -53,6 +53,7 @@ export const size = {
 
 export const shadow = {
   card: '0 2px 6px rgba(0, 0, 0, 0.04)',
+  fade: `0 0 20px 24px ${color.page}`,
   floating: '0 6px 16px rgba(0, 0, 0, 0.24)',
 } as const;
 
@@ -76,7 +77,7 @@ function typeStyle(
 }
 
 /** Text in the bars grows only this far, as in the platforms' own bars, so that content keeps the screen. */
-export const maxTextScale = { barTitle: 1.25, badge: 1.3, tab: 1 } as const;
+export const maxTextScale = { barTitle: 1.25, barDetail: 1.25, badge: 1.3, tab: 1 } as const;
 
 export const typeScale = {
   hero: { ...typeStyle(36, 42, '800'), letterSpacing: -0.5 },
@@ -97,6 +98,7 @@ export const typeScale = {
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
+  barDetail: typeStyle(12, 16, '600', maxTextScale.barDetail),
   badge: typeStyle(10, 13, '800', maxTextScale.badge),
   tab: typeStyle(10, 13, '600', maxTextScale.tab),
 } as const satisfies Record<string, TextStyle>;

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { color } from '@/constants/theme';
 import { calendarDayOf, noonOf } from '@/utils/pickerDate';
+import { Button } from './Button';
 import { Field, inputLook, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { PickerButton } from './PickerButton';
@@ -30,19 +31,26 @@ export function DateField({
   testID,
   ...field
 }: DateFieldProps): ReactElement {
-  // The day on which the picker opened, or null while it is shut.
-  const [openedOn, setOpenedOn] = useState<Date | null>(null);
+  // The day that the picker shows, or null while it is shut.
+  const [shown, setShown] = useState<Date | null>(null);
   const name = accessibleName ?? field.label;
   const toggle = (): void => {
     Keyboard.dismiss();
-    setOpenedOn(openedOn ? null : value ? noonOf(value) : new Date());
+    setShown(shown ? null : noonOf(value ?? todayWithin(min, max)));
   };
+  const pick = (date: Date, stayOpen: boolean): void => {
+    setShown(stayOpen ? date : null);
+    onChange(calendarDayOf(date));
+  };
+  // Inline on iOS, since a second modal could not open over a sheet. That calendar reports each turn of
+  // its month wheel but no tap on the day already marked, so Done closes it. Android has its own dialog.
+  const inline = Platform.OS === 'ios';
   return (
     <Field {...field}>
       <View
         style={[
           inputLook.box,
-          openedOn && inputLook.focused,
+          shown && inputLook.focused,
           Boolean(field.error) && inputLook.invalid,
           disabled && inputLook.disabled,
         ]}
@@ -52,7 +60,7 @@ export function DateField({
           text={value ? showDate(value) : undefined}
           placeholder="Choose a date"
           icon="calendar-outline"
-          expanded={openedOn !== null}
+          expanded={shown !== null}
           disabled={disabled}
           testID={testID}
           onPress={toggle}
@@ -61,22 +69,27 @@ export function DateField({
           <IconButton icon="close" label={`Clear ${name}`} onPress={() => onChange(null)} />
         ) : null}
       </View>
-      {/* Inline on iOS, since a second modal could not open over a sheet. Android shows its own dialog. */}
-      {openedOn && (
+      {shown && (
         <DateTimePicker
           mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          value={openedOn}
+          display={inline ? 'inline' : 'default'}
+          value={shown}
           minimumDate={min ? noonOf(min) : undefined}
           maximumDate={max ? noonOf(max) : undefined}
           accentColor={color.accent}
-          onDismiss={() => setOpenedOn(null)}
-          onValueChange={(_event, date) => {
-            setOpenedOn(null);
-            onChange(calendarDayOf(date));
-          }}
+          onDismiss={() => setShown(null)}
+          onValueChange={(_event, date) => pick(date, inline)}
         />
+      )}
+      {shown && inline && (
+        <Button label="Done" variant="outline" compact onPress={() => pick(shown, false)} />
       )}
     </Field>
   );
+}
+
+function todayWithin(min?: string, max?: string): string {
+  const today = calendarDayOf(new Date());
+  if (min && today < min) return min;
+  return max && today > max ? max : today;
 }

@@ -35,6 +35,7 @@ export function FloatingTabBar<Key extends string>({
   const labelled = useWindowDimensions().width >= NARROWEST_WITH_LABELS;
   return (
     <View role="navigation" style={[styles.dock, { bottom }]}>
+      <View style={[styles.fade, { bottom: -bottom }]} />
       <View role="tablist" style={[styles.capsule, styles.tabs]}>
         {tabs.map(({ key, label, icon, activeIcon, count = 0 }) => {
           const active = key === activeKey;
@@ -82,6 +83,16 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     pointerEvents: 'box-none',
+  },
+  // Rows fade out behind the capsules, so no scraps of text show around them.
+  fade: {
+    position: 'absolute',
+    top: size.tabBar / 2,
+    left: -size.tabBarInset,
+    right: -size.tabBarInset,
+    backgroundColor: color.page,
+    boxShadow: shadow.fade,
+    pointerEvents: 'none',
   },
   capsule: {
     minHeight: size.tabBar,

@@ -25,7 +25,7 @@ export function InnerHeader({ title, subtitle, onBack, actions }: InnerHeaderPro
         {title.slice(firstWord.length)}
       </AppText>
       {subtitle ? (
-        <AppText variant="meta" tone="muted" align="center" numberOfLines={2}>
+        <AppText variant="barDetail" tone="muted" align="center" numberOfLines={2}>
           {subtitle}
         </AppText>
       ) : null}

@@ -47,12 +47,10 @@ export function RecordCard({
       </Row>
       <Hairline />
       <Row spread>
-        <IconText icon="person-outline" tone="text" variant="label" numberOfLines={2}>
+        <IconText icon="person-outline" tone="text" variant="label">
           {customer}
         </IconText>
-        <IconText icon="storefront-outline" numberOfLines={2}>
-          {store}
-        </IconText>
+        <IconText icon="storefront-outline">{store}</IconText>
       </Row>
       {children ? <Row>{children}</Row> : null}
       <Hairline />

@@ -110,11 +110,7 @@ describe('the database', () => {
   ])('refuses to change or delete %s', async (table, column) => {
     const { db } = company.server.context;
     const { id, threadId } = await approved(company);
-    const author = { authorId: id, authorName: 'A', authorRole: 'admin' } as const;
-    await db
-      .insertInto('messages')
-      .values({ id, threadId, seq: 1, ...author, body: 'Hi', clientId: id, createdAt: 1 })
-      .execute();
+    await company.admin.post(`/threads/${threadId}/messages`, { body: 'Hi', clientId: id });
     await expect(sql`update ${sql.table(table)} set ${sql.ref(column)} = 'x'`.execute(db)).rejects.toThrow(
       'append-only',
     );

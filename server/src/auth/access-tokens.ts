@@ -5,6 +5,7 @@ import { MINUTE } from '../core/durations.ts';
 import { signInRequired } from '../core/errors.ts';
 
 const LIFETIME = 10 * MINUTE;
+const MOST_REMEMBERED = 2000;
 // Sets these tokens apart from anything else signed with the same secret.
 const TOKEN_TYPE = 'at+jwt';
 
@@ -22,15 +23,30 @@ export function signAccessToken(
     .sign(secret);
 }
 
-export async function signInIdOf({ secret, now }: Context, accessToken: string): Promise<string> {
-  try {
-    const { payload } = await jwtVerify<{ sid: string }>(accessToken, secret, {
-      algorithms: ['HS256'],
-      typ: TOKEN_TYPE,
-      currentDate: new Date(now()),
-    });
-    return payload.sid;
-  } catch {
-    throw signInRequired();
-  }
+interface Claims {
+  sid: string;
+  exp: number;
+}
+
+/** Checking a signature costs a trip to the thread pool, and a token is presented many times. */
+const verifiedBySecret = new WeakMap<Uint8Array, Map<string, Claims>>();
+
+async function verifiedClaims({ secret, now }: Context, accessToken: string): Promise<Claims> {
+  const verified = verifiedBySecret.get(secret) ?? new Map<string, Claims>();
+  const known = verified.get(accessToken);
+  if (known) return known;
+
+  const rules = { algorithms: ['HS256'], typ: TOKEN_TYPE, currentDate: new Date(now()) };
+  const { payload } = await jwtVerify<Claims>(accessToken, secret, rules).catch(() =>
+    Promise.reject(signInRequired()),
+  );
+  if (verified.size >= MOST_REMEMBERED) verified.clear();
+  verifiedBySecret.set(secret, verified.set(accessToken, payload));
+  return payload;
+}
+
+export async function signInIdOf(context: Context, accessToken: string): Promise<string> {
+  const { sid, exp } = await verifiedClaims(context, accessToken);
+  if (context.now() >= exp * 1000) throw signInRequired();
+  return sid;
 }

@@ -42,6 +42,8 @@ export function sqliteDialect(path: string): Dialect {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Savepoints would otherwise spill their undo pages into temporary files.
+  database.pragma('temp_store = MEMORY');
   cacheStatements(database);
 
   return Object.assign(new SqliteDialect({ database }), {

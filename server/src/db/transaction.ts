@@ -1,6 +1,63 @@
-import type { Db } from './connection.ts';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { CompiledQuery } from 'kysely';
+import { isPostgres, type Db } from './connection.ts';
 
-/** Runs `work` atomically, and resolves once it is on disk. */
+const MOST_PER_COMMIT = 32;
+
+interface QueuedWrite {
+  work: (trx: Db) => Promise<unknown>;
+  resolve: (result: unknown) => void;
+  reject: (error: unknown) => void;
+}
+
+/** A connection has a queue for as long as it is being drained. */
+const queues = new WeakMap<Db, QueuedWrite[]>();
+
+/** Runs one write so that its failure undoes only itself. Returns the function that tells its caller. */
+async function attempt(trx: Db, { work, resolve, reject }: QueuedWrite): Promise<() => void> {
+  const run = (statement: string): Promise<unknown> => trx.executeQuery(CompiledQuery.raw(statement));
+  await run('savepoint one_write');
+  const tell = await work(trx).then(
+    (result) => () => resolve(result),
+    async (error: unknown) => {
+      // After a full disk or an I/O error SQLite has dropped the whole transaction, so all its writes fail.
+      await run('rollback to one_write').catch(() => Promise.reject(error));
+      return () => reject(error);
+    },
+  );
+  await run('release one_write');
+  return tell;
+}
+
+async function drain(db: Db, queue: QueuedWrite[]): Promise<void> {
+  while (queue.length > 0) {
+    // Lets the requests that have already arrived join this commit.
+    await nextTurn();
+    const batch = queue.splice(0, MOST_PER_COMMIT);
+    const outcomes: (() => void)[] = [];
+    try {
+      await db.transaction().execute(async (trx) => {
+        for (const queued of batch) outcomes.push(await attempt(trx, queued));
+      });
+      for (const tell of outcomes) tell();
+    } catch (error) {
+      for (const { reject } of batch) reject(error);
+    }
+  }
+  queues.delete(db);
+}
+
+/**
+ * Runs `work` atomically, and resolves once it is on disk. SQLite stops the whole process while it waits for
+ * the disk, so there writes that arrive together run one after another and share a commit.
+ */
 export function transact<Result>(db: Db, work: (trx: Db) => Promise<Result>): Promise<Result> {
-  return db.transaction().execute(work);
+  if (isPostgres(db)) return db.transaction().execute(work);
+  return new Promise((resolve, reject) => {
+    const queue = queues.get(db) ?? [];
+    queue.push({ work, resolve: (result) => resolve(result as Result), reject });
+    if (queues.has(db)) return;
+    queues.set(db, queue);
+    void drain(db, queue);
+  });
 }

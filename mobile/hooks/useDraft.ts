@@ -5,7 +5,8 @@ import { draftDiscarded, draftSaved } from '@/store/drafts';
 
 import { useAppSelector } from './useAppStore';
 
-export type DraftKind = 'revision' | 'rejection' | 'message' | 'assignment' | 'instruction' | 'dispatch';
+export type DraftKind =
+  'revision' | 'rejection' | 'message' | 'attachment' | 'assignment' | 'instruction' | 'dispatch';
 
 export interface DraftHandle<Value> {
   read(): Value | undefined;

@@ -6,6 +6,7 @@ import { color } from '@/constants/theme';
 import { useAlerts } from '@/hooks/useAlerts';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useOnline } from '@/hooks/useOnline';
+import { useOutboxSender } from '@/hooks/useOutbox';
 import { afterFirstScreen } from '@/services/firstScreen';
 
 import { HiddenWhenCovered, STACK_COVERING } from './covering';
@@ -29,6 +30,7 @@ const STACK_ENTRIES = Object.entries(STACK_SCREENS) as [StackName, ComponentType
 function BackgroundWork(): null {
   useLiveUpdates();
   useAlerts();
+  useOutboxSender();
   const online = useOnline();
   // Fetched ahead, so that every screen opens at once, and opens offline too.
   useEffect(() => afterFirstScreen(() => void loadLateScreens().catch(() => undefined)), [online]);

@@ -12,3 +12,4 @@ export { QuotationRoute } from '@/app/quotations/QuotationRoute';
 export { ReviseRoute } from '@/app/quotations/ReviseRoute';
 export { CompareRoute } from '@/app/quotations/CompareRoute';
 export { NotificationsRoute } from '@/app/notifications/NotificationsRoute';
+export { ChatRoute } from '@/app/chat/ChatRoute';

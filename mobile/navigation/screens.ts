@@ -23,5 +23,6 @@ export const STACK_SCREENS: { [Name in StackName]?: ComponentType<StackProps<Nam
   OrderFilters: late('OrderFiltersRoute'),
   Order: late('OrderRoute'),
   AssignUnit: late('AssignUnitRoute'),
+  Chat: late('ChatRoute'),
   Settings: late('SettingsRoute'),
 };

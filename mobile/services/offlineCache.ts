@@ -9,35 +9,49 @@ type SavedQuery = DehydratedState['queries'][number];
 const CACHE_FORMAT = 1;
 const SAVE_DELAY_MS = 400;
 
-// A character takes at most 3 bytes, so together these stay under Android's 2 MB for one entry. Details have
-// their own share, so that a day of reviewing cannot push the lists out.
-const CHARACTERS_FOR_DETAILS = 400_000;
-const CHARACTERS_FOR_THE_REST = 250_000;
+// A character takes at most 3 bytes, so together these stay under Android's 2 MB for one entry. Details and
+// chats have their own shares, so that a day of reviewing cannot push the lists out.
+const CHARACTERS_FOR_DETAILS = 320_000;
+const CHARACTERS_FOR_CHATS = 170_000;
+const CHARACTERS_FOR_THE_REST = 160_000;
+const MESSAGES_PER_CHAT = 30;
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 }
 
-/** The first page only, and as a success even if its last refetch failed. */
+function shareOf({ queryKey }: SavedQuery): 'details' | 'chats' | 'rest' {
+  if (queryKey[0] === 'threads') return 'chats';
+  return queryKey[1] === 'detail' ? 'details' : 'rest';
+}
+
+/** A list's first page, or a chat's last messages. */
+function worthKeeping({ queryKey, state: { data } }: SavedQuery): unknown {
+  if (isPaged(data)) return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+  return queryKey[1] === 'messages' && Array.isArray(data) ? data.slice(-MESSAGES_PER_CHAT) : data;
+}
+
+/** Saved as a success even if its last refetch failed. */
 function trimmed(query: SavedQuery): SavedQuery {
-  const { data } = query.state;
-  const kept = isPaged(data)
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
+  const kept = worthKeeping(query);
   const settled = { status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null } as const;
   return { ...query, state: { ...query.state, ...settled, data: kept, isInvalidated: true } };
 }
 
 /** The most recently loaded queries that fit. */
 function cacheText(): string {
-  const room = { details: CHARACTERS_FOR_DETAILS, rest: CHARACTERS_FOR_THE_REST };
+  const room = {
+    details: CHARACTERS_FOR_DETAILS,
+    chats: CHARACTERS_FOR_CHATS,
+    rest: CHARACTERS_FOR_THE_REST,
+  };
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.transient,
   });
   const kept = queries
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .flatMap((query) => {
-      const share = query.queryKey[1] === 'detail' ? 'details' : 'rest';
+      const share = shareOf(query);
       const text = JSON.stringify(trimmed(query));
       if (text.length > room[share]) return [];
       room[share] -= text.length;

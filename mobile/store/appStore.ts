@@ -5,10 +5,20 @@ import type { Entries } from '@/services/keptEntries';
 import { connectivitySlice } from './connectivity';
 import { draftsSlice } from './drafts';
 import { filtersSlice } from './filters';
+import { outboxSlice } from './outbox';
 import { sessionSlice, signedOut } from './session';
 import { silencedSlice } from './silenced';
+import { uploadsSlice } from './uploads';
 
-const slices = combineSlices(sessionSlice, connectivitySlice, filtersSlice, draftsSlice, silencedSlice);
+const slices = combineSlices(
+  sessionSlice,
+  connectivitySlice,
+  filtersSlice,
+  draftsSlice,
+  silencedSlice,
+  outboxSlice,
+  uploadsSlice,
+);
 
 /**
  * The slices kept on the device for each admin, with the version of their format. Such a slice is a record
@@ -17,6 +27,7 @@ const slices = combineSlices(sessionSlice, connectivitySlice, filtersSlice, draf
 export const KEPT_SLICES = {
   drafts: 1,
   silenced: 1,
+  outbox: 1,
 } satisfies Partial<Record<keyof StoreState, number>>;
 
 export type StoreState = ReturnType<typeof slices>;

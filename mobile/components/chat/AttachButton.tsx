@@ -1,0 +1,56 @@
+import { LIMITS } from '@rqa/domain/limits';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { IconRow } from '@/components/ui/IconRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { pickFile, pickPhoto } from '@/services/pickers';
+import { fileSizeText } from '@/utils/fileSize';
+
+type Picker = typeof pickFile;
+
+export function AttachButton({
+  busy,
+  onChoose,
+}: {
+  busy: boolean;
+  onChoose: (pick: Picker) => void;
+}): ReactElement {
+  const [open, setOpen] = useState(false);
+  const chosen = useRef<Picker | null>(null);
+  const choose = (pick: Picker): void => {
+    chosen.current = pick;
+    setOpen(false);
+  };
+  // iOS shows a picker only once the sheet has gone.
+  const openPicker = (): void => {
+    if (chosen.current) onChoose(chosen.current);
+    chosen.current = null;
+  };
+  return (
+    <>
+      <IconButton icon="attach" label="Attach" variant="round" busy={busy} onPress={() => setOpen(true)} />
+      <Sheet visible={open} title="Attach" onClose={() => setOpen(false)} onHidden={openPicker}>
+        <View>
+          <IconRow
+            icon="image-outline"
+            hue="sky"
+            label="Photo"
+            detail="Made smaller before it is sent"
+            accessibleName="Photo"
+            onPress={() => choose(pickPhoto)}
+          />
+          <IconRow
+            icon="document-text-outline"
+            hue="red"
+            label="File"
+            detail={`A PDF or an image, up to ${fileSizeText(LIMITS.fileBytes)}`}
+            accessibleName="File"
+            onPress={() => choose(pickFile)}
+          />
+        </View>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,147 @@
+import { unbrokenUpTo } from '@rqa/domain/message-runs';
+import type { Thread } from '@rqa/domain/schemas/chat';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import { Platform, StyleSheet, type NativeScrollEvent, type ViewStyle } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { space } from '@/constants/theme';
+import type { MessageWindow } from '@/hooks/useMessages';
+import { useSignedInAdmin } from '@/hooks/useSession';
+import { useReadMark, type UnreadSpan } from '@/hooks/useThread';
+
+import { isDivider, unreadLabel, withDividers, type ChatEntry, type ChatRow } from './chatRows';
+import { DividerRow } from './DividerRow';
+import { JumpButton } from './JumpButton';
+import { ListEdge } from './ListEdge';
+import { MessageRow } from './MessageRow';
+import type { MessageChoice } from './useMessageChoice';
+
+export interface MessageListHandle {
+  showNewest(): void;
+}
+
+interface MessageListProps {
+  /** Given once its unread messages have been noted, after which they may be marked as read. */
+  thread: Thread | undefined;
+  messages: MessageWindow;
+  unsent: ChatEntry[];
+  unread: UnreadSpan | undefined;
+  choice: MessageChoice;
+  /** By the search results. */
+  covered: boolean;
+  ref: Ref<MessageListHandle>;
+}
+
+/** Within this many points of the end, the newest message counts as in sight. */
+const NEAR_END = 80;
+
+const keyOf = (row: ChatRow): string => (isDivider(row) ? row.key : row.clientId);
+const typeOf = (row: ChatRow): string => (isDivider(row) ? 'divider' : row.attachment ? 'file' : 'text');
+
+/** It opens at the newest message, or at the one jumped to. Give it a new key for each jump. */
+export function MessageList({
+  thread,
+  messages,
+  unsent,
+  unread,
+  choice,
+  covered,
+  ref,
+}: MessageListProps): ReactElement {
+  const { shown, older, newer, place, jumpTo } = messages;
+  const { openMenu, toggle, selection } = choice;
+  const adminId = useSignedInAdmin().id;
+  const list = useRef<FlashListRef<ChatRow>>(null);
+
+  const reachesEnd = !newer.hasMore;
+  const stored = useMemo(() => withDividers(shown, unread, adminId), [shown, unread, adminId]);
+  const rows = useMemo(() => (reachesEnd ? [...stored, ...unsent] : stored), [stored, unsent, reachesEnd]);
+  // The row above the one jumped to, for context.
+  const [startIndex] = useState(() =>
+    place.seq === null
+      ? undefined
+      : Math.max(0, rows.findIndex((row) => !isDivider(row) && row.seq === place.seq) - 1),
+  );
+
+  const [scrolledToEnd, setScrolledToEnd] = useState(startIndex === undefined);
+  const atNewest = scrolledToEnd && reachesEnd;
+  useReadMark(thread, shown, atNewest && !covered);
+
+  const latest = messages.latest.data ?? [];
+  const [seenUpTo, setSeenUpTo] = useState(unbrokenUpTo(latest));
+  if (atNewest && seenUpTo !== unbrokenUpTo(latest)) setSeenUpTo(unbrokenUpTo(latest));
+  const arrivals = latest.filter(({ seq, authorId }) => seq > seenUpTo && authorId !== adminId).length;
+
+  const showNewest = (): void => {
+    if (!atNewest) void jumpTo(null);
+  };
+  useImperativeHandle(ref, () => ({ showNewest }));
+
+  const noteScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void =>
+    setScrolledToEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END);
+
+  // The earliest message that has been on screen, which tells whether unread ones still lie above.
+  const [earliestSeen, setEarliestSeen] = useState(Infinity);
+  const unreadFrom = place.serial === 0 && unread?.unreadCount ? unread.lastReadSeq + 1 : Infinity;
+  const noteViewable = ({ viewableItems }: { viewableItems: { item: ChatRow }[] }): void => {
+    const seqs = viewableItems.map(({ item }) => (isDivider(item) ? Infinity : (item.seq ?? Infinity)));
+    setEarliestSeen((earliest) => Math.min(earliest, ...seqs));
+  };
+  const unreadAbove = earliestSeen !== Infinity && unreadFrom < earliestSeen;
+
+  return (
+    <GestureHandlerRootView style={[styles.fill, covered && styles.covered]} aria-hidden={covered}>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={({ item }) =>
+          isDivider(item) ? (
+            <DividerRow divider={item} />
+          ) : (
+            <MessageRow
+              entry={item}
+              own={item.authorId === adminId}
+              found={item.seq !== null && item.seq === place.seq}
+              selected={selection?.has(item.clientId)}
+              onMenu={openMenu}
+              onToggle={toggle}
+            />
+          )
+        }
+        initialScrollIndex={startIndex}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: reachesEnd ? 0.12 : undefined,
+          animateAutoScrollToBottom: false,
+        }}
+        onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
+        onViewableItemsChanged={noteViewable}
+        onStartReached={older.load}
+        onStartReachedThreshold={1}
+        onEndReached={newer.load}
+        ListHeaderComponent={<ListEdge edge={older} side="older" />}
+        ListFooterComponent={reachesEnd ? null : <ListEdge edge={newer} side="newer" />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        contentContainerStyle={styles.content}
+        testID="thread"
+      />
+      {unread && unreadAbove && (
+        <JumpButton to="unread" label={unreadLabel(unread)} onPress={() => void jumpTo(unreadFrom)} />
+      )}
+      {!atNewest && (
+        <JumpButton to="newest" label={arrivals > 0 ? `${arrivals} new` : 'Newest'} onPress={showNewest} />
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // It keeps its layout, and so its place, but gives up the keyboard's focus on the web.
+  covered: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} }),
+  content: { paddingBottom: space.xs },
+});

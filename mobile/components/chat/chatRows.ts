@@ -1,0 +1,76 @@
+import type { Profile } from '@rqa/domain/schemas/auth';
+import type { Message } from '@rqa/domain/schemas/chat';
+import type { TranscriptEntry } from '@rqa/domain/transcript';
+
+import type { Messages } from '@/hooks/messageCache';
+import type { UnreadSpan } from '@/hooks/useThread';
+import type { QueuedMessage } from '@/store/outbox';
+import { dayHeading } from '@/utils/instants';
+
+/** A stored or a queued message. Its `clientId` stays the same from the one state to the other. */
+export interface ChatEntry extends TranscriptEntry, Pick<Message, 'clientId' | 'authorId' | 'attachmentUrl'> {
+  refusal?: string | null;
+}
+
+export interface Divider {
+  divides: 'day' | 'unread';
+  key: string;
+  label: string;
+}
+
+export type ChatRow = ChatEntry | Divider;
+
+export function isDivider(row: ChatRow): row is Divider {
+  return 'divides' in row;
+}
+
+/** Those of the queued messages that are not yet among the stored. */
+export function unsentEntries(queued: QueuedMessage[], stored: Messages, admin: Profile): ChatEntry[] {
+  return queued
+    .filter(({ clientId }) => !stored.some((message) => message.clientId === clientId))
+    .map(({ clientId, body, file, queuedAt, refusal }) => ({
+      clientId,
+      body,
+      refusal,
+      seq: null,
+      authorId: admin.id,
+      authorName: admin.name,
+      authorRole: 'admin',
+      attachment: file,
+      attachmentUrl: null,
+      createdAt: queuedAt,
+    }));
+}
+
+export function unreadLabel({ unreadCount }: UnreadSpan): string {
+  return `${unreadCount > 99 ? '99+' : unreadCount} unread`;
+}
+
+function firstUnread(
+  messages: Messages,
+  unread: UnreadSpan | undefined,
+  adminId: string,
+): Message | undefined {
+  // Until the stretch reaches back to the mark, the first unread message may lie before it.
+  if (!unread?.unreadCount || (messages[0]?.seq ?? 1) > unread.lastReadSeq + 1) return undefined;
+  return messages.find(
+    ({ seq, authorId }) => seq > unread.lastReadSeq && seq <= unread.lastSeq && authorId !== adminId,
+  );
+}
+
+const dayOf = ({ createdAt }: Message): string => new Date(createdAt).toDateString();
+
+export function withDividers(messages: Messages, unread: UnreadSpan | undefined, adminId: string): ChatRow[] {
+  const unreadFrom = firstUnread(messages, unread, adminId);
+  return messages.flatMap((message, index) => {
+    const rows: ChatRow[] = [];
+    const previous = messages[index - 1];
+    // None above a stretch's first message: it would move when older ones load, and take the scroll with it.
+    if (previous ? dayOf(previous) !== dayOf(message) : message.seq === 1) {
+      rows.push({ divides: 'day', key: `day-${message.seq}`, label: dayHeading(message.createdAt) });
+    }
+    if (unread && message === unreadFrom)
+      rows.push({ divides: 'unread', key: 'unread', label: unreadLabel(unread) });
+    return [...rows, message];
+  });
+}

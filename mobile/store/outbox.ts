@@ -1,0 +1,50 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { KeptFile } from '@/services/keptFiles';
+
+export interface QueuedMessage {
+  clientId: string;
+  threadId: string;
+  body: string;
+  /** Rises with each message even if the clock is set back, so it is also their order. */
+  queuedAt: number;
+  file: KeptFile | null;
+  /** Set once the file is on the server, so that a retry does not upload it again. */
+  attachmentUrl: string | null;
+  /** Why it will not be tried again until the admin says so. */
+  refusal: string | null;
+}
+
+type Outbox = Record<string, QueuedMessage>;
+type Written = Omit<QueuedMessage, 'attachmentUrl' | 'refusal'>;
+type Change = Pick<QueuedMessage, 'clientId'> & Partial<Pick<QueuedMessage, 'attachmentUrl' | 'refusal'>>;
+
+/** Messages that the server has not acknowledged, by `clientId`. */
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState: {} as Outbox,
+  reducers: {
+    messageQueued(outbox, { payload }: PayloadAction<Written>) {
+      const queuedAt = Math.max(
+        payload.queuedAt,
+        ...Object.values(outbox).map((earlier) => earlier.queuedAt + 1),
+      );
+      outbox[payload.clientId] = { ...payload, queuedAt, attachmentUrl: null, refusal: null };
+    },
+    queuedMessageChanged(outbox, { payload }: PayloadAction<Change>) {
+      const queued = outbox[payload.clientId];
+      if (queued) Object.assign(queued, payload);
+    },
+    messageLeftOutbox(outbox, { payload: clientId }: PayloadAction<string>) {
+      delete outbox[clientId];
+    },
+  },
+});
+
+export const { messageQueued, queuedMessageChanged, messageLeftOutbox } = outboxSlice.actions;
+
+export function queuedIn(outbox: Outbox, threadId: string): QueuedMessage[] {
+  return Object.values(outbox)
+    .filter((queued) => queued.threadId === threadId)
+    .sort((a, b) => a.queuedAt - b.queuedAt);
+}

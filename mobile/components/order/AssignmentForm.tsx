@@ -50,11 +50,10 @@ export function AssignmentForm({
     await form.handleSubmit(async (fields) => {
       await action.submit({ ...fields, acceptLate: late.acceptLate }, onAssigned);
     })();
-    if (form.getFieldState('unitId').invalid) {
-      scroller.current?.scrollTo({ y: 0 });
-      // The unit may have been deactivated meanwhile.
-      void units.refetch();
-    } else if (form.getFieldState('productionDue').invalid) scroller.current?.scrollTo({ y: 0 });
+    const isInvalid = (name: 'unitId' | 'productionDue'): boolean => form.getFieldState(name).invalid;
+    if (isInvalid('unitId') || isInvalid('productionDue')) scroller.current?.scrollTo({ y: 0 });
+    // The unit may have been deactivated meanwhile.
+    if (isInvalid('unitId')) void units.refetch();
   };
 
   return (

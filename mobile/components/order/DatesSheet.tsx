@@ -28,7 +28,7 @@ export function DatesSheet({ order, onClose }: OrderSheetProps): ReactElement {
     placeRefusal: (failure) => showFieldErrors(failure, form),
   });
   const [productionDue, promisedDate] = useWatch({ control, name: ['productionDue', 'promisedDate'] });
-  const changed = Boolean(dirtyFields.productionDue ?? dirtyFields.promisedDate);
+  const changed = Boolean(dirtyFields.productionDue || dirtyFields.promisedDate);
   const late = useLateQuestion(productionDue, changed ? promisedDate : null);
 
   const save = form.handleSubmit((dates) =>

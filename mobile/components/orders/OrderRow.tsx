@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { showDate } from '@rqa/domain/calendar';
 import { showMoney } from '@rqa/domain/money';
-import { ORDER_STAGE_LABELS } from '@rqa/domain/order-flow';
+import { isOverdue, ORDER_STAGE_LABELS } from '@rqa/domain/order-flow';
 import { GOODS_LABELS } from '@rqa/domain/quotation-flow';
 import type { OrderSummary } from '@rqa/domain/schemas/orders';
 import { memo, type ReactElement } from 'react';
@@ -23,6 +23,7 @@ export const OrderRow = memo(function OrderRow({
 }): ReactElement {
   const navigation = useNavigation();
   const { id, status, unitName } = order;
+  const missedDate = isOverdue(order, today) ? order.productionDue : null;
   return (
     <RecordCard
       testID="order-row"
@@ -30,7 +31,8 @@ export const OrderRow = memo(function OrderRow({
       status={{ label: ORDER_STAGE_LABELS[status], hue: ORDER_STAGE_HUES[status] }}
       customer={order.customerLabel}
       store={order.storeName}
-      date={`Promised ${showDate(order.promisedDate)}`}
+      date={missedDate ? `Production was due ${showDate(missedDate)}` : `Promised ${showDate(order.promisedDate)}`}
+ late={missedDate !== null}
       amount={showMoney(order.total, order.currency)}
       onPress={() => navigation.navigate('Order', { id })}
     >

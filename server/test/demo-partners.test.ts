@@ -2,6 +2,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seedDemo } from '../src/demo/demo.ts';
 import { REPLY_AFTER, simulateReplies } from '../src/demo/live-chat.ts';
 import { simulateStores, STORE_REACTS_AFTER } from '../src/demo/live-stores.ts';
+import { simulateUnits, UNIT_REPORTS_EVERY } from '../src/demo/live-units.ts';
 import { say } from './support/chat.ts';
 import { download } from './support/files.ts';
 import { startTestServer, type TestAdmin, type TestServer } from './support/server.ts';
@@ -15,7 +16,9 @@ beforeAll(async () => {
   server = await startTestServer();
   const company = await seedDemo(server.context);
   admin = await server.signIn(company.superAdmin.email);
-  simulations = [simulateStores, simulateReplies].map((start) => start(server.context, company));
+  simulations = [simulateStores, simulateUnits, simulateReplies].map((start) =>
+    start(server.context, company),
+  );
 });
 afterAll(async () => {
   for (const stop of simulations) await stop();
@@ -67,4 +70,17 @@ test('a store uploads every required document after an approval', async () => {
       { kind: 'sales_receipt', mime: 'application/pdf', state: 'pending' },
       { kind: 'id_proof', mime: 'image/png', state: 'pending' },
     ]);
+});
+
+test('a unit takes a newly assigned order through to ready', async () => {
+  const [{ id, updatedAt, promisedDate }] = await admin.all('/orders?status=confirmed');
+  const [unit] = await admin.all(`/orders/${id}/eligible-units`);
+  await admin.post(`/orders/${id}/assign`, { updatedAt, unitId: unit.id, productionDue: promisedDate });
+  for (const status of ['in_production', 'in_production', 'qc', 'ready']) {
+    const { updates } = await admin.get(`/orders/${id}`);
+    server.advanceClock(UNIT_REPORTS_EVERY);
+    await expect
+      .poll(() => admin.get(`/orders/${id}`), PATIENTLY)
+      .toMatchObject({ status, updates: [...updates, { stage: status }] });
+  }
 });

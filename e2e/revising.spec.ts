@@ -34,7 +34,7 @@ test('check 4: revising to 2 × 150.00 makes a new revision with a line total of
   await openRevision(app, id);
   await field(app, 'Quantity, line 1').fill('2');
   await price(app, 1).fill('150.00');
-  await expect(app.getByTestId('editor-line-1')).toContainText(/was 1.*was ₹100\.00.*₹300\.00/);
+  await expect(app.getByTestId('editor-line-1')).toContainText(/was 1.*was ₹100\.00.*₹300\.00/s);
   await expect(total(app)).toContainText('₹300.00');
   await expect(total(app)).toContainText('1 line changed+₹200.00 (+200.0%)');
   await expectAccessible(app);

@@ -6,7 +6,16 @@ import { draftDiscarded, draftSaved } from '@/store/drafts';
 import { useAppSelector } from './useAppStore';
 
 export type DraftKind =
-  'revision' | 'rejection' | 'message' | 'attachment' | 'assignment' | 'instruction' | 'dispatch';
+  | 'revision'
+  | 'rejection'
+  | 'message'
+  | 'attachment'
+  | 'assignment'
+  | 'instruction'
+  | 'dispatch'
+  | 'invitation'
+  | 'adminName'
+  | 'keyLabel';
 
 export interface DraftHandle<Value> {
   read(): Value | undefined;

@@ -13,3 +13,8 @@ export { ReviseRoute } from '@/app/quotations/ReviseRoute';
 export { CompareRoute } from '@/app/quotations/CompareRoute';
 export { NotificationsRoute } from '@/app/notifications/NotificationsRoute';
 export { ChatRoute } from '@/app/chat/ChatRoute';
+export { StoresRoute } from '@/app/directory/StoresRoute';
+export { StoreFormRoute } from '@/app/directory/StoreFormRoute';
+export { UnitsRoute } from '@/app/directory/UnitsRoute';
+export { UnitFormRoute } from '@/app/directory/UnitFormRoute';
+export { StaffRoute } from '@/app/directory/StaffRoute';

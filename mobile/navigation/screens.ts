@@ -24,5 +24,10 @@ export const STACK_SCREENS: { [Name in StackName]?: ComponentType<StackProps<Nam
   Order: late('OrderRoute'),
   AssignUnit: late('AssignUnitRoute'),
   Chat: late('ChatRoute'),
+  Stores: late('StoresRoute'),
+  StoreForm: late('StoreFormRoute'),
+  Units: late('UnitsRoute'),
+  UnitForm: late('UnitFormRoute'),
+  Staff: late('StaffRoute'),
   Settings: late('SettingsRoute'),
 };

@@ -23,10 +23,7 @@ import { RecentActivity } from './RecentActivity';
 import { WaitingHero } from './WaitingHero';
 
 function isBare({ counts, activity }: Dashboard): boolean {
-  const aboutWork = activity.some(
-    ({ subjectType }) => subjectType === 'quotation' || subjectType === 'order',
-  );
-  return !aboutWork && Object.values(counts).every((count) => count === 0);
+  return activity.length === 0 && Object.values(counts).every((count) => count === 0);
 }
 
 export function CompanyOverview(): ReactElement {

@@ -11,8 +11,6 @@ import { useOpenList } from '@/hooks/useOpenList';
 
 import type { Scope } from './CountTiles';
 
-const SHOWN = 5;
-
 export function OverdueOrders({
   overdue,
   scope,
@@ -22,7 +20,7 @@ export function OverdueOrders({
 }): ReactElement {
   const navigation = useNavigation();
   const openList = useOpenList();
-  const orders = overdue.items.slice(0, SHOWN);
+  const orders = overdue.items;
   const seeAll = (): void => openList('orders', { ...scope, overdue: true });
   return (
     <>

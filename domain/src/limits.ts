@@ -9,6 +9,9 @@ export const LIMITS = {
   label: 500,
   message: 4_000,
   jsonBytes: 1_048_576,
+  jsonValues: 20_000,
+  /** The longest message, with every character escaped, takes 48,000. */
+  socketEventBytes: 131_072,
   fileBytes: 15 * 1_048_576,
   pageSize: 100,
   /** Counts that need a scan (unread messages, search matches) stop here and show as "99+". */

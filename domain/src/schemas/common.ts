@@ -32,6 +32,22 @@ export function requiredText(maxCodePoints: number, whenMissing: string): z.ZodS
     .refine((text) => !isBlank(text), whenMissing);
 }
 
+/** Zod would check every item of an overlong list before its length, which is slow and takes much memory. */
+export function boundedList<Item extends z.ZodType>(
+  item: Item,
+  most: number,
+  noun: string,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  const problem = `Use at most ${most} ${noun}`;
+  return z.preprocess(
+    (list: z.input<Item>[], context) => {
+      if (Array.isArray(list) && list.length > most) context.addIssue(problem);
+      return list;
+    },
+    z.array(item).max(most, problem),
+  );
+}
+
 export const reasonText = requiredText(LIMITS.note, WORDING.reasonRequired);
 export const reasonBody = loadedVersion.extend({ reason: reasonText });
 export type ReasonBody = z.infer<typeof reasonBody>;

@@ -5,7 +5,7 @@ import { LIMITS } from '../limits.ts';
 import { GOODS_TYPES } from '../quotation-flow.ts';
 import { ADMIN_ROLES } from '../roles.ts';
 import { countCodePoints } from '../text.ts';
-import { email, freeText, instant, loadedVersion, requiredText } from './common.ts';
+import { boundedList, email, freeText, instant, loadedVersion, requiredText } from './common.ts';
 
 const name = requiredText(LIMITS.label, 'Name required');
 const code = freeText(LIMITS.label, 'Code required')
@@ -15,12 +15,15 @@ const code = freeText(LIMITS.label, 'Code required')
     (text) => countCodePoints(text) >= 2 && countCodePoints(text) <= 10,
     'A code has 2 to 10 characters',
   );
-const kinds = z.array(z.enum(DOCUMENT_KINDS)).overwrite((list) => [...new Set(list)]);
+const MOST_CHOICES = 100;
+const choicesFrom = <Value extends string>(values: readonly Value[]): z.ZodType<Value[], Value[]> =>
+  boundedList(z.enum(values), MOST_CHOICES, 'choices').overwrite((list) => [...new Set(list)]);
+const kinds = choicesFrom(DOCUMENT_KINDS);
 const requiredDocuments = z.object({ jewellery: kinds, raw_stone: kinds });
-const capabilities = z
-  .array(z.enum(GOODS_TYPES))
-  .min(1, 'Choose at least one order type')
-  .overwrite((list) => [...new Set(list)]);
+const capabilities = choicesFrom(GOODS_TYPES).refine(
+  (list) => list.length > 0,
+  'Choose at least one order type',
+);
 const record = z.object({
   id: z.string(),
   name: z.string(),
@@ -35,7 +38,9 @@ export const DEFAULT_REQUIRED_DOCUMENTS: z.infer<typeof requiredDocuments> = {
   raw_stone: ['sales_receipt'],
 };
 
-export const store = site.extend({ requiredDocuments });
+export const store = site.extend({
+  requiredDocuments: z.record(z.enum(GOODS_TYPES), z.array(z.enum(DOCUMENT_KINDS))),
+});
 export type Store = z.infer<typeof store>;
 export const newStoreBody = z.object({
   code,
@@ -48,7 +53,7 @@ export type NewStoreBody = z.infer<typeof newStoreBody>;
 export const storePatchBody = newStoreBody.partial().extend(loadedVersion.shape);
 export type StorePatchBody = z.infer<typeof storePatchBody>;
 
-export const unit = site.extend({ capabilities });
+export const unit = site.extend({ capabilities: z.array(z.enum(GOODS_TYPES)) });
 export type Unit = z.infer<typeof unit>;
 export const newUnitBody = z.object({
   code,

@@ -6,6 +6,7 @@ import { GOODS_TYPES, QUOTE_SORTS, QUOTE_STATUSES } from '../quotation-flow.ts';
 import { AUTHOR_ROLES } from '../roles.ts';
 import { auditEvent } from './audit.ts';
 import {
+  boundedList,
   calendarDate,
   commaSeparated,
   freeText,
@@ -22,19 +23,19 @@ const lineKey = requiredText(64, 'A line key cannot be empty');
 const decimalText = z.string('Send this as a string, such as "150.00"');
 
 /** The shape only: `priceLines` holds the rules, which depend on the quotation's type and currency. */
-const typedLines = z
-  .array(
-    z.object({
-      key: lineKey.optional(),
-      description: z.string('Description required'),
-      quantity: z.union([z.number(), z.string()], 'Quantity required'),
-      unitPrice: decimalText,
-      metal: z.string().nullish(),
-      stoneType: z.string().nullish(),
-      caratWeight: decimalText.nullish(),
-    }),
-  )
-  .max(LIMITS.lines, `Use at most ${LIMITS.lines} lines`);
+const typedLines = boundedList(
+  z.object({
+    key: lineKey.optional(),
+    description: z.string('Description required'),
+    quantity: z.union([z.number(), z.string()], 'Quantity required'),
+    unitPrice: decimalText,
+    metal: z.string().nullish(),
+    stoneType: z.string().nullish(),
+    caratWeight: decimalText.nullish(),
+  }),
+  LIMITS.lines,
+  'lines',
+);
 
 export const submissionBody = z.object({
   customerLabel: requiredText(LIMITS.label, 'Customer label required'),

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS } from '@rqa/domain/limits';
 import type { Context } from '../core/context.ts';
@@ -16,6 +16,14 @@ export const pathOfFile = ({ filesDir }: Context, id: string): string => join(fi
 
 export const fileTooLarge = (): Refusal =>
   new Refusal(413, 'too_large', `A file is at most ${LIMITS.fileBytes / 1_048_576} MB`);
+
+export function openFile(context: Context, id: string): Promise<FileHandle> {
+  return open(pathOfFile(context, id)).catch((cause: NodeJS.ErrnoException) => {
+    if (cause.code !== 'ENOENT') throw cause;
+    const problem = "This file is missing from the server's disk. Restore it from a backup.";
+    throw new Refusal(500, 'file_missing', problem, undefined, { cause });
+  });
+}
 
 async function incomingFolder({ filesDir }: Context): Promise<string> {
   const folder = join(filesDir, INCOMING_FOLDER);

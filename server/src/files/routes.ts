@@ -1,4 +1,3 @@
-import { open } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import { idParams } from '@rqa/domain/schemas/common';
 import { signedLink, storedFile } from '@rqa/domain/schemas/files';
@@ -9,7 +8,7 @@ import type { Context } from '../core/context.ts';
 import type { Router } from '../http/router.ts';
 import { usableFile, type FileRecord } from './access.ts';
 import { downloadName } from './content.ts';
-import { pathOfFile } from './disk.ts';
+import { openFile } from './disk.ts';
 import { fileOfLink, signLink } from './links.ts';
 import { FORM_LIMITS, receiveUpload } from './multipart.ts';
 
@@ -18,7 +17,7 @@ const FILE_POLICY =
   "default-src 'none'; img-src 'self'; object-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'self'";
 
 async function sendContent(context: Context, file: FileRecord, reply: FastifyReply): Promise<FastifyReply> {
-  const content = await open(pathOfFile(context, file.id));
+  const content = await openFile(context, file.id);
   const name = downloadName(file);
   // Left to itself, the library sends Latin-1 letters as raw bytes, which clients read in different ways.
   const fallback = name.replace(/[^ -~]/g, '_');

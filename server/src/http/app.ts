@@ -7,10 +7,12 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../core/context.ts';
+import { MINUTE } from '../core/durations.ts';
 import { notFound } from '../core/errors.ts';
 import type { Settings } from '../settings.ts';
 import { guardRoutes } from './access.ts';
 import { answerFor } from './error-answers.ts';
+import { readJsonBodies } from './json-body.ts';
 import { createRouter, type Router } from './router.ts';
 import { serveWebBuild } from './web-build.ts';
 
@@ -43,6 +45,8 @@ export async function createHttpApp(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
+    // Enough for the largest file on a poor connection; without it a stalled upload is held for ever.
+    requestTimeout: 20 * MINUTE,
     trustProxy: settings.TRUST_PROXY ?? false,
     exposeHeadRoutes: false,
     frameworkErrors: sendError,
@@ -56,7 +60,7 @@ export async function createHttpApp(
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('route'), request, reply));
-  app.removeContentTypeParser('text/plain');
+  readJsonBodies(app);
 
   // Callers prove who they are with a header, never a cookie, so other origins gain nothing by being let in.
   await app.register(cors, { origin: '*', methods: ['GET', 'POST', 'PATCH'], maxAge: 86_400 });

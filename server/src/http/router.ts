@@ -32,8 +32,8 @@ export interface Router {
   app: FastifyInstance;
 }
 
-/** An Idempotency-Key counts only for the same caller, route and body. */
-function retryKeyOf({ headers, caller, method, url, body }: FastifyRequest): string | null {
+/** An Idempotency-Key counts only for the same caller, route and body: the checked one, which has a bounded depth. */
+function retryKeyOf({ headers, caller, method, url }: FastifyRequest, body: unknown): string | null {
   const key = headers['idempotency-key'];
   return key && caller ? sha256(JSON.stringify([key, caller.id, method, url, body])) : null;
 }
@@ -57,7 +57,11 @@ export function createRouter(app: FastifyInstance, context: Context): Router {
         },
         handler: (request, reply) => {
           // The access hook and the schemas have already checked what these casts claim.
-          const call = { ...context, caller: request.caller, retryKey: retryKeyOf(request) };
+          const call = {
+            ...context,
+            caller: request.caller,
+            retryKey: retryKeyOf(request, body && request.body),
+          };
           const input = { params: request.params, query: request.query, body: request.body, request, reply };
           return handle(call as Parameters<typeof handle>[0], input as Parameters<typeof handle>[1]);
         },

@@ -9,10 +9,13 @@ import { invalidFields, signInRequired, tooFast } from '../core/errors.ts';
 import { answerFor, fieldsOfIssues } from '../http/error-answers.ts';
 import { ROOMS, type CallerSocket } from './hub.ts';
 
-/** An event that a client emits. It is acknowledged with what `handle` returns, or with `{error}`. */
+type Handler = (call: Call, socket: CallerSocket) => Promise<unknown>;
+
+/** An event that a client emits. It is acknowledged with what its handler returns, or with `{error}`. */
 export interface SocketEvent {
   name: keyof ClientEvents;
-  handle: (call: Call, payload: unknown, socket: CallerSocket) => Promise<unknown>;
+  /** Checks the payload on arrival, so that what waits its turn is small. */
+  accept: (payload: unknown) => Handler;
 }
 
 /** Any admin or partner may emit it, so `handle` must check that the record is the caller's. */
@@ -23,10 +26,10 @@ export function socketEvent<Schema extends z.ZodType>(
 ): SocketEvent {
   return {
     name,
-    handle: (call, payload, socket) => {
+    accept: (payload) => {
       const parsed = schema.safeParse(payload);
       if (!parsed.success) throw invalidFields(fieldsOfIssues(parsed.error.issues));
-      return handle(call, parsed.data, socket);
+      return (call, socket) => handle(call, parsed.data, socket);
     },
   };
 }
@@ -63,6 +66,7 @@ export function serveSockets(
       const { token } = socket.handshake.auth;
       if (typeof token !== 'string') throw signInRequired();
       socket.data.caller = await identify(context, token);
+      countEvent(socket.data.caller);
       next();
     } catch (error) {
       const { body } = answerFor(error, log);
@@ -79,7 +83,7 @@ export function serveSockets(
 
     // One event at a time, so that messages emitted back to back are stored in that order.
     let previous = Promise.resolve();
-    for (const { name, handle } of events) {
+    for (const { name, accept } of events) {
       socket.on(name, (...args: unknown[]) => {
         const acknowledge =
           typeof args.at(-1) === 'function' ? (args.pop() as (answer: unknown) => void) : null;
@@ -89,12 +93,13 @@ export function serveSockets(
         };
         try {
           countEvent(caller);
+          const handle = accept(args[0]);
+          previous = previous
+            .then(async () => handle(callAs(context, await recheck(context, caller)), socket))
+            .then((answer) => acknowledge?.(answer), refuse);
         } catch (error) {
-          return refuse(error);
+          refuse(error);
         }
-        previous = previous
-          .then(async () => handle(callAs(context, await recheck(context, caller)), args[0], socket))
-          .then((answer) => acknowledge?.(answer), refuse);
       });
     }
   });

@@ -127,7 +127,12 @@ describe('at a limit and one past it', () => {
     ],
     ['a total', (past) => priced('9999999999999.98', past ? '0.02' : '0.01'), 422, AMOUNT],
     ['a page', (past) => company.admin.send('GET', `/quotations?limit=${100 + past}`), 422, '100'],
-    ['the values in a JSON body', (past) => company.admin.send('POST', '/notifications/read-all', copies(20_000 + past, '\\",[')), 422, '20,000'],
+    [
+      'the values in a JSON body',
+      (past) => company.admin.send('POST', '/notifications/read-all', copies(20_000 + past, '\\",[')),
+      422,
+      '20,000',
+    ],
     ['a JSON body', (past) => jsonOf(MB + past), 413, '1 MB'],
     ['a file', (past) => company.store.send('POST', '/files', fileForm(pdfOf(15 * MB + past))), 413, '15 MB'],
     [
@@ -201,9 +206,14 @@ test.runIf(process.platform === 'linux')(
     const text = 'ર'.repeat(500);
     const fullest = { lines: copies(200, { ...RING, description: text, metal: text, stoneType: text }) };
     await together(4, () => submitted({ store }, fullest));
-    for (const [count, limit] of [[9000, '200 lines'], [340_000, '20,000 values']] as const) {
+    for (const [count, limit] of [
+      [9000, '200 lines'],
+      [340_000, '20,000 values'],
+    ] as const) {
       const overlong = submission({ lines: copies(count, {}) });
-      await together(16, async () => expectRefusal(await store.send('POST', '/partner/quotations', overlong), 422, limit));
+      await together(16, async () =>
+        expectRefusal(await store.send('POST', '/partner/quotations', overlong), 422, limit),
+      );
     }
 
     const { socket } = await store.connect();

@@ -22,6 +22,10 @@ export function readJsonBodies(app: FastifyInstance): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, json, done) => {
     if (!hasTooManyValues(json)) return parse(request, json, done);
-    done(invalidFields({ body: `A JSON body holds at most ${LIMITS.jsonValues.toLocaleString('en-US')} values` }));
+    done(
+      invalidFields({
+        body: `A JSON body holds at most ${LIMITS.jsonValues.toLocaleString('en-US')} values`,
+      }),
+    );
   });
 }

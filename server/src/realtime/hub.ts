@@ -27,7 +27,11 @@ export const ROOMS = {
 
 /** Until it is attached to an HTTP server, events sent through it go nowhere. */
 export function createHub(): Hub {
-  return new Server({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: LIMITS.socketEventBytes });
+  return new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.socketEventBytes,
+  });
 }
 
 /** Closes every socket in the room, on every server. Call it after the commit that took the access away. */

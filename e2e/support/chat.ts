@@ -5,6 +5,7 @@ import type { Message } from '@rqa/domain/schemas/chat';
 
 import type { Api } from './api.ts';
 import type { Company } from './company.ts';
+import { button, field } from './review.ts';
 
 /** A new quotation's thread, as its store and the super admin see it through the API. */
 export async function newChat(company: Company) {
@@ -31,12 +32,8 @@ export async function newChat(company: Company) {
   };
 }
 
-export function button(within: Page | Locator, name: string): Locator {
-  return within.getByRole('button', { name, exact: true });
-}
-
 export function messageField(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Message', exact: true });
+  return field(page, 'Message');
 }
 
 export function bubble(page: Page, text: string): Locator {

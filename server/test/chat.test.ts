@@ -4,6 +4,7 @@ import { postToThread } from '../src/chat/post-message.ts';
 import { callAs } from '../src/core/context.ts';
 import { write } from '../src/core/write.ts';
 import { identify } from '../src/auth/identify.ts';
+import { EXACT_BODIES } from '../../domain/test/exact-bodies.ts';
 import { draft, say } from './support/chat.ts';
 import type { Json } from './support/client.ts';
 import { upload } from './support/files.ts';
@@ -13,19 +14,6 @@ import { withCompany } from './support/server.ts';
 const company = withCompany();
 const newThread = async (): Promise<string> => (await submitted(company)).threadId;
 const seqsOf = (messages: Json[]) => messages.map((message) => message.seq);
-
-const EXACT_BODIES = [
-  'first\n\n\nlast',
-  '<2ct & VS1 "eye clean"',
-  '  indented\ttabbed, trailing  ',
-  '*not bold* _nor_ `code` :ring:',
-  '\u0915\u094d\u200d\u0937 \u0930\u0938\u0940\u0926 \ud83d\udc69\ud83c\udffd\u200d\ud83d\udd27',
-  'https://example.com/a?b=1&c=%20#d',
-  '=SUM(A1:A9)',
-  '0',
-  'cafe\u0301\r\ncaf\u00e9',
-  '\ufeffmarked',
-];
 
 describe('sending', () => {
   test.each(EXACT_BODIES)('%j is stored and delivered exactly, by HTTP and by socket', async (body) => {

@@ -29,8 +29,7 @@ function screenReaderActions({ body }: ChatEntry, onMenu: () => void): ViewProps
     accessible: true,
     accessibilityActions: [
       { name: 'copy', label: 'Copy' },
-      { name: 'longpress', label: 'More actions' },
-      { name: 'select', label: 'Select text or messages' },
+      { name: 'more', label: 'More ways to copy' },
     ],
     onAccessibilityAction: ({ nativeEvent }) =>
       nativeEvent.actionName === 'copy' ? void copyText(body) : onMenu(),

@@ -52,7 +52,7 @@ export function Conversation({ threadId }: { threadId: string }): ReactElement {
     />
   );
   if (isEmpty && latest.data) {
-    const message = `Write to ${thread?.partyName ?? 'the other side'} below. Messages stay with the record, and cannot be edited or deleted.`;
+    const message = `Write to ${thread?.partyName ?? 'the other side'} below.`;
     body = <EmptyState icon="chatbubbles-outline" title="No messages yet" message={message} />;
   } else if (isEmpty && failure?.kind === 'offline') {
     const message = 'This chat will load when the connection is back. You can write meanwhile.';

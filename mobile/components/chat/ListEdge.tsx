@@ -15,7 +15,7 @@ export function ListEdge({ edge, side }: { edge: ThreadEdge; side: 'older' | 'ne
     if (online) resume();
   }, [online]);
 
-  const note = edge.hasMore ? `Go online for ${side} messages` : 'Start of the chat';
+  const note = edge.hasMore ? `Go online for ${side} messages` : 'Kept with the record, never edited';
   return (
     <View style={styles.edge}>
       {edge.hasMore && online ? (

@@ -2,7 +2,7 @@ import { unbrokenUpTo } from '@rqa/domain/message-runs';
 import type { Thread } from '@rqa/domain/schemas/chat';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
-import { Platform, StyleSheet, type NativeScrollEvent, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { space } from '@/constants/theme';
@@ -15,6 +15,7 @@ import { DividerRow } from './DividerRow';
 import { JumpButton } from './JumpButton';
 import { ListEdge } from './ListEdge';
 import { MessageRow } from './MessageRow';
+import { useFollowing } from './useFollowing';
 import type { MessageChoice } from './useMessageChoice';
 
 export interface MessageListHandle {
@@ -33,10 +34,10 @@ interface MessageListProps {
   ref: Ref<MessageListHandle>;
 }
 
-/** Within this many points of the end, the newest message counts as in sight. */
-const NEAR_END = 80;
+const CONTEXT_ABOVE = 64;
 
 const keyOf = (row: ChatRow): string => (isDivider(row) ? row.key : row.clientId);
+const seqOf = (row: ChatRow): number => (isDivider(row) ? Infinity : (row.seq ?? Infinity));
 const typeOf = (row: ChatRow): string => (isDivider(row) ? 'divider' : row.attachment ? 'file' : 'text');
 
 /** It opens at the newest message, or at the one jumped to. Give it a new key for each jump. */
@@ -57,15 +58,16 @@ export function MessageList({
   const reachesEnd = !newer.hasMore;
   const stored = useMemo(() => withDividers(shown, unread, adminId), [shown, unread, adminId]);
   const rows = useMemo(() => (reachesEnd ? [...stored, ...unsent] : stored), [stored, unsent, reachesEnd]);
-  // The row above the one jumped to, for context.
-  const [startIndex] = useState(() =>
-    place.seq === null
-      ? undefined
-      : Math.max(0, rows.findIndex((row) => !isDivider(row) && row.seq === place.seq) - 1),
-  );
+  const foundIndex = place.seq === null ? -1 : rows.findIndex((row) => seqOf(row) === place.seq);
+  const [startIndex] = useState(foundIndex < 0 ? undefined : foundIndex);
 
-  const [scrolledToEnd, setScrolledToEnd] = useState(startIndex === undefined);
-  const atNewest = scrolledToEnd && reachesEnd;
+  const {
+    following: atNewest,
+    onScroll,
+    keepUp,
+  } = useFollowing(place.seq === null, reachesEnd, () =>
+    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+  );
   useReadMark(thread, shown, atNewest && !covered);
 
   const latest = messages.latest.data ?? [];
@@ -78,20 +80,20 @@ export function MessageList({
   };
   useImperativeHandle(ref, () => ({ showNewest }));
 
-  const noteScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void =>
-    setScrolledToEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END);
-
   // The earliest message that has been on screen, which tells whether unread ones still lie above.
   const [earliestSeen, setEarliestSeen] = useState(Infinity);
   const unreadFrom = place.serial === 0 && unread?.unreadCount ? unread.lastReadSeq + 1 : Infinity;
   const noteViewable = ({ viewableItems }: { viewableItems: { item: ChatRow }[] }): void => {
-    const seqs = viewableItems.map(({ item }) => (isDivider(item) ? Infinity : (item.seq ?? Infinity)));
-    setEarliestSeen((earliest) => Math.min(earliest, ...seqs));
+    setEarliestSeen((earliest) => Math.min(earliest, ...viewableItems.map(({ item }) => seqOf(item))));
   };
   const unreadAbove = earliestSeen !== Infinity && unreadFrom < earliestSeen;
 
   return (
-    <GestureHandlerRootView style={[styles.fill, covered && styles.covered]} aria-hidden={covered}>
+    <GestureHandlerRootView
+      style={[styles.fill, covered && styles.covered]}
+      aria-hidden={covered}
+      onLayout={keepUp}
+    >
       <FlashList
         ref={list}
         data={rows}
@@ -112,12 +114,14 @@ export function MessageList({
           )
         }
         initialScrollIndex={startIndex}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: reachesEnd ? 0.12 : undefined,
-          animateAutoScrollToBottom: false,
+        onLoad={() => {
+          // The first position rests on guessed heights. This one also leaves some context above.
+          if (foundIndex >= 0)
+            void list.current?.scrollToIndex({ index: foundIndex, viewOffset: -CONTEXT_ABOVE });
         }}
-        onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+        onScroll={onScroll}
+        onContentSizeChange={keepUp}
         onViewableItemsChanged={noteViewable}
         onStartReached={older.load}
         onStartReachedThreshold={1}

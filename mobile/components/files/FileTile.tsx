@@ -24,7 +24,12 @@ function ImageTile({ url, onLongPress, ...facts }: FileTileProps): ReactElement 
   const [viewing, setViewing] = useState(false);
   const { data: uri } = useFileLink(url);
   const thumbnail = uri && (
-    <Image source={{ uri, cacheKey: url }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+    <Image
+      source={{ uri, cacheKey: url }}
+      accessibilityLabel=""
+      cachePolicy="memory"
+      style={StyleSheet.absoluteFill}
+    />
   );
   return (
     <>

@@ -85,7 +85,6 @@ export function ImageViewer({ url, name, onClose }: ImageViewerProps): ReactElem
                 {uri && (
                   <Image
                     source={{ uri, cacheKey: url }}
-                    alt={name}
                     accessibilityLabel={name}
                     contentFit="contain"
                     cachePolicy="memory"

@@ -42,7 +42,7 @@ export function FilterForm({ kind }: { kind: ListKind }): ReactElement {
   const today = useToday();
   const applied = useListChoices(kind.name);
   const [draft, setDraft] = useState(applied.choices);
-  const { statuses, from, to, search, sort } = draft;
+  const { statuses, from, to } = draft;
   const edit = (changes: Partial<ListChoices>): void => setDraft({ ...draft, ...changes });
 
   const fromProblem = dateProblem(from);
@@ -55,7 +55,9 @@ export function FilterForm({ kind }: { kind: ListKind }): ReactElement {
         : [...statuses, status],
     });
   const apply = (): void => {
-    applied.replace(draft);
+    // A search typed just before this screen opened may have reached the list since.
+    const { search, sort } = applied.choices;
+    applied.replace({ ...draft, search, sort });
     navigation.goBack();
   };
 
@@ -65,12 +67,7 @@ export function FilterForm({ kind }: { kind: ListKind }): ReactElement {
         <StackHeader
           title={`Filter ${kind.name}`}
           actions={
-            <Button
-              label="Reset"
-              variant="plainDanger"
-              compact
-              onPress={() => setDraft({ ...NO_CHOICES, search, sort })}
-            />
+            <Button label="Reset" variant="plainDanger" compact onPress={() => setDraft(NO_CHOICES)} />
           }
         />
       }

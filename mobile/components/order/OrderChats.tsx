@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { OrderDetail } from '@rqa/domain/schemas/orders';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { UnreadPill } from '@/components/lists/UnreadPill';
-import { Card } from '@/components/ui/Card';
-import { Hairline } from '@/components/ui/Hairline';
 import { IconRow } from '@/components/ui/IconRow';
+import { RowsCard } from '@/components/ui/RowsCard';
 
 const CHAT_KINDS = [
   { label: 'Store chat', icon: 'chatbubbles-outline', hue: 'sky' },
@@ -18,18 +17,16 @@ export function OrderChats({ order }: { order: OrderDetail }): ReactElement {
   const rankOf = (id: string): 0 | 1 | 2 => (id === order.threadId ? 0 : id === order.unitThreadId ? 1 : 2);
   const threads = [...order.threads].sort((a, b) => rankOf(a.id) - rankOf(b.id));
   return (
-    <Card variant="rows">
-      {threads.map(({ id, partyName, unreadCount }, index) => (
-        <Fragment key={id}>
-          {index > 0 && <Hairline />}
-          <IconRow
-            {...CHAT_KINDS[rankOf(id)]}
-            detail={partyName}
-            trailing={unreadCount > 0 ? <UnreadPill count={unreadCount} /> : undefined}
-            onPress={() => navigation.navigate('Chat', { id })}
-          />
-        </Fragment>
+    <RowsCard>
+      {threads.map(({ id, partyName, unreadCount }) => (
+        <IconRow
+          key={id}
+          {...CHAT_KINDS[rankOf(id)]}
+          detail={partyName}
+          trailing={unreadCount > 0 ? <UnreadPill count={unreadCount} /> : undefined}
+          onPress={() => navigation.navigate('Chat', { id })}
+        />
       ))}
-    </Card>
+    </RowsCard>
   );
 }

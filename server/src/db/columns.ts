@@ -75,9 +75,11 @@ export async function createIndex(
   db: Unmigrated,
   table: string,
   columns: string[],
-  options: { unique?: true; where?: RawBuilder<boolean> } = {},
+  options: { unique?: true; where?: RawBuilder<boolean>; carrying?: string[] } = {},
 ): Promise<void> {
-  let index = db.schema.createIndex(indexName(table, columns)).on(table).columns(columns);
+  // Carried columns are there to be tested without reading the row.
+  const stored = [...columns, ...(options.carrying ?? [])];
+  let index = db.schema.createIndex(indexName(table, columns)).on(table).columns(stored);
   if (options.unique) index = index.unique();
   if (options.where) index = index.where(options.where);
   await index.execute();

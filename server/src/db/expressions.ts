@@ -1,5 +1,18 @@
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isPostgres, type Db } from './connection.ts';
+
+export type Condition = Expression<unknown> | '' | null | undefined;
+
+/** Empty conditions are left out. */
+export function allOf(...conditions: Condition[]): RawBuilder<SqlBool> {
+  const given = conditions.filter(Boolean);
+  return given.length > 0 ? sql`${sql.join(given, sql` and `)}` : sql`true`;
+}
+
+/** For constants, which are written into the statement so that the planner sees them. */
+export function isOneOf(column: string, values: readonly string[]): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} in (${sql.join(values.map((value) => sql.lit(value)))})`;
+}
 
 /** `column in (...)` with one parameter, so that lists of every length share a prepared statement. */
 export function isAmong(db: Db, column: string, values: readonly (string | number)[]): RawBuilder<SqlBool> {

@@ -44,21 +44,27 @@ export async function createListedTable(
   });
   for (const sortColumn of layout.sortColumns) {
     for (const owner of [null, ...layout.owners]) {
-      await createIndex(db, table, sortIndexColumns(owner, sortColumn));
+      // Searches mostly walk this one. PostgreSQL limits the size of an entry, so there it cannot hold the text.
+      const carrying = !owner && sortColumn === 'createdAt' && !isPostgres(db) ? ['searchText'] : [];
+      await createIndex(db, table, sortIndexColumns(owner, sortColumn), { carrying });
     }
   }
   await createSearchIndex(db, table);
 }
 
-/** The table, to be read through one of its sort indexes. SQLite keeps no statistics here, so it is told which. */
+/** The table, to be read through the index of these columns. SQLite keeps no statistics here, so it is told which. */
+export function throughIndex(db: Db, table: string, columns: string[]): RawBuilder<unknown> {
+  if (isPostgres(db)) return sql.table(table);
+  return sql`${sql.table(table)} indexed by ${sql.id(indexName(table, columns))}`;
+}
+
 export function throughSortIndex(
   db: Db,
   table: string,
   owner: string | null,
   sortColumn: string,
 ): RawBuilder<unknown> {
-  if (isPostgres(db)) return sql.table(table);
-  return sql`${sql.table(table)} indexed by ${sql.id(indexName(table, sortIndexColumns(owner, sortColumn)))}`;
+  return throughIndex(db, table, sortIndexColumns(owner, sortColumn));
 }
 
 /** The table, to be read by serial. */

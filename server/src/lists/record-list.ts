@@ -6,7 +6,7 @@ import type { ListFilters } from '@rqa/domain/schemas/quotations';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
-import { isAmong } from '../db/expressions.ts';
+import { allOf, isAmong, isOneOf, type Condition } from '../db/expressions.ts';
 import { mergeInOrder, throughSerials, throughSortIndex } from '../db/listed-table.ts';
 import { holdsText, indexedMatches } from '../db/search-index.ts';
 import { pastCursor, toPage, type Ordering, type PageRequest } from './paging.ts';
@@ -38,14 +38,6 @@ export interface ListOrdering extends Ordering {
 export function sortedBy(column: string, type: 'integer' | 'text', direction: 'asc' | 'desc'): ListOrdering {
   return { column, keys: { [column]: type, serial: 'integer' }, direction };
 }
-
-type Condition = Expression<unknown> | '' | null | undefined;
-
-const allOf = (...conditions: Condition[]): RawBuilder<SqlBool> =>
-  sql`${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)}`;
-
-const isOneOf = (column: string, values: readonly string[]): RawBuilder<SqlBool> =>
-  sql`${sql.ref(column)} in (${sql.join(values.map((value) => sql.lit(value)))})`;
 
 const typesOf = ({ type }: ListSelection): readonly string[] => (type ? [type] : GOODS_TYPES);
 

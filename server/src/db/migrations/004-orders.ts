@@ -31,8 +31,8 @@ export async function up(db: Unmigrated): Promise<void> {
     owners: ['storeId', 'unitId'],
     sortColumns: ['createdAt', 'promisedDate', 'totalHundredths'],
   });
-  await createIndex(db, 'orders', ['status', 'productionDue']);
-  await keepCounts(db, 'orders', 'orderCounts', ['storeId', 'unitId', 'type', 'status']);
+  await createIndex(db, 'orders', ['status', 'productionDue'], { carrying: ['storeId', 'unitId', 'serial'] });
+  await keepCounts(db, 'orders', 'orderCounts', ['status', 'unitId', 'storeId']);
 
   const authored = {
     id: ID,

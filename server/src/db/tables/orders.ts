@@ -1,6 +1,5 @@
 import type { DocumentKind, DocumentState } from '@rqa/domain/documents';
 import type { OrderStage } from '@rqa/domain/order-flow';
-import type { GoodsType } from '@rqa/domain/quotation-flow';
 import type { Instruction, ProductionUpdate } from '@rqa/domain/schemas/orders';
 import type { Selectable } from 'kysely';
 import type { ListedColumns } from './quotations.ts';
@@ -28,7 +27,7 @@ export interface OrderTables {
     confirmedBy: string;
   };
   /** Kept by triggers. `unitId` is '' for orders with no unit. */
-  orderCounts: { storeId: string; unitId: string; type: GoodsType; status: OrderStage; count: number };
+  orderCounts: { status: OrderStage; unitId: string; storeId: string; count: number };
   instructions: Instruction;
   productionUpdates: ProductionUpdate;
 }

@@ -1,3 +1,4 @@
+import type { InboxEntry } from '@rqa/domain/schemas/overview';
 import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
 
 export function quotationRowSample(number: number, fields: Partial<QuotationSummary> = {}): QuotationSummary {
@@ -21,6 +22,21 @@ export function quotationRowSample(number: number, fields: Partial<QuotationSumm
     unreadCount: 0,
     createdAt: number,
     updatedAt: number,
+    ...fields,
+  };
+}
+
+export function inboxEntryOf(fields: Partial<InboxEntry> = {}): InboxEntry {
+  return {
+    id: 'entry-1',
+    adminId: 'admin-asha',
+    category: 'new_quote',
+    subjectType: 'quotation',
+    subjectId: 'quotation-1',
+    ref: 'Q-2027-00001',
+    text: 'Zaveri Bazaar submitted a quotation',
+    read: false,
+    createdAt: Date.now(),
     ...fields,
   };
 }

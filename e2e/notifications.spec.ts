@@ -1,0 +1,124 @@
+import type { Page } from '@playwright/test';
+
+import { blockServer, expectAccessible, expectStored, goOffline, goOnline, offlineBanner, openLive } from './support/browser.ts';
+import { expect, test } from './support/fixtures.ts';
+import { refsTopDown } from './support/lists.ts';
+import { breakPath, control } from './support/office.ts';
+import { orderAt } from './support/orders.ts';
+
+const rows = (page: Page) => page.getByTestId('inbox-row');
+const unreadRows = (page: Page) => page.getByRole('button', { name: /^Unread/ });
+const inboxTab = (page: Page) => page.getByRole('tab', { name: 'Notifications' });
+
+/** Headless Chromium has no prompt and shows no alert, so this stands in. The prompt is answered with Allow. */
+async function standInForAlerts(page: Page, permission: NotificationPermission) {
+  await page.addInitScript((atFirst) => {
+    const raised: object[] = [];
+    class StandIn {
+      static permission = atFirst;
+      static requestPermission = async () => (StandIn.permission = 'granted');
+      constructor(readonly title: string) {
+        raised.push(this);
+      }
+      close() {}
+    }
+    Object.assign(window, { Notification: StandIn, raised });
+  }, permission);
+  return {
+    titles: () => page.evaluate(() => (window as any).raised.map(({ title }: Notification) => title)),
+    tapLast: () => page.evaluate(() => (window as any).raised.at(-1).onclick()),
+  };
+}
+
+test('entries arrive live; a tap opens the subject and marks it read; Mark all read clears the rest', async ({ app, company }) => {
+  await openLive(app, '/app/notifications');
+  await expect(app.getByText('No notifications yet.')).toBeVisible();
+  await expect(control(app, 'Mark all read')).toBeDisabled();
+
+  const order = await orderAt(company, 'confirmed');
+  const quotation = await company.submit();
+  await expect.poll(() => refsTopDown(rows(app))).toEqual([quotation.ref, order.ref, order.quotationRef]);
+  await expect(inboxTab(app)).toHaveAccessibleName('Notifications, 3 unread');
+  await expectAccessible(app);
+
+  await rows(app).filter({ hasText: order.ref }).tap();
+  await expect(app).toHaveURL(`/app/orders/${order.id}`);
+  await control(app, 'Back').tap();
+  await expect(inboxTab(app)).toHaveAccessibleName('Notifications, 2 unread');
+  await expect(unreadRows(app)).toHaveCount(2);
+
+  await control(app, 'Mark all read').tap();
+  await expect(unreadRows(app)).toHaveCount(0);
+  await expect(inboxTab(app)).toHaveAccessibleName('Notifications');
+  expect(await company.admin.get('/notifications/unread-count')).toEqual({ count: 0 });
+});
+
+test('entries are grouped by day', async ({ app, company }) => {
+  const [older, newer] = [await company.submit(), await company.submit()];
+  // The server's clock cannot be turned back, so its answer is.
+  await app.route(
+    ({ pathname }) => pathname === '/notifications',
+    async (route) => {
+      const json = await company.admin.get('/notifications');
+      json.items[1].createdAt -= 24 * 60 * 60 * 1000;
+      await route.fulfill({ json });
+    },
+  );
+  await app.goto('/app/notifications');
+  await expect(app.getByTestId('inbox')).toContainText(new RegExp(`Today.*${newer.ref}.*Yesterday.*${older.ref}`));
+});
+
+test('the inbox fails in words, catches up after an outage, and shows offline', async ({ app, company }) => {
+  await company.submit();
+  const mend = await breakPath(app, '/notifications');
+  await openLive(app, '/app/notifications');
+  await expect(app.getByText('The database is busy')).toBeVisible();
+  await mend();
+  await control(app, 'Retry').tap();
+  await expect(rows(app)).toHaveCount(1);
+
+  await goOffline(app);
+  await company.submit({ customerLabel: 'Kavya Menon' });
+  await goOnline(app);
+  await expect(rows(app)).toHaveCount(2);
+  await expect(inboxTab(app)).toHaveAccessibleName('Notifications, 2 unread');
+
+  await expectStored(app, 'Kavya Menon');
+  await blockServer(app);
+  await app.reload();
+  await expect(offlineBanner(app)).toBeVisible();
+  await expect(rows(app)).toHaveCount(2);
+  await expect(control(app, 'Mark all read')).toBeDisabled();
+});
+
+test('a silenced category raises no alert but is recorded, and a tapped alert opens its subject', async ({ app, company }) => {
+  const alerts = await standInForAlerts(app, 'default');
+  const toggle = app.getByRole('switch', { name: 'New quotations' });
+  await app.goto('/app/settings');
+  await toggle.tap();
+  await openLive(app, '/app/settings');
+  await expect(toggle).not.toBeChecked();
+  await control(app, 'Allow alerts').tap();
+  await expect(control(app, 'Allow alerts')).toHaveCount(0);
+
+  const order = await orderAt(company, 'confirmed');
+  await expect.poll(alerts.titles).toEqual([order.ref]);
+  await control(app, 'Back').tap();
+  await expect(inboxTab(app)).toHaveAccessibleName('Notifications, 2 unread');
+
+  await alerts.tapLast();
+  await expect(app).toHaveURL(`/app/orders/${order.id}`);
+});
+
+test('with the permission denied, Settings says so and the inbox still works', async ({ app, company }) => {
+  const alerts = await standInForAlerts(app, 'denied');
+  await openLive(app, '/app/settings');
+  await expect(app.getByText('Notifications are turned off')).toBeVisible();
+  await expectAccessible(app);
+
+  const { ref } = await company.submit();
+  await control(app, 'Back').tap();
+  await control(app, 'Notifications, 1 unread').tap();
+  await expect(rows(app)).toContainText(ref);
+  expect(await alerts.titles()).toEqual([]);
+});

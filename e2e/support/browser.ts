@@ -33,7 +33,7 @@ export async function goOnline(page: Page): Promise<void> {
 export async function blockServer(page: Page): Promise<() => void> {
   let blocked = true;
   await page.context().route(
-    ({ pathname }) => !pathname.startsWith('/app/'),
+    ({ pathname }) => !/^\/app(\/|$)/.test(pathname),
     (route) => (blocked ? route.abort('internetdisconnected') : route.fallback()),
   );
   await page

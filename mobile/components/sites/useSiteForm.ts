@@ -1,6 +1,6 @@
 import type { LoadedVersion } from '@rqa/domain/schemas/common';
 import { useEffect } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 
 import { reloadFromDirectory, showInDirectory } from '@/hooks/useDirectory';
 import { useSeenAction, type SeenAction } from '@/hooks/useSeenAction';
@@ -34,8 +34,8 @@ export function useSiteForm(
   });
 
   // After Reload, the fields that the admin changed stay, and the others take the colleague's values.
-  const { reset, formState } = form;
+  const { reset, control } = form;
   useEffect(() => reset(action.seen, { keepDirtyValues: true }), [reset, action.seen]);
 
-  return { form, action, edited: Object.keys(formState.dirtyFields).length > 0 };
+  return { form, action, edited: useFormState({ control }).isDirty };
 }

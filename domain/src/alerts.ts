@@ -10,7 +10,7 @@ export type AlertCategory = (typeof ALERT_CATEGORIES)[number];
 export const ALERT_LABELS: Record<AlertCategory, string> = {
   new_quote: 'New quotations',
   pending_approval: 'Pending approvals',
-  order_confirmed: 'Order confirmations',
+  order_confirmed: 'Confirmed orders',
   production: 'Production updates',
   dispatch: 'Dispatch events',
 };

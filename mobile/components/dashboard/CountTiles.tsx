@@ -70,13 +70,15 @@ const TILES: Tile[] = [
   },
 ];
 
+const PAIRS = [0, 2, 4].map((first) => TILES.slice(first, first + 2));
+
 export function CountTiles({ figures, scope }: { figures: Dashboard; scope: Scope }): ReactElement {
   const openList = useOpenList();
   const counts = { ...figures.counts, overdue: figures.overdue.count };
   return (
     <Card style={styles.card}>
-      <SideBySide minWidth={136}>
-        {TILES.map(({ figure, label, icon, hue, opens: [list, filters] }) => (
+{PAIRS.map((pair, row) => (<SideBySide key={row} minWidth={136}>
+        {pair.map(({ figure, label, icon, hue, opens: [list, filters] }) => (
           <Touchable
             key={figure}
             aria-label={`${label}, ${counts[figure]}`}
@@ -94,13 +96,13 @@ export function CountTiles({ figures, scope }: { figures: Dashboard; scope: Scop
             </View>
           </Touchable>
         ))}
-      </SideBySide>
+      </SideBySide>))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.sm, paddingHorizontal: space.sm },
+  card: { gap: space.sm, paddingVertical: space.sm, paddingHorizontal: space.sm },
   tile: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -47,7 +47,7 @@ export function OverdueOrders({
             detail={[productionDue && `Was due ${showDate(productionDue)}`, unitName]
               .filter(Boolean)
               .join(' · ')}
-            maxLines={2}
+            maxLines={3}
             onPress={() => navigation.navigate('Order', { id })}
           />
         ))}

@@ -22,7 +22,7 @@ export function RecentActivity({ events }: { events: readonly AuditEvent[] }): R
             icon={subjectType === 'order' ? 'cube-outline' : 'document-text-outline'}
             label={`${actorName} ${AUDIT_PHRASES[action]}`}
             detail={`${subjectRef} · ${agoText(at, now)}`}
-            maxLines={2}
+            maxLines={3}
             onPress={() =>
               openSubject({ subjectType: subjectType === 'order' ? 'order' : 'quotation', subjectId })
             }

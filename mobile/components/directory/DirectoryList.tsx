@@ -59,13 +59,13 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
         <IconCircle icon={look.icon} hue={entry.active ? look.hue : 'grey'} />
         <View style={styles.words}>
           <Row spread>
-            <AppText variant="cardTitle" numberOfLines={3}>
+            <AppText variant="cardTitle">
               {entry.name}
             </AppText>
             <Pill label={entry.active ? 'Active' : 'Inactive'} hue={entry.active ? 'green' : 'grey'} />
           </Row>
           <Row>
-            <AppText variant="meta" tone="muted" numberOfLines={3}>
+            <AppText variant="meta" tone="muted">
               {detail}
             </AppText>
             {tags.map((tag) => (

@@ -35,7 +35,7 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactElement {
             {!read && <View style={styles.dot} />}
           </Row>
         </Row>
-        <AppText tone={read ? 'muted' : 'text'} numberOfLines={3}>
+        <AppText tone={read ? 'muted' : 'text'}>
           {text}
         </AppText>
       </View>

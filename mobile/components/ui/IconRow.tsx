@@ -12,7 +12,7 @@ export interface IconRowProps extends Pick<
 > {
   label: string;
   detail?: string;
-  /** Cuts the label and the detail, where a press leads to their whole text. */
+  /** Cuts the label, where a press leads to its whole text. */
   maxLines?: number;
   icon?: IconName;
   hue?: Hue;
@@ -39,7 +39,7 @@ export function IconRow({
           {label}
         </AppText>
         {detail ? (
-          <AppText variant="meta" tone="muted" numberOfLines={maxLines}>
+          <AppText variant="meta" tone="muted">
             {detail}
           </AppText>
         ) : null}

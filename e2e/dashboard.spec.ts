@@ -5,7 +5,10 @@ import { expectQuotations, refsTopDown } from './support/lists.ts';
 import { breakPath, control } from './support/office.ts';
 import { orderAt } from './support/orders.ts';
 
-test('check 2: a submission raises the Submitted count live, and a new_quote notification arrives', async ({ app, company }) => {
+test('check 2: a submission raises the Submitted count live, and a new_quote notification arrives', async ({
+  app,
+  company,
+}) => {
   await company.store();
   await openLive(app, '/');
   await expect(app.getByText("No quotations yet. Stores' submissions will appear here.")).toBeVisible();
@@ -40,7 +43,11 @@ test('check 8: an order in production that was due yesterday is under Overdue', 
 
 test('each tile opens exactly the records that it counts', async ({ app, company }) => {
   const unit = await company.addUnit();
-  const [submitted, opened, approved] = [await company.submit(), await company.submit(), await company.submit()];
+  const [submitted, opened, approved] = [
+    await company.submit(),
+    await company.submit(),
+    await company.submit(),
+  ];
   await company.admin.post(`/quotations/${opened.id}/open`);
   await company.decide(approved.id, 'approve');
   await orderAt(company, 'confirmed');
@@ -88,7 +95,10 @@ test('the store filter narrows everything, and the unit filter only orders', asy
   await expect(control(app, 'In production, 1')).toBeVisible();
 });
 
-test('Start review opens the longest-waiting quotation, and the next one once that is decided', async ({ app, company }) => {
+test('Start review opens the longest-waiting quotation, and the next one once that is decided', async ({
+  app,
+  company,
+}) => {
   const [first, second] = [await company.submit(), await company.submit(), await company.submit()];
   await openLive(app, '/');
   await expect(app.getByTestId('waiting')).toContainText(first.ref);

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { blockServer, expectAccessible, expectStored, goOffline, goOnline, offlineBanner, openLive } from './support/browser.ts';
+import {
+  blockServer,
+  expectAccessible,
+  expectStored,
+  goOffline,
+  goOnline,
+  offlineBanner,
+  openLive,
+} from './support/browser.ts';
 import { expect, test } from './support/fixtures.ts';
 import { refsTopDown } from './support/lists.ts';
 import { breakPath, control } from './support/office.ts';
@@ -30,7 +38,10 @@ async function standInForAlerts(page: Page, permission: NotificationPermission) 
   };
 }
 
-test('entries arrive live; a tap opens the subject and marks it read; Mark all read clears the rest', async ({ app, company }) => {
+test('entries arrive live; a tap opens the subject and marks it read; Mark all read clears the rest', async ({
+  app,
+  company,
+}) => {
   await openLive(app, '/app/notifications');
   await expect(app.getByText('No notifications yet.')).toBeVisible();
   await expect(control(app, 'Mark all read')).toBeDisabled();
@@ -65,7 +76,9 @@ test('entries are grouped by day', async ({ app, company }) => {
     },
   );
   await app.goto('/app/notifications');
-  await expect(app.getByTestId('inbox')).toContainText(new RegExp(`Today.*${newer.ref}.*Yesterday.*${older.ref}`));
+  await expect(app.getByTestId('inbox')).toContainText(
+    new RegExp(`Today.*${newer.ref}.*Yesterday.*${older.ref}`),
+  );
 });
 
 test('the inbox fails in words, catches up after an outage, and shows offline', async ({ app, company }) => {
@@ -91,7 +104,10 @@ test('the inbox fails in words, catches up after an outage, and shows offline', 
   await expect(control(app, 'Mark all read')).toBeDisabled();
 });
 
-test('a silenced category raises no alert but is recorded, and a tapped alert opens its subject', async ({ app, company }) => {
+test('a silenced category raises no alert but is recorded, and a tapped alert opens its subject', async ({
+  app,
+  company,
+}) => {
   const alerts = await standInForAlerts(app, 'default');
   const toggle = app.getByRole('switch', { name: 'New quotations' });
   await app.goto('/app/settings');

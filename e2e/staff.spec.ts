@@ -3,7 +3,10 @@ import { expect, test } from './support/fixtures.ts';
 import { control, directoryRow, openFromMenu, textField } from './support/office.ts';
 import { OWNER_EMAIL } from './support/server.ts';
 
-test('an invitation keeps its text, refuses a known address, and lets the new admin in', async ({ app, company }) => {
+test('an invitation keeps its text, refuses a known address, and lets the new admin in', async ({
+  app,
+  company,
+}) => {
   await app.goto('/');
   await openFromMenu(app, 'Staff');
   await control(app, 'Invite admin').tap();
@@ -14,7 +17,9 @@ test('an invitation keeps its text, refuses a known address, and lets the new ad
 
   await control(app, 'Invite admin').tap();
   await control(app, 'Send invitation').tap();
-  await expect(textField(app, 'Work e-mail')).toHaveAccessibleDescription('An admin with this e-mail already exists');
+  await expect(textField(app, 'Work e-mail')).toHaveAccessibleDescription(
+    'An admin with this e-mail already exists',
+  );
   await expectAccessible(app);
   await textField(app, 'Work e-mail').fill(' Nisha@Example.com ');
   await control(app, 'Send invitation').tap();
@@ -27,7 +32,10 @@ test('an invitation keeps its text, refuses a known address, and lets the new ad
   await expect(textField(app, 'Name')).toHaveValue('');
 });
 
-test('an admin has no Staff screen, by menu or link, until promoted; deactivation signs them out', async ({ app, colleague }) => {
+test('an admin has no Staff screen, by menu or link, until promoted; deactivation signs them out', async ({
+  app,
+  colleague,
+}) => {
   const { page, email } = colleague;
   await page.goto('/');
   await control(page, 'Menu').tap();
@@ -56,7 +64,9 @@ test('the last super admin cannot step down', async ({ app }) => {
   await app.getByRole('radio', { name: /^Admin/ }).tap();
   await expect(app.getByText('This is your own account.')).toBeVisible();
   await control(app, 'Save admin').tap();
-  await expect(app.getByText('The last active super admin can be neither demoted nor deactivated')).toBeVisible();
+  await expect(
+    app.getByText('The last active super admin can be neither demoted nor deactivated'),
+  ).toBeVisible();
 });
 
 test("a save after a conflict leaves the colleague's change standing", async ({ app, company }) => {

@@ -40,10 +40,15 @@ test('check 1: a new store S01 and a raw-stone unit are listed as active', async
   expect((await company.admin.get('/stores')).items).toMatchObject([
     { code: 'S01', active: true, requiredDocuments: { jewellery: receipt, raw_stone: receipt } },
   ]);
-  expect((await company.admin.get('/units')).items).toMatchObject([{ active: true, capabilities: ['raw_stone'] }]);
+  expect((await company.admin.get('/units')).items).toMatchObject([
+    { active: true, capabilities: ['raw_stone'] },
+  ]);
 });
 
-test('a blank field and a taken code are refused at their fields, and leaving asks first', async ({ app, company }) => {
+test('a blank field and a taken code are refused at their fields, and leaving asks first', async ({
+  app,
+  company,
+}) => {
   await company.addStore();
   await app.goto('/app/stores/form');
   await fillIn(app, { Name: 'Karol Bagh', Code: 's01' });
@@ -95,7 +100,10 @@ test('a deactivated store cannot submit until it is activated again', async ({ a
   expect((await company.submit()).status).toBe('submitted');
 });
 
-test("after a conflict, Reload keeps both the admin's edits and the colleague's", async ({ app, company }) => {
+test("after a conflict, Reload keeps both the admin's edits and the colleague's", async ({
+  app,
+  company,
+}) => {
   const { id, updatedAt } = await company.addStore();
   await openLive(app, `/app/stores/form/${id}`);
   await fillIn(app, { Name: 'Zaveri Flagship' });
@@ -120,7 +128,11 @@ test("after a conflict, Reload keeps both the admin's edits and the colleague's"
   ]);
 });
 
-test('a key is shown once, is copied, works, and stops working when revoked', async ({ app, company, server }) => {
+test('a key is shown once, is copied, works, and stops working when revoked', async ({
+  app,
+  company,
+  server,
+}) => {
   const { id } = await company.addUnit();
   await app.goto(`/app/units/form/${id}`);
   await control(app, 'Issue key').tap();
@@ -156,7 +168,10 @@ test('an admin edits a store but is offered no keys', async ({ colleague: { page
   await expect(page.getByText('This store was not found.')).toBeVisible();
 });
 
-test('the list fails in words, is searched, and shows offline with saving disabled', async ({ app, company }) => {
+test('the list fails in words, is searched, and shows offline with saving disabled', async ({
+  app,
+  company,
+}) => {
   await company.addUnit();
   await company.addUnit({ code: 'U02', name: 'Jaipur Lapidary', city: 'Jaipur' });
   const mend = await breakPath(app, '/units');

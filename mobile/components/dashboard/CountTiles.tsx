@@ -77,26 +77,28 @@ export function CountTiles({ figures, scope }: { figures: Dashboard; scope: Scop
   const counts = { ...figures.counts, overdue: figures.overdue.count };
   return (
     <Card style={styles.card}>
-{PAIRS.map((pair, row) => (<SideBySide key={row} minWidth={136}>
-        {pair.map(({ figure, label, icon, hue, opens: [list, filters] }) => (
-          <Touchable
-            key={figure}
-            aria-label={`${label}, ${counts[figure]}`}
-            onPress={() => openList(list, { ...scope, ...filters })}
-            style={styles.tile}
-          >
-            <IconCircle icon={icon} hue={hue} size={34} />
-            <View style={styles.words}>
-              <AppText variant="meta" tone="muted">
-                {label}
-              </AppText>
-              <AppText variant="reference" figures>
-                {counts[figure].toLocaleString('en-IN')}
-              </AppText>
-            </View>
-          </Touchable>
-        ))}
-      </SideBySide>))}
+      {PAIRS.map((pair, row) => (
+        <SideBySide key={row} minWidth={136}>
+          {pair.map(({ figure, label, icon, hue, opens: [list, filters] }) => (
+            <Touchable
+              key={figure}
+              aria-label={`${label}, ${counts[figure]}`}
+              onPress={() => openList(list, { ...scope, ...filters })}
+              style={styles.tile}
+            >
+              <IconCircle icon={icon} hue={hue} size={34} />
+              <View style={styles.words}>
+                <AppText variant="meta" tone="muted">
+                  {label}
+                </AppText>
+                <AppText variant="reference" figures>
+                  {counts[figure].toLocaleString('en-IN')}
+                </AppText>
+              </View>
+            </Touchable>
+          ))}
+        </SideBySide>
+      ))}
     </Card>
   );
 }

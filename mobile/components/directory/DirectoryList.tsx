@@ -59,9 +59,7 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
         <IconCircle icon={look.icon} hue={entry.active ? look.hue : 'grey'} />
         <View style={styles.words}>
           <Row spread>
-            <AppText variant="cardTitle">
-              {entry.name}
-            </AppText>
+            <AppText variant="cardTitle">{entry.name}</AppText>
             <Pill label={entry.active ? 'Active' : 'Inactive'} hue={entry.active ? 'green' : 'grey'} />
           </Row>
           <Row>

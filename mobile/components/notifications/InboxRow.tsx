@@ -35,9 +35,7 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactElement {
             {!read && <View style={styles.dot} />}
           </Row>
         </Row>
-        <AppText tone={read ? 'muted' : 'text'}>
-          {text}
-        </AppText>
+        <AppText tone={read ? 'muted' : 'text'}>{text}</AppText>
       </View>
     </Card>
   );

@@ -7,7 +7,9 @@ import { renderSignedIn } from '@/test/render';
 import { PermissionHint } from './PermissionHint';
 
 test("a denied permission shows a hint that leads to the phone's settings", async () => {
-  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue({ status: 'denied', granted: false } as any);
+  jest
+    .mocked(Notifications.getPermissionsAsync)
+    .mockResolvedValue({ status: 'denied', granted: false } as any);
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderSignedIn(<PermissionHint />);
 

@@ -1,6 +1,7 @@
 import { LIMITS } from '@rqa/domain/limits';
 import { mergeRuns, unbrokenUpTo } from '@rqa/domain/message-runs';
 import type { Message } from '@rqa/domain/schemas/chat';
+import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { queryClient } from '@/config/queryClient';
 import { fetchMessages } from '@/services/api/chat';
@@ -19,7 +20,7 @@ export function knownMessages(threadId: string): Messages | undefined {
 }
 
 /** Catches up from the last message held. After a long absence it starts again from the newest. */
-export async function fetchLatestMessages(threadId: string): Promise<Messages> {
+async function fetchLatestMessages(threadId: string): Promise<Messages> {
   const afterSeq = unbrokenUpTo(knownMessages(threadId) ?? []);
   const missed =
     afterSeq > 0 ? await fetchMessages(threadId, { afterSeq }, { limit: LIMITS.pageSize }) : null;
@@ -28,6 +29,16 @@ export async function fetchLatestMessages(threadId: string): Promise<Messages> {
   const newest = mergeRuns([], (await fetchMessages(threadId, {}, { limit: FIRST_PAGE })).items);
   const arrivedMeanwhile = (knownMessages(threadId) ?? []).filter(({ seq }) => seq > unbrokenUpTo(newest));
   return mergeRuns(newest, arrivedMeanwhile);
+}
+
+export function latestMessagesQuery(threadId: string): UseQueryOptions<Messages> {
+  return {
+    queryKey: cacheKeys.threads.messages(threadId),
+    queryFn: () => fetchLatestMessages(threadId),
+    refetchOnMount: 'always',
+    // Merging already keeps what is unchanged, with no need to compare thousands of messages.
+    structuralSharing: false,
+  };
 }
 
 /** Fetches what is missing, if the thread is known to reach this number and the cache does not. */

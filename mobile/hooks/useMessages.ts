@@ -8,7 +8,7 @@ import type { ApiFailure } from '@/services/api/failure';
 import { showToast } from '@/services/toasts';
 
 import { cacheKeys } from './cacheKeys';
-import { fetchLatestMessages, type Messages } from './messageCache';
+import { latestMessagesQuery, type Messages } from './messageCache';
 
 const PAGE = 50;
 const NONE: Messages = [];
@@ -50,12 +50,7 @@ function withPage(known: Messages, page: Messages): Messages {
 
 export function useMessages(threadId: string): MessageWindow {
   const queryKey = cacheKeys.threads.messages(threadId);
-  const latest = useQuery({
-    queryKey,
-    queryFn: () => fetchLatestMessages(threadId),
-    refetchOnMount: 'always',
-    structuralSharing: false,
-  });
+  const latest = useQuery(latestMessagesQuery(threadId));
   const [excerpt, setExcerpt] = useState<Messages | null>(null);
   const [place, setPlace] = useState<MessageWindow['place']>({ seq: null, serial: 0 });
 

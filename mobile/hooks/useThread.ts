@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { unbrokenUpTo } from '@rqa/domain/message-runs';
 import type { Thread } from '@rqa/domain/schemas/chat';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { queryClient } from '@/config/queryClient';
 import { fetchThread, postReadMark } from '@/services/api/chat';
+import { afterFirstScreen } from '@/services/firstScreen';
 import { askSocket, onServerEvent, onSocketConnect } from '@/services/socket';
 
 import { cacheKeys } from './cacheKeys';
-import { catchUpTo, type Messages } from './messageCache';
+import { catchUpTo, latestMessagesQuery, type Messages } from './messageCache';
 import { editUnreadCount, refreshQueries } from './recordCache';
 import { useAppActive } from './useAppActive';
 import { useOnline } from './useOnline';
@@ -37,13 +38,25 @@ function followThread(threadId: string): () => void {
   };
 }
 
+function threadQuery(id: string): UseQueryOptions<Thread> {
+  return { queryKey: cacheKeys.threads.detail(id), queryFn: () => fetchThread(id), refetchOnMount: 'always' };
+}
+
+/** For a screen with a Chat button: once that screen is idle, loads the chat, so that it opens at once and offline too. */
+export function useChatAhead(threadId: string): void {
+  useEffect(
+    () =>
+      afterFirstScreen(() => {
+        void queryClient.prefetchQuery(threadQuery(threadId));
+        void queryClient.prefetchQuery(latestMessagesQuery(threadId));
+      }),
+    [threadId],
+  );
+}
+
 /** Loads the thread's facts and keeps its room joined. */
 export function useThread(id: string): { query: UseQueryResult<Thread>; unread: UnreadSpan | undefined } {
-  const query = useQuery({
-    queryKey: cacheKeys.threads.detail(id),
-    queryFn: () => fetchThread(id),
-    refetchOnMount: 'always',
-  });
+  const query = useQuery(threadQuery(id));
   useEffect(() => followThread(id), [id]);
 
   const [unread, setUnread] = useState<UnreadSpan>();

@@ -34,6 +34,8 @@ interface MessageListProps {
   ref: Ref<MessageListHandle>;
 }
 
+/** Points drawn beyond the screen. Few at the end, where the chat opens, so that it paints soon. */
+const DRAW_AHEAD = { atEnd: 40, scrolling: 500 };
 const CONTEXT_ABOVE = 64;
 
 const keyOf = (row: ChatRow): string => (isDivider(row) ? row.key : row.clientId);
@@ -113,6 +115,7 @@ export function MessageList({
             />
           )
         }
+        drawDistance={atNewest ? DRAW_AHEAD.atEnd : DRAW_AHEAD.scrolling}
         initialScrollIndex={startIndex}
         onLoad={() => {
           // The first position rests on guessed heights. This one also leaves some context above.

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { space } from '@/constants/theme';
+import { useChatAhead } from '@/hooks/useThread';
 
 /** The foot of a quotation: Chat, then the buttons given. */
 export function ActionRow({
@@ -16,6 +17,7 @@ export function ActionRow({
   children: ReactNode;
 }): ReactElement {
   const navigation = useNavigation();
+  useChatAhead(quotation.threadId);
   return (
     <View style={styles.row}>
       <IconButton

@@ -88,6 +88,6 @@ export function editsOf(schema: Json, path: string[]): fc.Arbitrary<Edit>[] {
 
 export function withEdit(whole: Json, [[name, ...deeper], value]: Edit): Json {
   if (name === undefined) return value;
-  const copy = Array.isArray(whole) || (name === '0' && !whole) ? [...(whole ?? [])] : { ...whole };
+  const copy = Array.isArray(whole) ? [...whole] : name === '0' ? [] : { ...whole };
   return Object.assign(copy, { [name]: withEdit(whole?.[name], [deeper, value]) });
 }

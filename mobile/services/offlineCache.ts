@@ -15,6 +15,8 @@ const CHARACTERS_FOR_DETAILS = 320_000;
 const CHARACTERS_FOR_CHATS = 170_000;
 const CHARACTERS_FOR_THE_REST = 160_000;
 const MESSAGES_PER_CHAT = 30;
+/** With less left, the older queries are not even measured. */
+const ROOM_FOR_NOTHING = 20_000;
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
@@ -52,6 +54,7 @@ function cacheText(): string {
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .flatMap((query) => {
       const share = shareOf(query);
+      if (room[share] < ROOM_FOR_NOTHING) return [];
       const text = JSON.stringify(trimmed(query));
       if (text.length > room[share]) return [];
       room[share] -= text.length;

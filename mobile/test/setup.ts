@@ -15,7 +15,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-get-random-values', () => ({}));
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+// A font that loaded would redraw every icon outside the test's `act`.
+jest.mock('expo-font', () => ({ loadAsync: () => new Promise(() => {}) }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -3,7 +3,7 @@ import { showDate } from '@rqa/domain/calendar';
 import { showMoney } from '@rqa/domain/money';
 import { awaitsDecision, GOODS_LABELS, QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
 import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 
 import { UnreadPill } from '@/components/lists/UnreadPill';
 import { IconText } from '@/components/ui/IconText';
@@ -14,6 +14,8 @@ import { prefetchQuotation } from '@/hooks/quotationQueries';
 import { elapsedText } from '@/utils/instants';
 
 const LONG_WAIT_MS = 24 * 60 * 60 * 1000;
+/** A row that is scrolled past sooner costs no request. */
+const LINGER_MS = 600;
 
 interface QuotationRowProps {
   quotation: QuotationSummary;
@@ -32,6 +34,13 @@ export const QuotationRow = memo(function QuotationRow({
   const { id, status, reviewer, waitingSince, requestedDate } = quotation;
   const undecided = awaitsDecision(status);
   const pastDue = undecided && requestedDate < today;
+  // One that is likely to be opened is fetched ahead, so that it shows at once on a poor connection.
+  useEffect(() => {
+    if (!undecided) return;
+    const timer = setTimeout(() => prefetchQuotation(id), LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [id, undecided]);
+
   return (
     <RecordCard
       testID="quotation-row"

@@ -1,9 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import { isLoaded, loadAsync } from 'expo-font';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { color as palette } from '@/constants/theme';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -11,12 +12,44 @@ interface IconProps {
   color?: string;
 }
 
-/** Always decorative: the control or the text beside it carries the name. */
+const FAMILY = Ionicons.getFontFamily();
+let loading: Promise<void> | undefined;
+let ready = false;
+
+function whenFontLoads(redraw: () => void): () => void {
+  if (!ready) {
+    loading ??= loadAsync(Ionicons.font).finally(() => {
+      ready = isLoaded(FAMILY);
+      loading = undefined;
+    });
+    loading.then(redraw, redraw);
+  }
+  return () => undefined;
+}
+
+/**
+ * Always decorative: the control or the text beside it carries the name. It is one Text rather than the library's
+ * three components, since a screen draws dozens. Its box holds the place while the font loads.
+ */
 export function Icon({ name, size = 18, color = palette.muted }: IconProps): ReactElement {
-  // The box holds the glyph's place while the font loads, so nothing shifts.
+  const drawable = useSyncExternalStore(whenFontLoads, () => ready);
   return (
-    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      <Ionicons name={name} size={size} color={color} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { width: size, height: size, fontSize: size, lineHeight: size, color }]}
+    >
+      {drawable && String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: {
+    fontFamily: FAMILY,
+    flexShrink: 0,
+    textAlign: 'center',
+    userSelect: 'none',
+    includeFontPadding: false,
+  },
+});

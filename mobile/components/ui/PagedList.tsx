@@ -10,6 +10,7 @@ import { FailedState } from './FailedState';
 import { LoadingState } from './LoadingState';
 import { Notice } from './Notice';
 import { Row } from './Row';
+import { useDrawDistance } from './useDrawDistance';
 import { useRefreshing } from './useRefreshing';
 
 /** How the loading stands. A TanStack query result, paged or not, fits as it is. */
@@ -59,12 +60,14 @@ export function PagedList<Item>({
   const asked = useRefreshing(source.refetch);
   const refreshing = asked.refreshing && !source.isPaused;
   const hasRows = items.length > 0;
+  const drawDistance = useDrawDistance(hasRows);
   const loadMore = (): void => {
     if (source.hasNextPage && !source.isFetching && !source.isFetchNextPageError) source.fetchNextPage?.();
   };
   return (
     <FlashList
       data={items}
+      drawDistance={drawDistance}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
       onEndReached={loadMore}

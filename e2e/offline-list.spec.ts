@@ -74,3 +74,16 @@ test('a server restart shows as Offline, and live updates resume after it', asyn
   await company.decide(quotation.id, 'reject');
   await expect(quotationRow(app, quotation)).toContainText('Rejected');
 });
+
+test('what arrived during an outage waits behind the pill, so no row moves', async ({ app, company }) => {
+  const first = await company.submit();
+  await openLive(app, LIST);
+  await goOffline(app);
+  const second = await company.submit();
+  await goOnline(app);
+  const pill = app.getByRole('button', { name: /1 new/ });
+  await expect(pill).toBeVisible();
+  await expectQuotations(app, [first]);
+  await pill.tap();
+  await expectQuotations(app, [second, first]);
+});

@@ -14,6 +14,8 @@ import type { PageRequest } from '@/services/api/paging';
 
 import { useOnline } from './useOnline';
 
+const APP_STARTED_AT = Date.now();
+
 interface PagedOptions<Item> {
   queryKey: QueryKey;
   fetchPage(page: PageRequest): Promise<Page<Item>>;
@@ -29,6 +31,8 @@ export interface Paged<Item> extends Required<PageSource> {
   items: Item[];
   /** The items are the previous key's, shown until this key's arrive. */
   outdated: boolean;
+  /** The items come from the device's cache, and the server has not been heard since the app started. */
+  fromDisk: boolean;
   /** Null when the cause is the connection, which the banner and `isPaused` already tell. */
   error: ApiFailure | null;
   /** Starts again from the first page, and says whether that worked. */
@@ -60,6 +64,7 @@ export function usePagedQuery<Item extends { id: string }>(options: PagedOptions
   return {
     items,
     outdated: query.isPlaceholderData,
+    fromDisk: query.dataUpdatedAt < APP_STARTED_AT,
     isPending: pages === undefined,
     isFetching: query.isFetching,
     isPaused: !online,

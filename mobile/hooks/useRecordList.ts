@@ -30,6 +30,15 @@ export interface RecordList<Row> extends Paged<Row>, ChoicesHandle {
 const SUBJECTS: Record<RecordListName, SubjectType> = { quotations: 'quotation', orders: 'order' };
 const NOBODY: readonly string[] = [];
 
+/** The rows that the catch-up after an outage has put above or among those that were there. */
+function slippedIn(rows: readonly { id: string }[], beforeOutage: readonly string[]): string[] {
+  if (beforeOutage.length === 0) return [];
+  const known = new Set(beforeOutage);
+  const ids = rows.map(({ id }) => id);
+  const lastKnown = ids.map((id) => known.has(id)).lastIndexOf(true);
+  return ids.slice(0, lastKnown + 1).filter((id) => !known.has(id));
+}
+
 /** The quotation or order list: its search, filters and sort, its pages, and what arrives live. */
 export function useRecordList<Row extends { id: string }>(
   name: RecordListName,
@@ -51,8 +60,14 @@ export function useRecordList<Row extends { id: string }>(
 
   // Arrivals are held for one look at one list: other choices, or a return to the screen, load afresh.
   const look = JSON.stringify([params, focused]);
-  const [held, setHeld] = useState({ look, ids: NOBODY });
-  if (held.look !== look) setHeld({ look, ids: NOBODY });
+  const [held, setHeld] = useState({ look, ids: NOBODY, beforeOutage: NOBODY });
+  if (held.look !== look) setHeld({ look, ids: NOBODY, beforeOutage: NOBODY });
+  else if (paged.isPaused && !paged.fromDisk && held.beforeOutage === NOBODY)
+    setHeld({ ...held, beforeOutage: paged.items.map(({ id }) => id) });
+  const heldIds = useMemo(
+    () => [...new Set([...held.ids, ...slippedIn(paged.items, held.beforeOutage)])],
+    [held, paged.items],
+  );
 
   const onChange = (change: RecordChange): void => {
     const { row, from, to } = change;
@@ -76,8 +91,8 @@ export function useRecordList<Row extends { id: string }>(
   useServerEvent('record:changed', onChange);
 
   const items = useMemo(
-    () => (held.ids.length === 0 ? paged.items : paged.items.filter(({ id }) => !held.ids.includes(id))),
-    [paged.items, held.ids],
+    () => (heldIds.length === 0 ? paged.items : paged.items.filter(({ id }) => !heldIds.includes(id))),
+    [paged.items, heldIds],
   );
 
   return {
@@ -87,11 +102,16 @@ export function useRecordList<Row extends { id: string }>(
     params,
     items,
     narrowed: Object.keys(params).some((param) => param !== 'sort'),
-    arrivals: held.ids.length,
+    arrivals: heldIds.length,
     async refetch() {
       const expected = held.ids;
       const loaded = await paged.refetch();
-      if (loaded) setHeld((now) => ({ ...now, ids: now.ids.filter((id) => !expected.includes(id)) }));
+      if (loaded)
+        setHeld((now) => ({
+          ...now,
+          ids: now.ids.filter((id) => !expected.includes(id)),
+          beforeOutage: NOBODY,
+        }));
       return loaded;
     },
   };

@@ -111,6 +111,9 @@ export function SignInForm(): ReactElement {
         )}
       />
       <Button label="Send code" busy={request.isPending} onPress={submit} style={styles.submit} />
+      {sent && !sheetOpen && (
+        <Button label="I have the e-mail" variant="plain" onPress={() => setSheetOpen(true)} />
+      )}
       {sent && (
         <CodeSheet
           key={request.submittedAt}

@@ -222,3 +222,33 @@ test('a quotation that does not exist says so', async ({ app }) => {
   await expect(app.getByRole('alert')).toContainText('Could not load');
   await expect(button(app, 'Retry')).toBeVisible();
 });
+
+test('a skipped quotation goes to the back of the queue', async ({ app, company }) => {
+  const [stuck, second, third] = [await company.submit(), await company.submit(), await company.submit()];
+  await openForReview(app, stuck.id);
+  await button(app, 'Skip for now').tap();
+  for (const next of [second, third]) {
+    await expect(app.getByTestId('overview')).toContainText(next.ref);
+    await button(app, 'Approve').tap();
+    await button(app, 'Confirm approval').tap();
+    await button(app, 'Next').tap();
+  }
+  await expect(app.getByTestId('overview')).toContainText(stuck.ref);
+});
+
+test('a failure to open or to approve is shown, even once the sheet is closed', async ({ app, company }) => {
+  const fault = { status: 500, json: { code: 'internal', message: 'The server failed.' } };
+  await app.route('**/open', (route) => route.fulfill(fault), { times: 1 });
+  await app.goto(`/app/quotations/${(await company.submit()).id}`);
+  await expect(shown(app, 'The server failed.')).toBeVisible();
+  await expect(button(app, 'Approve')).toBeDisabled();
+  await button(app, 'Retry').tap();
+
+  await app.route('**/approve', async (route) => {
+    await button(app, 'Close').tap();
+    await route.fulfill(fault);
+  });
+  await button(app, 'Approve').tap();
+  await button(app, 'Confirm approval').tap();
+  await expect(shown(app, 'Your decision did not go through')).toBeVisible();
+});

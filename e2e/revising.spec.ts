@@ -101,7 +101,9 @@ test('a tenfold change or a zero price asks for a second look', async ({ app, co
   await openRevision(app, id);
   await typePrices(app, ['1000', '0']);
   await button(app, 'Send revision').tap();
-  await expect(sheet(app)).toContainText(/Bangle 1The price changes tenfold.*Bangle 2The price is zero/);
+  await expect(sheet(app)).toContainText(
+    /Bangle 1The price changes about tenfold.*Bangle 2The price is zero/,
+  );
   await expectAccessible(app);
   expect((await company.admin.get(`/quotations/${id}`)).currentRevision).toBe(1);
   await button(app, 'Send anyway').tap();
@@ -138,6 +140,7 @@ test('edits carry over to the store’s next version, which must be seen before 
   await typePrices(app, ['91', '92']);
   await company.decide(id, 'revise', {}, colleague.api);
   await company.resubmit(id, { lines: [{ ...lines[0], quantity: 3 }] });
+  await colleague.api.post(`/quotations/${id}/open`);
   await expect(app.getByRole('alert')).toContainText('resubmitted');
   await button(app, 'Reload').tap();
   await expect(shown(app, 'No longer on the quotation: Bangle 2')).toBeVisible();
@@ -234,3 +237,31 @@ for (const timezoneId of ['Asia/Kolkata', 'America/Los_Angeles']) {
     });
   });
 }
+
+test('no button that decides can be reached by the second half of a double tap', async ({ app, company }) => {
+  await app.clock.install();
+  await openRevision(app, (await company.submit({ lines: someLines(1) })).id);
+  await price(app, 1).fill('1000');
+  await button(app, 'All prices by a percentage').tap();
+  await field(app, 'Percentage').fill('1');
+  await expect(button(app, 'Apply')).toBeEnabled();
+  await app.clock.pauseAt(await app.evaluate(() => Date.now() + 5000));
+
+  for (const [tapped, underneath] of [
+    ['Apply', 'Send revision'],
+    ['Send revision', 'Send anyway'],
+  ]) {
+    await button(app, tapped).dispatchEvent('click');
+    await expect(button(app, underneath)).toBeDisabled();
+    await app.clock.runFor(400);
+    await expect(button(app, underneath)).toBeEnabled();
+  }
+});
+
+test('the form takes no edits while its revision is on the way', async ({ app, company }) => {
+  await openRevision(app, (await company.submit({ lines: someLines(1) })).id);
+  await price(app, 1).fill('90');
+  await app.route('**/revise', () => {});
+  await button(app, 'Send revision').tap();
+  await expect(app.locator('[inert]').getByLabel('Unit price, line 1')).toHaveValue('90');
+});

@@ -74,12 +74,14 @@ export function alreadySent(
 
 export interface Surprise {
   line: KeyedLine;
-  kind: 'zero_price' | 'tenfold_price' | 'tenfold_quantity';
+  kind: 'zero_price' | 'tenfold_price' | 'tenfold_quantity' | 'tenfold_weight';
 }
 
-function isTenfold(before: string | number, after: string | number): boolean {
+/** Ninefold is enough, since a slipped digit is rarely an exact ten: 125000.50 becomes 1250000.50. */
+function isTenfold(before: string | number | null, after: string | number | null): boolean {
+  if (before === null || after === null) return false;
   const [low, high] = new Big(before).lt(after) ? [before, after] : [after, before];
-  return new Big(low).gt(0) && new Big(low).times(10).lte(high);
+  return new Big(low).gt(0) && new Big(low).times(9).lt(high);
 }
 
 /** The changes that look like a slip of the thumb. */
@@ -90,6 +92,7 @@ export function surprisesIn({ added, changed }: RevisionDifference): Surprise[] 
       new Big(after.unitPrice).eq(0) && before?.unitPrice !== after.unitPrice && 'zero_price',
       before && isTenfold(before.unitPrice, after.unitPrice) && 'tenfold_price',
       before && isTenfold(before.quantity, after.quantity) && 'tenfold_quantity',
+      before && isTenfold(before.caratWeight, after.caratWeight) && 'tenfold_weight',
     ];
     return kinds.flatMap((kind) => (kind ? [{ line: after, kind }] : []));
   });

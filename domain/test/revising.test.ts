@@ -17,7 +17,7 @@ function revision(number, lines, rest = {}) {
   };
 }
 
-const FIRST = revision(1, [{ key: 'a' }, { key: 'b' }, { key: 'c' }]);
+const FIRST = revision(1, [{ key: 'a', caratWeight: '2.5' }, { key: 'b' }, { key: 'c' }]);
 
 function edited(change) {
   const values = valuesFor(FIRST);
@@ -92,7 +92,9 @@ test('the preview follows a form that is edited in place', () => {
 test.each([
   [{ unitPrice: '1000' }, ['tenfold_price']],
   [{ unitPrice: '10' }, ['tenfold_price']],
-  [{ unitPrice: '999.99' }, []],
+  [{ unitPrice: '999.99' }, ['tenfold_price']],
+  [{ unitPrice: '900' }, []],
+  [{ caratWeight: '25' }, ['tenfold_weight']],
   [{ unitPrice: '0' }, ['zero_price']],
   [{ quantity: '10' }, ['tenfold_quantity']],
 ])('%j asks for a second look: %j', (typed, kinds) => {
@@ -112,7 +114,10 @@ test('a draft counts as sent only when the next revision is this admin’s and t
     ...TERMS,
     revisions: [
       FIRST,
-      revision(2, [{ key: 'a', unitPrice }, { key: 'b' }, { key: 'c' }], { authorId, note: '' }),
+      revision(2, [{ key: 'a', unitPrice, caratWeight: '2.5' }, { key: 'b' }, { key: 'c' }], {
+        authorId,
+        note: '',
+      }),
     ],
   });
   expect(alreadySent(edits, after('90', 'me'), 'me')).toBe(true);

@@ -8,6 +8,7 @@ import { filtersSlice } from './filters';
 import { outboxSlice } from './outbox';
 import { sessionSlice, signedOut } from './session';
 import { silencedSlice } from './silenced';
+import { skippedSlice } from './skipped';
 import { uploadsSlice } from './uploads';
 
 const slices = combineSlices(
@@ -16,6 +17,7 @@ const slices = combineSlices(
   filtersSlice,
   draftsSlice,
   silencedSlice,
+  skippedSlice,
   outboxSlice,
   uploadsSlice,
 );

@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
+import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 
 interface ReasonSheetProps extends Omit<SheetProps, 'footer'> {
   confirmLabel: string;
@@ -41,6 +42,7 @@ export function ReasonSheet({
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { reason: initialReason } });
   const { field, fieldState } = useController({ control, name: 'reason' });
   const { value: reason } = field;
+  const armed = usePastDoubleTap(sheet.visible);
 
   const type = (text: string): void => {
     field.onChange(text);
@@ -62,7 +64,7 @@ export function ReasonSheet({
             label={confirmLabel}
             variant="reject"
             busy={busy}
-            disabled={disabled}
+            disabled={disabled || !armed}
             onPress={() => void handleSubmit((values) => onConfirm(values.reason))()}
           />
         </>

@@ -5,18 +5,18 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
-import { useOnline } from '@/hooks/useOnline';
 
 import { ActionRow } from './ActionRow';
 
 interface DecisionBarProps {
   quotation: QuotationDetail;
+  disabled: boolean;
   onAsk: (sheet: 'approve' | 'reject') => void;
 }
 
-export function DecisionBar({ quotation, onAsk }: DecisionBarProps): ReactElement {
+export function DecisionBar({ quotation, disabled, onAsk }: DecisionBarProps): ReactElement {
   const navigation = useNavigation();
-  const shared = { disabled: !useOnline(), style: styles.button };
+  const shared = { disabled, style: styles.button };
   return (
     <ActionRow quotation={quotation}>
       <Button label="Reject" variant="reject" onPress={() => onAsk('reject')} {...shared} />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useReviewQueue, type ReviewQueue } from '@/hooks/useQuotationReview';
+import { useReviewQueue, type ReviewQueue } from '@/hooks/useReviewQueue';
 import type { Decision } from '@/utils/quotationFacts';
 
 import { ActionRow } from './ActionRow';
@@ -24,7 +24,7 @@ export function NextBar({
 }): ReactElement {
   const navigation = useNavigation();
   const { data: queue, isPending } = useReviewQueue(quotation.id);
-  const next = queue?.next;
+  const nextId = queue?.nextId;
   return (
     <>
       <Notice
@@ -34,12 +34,12 @@ export function NextBar({
         title={`${decision.verdict}. ${queue ? queueText(queue) : ''}`}
       />
       <ActionRow quotation={quotation}>
-        {next || isPending ? (
+        {nextId || isPending ? (
           <Button
             label="Next"
             icon="arrow-forward"
             busy={isPending}
-            onPress={() => navigation.dispatch(StackActions.replace('Quotation', { id: next?.id }))}
+            onPress={() => navigation.dispatch(StackActions.replace('Quotation', { id: nextId }))}
           />
         ) : (
           <Button label="Done" variant="outline" onPress={() => navigation.goBack()} />

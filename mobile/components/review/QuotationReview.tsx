@@ -7,6 +7,7 @@ import { StackHeader } from '@/components/shell/StackHeader';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useOnline } from '@/hooks/useOnline';
 import { useOpening, useQuotation } from '@/hooks/useQuotationReview';
 import { useSignedInAdmin } from '@/hooks/useSession';
 import { decisionOn } from '@/utils/quotationFacts';
@@ -23,20 +24,23 @@ import { RejectSheet } from './RejectSheet';
 import { ResubmissionChanges } from './ResubmissionChanges';
 import { RevisionHistory } from './RevisionHistory';
 import { SharePdfButton } from './SharePdfButton';
+import { SkipButton } from './SkipButton';
 
 export function QuotationReview({ quotation }: { quotation: QuotationDetail }): ReactElement {
   const { id, status } = quotation;
   const { refetch, error } = useQuotation(id);
-  const opening = useOpening(id, quotation);
+  const online = useOnline();
+  const pastFirstPaint = useDeferredValue(true, false);
+  const opening = useOpening(quotation, pastFirstPaint);
   const admin = useSignedInAdmin();
   const decision = decisionOn(quotation);
   const [sheet, setSheet] = useState<'approve' | 'reject' | null>(null);
   // Read from the record, so that a sheet also closes when the decision's own reply was lost.
-  if (sheet && decision?.actorId === admin.id) setSheet(null);
-  const pastFirstPaint = useDeferredValue(true, false);
+  const decidedHere = decision?.actorId === admin.id;
+  if (sheet && (decidedHere || opening.problem)) setSheet(null);
 
-  const loadProblem = (status === 'submitted' && opening.failure) || error;
-  const retry = (): void => void (status === 'submitted' ? opening.run() : refetch());
+  const loadProblem = opening.problem ?? (online && error?.message);
+  const retry = opening.problem ? opening.retry : () => void refetch();
   const sheetProps = { quotation, onClose: () => setSheet(null) };
 
   return (
@@ -47,24 +51,29 @@ export function QuotationReview({ quotation }: { quotation: QuotationDetail }): 
         onRefresh={refetch}
         header={
           <StackHeader
-            title="Quotation details"
+            title="Quotation"
             offlineDetail="Decisions need a connection"
-            actions={<SharePdfButton quotation={quotation} />}
+            actions={
+              <>
+                <SharePdfButton quotation={quotation} />
+                {!decision && <SkipButton id={id} />}
+              </>
+            }
           />
         }
         footer={
           <>
-            {loadProblem && !opening.unavailable && (
-              <Notice
-                kind="warning"
-                message={loadProblem.message}
-                action={{ label: 'Retry', onPress: retry }}
-              />
+            {loadProblem && (
+              <Notice kind="warning" message={loadProblem} action={{ label: 'Retry', onPress: retry }} />
             )}
             {decision ? (
               <NextBar quotation={quotation} decision={decision} />
             ) : (
-              <DecisionBar quotation={quotation} onAsk={setSheet} />
+              <DecisionBar
+                quotation={quotation}
+                disabled={!online || opening.problem !== undefined}
+                onAsk={setSheet}
+              />
             )}
           </>
         }

@@ -20,7 +20,11 @@ const COMMON_REASONS = [
 export function RejectSheet(props: DecisionSheetProps): ReactElement {
   const { id, updatedAt } = props.quotation;
   const draft = useDraftHandle<string>('rejection', id);
-  const rejection = useDecision(id, rejectQuotation, draft.discard);
+  const edits = useDraftHandle('revision', id);
+  const rejection = useDecision(id, rejectQuotation, () => {
+    draft.discard();
+    edits.discard();
+  });
   const { seen, ...action } = useDecisionSheet(props, rejection);
 
   return (

@@ -9,8 +9,9 @@ import { Notice } from '@/components/ui/Notice';
 
 const SURPRISES: Record<Surprise['kind'], string> = {
   zero_price: 'The price is zero.',
-  tenfold_price: 'The price changes tenfold or more.',
-  tenfold_quantity: 'The quantity changes tenfold or more.',
+  tenfold_price: 'The price changes about tenfold, or more.',
+  tenfold_quantity: 'The quantity changes about tenfold, or more.',
+  tenfold_weight: 'The weight changes about tenfold, or more.',
 };
 
 interface ChangesSheetProps {

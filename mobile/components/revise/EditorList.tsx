@@ -1,4 +1,4 @@
-import { blankLine, withPercent } from '@rqa/domain/revision-edits';
+import { blankLine } from '@rqa/domain/revision-edits';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useDrawDistance } from '@/components/ui/useDrawDistance';
 import { space } from '@/constants/theme';
 import { newId } from '@/services/ids';
 
 import { CarriedEditsNotice } from './CarriedEditsNotice';
 import { DateAndNote } from './DateAndNote';
 import { LineEditor } from './LineEditor';
-import { PercentSheet } from './PercentSheet';
 import { useFocusInSight } from './useFocusInSight';
 import type { RevisionForm } from './useRevisionForm';
 
@@ -24,15 +24,18 @@ export interface EditorListHandle {
 interface EditorListProps {
   editor: RevisionForm;
   quotation: QuotationDetail;
+  /** While a revision is on its way, since a later edit would be neither sent nor kept. */
+  frozen: boolean;
+  onAskPercent: () => void;
   ref: Ref<EditorListHandle>;
 }
 
-export function EditorList({ editor, quotation, ref }: EditorListProps): ReactElement {
+export function EditorList({ editor, quotation, frozen, onAskPercent, ref }: EditorListProps): ReactElement {
   const { form, base } = editor;
   const list = useRef<FlashListRef<string>>(null);
+  const drawDistance = useDrawDistance(true);
   const viewport = useFocusInSight(list);
   const [keys, setKeys] = useState(() => form.getValues('lines').map(({ key }) => key));
-  const [askingPercent, setAskingPercent] = useState(false);
 
   useImperativeHandle(ref, () => ({
     reveal(path) {
@@ -49,10 +52,11 @@ export function EditorList({ editor, quotation, ref }: EditorListProps): ReactEl
   };
 
   return (
-    <View style={styles.fill} {...viewport}>
+    <View style={[styles.fill, frozen && styles.frozen]} {...{ inert: frozen }} {...viewport}>
       <FlashList
         ref={list}
         data={keys}
+        drawDistance={drawDistance}
         keyExtractor={(key) => key}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -79,7 +83,7 @@ export function EditorList({ editor, quotation, ref }: EditorListProps): ReactEl
                   accessibleName="All prices by a percentage"
                   variant="plain"
                   compact
-                  onPress={() => setAskingPercent(true)}
+                  onPress={onAskPercent}
                 />
               }
             />
@@ -92,20 +96,13 @@ export function EditorList({ editor, quotation, ref }: EditorListProps): ReactEl
           </View>
         }
       />
-      {askingPercent && (
-        <PercentSheet
-          editor={editor}
-          currency={quotation.currency}
-          onClose={() => setAskingPercent(false)}
-          onApply={(percent) => form.reset(withPercent(form.getValues(), percent, quotation.currency))}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  frozen: { opacity: 0.6, pointerEvents: 'none' },
   content: { padding: space.gutter },
   foot: { gap: space.gutter },
 });

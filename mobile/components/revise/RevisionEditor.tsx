@@ -1,5 +1,5 @@
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useSeenRevision } from '@/hooks/useSeenRevision';
 
@@ -8,5 +8,7 @@ import { RevisionScreen } from './RevisionScreen';
 /** The form stays on the revision that the admin saw. Reload makes a new form, which takes up the draft. */
 export function RevisionEditor({ quotation }: { quotation: QuotationDetail }): ReactElement {
   const version = useSeenRevision(quotation);
-  return <RevisionScreen key={version.seen.updatedAt} latest={quotation} version={version} />;
+  const [enteredOn] = useState(quotation.currentRevision);
+  const unread = quotation.status === 'submitted' || quotation.currentRevision !== enteredOn;
+  return <RevisionScreen unread={unread} key={version.seen.updatedAt} latest={quotation} version={version} />;
 }

@@ -1,25 +1,39 @@
+import { withPercent } from '@rqa/domain/revision-edits';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { StackHeader } from '@/components/shell/StackHeader';
 import { Screen } from '@/components/ui/Screen';
+import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import type { SeenRevision } from '@/hooks/useSeenRevision';
 
 import { DiscardEditsButton } from './DiscardEditsButton';
 import { EditorList, type EditorListHandle } from './EditorList';
+import { PercentSheet } from './PercentSheet';
 import { RevisionFooter } from './RevisionFooter';
+import { SendingProblem } from './SendingProblem';
 import { useRevisionForm } from './useRevisionForm';
+import { useRevisionSending } from './useRevisionSending';
 
-export function RevisionScreen({
-  latest,
-  version,
-}: {
+interface RevisionScreenProps {
   latest: QuotationDetail;
   version: SeenRevision;
-}): ReactElement {
-  const { seen } = version;
+  /** The admin has not had this version's own screen in front of them. */
+  unread: boolean;
+}
+
+export function RevisionScreen({ latest, version, unread }: RevisionScreenProps): ReactElement {
+  const { seen, outdated } = version;
   const editor = useRevisionForm(seen);
   const list = useRef<EditorListHandle>(null);
+  const reveal = (path: string): void => list.current?.reveal(path);
+  const sending = useRevisionSending(editor, latest, version, reveal);
+  const { action } = sending;
+  const [askingPercent, setAskingPercent] = useState(false);
+  const armed = usePastDoubleTap(askingPercent);
+  // An outdated form can still be sent, to be told why not.
+  const sendable = outdated || (latest.status === 'under_review' && !unread);
+
   return (
     <Screen
       header={
@@ -31,15 +45,36 @@ export function RevisionScreen({
         />
       }
       footer={
-        <RevisionFooter
-          editor={editor}
-          latest={latest}
-          version={version}
-          onProblemAt={(path) => list.current?.reveal(path)}
-        />
+        <>
+          <SendingProblem action={action} latest={latest} version={version} unread={unread} />
+          <RevisionFooter
+            editor={editor}
+            sending={sending}
+            currency={seen.currency}
+            outdated={outdated}
+            disabled={!sendable || !armed || action.unavailable}
+            onProblemAt={reveal}
+          />
+        </>
       }
     >
-      <EditorList ref={list} editor={editor} quotation={seen} />
+      <EditorList
+        ref={list}
+        editor={editor}
+        quotation={seen}
+        frozen={action.busy}
+        onAskPercent={() => setAskingPercent(true)}
+      />
+      {askingPercent && (
+        <PercentSheet
+          editor={editor}
+          currency={seen.currency}
+          onClose={() => setAskingPercent(false)}
+          onApply={(percent) =>
+            editor.form.reset(withPercent(editor.form.getValues(), percent, seen.currency))
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { toFormPaths, type PreviewedRevision } from '@rqa/domain/revision-previe
 import type { QuotationDetail, RevisionBody } from '@rqa/domain/schemas/quotations';
 import { useEffect } from 'react';
 import type { Path } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import type { Action } from '@/hooks/useAction';
 import { useDraftHandle } from '@/hooks/useDraft';
@@ -15,7 +16,7 @@ import { playHaptic } from '@/services/haptics';
 
 import type { RevisionForm } from './useRevisionForm';
 
-interface RevisionSending {
+export interface RevisionSending {
   action: Action<RevisionBody, QuotationDetail>;
   /** The revision as it would be sent, or null after showing what is wrong with it. */
   check(): Promise<PreviewedRevision | null>;
@@ -53,6 +54,7 @@ export function useRevisionSending(
       return null;
     },
     async send({ lines, requestedDate }) {
+      Keyboard.dismiss();
       const values = form.getValues();
       // An outdated form sends its own version, which the server refuses.
       const { updatedAt } = version.outdated ? version.seen : latest;

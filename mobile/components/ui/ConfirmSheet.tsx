@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { Notice } from './Notice';
@@ -30,6 +31,7 @@ export function ConfirmSheet({
   children,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
+  const armed = usePastDoubleTap(sheet.visible);
   return (
     <Sheet
       {...sheet}
@@ -43,7 +45,7 @@ export function ConfirmSheet({
               variant={variant}
               onPress={onConfirm}
               busy={busy}
-              disabled={disabled}
+              disabled={disabled || !armed}
             />
           </SideBySide>
         </>

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expectAccessible, goOffline, goOnline, openLive } from './support/browser.ts';
-import { bubble, drawnBodies, messageField, newChat, send, swipe } from './support/chat.ts';
+import { bubble, drawnBodies, longPress, messageField, newChat, send, swipe } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 import { quotationRow } from './support/lists.ts';
+import { orderAt } from './support/orders.ts';
 import { button, shown } from './support/review.ts';
 
 const topOf = async (page: Page, text: string) => Math.round((await bubble(page, text).boundingBox())!.y);
@@ -180,4 +181,53 @@ test('each thread has its own draft, and one that does not exist says so', async
   await app.goto(`/app/threads/${first.quotation.id}`);
   await expect(shown(app, 'No such thread')).toBeVisible();
   await expect(messageField(app)).toBeHidden();
+});
+
+test('after a jump, rows of every height lie edge to edge, and a short chat is still at its end', async ({
+  app,
+  company,
+}) => {
+  const chat = await newChat(company);
+  const jumpTo = async (text: string) => {
+    await button(app, 'Search this chat').tap();
+    await app.getByRole('searchbox').fill(text);
+    await app.getByRole('button', { name: text }).tap();
+    await expect(bubble(app, text)).toBeInViewport({ ratio: 1 });
+  };
+  await chat.say('Before');
+  await openLive(app, chat.path);
+  await longPress(bubble(app, 'Before'));
+  await button(app, 'Close').tap();
+  await jumpTo('Before');
+  await expect(button(app, 'Go to Newest')).toBeHidden();
+
+  for (const body of ['Line\n'.repeat(30), 'Above', 'Target', 'Below', 'Line\n'.repeat(60)])
+    await chat.say(body);
+  await jumpTo('Target');
+  await expect(async () => {
+    const target = await topOf(app, 'Target');
+    expect((await topOf(app, 'Below')) - target).toBe(target - (await topOf(app, 'Above')));
+  }).toPass({ timeout: 15_000 });
+  await expect(app.getByTestId('thread')).toHaveCount(1);
+});
+
+test("reading an order's unit chat clears its count and leaves the store's", async ({ app, company }) => {
+  const unit = await company.addUnit();
+  const order = await orderAt(company, 'assigned', { unit });
+  const say = ({ api }: Pick<typeof unit, 'api'>, threadId: string | null, body: string) =>
+    api.post(`/threads/${threadId}/messages`, { body, clientId: crypto.randomUUID() });
+  await say(unit, order.unitThreadId, 'Casting is done');
+  await say(await company.store(), order.threadId, 'Any news?');
+
+  await openLive(app, '/app/orders');
+  await shown(app, '2 unread').tap();
+  await app.getByRole('button', { name: /Unit chat.*1 unread/ }).tap();
+  await expect(bubble(app, 'Casting is done')).toContainText('Unit desk');
+  await expect
+    .poll(() => company.admin.get(`/threads/${order.unitThreadId}`))
+    .toMatchObject({ unreadCount: 0 });
+  await button(app, 'Back').tap();
+  await expect(app.getByRole('button', { name: /Unit chat/ })).not.toContainText('unread');
+  await button(app, 'Back').tap();
+  await expect(shown(app, '1 unread')).toBeVisible();
 });

@@ -41,7 +41,7 @@ export function Conversation({ threadId }: { threadId: string }): ReactElement {
 
   let body = (
     <MessageList
-      key={messages.place.serial}
+      key={`list-${messages.place.serial}`}
       ref={list}
       thread={unread && thread}
       messages={messages}
@@ -111,7 +111,7 @@ export function Conversation({ threadId }: { threadId: string }): ReactElement {
       )}
       {choice.menu && (
         <MessageMenu
-          key={choice.menu.serial}
+          key={`menu-${choice.menu.serial}`}
           {...choice.menu}
           thread={thread}
           unsent={unsent}

@@ -5,6 +5,7 @@ import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { space } from '@/constants/theme';
 import type { MessageWindow } from '@/hooks/useMessages';
 import { useSignedInAdmin } from '@/hooks/useSession';
@@ -60,22 +61,39 @@ export function MessageList({
   const reachesEnd = !newer.hasMore;
   const stored = useMemo(() => withDividers(shown, unread, adminId), [shown, unread, adminId]);
   const rows = useMemo(() => (reachesEnd ? [...stored, ...unsent] : stored), [stored, unsent, reachesEnd]);
-  const foundIndex = place.seq === null ? -1 : rows.findIndex((row) => seqOf(row) === place.seq);
-  const [startIndex] = useState(foundIndex < 0 ? undefined : foundIndex);
-
+  const opensAtEnd = place.seq === null;
   const {
     following: atNewest,
     onScroll,
     keepUp,
-  } = useFollowing(place.seq === null, reachesEnd, () =>
+    follow,
+  } = useFollowing(opensAtEnd, reachesEnd, () =>
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
   );
+
+  // Not `initialScrollIndex`, with which FlashList 2.0 leaves the later rows at their guessed places.
+  const [placed, setPlaced] = useState(opensAtEnd);
+  const goToPlace = async (): Promise<void> => {
+    const view = list.current;
+    if (opensAtEnd || !view) return;
+    const index = rows.findIndex((row) => seqOf(row) === place.seq);
+    await view.scrollToIndex({ index, viewOffset: -CONTEXT_ABOVE });
+    // Content that fits the screen never scrolls, so no scroll event would say that its end is in sight.
+    if (view.getFirstItemOffset() + view.getChildContainerDimensions().height <= view.getWindowSize().height)
+      follow();
+    setPlaced(true);
+  };
+
   useReadMark(thread, shown, atNewest && !covered);
 
   const latest = messages.latest.data ?? [];
   const [seenUpTo, setSeenUpTo] = useState(unbrokenUpTo(latest));
   if (atNewest && seenUpTo !== unbrokenUpTo(latest)) setSeenUpTo(unbrokenUpTo(latest));
   const arrivals = latest.filter(({ seq, authorId }) => seq > seenUpTo && authorId !== adminId).length;
+
+  const newest = latest.at(-1);
+  const cameLive = newest && unread && newest.seq > unread.lastSeq && newest.authorId !== adminId;
+  useAnnouncement(cameLive ? `${newest.authorName}: ${newest.body}` : undefined);
 
   const showNewest = (): void => {
     if (!atNewest) void jumpTo(null);
@@ -116,17 +134,12 @@ export function MessageList({
           )
         }
         drawDistance={atNewest ? DRAW_AHEAD.atEnd : DRAW_AHEAD.scrolling}
-        initialScrollIndex={startIndex}
-        onLoad={() => {
-          // The first position rests on guessed heights. This one also leaves some context above.
-          if (foundIndex >= 0)
-            void list.current?.scrollToIndex({ index: foundIndex, viewOffset: -CONTEXT_ABOVE });
-        }}
-        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+        onLoad={goToPlace}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: opensAtEnd }}
         onScroll={onScroll}
         onContentSizeChange={keepUp}
         onViewableItemsChanged={noteViewable}
-        onStartReached={older.load}
+        onStartReached={placed ? older.load : undefined}
         onStartReachedThreshold={1}
         onEndReached={newer.load}
         ListHeaderComponent={<ListEdge edge={older} side="older" />}

@@ -9,6 +9,7 @@ interface Following {
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
   /** For when the content or its frame changes size. */
   keepUp(): void;
+  follow(): void;
 }
 
 /**
@@ -27,6 +28,10 @@ export function useFollowing(startsAtEnd: boolean, hasEnd: boolean, scrollToEnd:
       const follows = hasEnd && (nearEnd || (latest.current.following && !wentUp));
       latest.current = { offset: contentOffset.y, following: follows };
       setFollowing(follows);
+    },
+    follow() {
+      latest.current.following = hasEnd;
+      setFollowing(hasEnd);
     },
     keepUp() {
       if (latest.current.following && hasEnd) scrollToEnd();

@@ -22,16 +22,29 @@ async function findMessages(
   const messages = db
     .selectFrom('messages')
     .leftJoin('files', 'files.id', 'messages.fileId')
-    .select(['messages.id', 'threadId', 'seq', 'authorId', 'authorName', 'authorRole', 'body', 'clientId'])
+    .select(['messages.id', 'seq', 'authorId', 'authorName', 'authorRole', 'body', 'clientId'])
     .select(['messages.createdAt', 'fileId', 'name', 'mime', 'sizeBytes'])
     .where('threadId', '=', threadId)
     .where((row) => row.and(conditions));
   const rows = await fetchPage(messages, { keys: { seq: 'integer' }, direction: page.direction }, page);
-  return mapPage(rows, ({ fileId, name, mime, sizeBytes, ...message }) => ({
-    ...message,
-    attachmentUrl: fileId && urlOfFile(fileId),
-    attachment: name === null || mime === null || sizeBytes === null ? null : { name, mime, sizeBytes },
-  }));
+  return mapPage(rows, (row) => {
+    // Named one by one, since a rest and a spread for each row cost more than the query.
+    const { id, seq, authorId, authorName, authorRole, body, clientId, createdAt } = row;
+    const { fileId, name, mime, sizeBytes } = row;
+    return {
+      id,
+      threadId,
+      seq,
+      authorId,
+      authorName,
+      authorRole,
+      body,
+      clientId,
+      createdAt,
+      attachmentUrl: fileId && urlOfFile(fileId),
+      attachment: name === null || mime === null || sizeBytes === null ? null : { name, mime, sizeBytes },
+    };
+  });
 }
 
 /** Newest first; with `afterSeq`, oldest first. `q` finds a part of the body or of the attachment's name. */

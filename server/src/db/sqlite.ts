@@ -24,12 +24,27 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** Has `all` build its rows from arrays, which takes half the time of better-sqlite3's own objects. */
+function withQuickRows(statement: Sqlite.Statement): Sqlite.Statement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  const arrays = statement.raw().all.bind(statement) as (...values: unknown[]) => unknown[][];
+  statement.all = (...values) =>
+    arrays(...values).map((cells) => {
+      const row = { ...blank };
+      for (let index = 0; index < names.length; index++) row[names[index] as string] = cells[index];
+      return row;
+    });
+  return statement;
+}
+
 /** Kysely prepares every statement anew, which costs more than running most of them. */
 function cacheStatements(file: Sqlite.Database): void {
   const prepare = file.prepare.bind(file);
   const statements = new Map<string, Sqlite.Statement>();
   file.prepare = ((text: string) => {
-    const statement = statements.get(text) ?? prepare(text);
+    const statement = statements.get(text) ?? withQuickRows(prepare(text));
     statements.delete(text);
     statements.set(text, statement);
     if (statements.size > CACHED_STATEMENTS) statements.delete(statements.keys().next().value as string);

@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@rqa/domain/limits';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../core/context.ts';
@@ -37,6 +37,12 @@ function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply)
   void reply.code(status).send(body);
 }
 
+/** Checks the answer and leaves out what its schema does not name. Compiling waits for first use, to start sooner. */
+function serializerFor(schema: z.ZodType): (answer: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (answer) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
+}
+
 export async function createHttpApp(
   context: Context,
   settings: Settings,
@@ -57,7 +63,7 @@ export async function createHttpApp(
     },
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('route'), request, reply));
   readJsonBodies(app);

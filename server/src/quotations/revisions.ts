@@ -33,8 +33,8 @@ export async function revisionsOf(
     .orderBy('position')
     .execute();
 
-  const revisions = stored.map((revision) => ({ ...revision, lines: [] as QuoteLine[] }));
-  for (const { revision, ...line } of lines) revisions[revision - from]?.lines.push(line);
+  const revisions = stored.map((revision) => Object.assign(revision, { lines: [] as QuoteLine[] }));
+  for (const line of lines) revisions[line.revision - from]?.lines.push(line);
   return revisions;
 }
 

@@ -43,11 +43,13 @@ export async function loadSummaries(
     .select(['admins.name as reviewerName', unreadCountIn('quotations.threadId', caller).as('unreadCount')])
     .where(which)
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    resubmitted: row.resubmitted === 1,
-    reviewer: row.reviewerId && row.reviewerName ? { id: row.reviewerId, name: row.reviewerName } : null,
-  }));
+  // In place, since spreading into a row with more fields costs as much as the query.
+  return rows.map((row) =>
+    Object.assign(row as Omit<typeof row, 'resubmitted'>, {
+      resubmitted: row.resubmitted === 1,
+      reviewer: row.reviewerId && row.reviewerName ? { id: row.reviewerId, name: row.reviewerName } : null,
+    }),
+  );
 }
 
 const sharedRow = quotationSummary.omit({ unreadCount: true });

@@ -1,8 +1,11 @@
 import { auditEvent, type AuditEvent } from '@rqa/domain/schemas/audit';
 import type { Page } from '@rqa/domain/schemas/common';
+import type { Insertable } from 'kysely';
 import type { Context } from '../core/context.ts';
 import { newId } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
+import { reusable } from '../db/reusable.ts';
+import type { Tables } from '../db/tables/index.ts';
 import { fetchPage, type PageRequest } from '../lists/paging.ts';
 
 export const AUDIT_COLUMNS = auditEvent.keyof().options;
@@ -13,29 +16,29 @@ export type AuditEntry = Pick<AuditEvent, 'action' | 'subjectType' | 'subjectId'
     unitId?: string | null;
   };
 
+const insertEvent = reusable((db, event: Insertable<Tables['auditEvents']>) =>
+  db.insertInto('auditEvents').values(event),
+);
+
+const findTimeline = reusable((db, { subjectId }: { subjectId: string }) =>
+  db.selectFrom('auditEvents').select(AUDIT_COLUMNS).where('subjectId', '=', subjectId).orderBy('serial'),
+);
+
 /** Changes to quotations and orders go through `reportChange`, which calls this. */
 export async function audit({ db, caller, now }: Writing, entry: AuditEntry): Promise<void> {
-  await db
-    .insertInto('auditEvents')
-    .values({
-      ...entry,
-      id: newId(),
-      actorId: caller.id,
-      actorName: caller.name,
-      actorRole: caller.kind,
-      at: now(),
-    })
-    .execute();
+  await insertEvent(db, {
+    id: newId(),
+    actorId: caller.id,
+    actorName: caller.name,
+    actorRole: caller.kind,
+    at: now(),
+    ...entry,
+  });
 }
 
 /** Oldest first. */
-export function timelineOf({ db }: Context, subjectId: string): Promise<AuditEvent[]> {
-  return db
-    .selectFrom('auditEvents')
-    .select(AUDIT_COLUMNS)
-    .where('subjectId', '=', subjectId)
-    .orderBy('serial')
-    .execute();
+export async function timelineOf({ db }: Context, subjectId: string): Promise<AuditEvent[]> {
+  return (await findTimeline(db, { subjectId })).rows;
 }
 
 export function listAuditEvents(

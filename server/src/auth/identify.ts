@@ -2,17 +2,21 @@ import type { AdminCaller, Caller, PartnerCaller } from '../core/caller.ts';
 import type { Context } from '../core/context.ts';
 import { accessDisabled, Refusal, signInRequired } from '../core/errors.ts';
 import { sha256 } from '../core/ids.ts';
+import { reusable } from '../db/reusable.ts';
 import { signInIdOf } from './access-tokens.ts';
 
 export const KEY_PREFIX = 'rqa_';
 
-async function adminOfSignIn({ db }: Context, signInId: string): Promise<AdminCaller> {
-  const admin = await db
+const findSignIn = reusable((db, { signInId }: { signInId: string }) =>
+  db
     .selectFrom('signIns')
     .innerJoin('admins', 'admins.id', 'signIns.adminId')
     .select(['admins.id', 'name', 'email', 'role', 'active'])
-    .where('signIns.id', '=', signInId)
-    .executeTakeFirst();
+    .where('signIns.id', '=', signInId),
+);
+
+async function adminOfSignIn({ db }: Context, signInId: string): Promise<AdminCaller> {
+  const [admin] = (await findSignIn(db, { signInId })).rows;
   if (!admin) throw signInRequired();
   const { active, ...profile } = admin;
   if (!active) throw accessDisabled();

@@ -8,7 +8,7 @@ import { write } from '../core/write.ts';
 import { holding } from '../db/expressions.ts';
 import type { ThreadRow } from '../db/tables/chat.ts';
 import { fetchPage, NEWEST_FIRST, type PageRequest } from '../lists/paging.ts';
-import { unreadCountIn } from './unread.ts';
+import { readerOf, unreadCountIn } from './unread.ts';
 
 const PARTY_NAME = sql<string>`coalesce(
   (select "name" from "stores" where "stores"."id" = "threads"."partyId"),
@@ -33,7 +33,7 @@ export async function readThread(call: Call, id: string): Promise<Thread> {
     .select([
       PARTY_NAME,
       sql<number>`coalesce("readMarks"."seq", 0)`.as('lastReadSeq'),
-      unreadCountIn('threads.id', caller).as('unreadCount'),
+      unreadCountIn('threads.id', readerOf(caller)).as('unreadCount'),
     ])
     .where('threads.id', '=', id)
     .executeTakeFirstOrThrow();
@@ -54,7 +54,7 @@ export function threadsAbout(
 ): Promise<Pick<Thread, 'id' | 'audience' | 'partyName' | 'unreadCount'>[]> {
   return db
     .selectFrom('threads')
-    .select(['id', 'audience', PARTY_NAME, unreadCountIn('threads.id', caller).as('unreadCount')])
+    .select(['id', 'audience', PARTY_NAME, unreadCountIn('threads.id', readerOf(caller)).as('unreadCount')])
     .where('subjectId', '=', subjectId)
     .orderBy('createdAt')
     .orderBy('id')

@@ -1,13 +1,14 @@
+import { reusable } from '../db/reusable.ts';
+import type { Tables } from '../db/tables/index.ts';
 import type { Context } from './context.ts';
 import { DAY } from './durations.ts';
 
 const KEPT_FOR = DAY;
 
-/** Throws if an answer is already kept under this key. */
-export async function keepAnswer({ db, now }: Context, retryKey: string, result: unknown): Promise<void> {
-  await db
+const insertAnswer = reusable((db, { expiredAt, ...kept }: Tables['keptAnswers'] & { expiredAt: number }) =>
+  db
     .insertInto('keptAnswers')
-    .values({ retryKey, answer: JSON.stringify(result ?? null), createdAt: now() })
+    .values(kept)
     .onConflict((conflict) =>
       conflict
         .column('retryKey')
@@ -15,10 +16,20 @@ export async function keepAnswer({ db, now }: Context, retryKey: string, result:
           answer: row.ref('excluded.answer'),
           createdAt: row.ref('excluded.createdAt'),
         }))
-        .where('keptAnswers.createdAt', '<=', now() - KEPT_FOR),
-    )
-    .returning('createdAt')
-    .executeTakeFirstOrThrow();
+        .where('keptAnswers.createdAt', '<=', expiredAt),
+    ),
+);
+
+/** Throws if an answer is already kept under this key. */
+export async function keepAnswer({ db, now }: Context, retryKey: string, result: unknown): Promise<void> {
+  const answer = JSON.stringify(result ?? null);
+  const { numAffectedRows } = await insertAnswer(db, {
+    retryKey,
+    answer,
+    createdAt: now(),
+    expiredAt: now() - KEPT_FOR,
+  });
+  if (numAffectedRows === 0n) throw new Error('An answer is already kept under this key');
 }
 
 export async function keptAnswer({ db, now }: Context, retryKey: string): Promise<string | undefined> {

@@ -1,5 +1,7 @@
 import type { Kysely, Selectable, Updateable } from 'kysely';
+import type { Db } from '../db/connection.ts';
 import { holding } from '../db/expressions.ts';
+import { reusable } from '../db/reusable.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { Context } from './context.ts';
 import { notFound, staleWrite } from './errors.ts';
@@ -22,9 +24,22 @@ interface Versioned {
   updatedAt: number;
 }
 
-/** Kysely cannot type a query whose table is a type parameter, so these use the columns that all share. */
-const versioned = ({ db }: Context): Kysely<Record<Editable, Versioned>> =>
-  db as unknown as Kysely<Record<Editable, Versioned>>;
+function queriesOn(table: Editable) {
+  // Kysely cannot type a query whose table is not known, so these use the columns that all share.
+  const versioned = (db: Db) => db as unknown as Kysely<Record<Editable, Versioned>>;
+  return {
+    hold: reusable((db, { id }: { id: string }) =>
+      versioned(db).selectFrom(table).selectAll().where('id', '=', id).$call(holding(db)),
+    ),
+    save: reusable((db, { id, loadedAt, ...changed }: Versioned & { loadedAt: number }) =>
+      versioned(db).updateTable(table).set(changed).where('id', '=', id).where('updatedAt', '=', loadedAt),
+    ),
+  };
+}
+
+const QUERIES = Object.fromEntries(
+  Object.keys(NOUNS).map((table) => [table, queriesOn(table as Editable)]),
+) as Record<Editable, ReturnType<typeof queriesOn>>;
 
 /**
  * Reads a record and holds it until the commit, so that checks made on it stay true.
@@ -36,12 +51,7 @@ export async function holdRecord<Table extends Editable>(
   id: string,
   expected: { updatedAt?: number; visible?: (row: RowOf<Table>) => boolean } = {},
 ): Promise<RowOf<Table>> {
-  const row = (await versioned(tx)
-    .selectFrom(table as Editable)
-    .selectAll()
-    .where('id', '=', id)
-    .$call(holding(tx.db))
-    .executeTakeFirst()) as (RowOf<Table> & Versioned) | undefined;
+  const [row] = (await QUERIES[table].hold(tx.db, { id })).rows as (RowOf<Table> & Versioned)[];
   if (!row || expected.visible?.(row) === false) throw notFound(NOUNS[table]);
   if (expected.updatedAt !== undefined && expected.updatedAt !== row.updatedAt) throw staleWrite();
   return row;
@@ -58,12 +68,7 @@ export async function saveRecord<Table extends Editable>(
     ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
     updatedAt: Math.max(tx.now(), held.updatedAt + 1),
   };
-  const { numUpdatedRows } = await versioned(tx)
-    .updateTable(table as Editable)
-    .set(changed)
-    .where('id', '=', held.id)
-    .where('updatedAt', '=', held.updatedAt)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) throw staleWrite();
+  const saved = await QUERIES[table].save(tx.db, { id: held.id, loadedAt: held.updatedAt, ...changed });
+  if (saved.numAffectedRows === 0n) throw staleWrite();
   return { ...held, ...changed };
 }

@@ -14,11 +14,19 @@ export function isOneOf(column: string, values: readonly string[]): RawBuilder<S
   return sql`${sql.ref(column)} in (${sql.join(values.map((value) => sql.lit(value)))})`;
 }
 
-/** `column in (...)` with one parameter, so that lists of every length share a prepared statement. */
-export function isAmong(db: Db, column: string, values: readonly (string | number)[]): RawBuilder<SqlBool> {
+/** `column in (...)` with one parameter, made by `asList`, so that lists of every length share a statement. */
+export function isInList(db: Db, column: string, list: unknown): RawBuilder<SqlBool> {
   return isPostgres(db)
-    ? sql`${sql.ref(column)} = any(${values})`
-    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
+    ? sql`${sql.ref(column)} = any(${list})`
+    : sql`${sql.ref(column)} in (select value from json_each(${list}))`;
+}
+
+export function asList(db: Db, values: readonly (string | number)[]): unknown {
+  return isPostgres(db) ? values : JSON.stringify(values);
+}
+
+export function isAmong(db: Db, column: string, values: readonly (string | number)[]): RawBuilder<SqlBool> {
+  return isInList(db, column, asList(db, values));
 }
 
 /**

@@ -59,6 +59,8 @@ export function sqliteDialect(path: string): Dialect {
   database.pragma('foreign_keys = ON');
   // Savepoints would otherwise spill their undo pages into temporary files.
   database.pragma('temp_store = MEMORY');
+  // Decisions keep changing the same index pages, and a longer log copies each back fewer times.
+  database.pragma('wal_autocheckpoint = 8000');
   cacheStatements(database);
 
   return Object.assign(new SqliteDialect({ database }), {

@@ -19,7 +19,7 @@ import { needleFor } from './search-text.ts';
 /** Sorting this many rows costs about as much as a walk for something just too common to shortlist. */
 export const SHORTLIST = 1000;
 /** Counting walks much further than a page does, so a longer shortlist pays. */
-const SHORTLIST_FOR_COUNTS = 5000;
+const SHORTLIST_FOR_COUNTS = 2000;
 
 /** Which rows of a table made by `createListedTable` are wanted. */
 export interface ListSelection extends ListFilters {

@@ -1,5 +1,4 @@
 import type { OrderDetail } from '@rqa/domain/schemas/orders';
-import { sql } from 'kysely';
 import { timelineOf } from '../audit/audit-log.ts';
 import { threadsAbout } from '../chat/threads.ts';
 import type { Caller } from '../core/caller.ts';
@@ -16,7 +15,7 @@ export function maySeeOrder(caller: Caller, order: Pick<OrderRow, 'storeId' | 'u
 
 /** Answers 404 for another store's or unit's order. */
 export async function readOrderRow(call: Call, id: string): Promise<LoadedOrder> {
-  const [order] = await loadOrders(call, sql`"orders"."id" = ${id}`);
+  const [order] = await loadOrders(call, { id });
   if (!order || !maySeeOrder(call.caller, order)) throw notFound('order');
   return order;
 }

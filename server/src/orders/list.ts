@@ -3,8 +3,7 @@ import { BEFORE_READY_STAGES, ORDER_STAGES, type OrderSort } from '@rqa/domain/o
 import type { Page } from '@rqa/domain/schemas/common';
 import type { OrderListQuery, OrderSummary } from '@rqa/domain/schemas/orders';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Call, Context } from '../core/context.ts';
-import { isAmong } from '../db/expressions.ts';
+import type { Call } from '../core/context.ts';
 import { listRecords, sortedBy } from '../lists/record-list.ts';
 import { loadOrders } from './summaries.ts';
 
@@ -15,8 +14,8 @@ const ORDERINGS = {
 } satisfies Record<OrderSort, unknown>;
 
 /** With a status before ready, this makes an order overdue. */
-export function pastProductionDue({ timeZone, now }: Context): Expression<SqlBool> {
-  return sql`"productionDue" < ${dateIn(timeZone, now())}`;
+export function pastProductionDue(today: string): Expression<SqlBool> {
+  return sql`"productionDue" < ${today}`;
 }
 
 /** A store or unit gets only its own, whatever it asks for. */
@@ -26,7 +25,7 @@ export function listOrders(call: Call, query: OrderListQuery): Promise<Page<Orde
   const selection = query.overdue
     ? {
         statuses: asked.filter((status) => BEFORE_READY_STAGES.includes(status)),
-        condition: pastProductionDue(call),
+        condition: pastProductionDue(dateIn(call.timeZone, call.now())),
       }
     : { statuses: asked };
   const owner = caller.kind === 'admin' ? {} : { [`${caller.kind}Id`]: caller.partyId };
@@ -35,6 +34,6 @@ export function listOrders(call: Call, query: OrderListQuery): Promise<Page<Orde
     { ...query, ...selection, ...owner, table: 'orders' },
     ORDERINGS[query.sort],
     query,
-    (serials) => loadOrders(call, isAmong(call.db, 'serial', serials)),
+    (serials) => loadOrders(call, { serials }),
   );
 }

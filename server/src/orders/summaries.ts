@@ -1,9 +1,11 @@
 import { LIMITS } from '@rqa/domain/limits';
 import type { OrderSummary } from '@rqa/domain/schemas/orders';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { unreadCountIn } from '../chat/unread.ts';
 import type { Call } from '../core/context.ts';
+import { reusable } from '../db/reusable.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
+import { isWanted, loaderArgs, type LoaderArgs, type WantedRows } from '../lists/wanted-rows.ts';
 
 /** A list row, with the stored values that the detail and the paging need besides. */
 export type LoadedOrder = OrderSummary & Pick<OrderRow, 'serial' | 'cancelReason'>;
@@ -32,18 +34,22 @@ const OWN_COLUMNS = [
   'cancelReason',
 ] as const;
 
-export async function loadOrders({ db, caller }: Call, which: Expression<SqlBool>): Promise<LoadedOrder[]> {
+const findOrders = reusable((db, args: LoaderArgs) => {
   const unreadInAllThreads = sql<number>`(
-    select cast(coalesce(sum(${unreadCountIn('threads.id', caller)}), 0) as bigint)
+    select cast(coalesce(sum(${unreadCountIn('threads.id', args.readerId)}), 0) as bigint)
     from "threads" where "threads"."subjectId" = "orders"."id")`;
-  const rows = await db
+  return db
     .selectFrom('orders')
     .innerJoin('stores', 'stores.id', 'orders.storeId')
     .leftJoin('units', 'units.id', 'orders.unitId')
     .select(OWN_COLUMNS)
     .select(['stores.name as storeName', 'stores.code as storeCode', 'units.name as unitName'])
     .select(unreadInAllThreads.as('unreadCount'))
-    .where(which)
-    .execute();
-  return rows.map((row) => ({ ...row, unreadCount: Math.min(row.unreadCount, LIMITS.countCap) }));
+    .where(isWanted(db, 'orders', args));
+});
+
+export async function loadOrders(call: Call, wanted: WantedRows): Promise<LoadedOrder[]> {
+  const { rows } = await findOrders(call.db, loaderArgs(call, wanted));
+  for (const row of rows) row.unreadCount = Math.min(row.unreadCount, LIMITS.countCap);
+  return rows;
 }

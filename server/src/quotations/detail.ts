@@ -1,5 +1,4 @@
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
-import { sql } from 'kysely';
 import { timelineOf } from '../audit/audit-log.ts';
 import type { Caller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
@@ -15,7 +14,7 @@ export function maySeeQuotation(caller: Caller, quotation: { storeId: string }):
 
 /** Answers 404 for another store's quotation. */
 export async function readSummary(call: Call, id: string): Promise<LoadedSummary> {
-  const [summary] = await loadSummaries(call, sql`"quotations"."id" = ${id}`);
+  const [summary] = await loadSummaries(call, { id });
   if (!summary || !maySeeQuotation(call.caller, summary)) throw notFound('quotation');
   return summary;
 }

@@ -8,7 +8,6 @@ import type {
   StatusCounts,
 } from '@rqa/domain/schemas/quotations';
 import type { Call, Context } from '../core/context.ts';
-import { isAmong } from '../db/expressions.ts';
 import { countRecords, listRecords, sortedBy, type ListOrdering } from '../lists/record-list.ts';
 import { needleFor } from '../lists/search-text.ts';
 import { loadSummaries } from './summaries.ts';
@@ -29,7 +28,7 @@ export function listQuotations(call: Call, query: QuotationListQuery): Promise<P
     { ...query, table: 'quotations', statuses, storeId },
     ORDERINGS[query.sort],
     query,
-    (serials) => loadSummaries(call, isAmong(call.db, 'serial', serials)),
+    (serials) => loadSummaries(call, { serials }),
   );
 }
 

@@ -6,23 +6,27 @@ import type { Context } from '../core/context.ts';
 import { invalidFields } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
+import { reusable } from '../db/reusable.ts';
 import type { QuotationRow } from '../db/tables/quotations.ts';
 
-/** Oldest first, with their lines. */
-export async function revisionsOf(
-  { db }: Context,
-  quotationId: string,
-  { from, to }: { from: number; to: number },
-): Promise<QuoteRevision[]> {
-  const stored = await db
+interface Span {
+  quotationId: string;
+  from: number;
+  to: number;
+}
+
+const findRevisions = reusable((db, { quotationId, from, to }: Span) =>
+  db
     .selectFrom('revisions')
     .selectAll()
     .where('quotationId', '=', quotationId)
     .where('number', '>=', from)
     .where('number', '<=', to)
-    .orderBy('number')
-    .execute();
-  const lines = await db
+    .orderBy('number'),
+);
+
+const findLines = reusable((db, { quotationId, from, to }: Span) =>
+  db
     .selectFrom('lineItems')
     .select(['revision', 'key', 'description', 'quantity', 'unitPrice'])
     .select(['metal', 'stoneType', 'caratWeight', 'lineTotal'])
@@ -30,8 +34,17 @@ export async function revisionsOf(
     .where('revision', '>=', from)
     .where('revision', '<=', to)
     .orderBy('revision')
-    .orderBy('position')
-    .execute();
+    .orderBy('position'),
+);
+
+/** Oldest first, with their lines. */
+export async function revisionsOf(
+  { db }: Context,
+  quotationId: string,
+  { from, to }: Omit<Span, 'quotationId'>,
+): Promise<QuoteRevision[]> {
+  const { rows: stored } = await findRevisions(db, { quotationId, from, to });
+  const { rows: lines } = await findLines(db, { quotationId, from, to });
 
   const revisions = stored.map((revision) => Object.assign(revision, { lines: [] as QuoteLine[] }));
   for (const line of lines) revisions[line.revision - from]?.lines.push(line);

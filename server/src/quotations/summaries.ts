@@ -1,8 +1,9 @@
 import { quotationSummary, type QuotationSummary } from '@rqa/domain/schemas/quotations';
-import type { Expression, SqlBool } from 'kysely';
 import { unreadCountIn } from '../chat/unread.ts';
 import type { Call } from '../core/context.ts';
+import { reusable } from '../db/reusable.ts';
 import type { QuotationRow } from '../db/tables/quotations.ts';
+import { isWanted, loaderArgs, type LoaderArgs, type WantedRows } from '../lists/wanted-rows.ts';
 
 /** A list row, with the few stored values that the detail and the paging need besides. */
 export type LoadedSummary = QuotationSummary &
@@ -30,19 +31,22 @@ const OWN_COLUMNS = [
   'orderId',
 ] as const;
 
-export async function loadSummaries(
-  { db, caller }: Call,
-  which: Expression<SqlBool>,
-): Promise<LoadedSummary[]> {
-  const rows = await db
+const findSummaries = reusable((db, args: LoaderArgs) =>
+  db
     .selectFrom('quotations')
     .innerJoin('stores', 'stores.id', 'quotations.storeId')
     .leftJoin('admins', 'admins.id', 'quotations.reviewerId')
     .select(OWN_COLUMNS)
     .select(['stores.name as storeName', 'stores.code as storeCode', 'requiredDocuments'])
-    .select(['admins.name as reviewerName', unreadCountIn('quotations.threadId', caller).as('unreadCount')])
-    .where(which)
-    .execute();
+    .select([
+      'admins.name as reviewerName',
+      unreadCountIn('quotations.threadId', args.readerId).as('unreadCount'),
+    ])
+    .where(isWanted(db, 'quotations', args)),
+);
+
+export async function loadSummaries(call: Call, wanted: WantedRows): Promise<LoadedSummary[]> {
+  const { rows } = await findSummaries(call.db, loaderArgs(call, wanted));
   // In place, since spreading into a row with more fields costs as much as the query.
   return rows.map((row) =>
     Object.assign(row as Omit<typeof row, 'resubmitted'>, {

@@ -1,4 +1,6 @@
 import { showDate } from '@rqa/domain/calendar';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
 import { calendarDayOf } from './pickerDate';
 
 const MINUTE = 60_000;
@@ -7,7 +9,7 @@ const DAY = 24 * HOUR;
 
 /** "14:05", in the device's time zone like everything here. */
 export function timeText(at: number): string {
-  return new Date(at).toTimeString().slice(0, 5);
+  return lightFormat(at, 'HH:mm');
 }
 
 /** "31 Mar 2027". */
@@ -22,11 +24,8 @@ export function dayAndTimeText(at: number): string {
 
 /** "Today", "Yesterday" or the day, for dividers. */
 export function dayHeading(at: number, now = Date.now()): string {
-  const day = calendarDayOf(new Date(at));
-  const cursor = new Date(now);
-  if (day === calendarDayOf(cursor)) return 'Today';
-  cursor.setDate(cursor.getDate() - 1);
-  return day === calendarDayOf(cursor) ? 'Yesterday' : dayText(at);
+  const daysAgo = differenceInCalendarDays(now, at);
+  return ['Today', 'Yesterday'][daysAgo] ?? dayText(at);
 }
 
 /** "5 min", "3 h" or "12 d". A moment ahead of a slow clock counts as under a minute. */

@@ -69,7 +69,7 @@ export function SignInForm(): ReactElement {
         <AppText variant="hero" heading={1}>
           Sign in
         </AppText>
-        <AppText tone="muted">Enter your company address, and we will send you a six-digit code.</AppText>
+        <AppText tone="muted">We will send a six-digit code to your e-mail.</AppText>
       </View>
       {problem ? <Notice kind="danger" title={problem} message={ADVICE[problem]} /> : null}
       {lastEnding === 'expired' && (

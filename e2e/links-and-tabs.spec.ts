@@ -3,8 +3,7 @@ import type { Page } from '@playwright/test';
 import { expectStored } from './support/browser.ts';
 import { expect, test } from './support/fixtures.ts';
 import { expectQuotations } from './support/lists.ts';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from './support/review.ts';
 
 async function openRejection(page: Page, id: string) {
   await page.goto(`/app/quotations/${id}`);

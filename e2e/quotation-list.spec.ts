@@ -7,9 +7,9 @@ import { expectAccessible, openLive } from './support/browser.ts';
 import { daysFromToday, type Company } from './support/company.ts';
 import { expect, test } from './support/fixtures.ts';
 import { expectQuotations, quotationRow, quotationRows } from './support/lists.ts';
+import { button } from './support/review.ts';
 
 const LIST = '/app/quotations';
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const searchBox = (page: Page) => page.getByRole('searchbox', { name: 'Search quotations' });
 const isListCall = (url: URL) => url.pathname === '/quotations';
 

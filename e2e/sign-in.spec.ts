@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { expectAccessible, expectStored, openLive } from './support/browser.ts';
 import { expect, test } from './support/fixtures.ts';
 import { OWNER_EMAIL } from './support/server.ts';
+import { button } from './support/review.ts';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const codeField = (page: Page) => page.getByLabel('Code', { exact: true });
 const storedText = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 

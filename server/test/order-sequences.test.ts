@@ -73,7 +73,9 @@ test('no sequence of actions skips a stage, reopens an order, or changes a statu
       }
     },
   );
-  await fc.assert(property, { seed: 5, numRuns: 24 });
+  // Few random runs start unassigned and then assign.
+  const firstAssignment = ['confirmed', [{ move: 'assign', stage: 'qc' }]];
+  await fc.assert(property, { seed: 5, numRuns: 25, examples: [firstAssignment] });
 
   expect(reached).toEqual(new Set([...PATH.slice(1), 'cancelled']));
   for (const unit of units) {

@@ -31,8 +31,10 @@ export const OrderRow = memo(function OrderRow({
       status={{ label: ORDER_STAGE_LABELS[status], hue: ORDER_STAGE_HUES[status] }}
       customer={order.customerLabel}
       store={order.storeName}
-      date={missedDate ? `Production was due ${showDate(missedDate)}` : `Promised ${showDate(order.promisedDate)}`}
- late={missedDate !== null}
+      date={
+        missedDate ? `Production was due ${showDate(missedDate)}` : `Promised ${showDate(order.promisedDate)}`
+      }
+      late={missedDate !== null}
       amount={showMoney(order.total, order.currency)}
       onPress={() => navigation.navigate('Order', { id })}
     >

@@ -6,6 +6,7 @@ import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { write } from '../core/write.ts';
 import { holding } from '../db/expressions.ts';
+import { reusable } from '../db/reusable.ts';
 import type { ThreadRow } from '../db/tables/chat.ts';
 import { fetchPage, NEWEST_FIRST, type PageRequest } from '../lists/paging.ts';
 import { readerOf, unreadCountIn } from './unread.ts';
@@ -47,18 +48,21 @@ export function listOwnThreads(
   return fetchPage(own, NEWEST_FIRST, page);
 }
 
+const findThreads = reusable((db, { subjectId, readerId }: { subjectId: string; readerId?: string }) =>
+  db
+    .selectFrom('threads')
+    .select(['id', 'audience', PARTY_NAME, unreadCountIn('threads.id', readerId).as('unreadCount')])
+    .where('subjectId', '=', subjectId)
+    .orderBy('createdAt')
+    .orderBy('id'),
+);
+
 /** The threads about one record, oldest first. It checks no access. */
-export function threadsAbout(
+export async function threadsAbout(
   { db, caller }: Call,
   subjectId: string,
 ): Promise<Pick<Thread, 'id' | 'audience' | 'partyName' | 'unreadCount'>[]> {
-  return db
-    .selectFrom('threads')
-    .select(['id', 'audience', PARTY_NAME, unreadCountIn('threads.id', readerOf(caller)).as('unreadCount')])
-    .where('subjectId', '=', subjectId)
-    .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
+  return (await findThreads(db, { subjectId, readerId: readerOf(caller) })).rows;
 }
 
 /** A mark only moves forward, and never past the last message, so marks may arrive late or in any order. */

@@ -46,9 +46,18 @@ function ownerOf({ storeId, unitId }: ListSelection): string | null {
   return unitId ? 'unitId' : null;
 }
 
+const MOST_DAYS_REMEMBERED = 2000;
+/** Working one out from the time zone's rules costs as much as finding the page. */
+const dayStarts = new Map<string, number>();
+
 function startOfDay(date: string, timeZone: string): number {
+  const known = dayStarts.get(date + timeZone);
+  if (known !== undefined) return known;
   const [year, month, day] = date.split('-').map(Number) as [number, number, number];
-  return new TZDate(year, month - 1, day, timeZone).getTime();
+  const start = new TZDate(year, month - 1, day, timeZone).getTime();
+  if (dayStarts.size >= MOST_DAYS_REMEMBERED) dayStarts.clear();
+  dayStarts.set(date + timeZone, start);
+  return start;
 }
 
 /** The tests that the index by creation time answers, other than status and type. */

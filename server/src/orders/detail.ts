@@ -4,6 +4,7 @@ import { threadsAbout } from '../chat/threads.ts';
 import type { Caller } from '../core/caller.ts';
 import type { Call, Context } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
+import { reusable } from '../db/reusable.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
 import { currentRevisionOf } from '../quotations/revisions.ts';
 import { loadOrders, type LoadedOrder } from './summaries.ts';
@@ -20,16 +21,23 @@ export async function readOrderRow(call: Call, id: string): Promise<LoadedOrder>
   return order;
 }
 
+const findQuotation = reusable((db, { id }: { id: string }) =>
+  db.selectFrom('quotations').select(['id', 'ref', 'currentRevision']).where('id', '=', id),
+);
+const findInstructions = reusable((db, { id }: { id: string }) =>
+  db.selectFrom('instructions').selectAll().where('orderId', '=', id).orderBy('createdAt').orderBy('id'),
+);
+const findUpdates = reusable((db, { id }: { id: string }) =>
+  db.selectFrom('productionUpdates').selectAll().where('orderId', '=', id).orderBy('createdAt').orderBy('id'),
+);
+
 /** What is to be made: the quotation's approved revision, which never changes. */
 async function goodsOf(
   context: Context,
   quotationId: string,
 ): Promise<Pick<OrderDetail, 'quotationRef' | 'requirements' | 'lines'>> {
-  const quotation = await context.db
-    .selectFrom('quotations')
-    .select(['id', 'ref', 'currentRevision'])
-    .where('id', '=', quotationId)
-    .executeTakeFirstOrThrow();
+  const [quotation] = (await findQuotation(context.db, { id: quotationId })).rows;
+  if (!quotation) throw new Error('An order is stored without its quotation');
   const { requirements, lines } = await currentRevisionOf(context, quotation);
   return { quotationRef: quotation.ref, requirements, lines };
 }
@@ -40,20 +48,8 @@ export async function orderDetailOf(call: Call, order: LoadedOrder): Promise<Ord
   return {
     ...order,
     ...(await goodsOf(call, order.quotationId)),
-    instructions: await db
-      .selectFrom('instructions')
-      .selectAll()
-      .where('orderId', '=', id)
-      .orderBy('createdAt')
-      .orderBy('id')
-      .execute(),
-    updates: await db
-      .selectFrom('productionUpdates')
-      .selectAll()
-      .where('orderId', '=', id)
-      .orderBy('createdAt')
-      .orderBy('id')
-      .execute(),
+    instructions: (await findInstructions(db, { id })).rows,
+    updates: (await findUpdates(db, { id })).rows,
     timeline: await timelineOf(call, id),
     threads: await threadsAbout(call, id),
   };

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { reportReachable } from '@/services/connectivity';
 import { isSocketConnected } from '@/services/socket';
 import { appStore } from '@/store/appStore';
 import { changesWritten } from '@/store/persistence';
@@ -130,4 +131,28 @@ test('a slow upload does not hold up another thread', async () => {
   await waitFor(() => expect(server.bodies()).toEqual(['Quick']));
   finishUpload({ url: '/files/f1' });
   await emptied();
+});
+
+test('an upload that keeps being cut is set aside, and the message behind it goes out', async () => {
+  httpStandIn.on('POST /files', () => {
+    setTimeout(() => reportReachable(true), 5);
+    return NO_REPLY;
+  });
+  queueMessage('t1', 'Large', file);
+  queueMessage('t1', 'Behind it', null);
+  await waitFor(() => expect(server.bodies()).toEqual(['Behind it']), { timeout: 10_000 });
+  expect(outbox()).toMatchObject([{ body: 'Large', refusal: 'The upload keeps breaking off.' }]);
+  expect(httpStandIn.sent('POST /files')).toHaveLength(5);
+});
+
+test('a database outage or a full disk is waited out, and the order holds', async () => {
+  refuseSocket();
+  const troubles = [
+    ...Array(6).fill(refusal(503, 'unavailable')),
+    ...Array(6).fill(refusal(507, 'disk_full')),
+  ];
+  httpStandIn.on(POST, ({ body }) => troubles.shift() ?? server.accept(body));
+  for (const body of ['first', 'second']) queueMessage('t1', body, null);
+  await emptied();
+  expect(server.bodies()).toEqual(['first', 'second']);
 });

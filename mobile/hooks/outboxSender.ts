@@ -14,10 +14,13 @@ import { uploadEnded, uploadMoved } from '@/store/uploads';
 
 import { showMessage } from './messageCache';
 
-/** After this many server errors in a row a message is set aside, so that it cannot hold up the rest. */
-const SERVER_ERRORS_BORNE = 5;
+/** After this many server errors or cut uploads a message is set aside, so that it cannot hold up the rest. */
+const SETBACKS_BORNE = 5;
 const LOST_SIGN_IN = 401;
 const TOO_FAST = 429;
+
+const pause = (milliseconds: number): Promise<void> =>
+  new Promise((resume) => setTimeout(resume, milliseconds));
 
 export const messageRefused = createSignal<QueuedMessage>();
 
@@ -57,9 +60,12 @@ async function deliver(queued: QueuedMessage, session: AbortSignal): Promise<voi
   settle(answer && !('error' in answer) ? answer : await postMessage(outgoing));
 }
 
-function mayPass({ kind, status, code }: ApiFailure, serverErrors: number): boolean {
-  if (kind === 'fault') return status !== null && serverErrors < SERVER_ERRORS_BORNE;
-  return kind === 'offline' || status === LOST_SIGN_IN || status === TOO_FAST || code === 'disabled';
+/** `wait`: no fault of this message's. `setback`: it may be. `refused`: it is. */
+function judge({ kind, status, code }: ApiFailure, uploading: boolean): 'wait' | 'setback' | 'refused' {
+  if (kind === 'offline' || code === 'disk_full') return uploading ? 'setback' : 'wait';
+  if (status === LOST_SIGN_IN || status === TOO_FAST || code === 'disabled' || code === 'unavailable')
+    return 'wait';
+  return kind === 'fault' && status !== null ? 'setback' : 'refused';
 }
 
 function nextToSend(threadId: string): QueuedMessage | undefined {
@@ -68,20 +74,29 @@ function nextToSend(threadId: string): QueuedMessage | undefined {
 }
 
 /** Sends one thread's messages in order, until none is left or the server is out of reach. */
-async function drain(threadId: string, session: AbortSignal): Promise<void> {
+async function drain(threadId: string, session: AbortSignal, setbacks: Map<string, number>): Promise<void> {
   let attempts = 0;
-  let serverErrors = 0;
   for (let queued; !session.aborted && (queued = nextToSend(threadId));) {
+    const { clientId, file } = queued;
     const failure = await deliver(queued, session).then(() => null, toFailure);
-    if (failure?.kind === 'fault') serverErrors += 1;
-    if (failure && mayPass(failure, serverErrors)) {
-      if (nextToSend(threadId)) await new Promise((resume) => setTimeout(resume, backoffMs(attempts++)));
+    const uploading = Boolean(file) && !appStore.getState().outbox[clientId]?.attachmentUrl;
+    const verdict = failure && judge(failure, uploading);
+    const borne = (setbacks.get(clientId) ?? 0) + 1;
+    if (verdict === 'setback' && borne < SETBACKS_BORNE) {
+      setbacks.set(clientId, borne);
+      await pause(backoffMs(borne - 1));
       continue;
     }
-    attempts = serverErrors = 0;
+    if (verdict === 'wait') {
+      if (nextToSend(threadId)) await pause(backoffMs(attempts++));
+      continue;
+    }
+    attempts = 0;
+    setbacks.delete(clientId);
     if (!failure || session.aborted) continue;
-    const refusal = Object.values(failure.fields)[0] ?? failure.message;
-    appStore.dispatch(queuedMessageChanged({ clientId: queued.clientId, refusal }));
+    const cause = Object.values(failure.fields)[0] ?? failure.message;
+    const refusal = failure.kind === 'offline' ? 'The upload keeps breaking off.' : cause;
+    appStore.dispatch(queuedMessageChanged({ clientId, refusal }));
     messageRefused.send({ ...queued, refusal });
   }
 }
@@ -90,15 +105,19 @@ async function drain(threadId: string, session: AbortSignal): Promise<void> {
 export function keepSending(): Unsubscribe {
   const session = new AbortController();
   const draining = new Set<string>();
+  // By clientId. They outlast an outage, since a cut upload looks like one.
+  const setbacks = new Map<string, number>();
 
   const sendWaiting = (): void => {
     for (const { threadId } of Object.values(appStore.getState().outbox)) {
       if (session.signal.aborted || draining.has(threadId) || !nextToSend(threadId)) continue;
       draining.add(threadId);
-      void oneTabAtATime(`outbox/${threadId}`, () => drain(threadId, session.signal)).finally(() => {
-        draining.delete(threadId);
-        sendWaiting();
-      });
+      void oneTabAtATime(`outbox/${threadId}`, () => drain(threadId, session.signal, setbacks)).finally(
+        () => {
+          draining.delete(threadId);
+          sendWaiting();
+        },
+      );
     }
   };
 

@@ -42,7 +42,7 @@ export function Refusal({ clientId, body, cause }: RefusalProps): ReactElement {
       <ConfirmSheet
         visible={asking}
         title="Discard this unsent message?"
-        message="It was never stored, so it cannot be brought back."
+        message="It will not be sent again, and cannot be brought back."
         cancelLabel="Keep it"
         confirmLabel="Discard"
         variant="reject"

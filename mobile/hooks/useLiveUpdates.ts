@@ -1,3 +1,4 @@
+import type { Thread } from '@rqa/domain/schemas/chat';
 import type { RecordChange, ThreadActivity } from '@rqa/domain/schemas/events';
 import { useEffect } from 'react';
 
@@ -7,7 +8,7 @@ import type { Unsubscribe } from '@/services/signal';
 import { onServerEvent, onSocketConnect } from '@/services/socket';
 
 import { cacheKeys, keysOfSubject } from './cacheKeys';
-import { editUnreadCount, refreshQueries, showRowChange, type RecordRow } from './recordCache';
+import { editQuery, editUnreadCount, refreshQueries, showRowChange, type RecordRow } from './recordCache';
 import { useSignedInAdmin } from './useSession';
 
 /** A burst of changes costs one refetch of the counts. */
@@ -28,6 +29,14 @@ function countUnread({ subjectType, subjectId }: ThreadActivity): void {
   if (subjectType === 'order') refreshQueries(cacheKeys.orders.detail(subjectId));
 }
 
+/** So that a copy of the whole thread, made offline, knows that the device lacks its end. */
+function noteThreadLength({ threadId, seq }: ThreadActivity): void {
+  editQuery<Thread>(cacheKeys.threads.detail(threadId), (thread) => ({
+    ...thread,
+    lastSeq: Math.max(thread.lastSeq, seq),
+  }));
+}
+
 function followServer(adminId: string): Unsubscribe {
   let tallyTimer: ReturnType<typeof setTimeout> | undefined;
   const onChange = (change: RecordChange, isStatusChange: boolean): void => {
@@ -43,6 +52,7 @@ function followServer(adminId: string): Unsubscribe {
     onServerEvent('status:changed', (change) => onChange(change, true)),
     onServerEvent('record:changed', (change) => onChange(change, false)),
     onServerEvent('thread:activity', (activity) => {
+      noteThreadLength(activity);
       if (activity.authorId !== adminId) countUnread(activity);
     }),
     onSocketConnect(() => refreshQueries([])),

@@ -1,5 +1,6 @@
 import type { InboxEntry } from '@rqa/domain/schemas/overview';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { Unsubscribe } from './signal';
 
@@ -12,10 +13,17 @@ export type AlertPermission = 'granted' | 'unasked' | 'denied' | 'unsupported';
 export const MAY_ASK_UNPROMPTED: boolean = true;
 
 const CHANNEL_ID = 'office';
+const ANDROID_13 = 33;
 
-function toPermission({ granted, status }: Notifications.NotificationPermissionsStatus): AlertPermission {
+function toPermission({
+  granted,
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): AlertPermission {
   if (granted) return 'granted';
-  return status === 'undetermined' ? 'unasked' : 'denied';
+  // From version 13, Android reports a permission that was never asked for as denied.
+  const androidMayAsk = Platform.OS === 'android' && Platform.Version >= ANDROID_13 && canAskAgain;
+  return status === 'undetermined' || androidMayAsk ? 'unasked' : 'denied';
 }
 
 export async function readAlertPermission(): Promise<AlertPermission> {

@@ -1,6 +1,7 @@
 import type { InboxEntry } from '@rqa/domain/schemas/overview';
 import { act, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { signInAs } from '@/test/session';
 import { socketStandIn } from '@/test/socketStandIn';
@@ -77,4 +78,17 @@ test('once its last handler has gone, it raises no alert', async () => {
   await arrive(inboxEntryOf());
   expect(received).toEqual([]);
   expect(device.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('only Android 13 and later is asked after a "denied" that can be asked again', async () => {
+  device.getPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: false,
+    canAskAgain: true,
+  } as any);
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(32);
+  expect(await createLocalPushGateway().register()).toBe('denied');
+  version.mockReturnValue(33);
+  expect(await createLocalPushGateway().register()).toBe(Platform.OS === 'android' ? 'granted' : 'denied');
+  version.mockRestore();
 });

@@ -106,3 +106,29 @@ test("an update within a stage alerts the admins and spoils no admin's edit", as
     { stage: 'in_production', percent: 60, note: 'Stones set', authorName: 'Workshop', authorRole: 'unit' },
   ]);
 });
+
+test("neither the store nor a later unit learns of the office's and an earlier unit's doings", async () => {
+  const { server, admin, store, unit } = company;
+  const earlier = await server.addUnit(admin);
+  const started = await orderAt('in_production', { ...company, unit: earlier });
+  await report(earlier, started, 'in_production', 40, 'Our polisher is ill');
+  const listeners = [await store.connect(), await unit.connect()];
+  const moved = await act(admin, started, 'assign', {
+    unitId: unit.id,
+    productionDue: '2999-01-01',
+    acceptLate: true,
+    instruction: 'Hurry',
+  });
+  await report(unit, moved, 'qc', 90, 'Taken over');
+
+  expect(
+    (await unit.get(`/partner/orders/${moved.id}`)).updates.map(({ note }) => note).filter(Boolean),
+  ).toEqual(['Taken over']);
+  for (const { received } of listeners) await expect.poll(() => received('status:changed')).toHaveLength(1);
+  const [toStore, toUnit] = listeners.map(({ received }) =>
+    received('record:changed').map(({ action }) => action),
+  );
+  expect(toStore).toEqual([]);
+  expect(toUnit).toContain('order.change_unit');
+  expect(toUnit).not.toContain('order.accept_late');
+});

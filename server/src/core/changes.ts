@@ -21,6 +21,13 @@ export type Change = (ChangeTo<'quotation', QuotationSummary> | ChangeTo<'order'
   audited?: { from: string | null; to: string | null };
 };
 
+const HIDDEN_FROM_UNITS = new Set<AuditAction>(['order.accept_late']);
+const HIDDEN_FROM_STORES = new Set<AuditAction>([
+  ...HIDDEN_FROM_UNITS,
+  'order.change_unit',
+  'order.instruct',
+]);
+
 /** Audits a change to a quotation or order, and after the commit tells the admins, its store and its unit. */
 export async function reportChange(tx: Writing, change: Change): Promise<void> {
   const { subjectType, row, action, from } = change;
@@ -40,9 +47,13 @@ export async function reportChange(tx: Writing, change: Change): Promise<void> {
   const { id: subjectId, ref, status: to, updatedAt } = row;
   const news = { subjectType, subjectId, ref, action, from, to, updatedAt } as RecordChange;
   const event = from === to ? 'record:changed' : 'status:changed';
-  const partners = [row.storeId, ...(unitId ? [unitId] : [])].map(ROOMS.party);
+  const partners = [
+    !HIDDEN_FROM_STORES.has(action) && row.storeId,
+    !HIDDEN_FROM_UNITS.has(action) && unitId,
+  ].flatMap((id) => (id ? ROOMS.party(id) : []));
   tx.afterCommit(() => {
     tx.hub.to(ROOMS.admins).emit(event, { ...news, row } as RecordChange);
-    tx.hub.to(partners).emit(event, news);
+    // To no room at all would mean to everyone.
+    if (partners.length > 0) tx.hub.to(partners).emit(event, news);
   });
 }

@@ -42,6 +42,20 @@ async function goodsOf(
   return { quotationRef: quotation.ref, requirements, lines };
 }
 
+/** A unit that takes an order over does not read the notes of the one before. */
+async function updatesFor({ db, caller }: Call, id: string): Promise<OrderDetail['updates']> {
+  const { rows } = await findUpdates(db, { id });
+  if (caller.kind !== 'unit') return rows;
+  const ownKeys = await db
+    .selectFrom('partnerKeys')
+    .select('id')
+    .where('partyId', '=', caller.partyId)
+    .execute();
+  return rows.filter(
+    ({ authorRole, authorId }) => authorRole !== 'unit' || ownKeys.some((key) => key.id === authorId),
+  );
+}
+
 export async function orderDetailOf(call: Call, order: LoadedOrder): Promise<OrderDetail> {
   const { db } = call;
   const { id } = order;
@@ -49,7 +63,7 @@ export async function orderDetailOf(call: Call, order: LoadedOrder): Promise<Ord
     ...order,
     ...(await goodsOf(call, order.quotationId)),
     instructions: (await findInstructions(db, { id })).rows,
-    updates: (await findUpdates(db, { id })).rows,
+    updates: await updatesFor(call, id),
     timeline: await timelineOf(call, id),
     threads: await threadsAbout(call, id),
   };

@@ -41,6 +41,7 @@ test('offline, a stored and a queued message both copy', async ({ app, company }
   const chat = await newChat(company);
   await chat.say('Is 18K fine?');
   await openLive(app, chat.path);
+  await expect(bubble(app, 'Is 18K fine?')).toBeVisible();
   await goOffline(app);
   await send(app, ' Yes,  18K ');
 

@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Request } from '@playwright/test';
 import type { TokenPair } from '@rqa/domain/schemas/auth';
 
 /** Puts a sign-in into the browser once, so that a later sign-out or refresh is not undone by a reload. */
@@ -60,9 +60,15 @@ export async function openLive(page: Page, path: string): Promise<void> {
       socket.on('framereceived', ({ payload }) => String(payload).startsWith('40') && resolve()),
     );
   });
+  const inFlight = new Set<Request>();
+  page.on('request', (request) => inFlight.add(request));
+  page.on('requestfinished', (request) => inFlight.delete(request));
+  page.on('requestfailed', (request) => inFlight.delete(request));
+  const lateScreens = page.waitForResponse(/lateScreens/);
   await page.goto(path);
-  await connected;
-  await page.waitForLoadState('networkidle');
+  await Promise.all([connected, lateScreens]);
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+  await expect.poll(() => inFlight.size).toBe(0);
 }
 
 export async function expectAccessible(page: Page): Promise<void> {

@@ -1,10 +1,13 @@
 import { QUOTE_SORTS, QUOTE_STATUSES } from '@rqa/domain/quotation-flow';
+import { orderSummary } from '@rqa/domain/schemas/orders';
+import { quotationSummary } from '@rqa/domain/schemas/quotations';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '../src/core/durations.ts';
 import { newId } from '../src/core/ids.ts';
-import { SHORTLIST } from '../src/lists/record-list.ts';
+import { SHORTLIST } from '../src/lists/shortlists.ts';
 import { listedSearchText } from '../src/lists/search-text.ts';
+import { orderAt, withWorkshop } from './support/orders.ts';
 import { approved, submitted, underReview } from './support/quotations.ts';
 import { withCompany } from './support/server.ts';
 
@@ -48,6 +51,24 @@ describe('search', () => {
     ]) {
       const { status, body } = await company.admin.send('GET', `/quotations?${query}`);
       expect([status, body.fields]).toEqual([422, { cursor: 'Not a cursor from this list' }]);
+    }
+  });
+});
+
+describe('a page that the database writes', () => {
+  const company = withWorkshop();
+
+  test.each([
+    ['/quotations', quotationSummary],
+    ['/orders', orderSummary],
+  ])('of %s holds exactly the fields of its schema, as the record has them', async (path, schema) => {
+    await orderAt(company, 'assigned');
+    await submitted(company, { customerLabel: '{"id": 1} \\ પટેલ 🙏' });
+    const { headers, body } = await company.admin.send('GET', path);
+    expect(headers.get('content-type')).toBe('application/json; charset=utf-8');
+    expect(body.items).not.toEqual([]);
+    for (const item of body.items) {
+      expect(item).toEqual(schema.parse(await company.admin.get(`${path}/${item.id}`)));
     }
   });
 });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
+import { identify } from '../src/auth/identify.ts';
 import { reusable } from '../src/db/reusable.ts';
 import { withCompany } from './support/server.ts';
 
@@ -17,4 +18,20 @@ test('a reusable query is built once for each set of arguments, and bound anew e
   }
   expect(texts).toEqual(['a-', "'b", 'c-']);
   expect(build).toHaveBeenCalledTimes(2);
+});
+
+test('callers whose requests arrive together are each taken for themselves', async () => {
+  const { admin, server } = company;
+  const [colleague, leaver] = [await server.addAdmin(), await server.addAdmin()];
+  const ids = [(await admin.get('/me')).id, (await colleague.get('/me')).id];
+  const { id } = await leaver.get('/me');
+  await server.context.db.updateTable('admins').set({ active: 0 }).where('id', '=', id).execute();
+
+  const callers = [admin, leaver, colleague, admin].map(({ token }) => identify(server.context, token!));
+  expect(await Promise.allSettled(callers)).toMatchObject([
+    { value: { id: ids[0] } },
+    { reason: { code: 'disabled' } },
+    { value: { id: ids[1] } },
+    { value: { id: ids[0] } },
+  ]);
 });

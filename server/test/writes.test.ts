@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../src/core/durations.ts';
 import { forgetOldAnswers } from '../src/core/kept-answers.ts';
 import { write } from '../src/core/write.ts';
+import type { Db } from '../src/db/connection.ts';
+import { isUniqueViolation } from '../src/db/faults.ts';
+import { insertRows } from '../src/db/inserts.ts';
 import { migrate } from '../src/db/migrate.ts';
 import { remindOfWaiting } from '../src/quotations/queue.ts';
 import { onPostgres } from './support/database.ts';
@@ -94,6 +97,34 @@ describe('the database', () => {
       .where('last', '=', -1)
       .execute();
     expect(stored.map(({ prefix }) => prefix).sort()).toEqual(['A', 'C']);
+  });
+
+  test.each([
+    ['the commit', async () => {}],
+    ['a later read', (db: Db) => db.selectFrom('secrets').selectAll().execute()],
+  ])('a write that was not waited for fails its transaction at %s, with its own cause', async (_, next) => {
+    const { context } = company.server;
+    const [counter, announce] = [{ prefix: 'D', last: 7 }, vi.fn()];
+    const writing = write(context, async (tx) => {
+      tx.afterCommit(announce);
+      await insertRows(tx.db, 'referenceCounters', [counter]);
+      await insertRows(tx.db, 'referenceCounters', [counter]);
+      await next(tx.db);
+    });
+    await expect(writing).rejects.toSatisfy(isUniqueViolation);
+    expect(announce).not.toHaveBeenCalled();
+    const stored = context.db.selectFrom('referenceCounters').selectAll().where('prefix', '=', 'D');
+    expect(await stored.execute()).toEqual([]);
+    await submitted(company);
+  });
+
+  test('text that looks like JSON, and a large number, are stored and read as given', async () => {
+    const texts = ['null', '{"a": [1]}', '"quoted"', '1e3', '\\u0041 \\', "'; --", '🙏\t\u2028.'];
+    const lines = texts.map((description) => ({ description, quantity: 100_000, unitPrice: '1.0001' }));
+    const { id } = await submitted(company, { lines, requirements: texts.join('') });
+    const stored = await company.admin.get(`/quotations/${id}`);
+    expect(stored).toMatchObject({ lines, requirements: texts.join('') });
+    expect(stored.timeline[0].at).toBe(stored.createdAt);
   });
 
   test('updatedAt rises even when the clock goes back', async () => {

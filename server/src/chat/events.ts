@@ -1,7 +1,7 @@
 import { outgoingMessage, threadTarget } from '@rqa/domain/schemas/chat';
 import { ROOMS } from '../realtime/hub.ts';
 import { socketEvent, type SocketEvent } from '../realtime/sockets.ts';
-import { sendMessage } from './messages.ts';
+import { sendMessage } from './send-message.ts';
 import { visibleThread } from './threads.ts';
 
 export const chatEvents: SocketEvent[] = [

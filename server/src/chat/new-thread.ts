@@ -1,6 +1,7 @@
 import type { Context } from '../core/context.ts';
 import { newId } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
+import { insertRows } from '../db/inserts.ts';
 import type { ThreadRow } from '../db/tables/chat.ts';
 
 /** Starts the thread between the admins and one store or unit about one record, and returns its id. */
@@ -9,9 +10,6 @@ export async function startThread(
   thread: Pick<ThreadRow, 'subjectType' | 'subjectId' | 'ref' | 'audience' | 'partyId'>,
 ): Promise<string> {
   const id = newId();
-  await db
-    .insertInto('threads')
-    .values({ ...thread, id, lastSeq: 0, createdAt: now() })
-    .execute();
+  await insertRows(db, 'threads', [{ id, lastSeq: 0, createdAt: now(), ...thread }]);
   return id;
 }

@@ -2,6 +2,7 @@ import type { Message } from '@rqa/domain/schemas/chat';
 import { foldText } from '@rqa/domain/text';
 import { newId } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
+import { insertRows } from '../db/inserts.ts';
 import { urlOfFile, type FileRecord } from '../files/access.ts';
 import { ROOMS } from '../realtime/hub.ts';
 
@@ -41,10 +42,7 @@ export async function postToThread(
     createdAt: Math.max(tx.now(), previous?.createdAt ?? 0),
   };
   const searchText = (file ? [body, file.name] : [body]).map(foldText).join('\n');
-  await db
-    .insertInto('messages')
-    .values({ ...stored, searchText, fileId: file?.id ?? null })
-    .execute();
+  await insertRows(db, 'messages', [{ searchText, fileId: file?.id ?? null, ...stored }]);
 
   const message: Message = {
     ...stored,

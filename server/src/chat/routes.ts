@@ -8,7 +8,8 @@ import {
 } from '@rqa/domain/schemas/chat';
 import { idParams, pageOf, pageQuery } from '@rqa/domain/schemas/common';
 import type { Router } from '../http/router.ts';
-import { listMessages, sendMessage } from './messages.ts';
+import { listMessages } from './read-messages.ts';
+import { sendMessage } from './send-message.ts';
 import { listOwnThreads, markThreadRead, readThread } from './threads.ts';
 
 export function chatRoutes(router: Router): void {

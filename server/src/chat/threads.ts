@@ -1,68 +1,80 @@
 import type { Thread } from '@rqa/domain/schemas/chat';
 import type { Page } from '@rqa/domain/schemas/common';
 import { sql } from 'kysely';
-import type { AdminCaller, PartnerCaller } from '../core/caller.ts';
+import type { AdminCaller, Caller, PartnerCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { write } from '../core/write.ts';
+import type { Db } from '../db/connection.ts';
 import { holding } from '../db/expressions.ts';
-import { reusable } from '../db/reusable.ts';
+import { perShape, reusable } from '../db/reusable.ts';
 import type { ThreadRow } from '../db/tables/chat.ts';
-import { fetchPage, NEWEST_FIRST, type PageRequest } from '../lists/paging.ts';
-import { readerOf, unreadCountIn } from './unread.ts';
+import type { Select } from '../db/json.ts';
+import { NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
+import { lastReadIn, readerOf, unreadCountIn } from './unread.ts';
 
 const PARTY_NAME = sql<string>`coalesce(
   (select "name" from "stores" where "stores"."id" = "threads"."partyId"),
   (select "name" from "units" where "units"."id" = "threads"."partyId")
 )`.as('partyName');
 
-/** Admins see every thread; a store or unit, its own. Any other answers 404. `hold` keeps it until the commit. */
-export async function visibleThread({ db, caller }: Call, id: string, hold?: 'hold'): Promise<ThreadRow> {
-  const query = db.selectFrom('threads').selectAll().where('id', '=', id);
-  const thread = await (hold ? query.$call(holding(db)) : query).executeTakeFirst();
+const findThread = perShape((hold: boolean) =>
+  reusable((db, { id }: { id: string }) => {
+    const query = db.selectFrom('threads').selectAll().where('id', '=', id);
+    return hold ? query.$call(holding(db)) : query;
+  }),
+);
+
+/** Admins see every thread; a store or unit, its own. Any other answers 404. */
+function ifVisible<Row extends ThreadRow>(caller: Caller, [thread]: Row[]): Row {
   if (!thread || (caller.kind !== 'admin' && caller.partyId !== thread.partyId)) throw notFound('thread');
   return thread;
 }
 
-export async function readThread(call: Call, id: string): Promise<Thread> {
-  const { db, caller } = call;
-  await visibleThread(call, id);
-  return db
+/** `hold` keeps it until the commit. */
+export async function visibleThread({ db, caller }: Call, id: string, hold?: 'hold'): Promise<ThreadRow> {
+  return ifVisible(caller, (await findThread(hold === 'hold')(db, { id })).rows);
+}
+
+const findWithMark = reusable((db, { id, readerId }: { id: string; readerId: string | undefined }) =>
+  db
     .selectFrom('threads')
-    .leftJoin('readMarks', (join) => join.onRef('threadId', '=', 'threads.id').on('adminId', '=', caller.id))
-    .selectAll('threads')
+    .selectAll()
     .select([
       PARTY_NAME,
-      sql<number>`coalesce("readMarks"."seq", 0)`.as('lastReadSeq'),
-      unreadCountIn('threads.id', readerOf(caller)).as('unreadCount'),
+      lastReadIn('threads.id', readerId).as('lastReadSeq'),
+      unreadCountIn('threads.id', readerId).as('unreadCount'),
     ])
-    .where('threads.id', '=', id)
-    .executeTakeFirstOrThrow();
+    .where('id', '=', id),
+);
+
+export async function readThread({ db, caller }: Call, id: string): Promise<Thread> {
+  return ifVisible(caller, (await findWithMark(db, { id, readerId: readerOf(caller) })).rows);
 }
+
+const findOwnThreads = paged(NEWEST_FIRST, (db, { partyId }: { partyId: string }) =>
+  db.selectFrom('threads').selectAll().select(PARTY_NAME).where('partyId', '=', partyId),
+);
 
 export function listOwnThreads(
   { db, caller }: Call<PartnerCaller>,
   page: PageRequest,
 ): Promise<Page<ThreadRow & { partyName: string }>> {
-  const own = db.selectFrom('threads').selectAll().select(PARTY_NAME).where('partyId', '=', caller.partyId);
-  return fetchPage(own, NEWEST_FIRST, page);
+  return findOwnThreads(db, page, { partyId: caller.partyId });
 }
 
-const findThreads = reusable((db, { subjectId, readerId }: { subjectId: string; readerId?: string }) =>
-  db
+/** The threads about one record, oldest first. It checks no access. */
+export function selectThreadsAbout(
+  db: Db,
+  subjectId: string,
+  readerId: string | undefined,
+): Select<Pick<Thread, 'id' | 'audience' | 'partyName' | 'unreadCount'>> {
+  return db
     .selectFrom('threads')
     .select(['id', 'audience', PARTY_NAME, unreadCountIn('threads.id', readerId).as('unreadCount')])
     .where('subjectId', '=', subjectId)
     .orderBy('createdAt')
-    .orderBy('id'),
-);
-
-/** The threads about one record, oldest first. It checks no access. */
-export async function threadsAbout(
-  { db, caller }: Call,
-  subjectId: string,
-): Promise<Pick<Thread, 'id' | 'audience' | 'partyName' | 'unreadCount'>[]> {
-  return (await findThreads(db, { subjectId, readerId: readerOf(caller) })).rows;
+    .orderBy('id');
 }
 
 /** A mark only moves forward, and never past the last message, so marks may arrive late or in any order. */

@@ -1,4 +1,5 @@
 import type { AuditAction } from '@rqa/domain/audit';
+import type { AuditEvent } from '@rqa/domain/schemas/audit';
 import type { RecordChange } from '@rqa/domain/schemas/events';
 import type { OrderSummary } from '@rqa/domain/schemas/orders';
 import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
@@ -21,18 +22,34 @@ export type Change = (ChangeTo<'quotation', QuotationSummary> | ChangeTo<'order'
   audited?: { from: string | null; to: string | null };
 };
 
-const HIDDEN_FROM_UNITS = new Set<AuditAction>(['order.accept_late']);
-const HIDDEN_FROM_STORES = new Set<AuditAction>([
-  ...HIDDEN_FROM_UNITS,
-  'order.change_unit',
-  'order.instruct',
+/** The actions that partners are told of. Any other is the office's own business. */
+const TOLD_TO_STORES = new Set<AuditAction>([
+  'quotation.submit',
+  'quotation.open',
+  'quotation.approve',
+  'quotation.revise',
+  'quotation.reject',
+  'quotation.resubmit',
+  'quotation.convert',
+  'document.upload',
+  'document.verify',
+  'document.reject',
+  'order.confirm',
+  'order.assign',
+  'order.dates',
+  'order.report',
+  'order.advance',
+  'order.dispatch',
+  'order.complete',
+  'order.cancel',
 ]);
+const TOLD_TO_UNITS = new Set<AuditAction>([...TOLD_TO_STORES, 'order.change_unit', 'order.instruct']);
 
 /** Audits a change to a quotation or order, and after the commit tells the admins, its store and its unit. */
-export async function reportChange(tx: Writing, change: Change): Promise<void> {
+export async function reportChange(tx: Writing, change: Change): Promise<AuditEvent> {
   const { subjectType, row, action, from } = change;
   const unitId = change.subjectType === 'order' ? change.row.unitId : null;
-  await audit(tx, {
+  const audited = await audit(tx, {
     action,
     subjectType,
     subjectId: row.id,
@@ -47,13 +64,13 @@ export async function reportChange(tx: Writing, change: Change): Promise<void> {
   const { id: subjectId, ref, status: to, updatedAt } = row;
   const news = { subjectType, subjectId, ref, action, from, to, updatedAt } as RecordChange;
   const event = from === to ? 'record:changed' : 'status:changed';
-  const partners = [
-    !HIDDEN_FROM_STORES.has(action) && row.storeId,
-    !HIDDEN_FROM_UNITS.has(action) && unitId,
-  ].flatMap((id) => (id ? ROOMS.party(id) : []));
+  const partners = [TOLD_TO_STORES.has(action) && row.storeId, TOLD_TO_UNITS.has(action) && unitId].flatMap(
+    (id) => (id ? ROOMS.party(id) : []),
+  );
   tx.afterCommit(() => {
-    tx.hub.to(ROOMS.admins).emit(event, { ...news, row } as RecordChange);
+    tx.hub.to(ROOMS.admins).emit(event, { row, ...news } as RecordChange);
     // To no room at all would mean to everyone.
     if (partners.length > 0) tx.hub.to(partners).emit(event, news);
   });
+  return audited;
 }

@@ -1,35 +1,34 @@
-import { reusable } from '../db/reusable.ts';
+import { sql } from 'kysely';
+import { reusableWrite } from '../db/reusable.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { Context } from './context.ts';
 import { DAY } from './durations.ts';
 
 const KEPT_FOR = DAY;
 
-const insertAnswer = reusable((db, { expiredAt, ...kept }: Tables['keptAnswers'] & { expiredAt: number }) =>
-  db
-    .insertInto('keptAnswers')
-    .values(kept)
-    .onConflict((conflict) =>
-      conflict
-        .column('retryKey')
-        .doUpdateSet((row) => ({
-          answer: row.ref('excluded.answer'),
-          createdAt: row.ref('excluded.createdAt'),
-        }))
-        .where('keptAnswers.createdAt', '<=', expiredAt),
-    ),
+const insertAnswer = reusableWrite(
+  (db, { expiredAt, ...kept }: Tables['keptAnswers'] & { expiredAt: number }) =>
+    db
+      .insertInto('keptAnswers')
+      .values(kept)
+      .onConflict((conflict) =>
+        conflict.column('retryKey').doUpdateSet({
+          // An answer that has not expired makes this null, which the table refuses.
+          answer: sql`case when "keptAnswers"."createdAt" <= ${expiredAt} then excluded."answer" end`,
+          createdAt: kept.createdAt,
+        }),
+      ),
 );
 
-/** Throws if an answer is already kept under this key. */
+/** Fails the transaction if an answer is already kept under this key. */
 export async function keepAnswer({ db, now }: Context, retryKey: string, result: unknown): Promise<void> {
   const answer = JSON.stringify(result ?? null);
-  const { numAffectedRows } = await insertAnswer(db, {
+  await insertAnswer(db, {
     retryKey,
     answer,
     createdAt: now(),
     expiredAt: now() - KEPT_FOR,
   });
-  if (numAffectedRows === 0n) throw new Error('An answer is already kept under this key');
 }
 
 export async function keptAnswer({ db, now }: Context, retryKey: string): Promise<string | undefined> {

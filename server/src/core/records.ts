@@ -1,7 +1,7 @@
 import type { Kysely, Selectable, Updateable } from 'kysely';
 import type { Db } from '../db/connection.ts';
 import { holding } from '../db/expressions.ts';
-import { reusable } from '../db/reusable.ts';
+import { reusable, reusableWrite } from '../db/reusable.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { Context } from './context.ts';
 import { notFound, staleWrite } from './errors.ts';
@@ -31,8 +31,8 @@ function queriesOn(table: Editable) {
     hold: reusable((db, { id }: { id: string }) =>
       versioned(db).selectFrom(table).selectAll().where('id', '=', id).$call(holding(db)),
     ),
-    save: reusable((db, { id, loadedAt, ...changed }: Versioned & { loadedAt: number }) =>
-      versioned(db).updateTable(table).set(changed).where('id', '=', id).where('updatedAt', '=', loadedAt),
+    save: reusableWrite((db, { id, ...changed }: Versioned) =>
+      versioned(db).updateTable(table).set(changed).where('id', '=', id),
     ),
   };
 }
@@ -57,18 +57,21 @@ export async function holdRecord<Table extends Editable>(
   return row;
 }
 
-/** Changes a held record and raises its `updatedAt`, even if the clock has not. Undefined values are skipped. */
+/**
+ * Changes a held record and raises its `updatedAt`, even if the clock has not. Undefined values are skipped.
+ * A constraint that it breaks may be reported later in the transaction.
+ */
 export async function saveRecord<Table extends Editable>(
   tx: Writing<Context>,
   table: Table,
   held: RowOf<Table> & Versioned,
   changes: Updateable<Tables[Table]>,
 ): Promise<RowOf<Table>> {
-  const changed = {
-    ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
-    updatedAt: Math.max(tx.now(), held.updatedAt + 1),
-  };
-  const saved = await QUERIES[table].save(tx.db, { id: held.id, loadedAt: held.updatedAt, ...changed });
-  if (saved.numAffectedRows === 0n) throw staleWrite();
+  const changed: Versioned = { id: held.id, updatedAt: Math.max(tx.now(), held.updatedAt + 1) };
+  Object.assign(
+    changed,
+    Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
+  );
+  await QUERIES[table].save(tx.db, changed);
   return { ...held, ...changed };
 }

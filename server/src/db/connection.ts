@@ -1,6 +1,6 @@
-import { Kysely, PostgresAdapter, PostgresDialect, type QueryExecutorProvider } from 'kysely';
+import { Kysely, PostgresAdapter, type QueryExecutorProvider } from 'kysely';
 import type { Pool } from 'pg';
-import { postgresPool } from './postgres.ts';
+import { postgresDialect, postgresPool } from './postgres.ts';
 import { sqliteDialect } from './sqlite.ts';
 import type { Tables } from './tables/index.ts';
 
@@ -22,7 +22,7 @@ export function connect(location: DatabaseLocation): Connection {
     return { db: new Kysely({ dialect: sqliteDialect(location.sqlitePath) }), pool: null };
   }
   const pool = postgresPool(location.postgresUrl);
-  return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), pool };
+  return { db: new Kysely({ dialect: postgresDialect(pool) }), pool };
 }
 
 export function isPostgres(db: QueryExecutorProvider): boolean {

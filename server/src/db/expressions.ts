@@ -1,7 +1,7 @@
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isPostgres, type Db } from './connection.ts';
 
-export type Condition = Expression<unknown> | '' | null | undefined;
+export type Condition = Expression<unknown> | '' | false | null | undefined;
 
 /** Empty conditions are left out. */
 export function allOf(...conditions: Condition[]): RawBuilder<SqlBool> {
@@ -15,18 +15,36 @@ export function isOneOf(column: string, values: readonly string[]): RawBuilder<S
 }
 
 /** `column in (...)` with one parameter, made by `asList`, so that lists of every length share a statement. */
-export function isInList(db: Db, column: string, list: unknown): RawBuilder<SqlBool> {
+export function isInList(
+  db: Db,
+  column: string,
+  list: unknown,
+  type: 'bigint' | 'text' = 'bigint',
+): RawBuilder<SqlBool> {
+  if (!isPostgres(db)) return sql`${sql.ref(column)} in (select value from json_each(${list}))`;
+  // In a subquery, or PostgreSQL would plan the statement again for each list.
+  const array = sql.raw(`${type}[]`);
+  return sql`${sql.ref(column)} = any(cast((select cast(${list} as ${array})) as ${array}))`;
+}
+
+/** A list of numbers as a table, whose column is `value`. */
+export function listAsTable(db: Db, list: unknown): RawBuilder<unknown> {
   return isPostgres(db)
-    ? sql`${sql.ref(column)} = any(${list})`
-    : sql`${sql.ref(column)} in (select value from json_each(${list}))`;
+    ? sql`unnest(cast(${list} as bigint[])) as "list" ("value")`
+    : sql`json_each(${list})`;
 }
 
 export function asList(db: Db, values: readonly (string | number)[]): unknown {
   return isPostgres(db) ? values : JSON.stringify(values);
 }
 
-export function isAmong(db: Db, column: string, values: readonly (string | number)[]): RawBuilder<SqlBool> {
-  return isInList(db, column, asList(db, values));
+/** Keeps the planner from seeking by these tests, or planning anew for their values. They are made row by row. */
+export function rowByRow(tests: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
+  return sql`coalesce(${tests}, false)`;
+}
+
+export function atMost(db: Db, value: Expression<number>, most: number): RawBuilder<number> {
+  return sql`${sql.raw(isPostgres(db) ? 'least' : 'min')}(${value}, ${sql.lit(most)})`;
 }
 
 /**

@@ -16,10 +16,19 @@ function sortIndexColumns(owner: string | null, sortColumn: string): string[] {
   return [...new Set([...(owner ? [owner] : []), 'status', 'type', sortColumn, 'serial', 'createdAt'])];
 }
 
-/**
- * Creates a table that can be filtered, sorted and searched at any size. Each sort has an index that is split
- * by status and type, and another that is split by each owner too, so no filter has rows to skip.
- */
+export async function createSortIndex(
+  db: Unmigrated,
+  table: string,
+  owner: string | null,
+  sortColumn: string,
+  carried: string[] = [],
+): Promise<void> {
+  // Searches mostly walk this one. PostgreSQL limits the size of an entry, so there it cannot hold the text.
+  const text = !owner && sortColumn === 'createdAt' && !isPostgres(db) ? ['searchText'] : [];
+  await createIndex(db, table, sortIndexColumns(owner, sortColumn), { carrying: [...carried, ...text] });
+}
+
+/** Creates a table that can be filtered, sorted and searched at any size. Each sort's index is split by status and type. */
 export async function createListedTable(
   db: Unmigrated,
   table: string,
@@ -44,12 +53,19 @@ export async function createListedTable(
   });
   for (const sortColumn of layout.sortColumns) {
     for (const owner of [null, ...layout.owners]) {
-      // Searches mostly walk this one. PostgreSQL limits the size of an entry, so there it cannot hold the text.
-      const carrying = !owner && sortColumn === 'createdAt' && !isPostgres(db) ? ['searchText'] : [];
-      await createIndex(db, table, sortIndexColumns(owner, sortColumn), { carrying });
+      await createSortIndex(db, table, owner, sortColumn);
     }
   }
   await createSearchIndex(db, table);
+}
+
+export async function dropSortIndex(
+  db: Unmigrated,
+  table: string,
+  owner: string | null,
+  sortColumn: string,
+): Promise<void> {
+  await db.schema.dropIndex(indexName(table, sortIndexColumns(owner, sortColumn))).execute();
 }
 
 /** The table, to be read through the index of these columns. SQLite keeps no statistics here, so it is told which. */

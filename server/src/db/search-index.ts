@@ -3,6 +3,8 @@ import type { Unmigrated } from './columns.ts';
 import { isPostgres, type Db } from './connection.ts';
 import { createTrigger } from './triggers.ts';
 
+export const TRIGRAMS = sql`tokenize='trigram case_sensitive 1'`;
+
 /** Indexes the trigrams of `searchText`, in a table whose key is `serial`. */
 export async function createSearchIndex(db: Unmigrated, table: string): Promise<void> {
   const index = `${table}Search`;
@@ -15,7 +17,7 @@ export async function createSearchIndex(db: Unmigrated, table: string): Promise<
   }
 
   await sql`create virtual table ${sql.id(index)} using fts5(
-    "searchText", content=${sql.lit(table)}, content_rowid='serial', tokenize='trigram case_sensitive 1'
+    "searchText", content=${sql.lit(table)}, content_rowid='serial', ${TRIGRAMS}
   )`.execute(db);
   const add = `insert into "${index}" (rowid, "searchText") values (new."serial", new."searchText")`;
   const drop = `insert into "${index}" ("${index}", rowid, "searchText") values ('delete', old."serial", old."searchText")`;
@@ -33,12 +35,23 @@ export function holdsText(db: Db, column: string, needle: string): RawBuilder<Sq
   return sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${needle}) > 0`;
 }
 
-/** A query for the serials of the rows whose `searchText` holds the needle, of three characters or more. */
-export function indexedMatches(db: Db, table: string, needle: string): RawBuilder<{ serial: number }> {
-  if (isPostgres(db)) {
-    const pattern = `%${needle.replace(/[\\%_]/g, '\\$&')}%`;
-    return sql`select "serial" from ${sql.id(table)} where "searchText" like ${pattern}`;
-  }
+export interface SearchTerm {
+  needle: string;
+  /** The needle as the trigram index takes it. */
+  pattern: string;
+}
+
+export function searchTerm(db: Db, needle: string): SearchTerm {
+  const pattern = isPostgres(db)
+    ? `%${needle.replace(/[\\%_]/g, '\\$&')}%`
+    : `"${needle.replaceAll('"', '""')}"`;
+  return { needle, pattern };
+}
+
+/** Selects, as `key`, the serials of the rows whose `searchText` holds a term of three characters or more. */
+export function indexedMatches(db: Db, table: string, pattern: string): RawBuilder<unknown> {
+  if (isPostgres(db))
+    return sql`select "serial" as "key" from ${sql.id(table)} where "searchText" like ${pattern}`;
   const index = sql.id(`${table}Search`);
-  return sql`select rowid as "serial" from ${index} where ${index} match ${`"${needle.replaceAll('"', '""')}"`}`;
+  return sql`select rowid as "key" from ${index} where ${index} match ${pattern}`;
 }

@@ -7,6 +7,7 @@ import {
   type DatabaseConnection,
   type Dialect,
 } from 'kysely';
+import { LruMap } from 'toad-cache';
 
 const CACHED_STATEMENTS = 500;
 
@@ -42,12 +43,10 @@ function withQuickRows(statement: Sqlite.Statement): Sqlite.Statement {
 /** Kysely prepares every statement anew, which costs more than running most of them. */
 function cacheStatements(file: Sqlite.Database): void {
   const prepare = file.prepare.bind(file);
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new LruMap<Sqlite.Statement>(CACHED_STATEMENTS);
   file.prepare = ((text: string) => {
-    const statement = statements.get(text) ?? withQuickRows(prepare(text));
-    statements.delete(text);
-    statements.set(text, statement);
-    if (statements.size > CACHED_STATEMENTS) statements.delete(statements.keys().next().value as string);
+    let statement = statements.get(text);
+    if (!statement) statements.set(text, (statement = withQuickRows(prepare(text))));
     return statement;
   }) as typeof file.prepare;
 }

@@ -3,6 +3,9 @@ import { CompiledQuery } from 'kysely';
 import { isPostgres, type Db } from './connection.ts';
 
 const MOST_PER_COMMIT = 32;
+const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
+const ROLL_BACK = CompiledQuery.raw('rollback to one_write');
+const RELEASE = CompiledQuery.raw('release one_write');
 
 interface QueuedWrite {
   work: (trx: Db) => Promise<unknown>;
@@ -15,17 +18,17 @@ const queues = new WeakMap<Db, QueuedWrite[]>();
 
 /** Runs one write so that its failure undoes only itself. Returns the function that tells its caller. */
 async function attempt(trx: Db, { work, resolve, reject }: QueuedWrite): Promise<() => void> {
-  const run = (statement: string): Promise<unknown> => trx.executeQuery(CompiledQuery.raw(statement));
-  await run('savepoint one_write');
+  const run = (statement: CompiledQuery): Promise<unknown> => trx.executeQuery(statement);
+  await run(SAVEPOINT);
   const tell = await work(trx).then(
     (result) => () => resolve(result),
     async (error: unknown) => {
       // After a full disk or an I/O error SQLite has dropped the whole transaction, so all its writes fail.
-      await run('rollback to one_write').catch(() => Promise.reject(error));
+      await run(ROLL_BACK).catch(() => Promise.reject(error));
       return () => reject(error);
     },
   );
-  await run('release one_write');
+  await run(RELEASE);
   return tell;
 }
 

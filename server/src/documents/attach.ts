@@ -1,16 +1,16 @@
 import { acceptsDocuments, DOCUMENT_KIND_LABELS } from '@rqa/domain/documents';
 import { QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
 import type { NewDocumentBody, QuoteDocument } from '@rqa/domain/schemas/files';
-import { reportChange } from '../core/changes.ts';
 import type { PartnerCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { refuseIf } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { holdRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
+import { insertRows } from '../db/inserts.ts';
 import { usableFileAt } from '../files/access.ts';
-import { maySeeQuotation, readSummary } from '../quotations/detail.ts';
-import { listRowOf } from '../quotations/summaries.ts';
+import { maySeeQuotation } from '../quotations/detail.ts';
+import { reportQuotation } from '../quotations/moves.ts';
 
 /** The quotation's `updatedAt` stays as it is, so an upload never spoils a decision that an admin is making. */
 export function attachDocument(
@@ -36,13 +36,8 @@ export function attachDocument(
       uploadedAt: tx.now(),
       updatedAt: tx.now(),
     } as const;
-    await tx.db
-      .insertInto('documents')
-      .values({ ...document, fileId })
-      .execute();
-    await reportChange(tx, {
-      subjectType: 'quotation',
-      row: listRowOf(await readSummary(tx, quotationId)),
+    await insertRows(tx.db, 'documents', [{ fileId, ...document }]);
+    await reportQuotation(tx, quotationId, {
       action: 'document.upload',
       from: status,
       audited: { from: null, to: document.state },

@@ -3,14 +3,12 @@ import { QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
 import type { LoadedVersion, ReasonBody } from '@rqa/domain/schemas/common';
 import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import type { AdminCaller } from '../core/caller.ts';
-import { reportChange } from '../core/changes.ts';
 import type { Call } from '../core/context.ts';
 import { notFound, refuseIf } from '../core/errors.ts';
 import { holdRecord, saveRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
-import { urlOfFile } from '../files/access.ts';
-import { readSummary } from '../quotations/detail.ts';
-import { listRowOf } from '../quotations/summaries.ts';
+import { reportQuotation } from '../quotations/moves.ts';
+import { toDocument } from './read.ts';
 
 type Verdict = { state: 'verified'; rejectReason: null } | { state: 'rejected'; rejectReason: string };
 
@@ -38,16 +36,14 @@ function judge(
     }
     if (held.state === verdict.state) refuseIf(`This document is already ${held.state}`);
 
-    const { fileId, ...document } = await saveRecord(tx, 'documents', held, verdict);
-    await reportChange(tx, {
-      subjectType: 'quotation',
-      row: listRowOf(await readSummary(tx, found.quotationId)),
+    const document = await saveRecord(tx, 'documents', held, verdict);
+    await reportQuotation(tx, found.quotationId, {
       action: verdict.state === 'verified' ? 'document.verify' : 'document.reject',
       from: status,
       audited: { from: held.state, to: verdict.state },
       note: `${DOCUMENT_KIND_LABELS[held.kind]}: ${verdict.rejectReason ?? found.name}`,
     });
-    return { ...found, ...document, fileUrl: urlOfFile(fileId) };
+    return toDocument({ ...found, ...document });
   });
 }
 

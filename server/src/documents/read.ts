@@ -1,21 +1,26 @@
 import type { QuoteDocument } from '@rqa/domain/schemas/files';
-import type { Context } from '../core/context.ts';
-import { reusable } from '../db/reusable.ts';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db } from '../db/connection.ts';
+import type { Tables } from '../db/tables/index.ts';
 import { urlOfFile } from '../files/access.ts';
 
-const findDocuments = reusable((db, { quotationId }: { quotationId: string }) =>
-  db
-    .selectFrom('documents')
-    .innerJoin('files', 'files.id', 'documents.fileId')
-    .selectAll('documents')
-    .select(['name', 'mime', 'sizeBytes'])
-    .where('quotationId', '=', quotationId)
-    .orderBy('uploadedAt')
-    .orderBy('documents.id'),
-);
+type StoredDocument = Omit<QuoteDocument, 'fileUrl'> & { fileId: string };
 
 /** Oldest first. */
-export async function documentsOf({ db }: Context, quotationId: string): Promise<QuoteDocument[]> {
-  const { rows } = await findDocuments(db, { quotationId });
-  return rows.map(({ fileId, ...document }) => ({ ...document, fileUrl: urlOfFile(fileId) }));
+export function selectDocuments(
+  db: Db,
+  quotationId: string,
+): SelectQueryBuilder<Tables, 'documents' | 'files', StoredDocument> {
+  return db
+    .selectFrom('documents')
+    .innerJoin('files', 'files.id', 'documents.fileId')
+    .select(['documents.id', 'quotationId', 'kind', 'state', 'rejectReason', 'uploadedAt', 'updatedAt'])
+    .select(['fileId', 'name', 'mime', 'sizeBytes'])
+    .where('quotationId', '=', quotationId)
+    .orderBy('uploadedAt')
+    .orderBy('documents.id');
+}
+
+export function toDocument(row: StoredDocument): QuoteDocument {
+  return Object.assign(row, { fileUrl: urlOfFile(row.fileId) });
 }

@@ -1,14 +1,15 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@rqa/domain/limits';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../core/context.ts';
 import { MINUTE } from '../core/durations.ts';
 import { notFound } from '../core/errors.ts';
+import { Written } from '../core/written.ts';
 import type { Settings } from '../settings.ts';
 import { guardRoutes } from './access.ts';
 import { answerFor } from './error-answers.ts';
@@ -70,12 +71,14 @@ export async function createHttpApp(
 
   // Callers prove who they are with a header, never a cookie, so other origins gain nothing by being let in.
   await app.register(cors, { origin: '*', methods: ['GET', 'POST', 'PATCH'], maxAge: 86_400 });
-  await app.register(helmet, {
+  const addSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     // HTTPS is the reverse proxy's business.
     strictTransportSecurity: false,
   });
+  // Fastify's own plugin for helmet would set it up again for every request.
+  app.addHook('onRequest', ({ raw }, reply, done) => addSecurityHeaders(raw, reply.raw, () => done()));
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -86,13 +89,14 @@ export async function createHttpApp(
   });
   await guardRoutes(app, context, settings.RATE_LIMIT);
 
-  app.addHook('preValidation', async (request, reply) => {
+  app.addHook('preValidation', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
     if (request.method !== 'GET') request.body ??= {};
     // `?storeId=` is how forms and scripts say "no filter".
     request.query = Object.fromEntries(
       Object.entries(request.query ?? {}).filter(([, value]) => value !== ''),
     );
+    done();
   });
 
   const router = createRouter(app, context);
@@ -105,10 +109,11 @@ export async function createHttpApp(
       return { status: 'ok' };
     },
   });
+  let description: Written<unknown> | undefined;
   router.get('/openapi.json', {
     summary: 'This document',
     access: 'public',
-    handle: async () => app.swagger(),
+    handle: async () => (description ??= new Written(Buffer.from(JSON.stringify(app.swagger())))),
   });
   for (const addRoutes of features) await addRoutes(router);
   await serveWebBuild(app, settings.WEB_DIR);

@@ -4,6 +4,9 @@ import type { z } from 'zod';
 import { ACCESS_RULES, type Access, type CallerByAccess } from '../core/caller.ts';
 import type { Call, Context } from '../core/context.ts';
 import { sha256 } from '../core/ids.ts';
+import { Written } from '../core/written.ts';
+
+const JSON_TYPE = 'application/json; charset=utf-8';
 
 interface Route<Who extends Access, Params, Query, Body, Answer> {
   summary: string;
@@ -16,7 +19,7 @@ interface Route<Who extends Access, Params, Query, Body, Answer> {
   handle: (
     call: Call<CallerByAccess[Who]>,
     input: { params: Params; query: Query; body: Body; request: FastifyRequest; reply: FastifyReply },
-  ) => Promise<NoInfer<Answer>>;
+  ) => Promise<NoInfer<Answer | Written<Answer>>>;
 }
 
 type AddRoute = <Who extends Access, Params, Query, Body, Answer>(
@@ -55,15 +58,21 @@ export function createRouter(app: FastifyInstance, context: Context): Router {
           ...(body && { body }),
           response: { ...(answer && { 200: answer }), '4xx': errorAnswer },
         },
-        handler: (request, reply) => {
+        handler: async (request, reply) => {
           // The access hook and the schemas have already checked what these casts claim.
           const call = {
-            ...context,
             caller: request.caller,
             retryKey: retryKeyOf(request, body && request.body),
+            ...context,
           };
           const input = { params: request.params, query: request.query, body: request.body, request, reply };
-          return handle(call as Parameters<typeof handle>[0], input as Parameters<typeof handle>[1]);
+          const result = await handle(
+            call as Parameters<typeof handle>[0],
+            input as Parameters<typeof handle>[1],
+          );
+          if (!(result instanceof Written)) return result;
+          reply.type(JSON_TYPE);
+          return result.bytes;
         },
       });
     };

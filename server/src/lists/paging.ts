@@ -1,13 +1,15 @@
 import type { Page } from '@rqa/domain/schemas/common';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { invalidFields } from '../core/errors.ts';
+import type { Db } from '../db/connection.ts';
+import { perShape, reusable } from '../db/reusable.ts';
 
 export interface PageRequest {
   cursor?: string | undefined;
   limit: number;
 }
 
-/** The columns to sort by, which together must be unique. Rows must hold each under its name without the table. */
+/** The one or two columns to sort by, which together must be unique. Rows must hold each under its name. */
 export interface Ordering {
   keys: Record<string, 'integer' | 'text'>;
   direction: 'asc' | 'desc';
@@ -15,12 +17,17 @@ export interface Ordering {
 
 export const NEWEST_FIRST: Ordering = { keys: { createdAt: 'integer', id: 'text' }, direction: 'desc' };
 
-const fieldsOf = ({ keys }: Ordering): string[] => Object.keys(keys).map((key) => key.replace(/^.*\./, ''));
+/** The keys of the last row of the page before. */
+export interface Position {
+  firstKey?: string | number | undefined;
+  secondKey?: string | number | undefined;
+}
 
 /** A cursor names its ordering, so that one from another list or sort is refused rather than misread. */
-const nameOf = (ordering: Ordering): string => `${fieldsOf(ordering)[0]} ${ordering.direction}`;
+const nameOf = ({ keys, direction }: Ordering): string => `${Object.keys(keys)[0]} ${direction}`;
 
-function readCursor(cursor: string, ordering: Ordering): (string | number)[] {
+export function readCursor(cursor: string | undefined, ordering: Ordering): Position {
+  if (!cursor) return {};
   const [name, ...values] = Buffer.from(cursor, 'base64url').toString().split('|');
   const types = Object.values(ordering.keys);
   const fits = (value: string, index: number): boolean =>
@@ -28,33 +35,48 @@ function readCursor(cursor: string, ordering: Ordering): (string | number)[] {
   if (name !== nameOf(ordering) || values.length !== types.length || !values.every(fits)) {
     throw invalidFields({ cursor: 'Not a cursor from this list' });
   }
-  return values.map((value, index) => (types[index] === 'integer' ? Number(value) : value));
+  const [firstKey, secondKey] = values.map((value, index) =>
+    types[index] === 'integer' ? Number(value) : value,
+  );
+  return { firstKey, secondKey };
 }
 
-/** True for the rows that come after the cursor. */
-export function pastCursor(cursor: string, ordering: Ordering): RawBuilder<SqlBool> {
-  const columns = sql.join(Object.keys(ordering.keys).map((key) => sql.ref(key)));
+/** True for the rows that come after the position. */
+export function pastPosition({ firstKey, secondKey }: Position, ordering: Ordering): RawBuilder<SqlBool> {
+  if (firstKey === undefined) return sql`true`;
+  const columns = Object.keys(ordering.keys).map((key) => sql.ref(key));
   const comparison = sql.raw(ordering.direction === 'asc' ? '>' : '<');
-  return sql`(${columns}) ${comparison} (${sql.join(readCursor(cursor, ordering))})`;
+  return sql`(${sql.join(columns)}) ${comparison} (${sql.join([firstKey, secondKey].slice(0, columns.length))})`;
 }
 
-/** Takes up to `limit + 1` rows: the extra one shows that there is another page. */
-export function toPage<Row>(rows: Row[], ordering: Ordering, limit: number): Page<Row> {
-  if (rows.length <= limit) return { items: rows, nextCursor: null };
-  const last = rows[limit - 1] as Record<string, unknown>;
-  const cursor = [nameOf(ordering), ...fieldsOf(ordering).map((field) => last[field])].join('|');
-  return { items: rows.slice(0, limit), nextCursor: Buffer.from(cursor).toString('base64url') };
+export function cursorAfter(keys: unknown[], ordering: Ordering): string {
+  return Buffer.from([nameOf(ordering), ...keys].join('|')).toString('base64url');
 }
 
-/** One page of a query, found by key, so that a deep page costs the same as the first. */
-export async function fetchPage<Schema, Table extends keyof Schema, Row>(
-  query: SelectQueryBuilder<Schema, Table, Row>,
+/** A reusable query that is read a page at a time, by key, so that a deep page costs the same as the first. */
+export function paged<Args extends object, Schema, Table extends keyof Schema, Row>(
   ordering: Ordering,
-  { cursor, limit }: PageRequest,
-): Promise<Page<Row>> {
-  if (cursor) query = query.where(pastCursor(cursor, ordering));
-  for (const key of Object.keys(ordering.keys)) query = query.orderBy(sql.ref(key), ordering.direction);
-  return toPage((await query.limit(limit + 1).execute()) as Row[], ordering, limit);
+  build: (db: Db, args: Args) => SelectQueryBuilder<Schema, Table, Row>,
+): (db: Db, page: PageRequest, args: Args) => Promise<Page<Row>> {
+  const queryFor = perShape((limit: number) =>
+    reusable((db, args: Args & Position) => {
+      let query = build(db, args).where(pastPosition(args, ordering));
+      for (const key of Object.keys(ordering.keys)) query = query.orderBy(sql.ref(key), ordering.direction);
+      return query.limit(sql.lit(limit + 1));
+    }),
+  );
+  return async (db, { cursor, limit }, args) => {
+    const { rows } = await queryFor(limit)(db, Object.assign(readCursor(cursor, ordering), args));
+    // The extra row shows that there is another page.
+    const last = rows.length > limit && (rows[limit - 1] as Record<string, unknown>);
+    const nextCursor = last
+      ? cursorAfter(
+          Object.keys(ordering.keys).map((key) => last[key]),
+          ordering,
+        )
+      : null;
+    return { items: rows.slice(0, limit) as Row[], nextCursor };
+  };
 }
 
 export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {

@@ -1,30 +1,40 @@
 import { LIMITS } from '@rqa/domain/limits';
 import type { Page } from '@rqa/domain/schemas/common';
 import type { InboxEntry, UnreadTotal } from '@rqa/domain/schemas/overview';
+import { sql } from 'kysely';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { write } from '../core/write.ts';
-import { fetchPage, mapPage, NEWEST_FIRST, type PageRequest } from '../lists/paging.ts';
+import { reusable } from '../db/reusable.ts';
+import { mapPage, NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
 
 type AdminCall = Call<AdminCaller>;
 
+const findEntries = paged(NEWEST_FIRST, (db, { adminId }: { adminId: string }) =>
+  db.selectFrom('notifications').selectAll().where('adminId', '=', adminId),
+);
+
 export async function listInbox({ db, caller }: AdminCall, page: PageRequest): Promise<Page<InboxEntry>> {
-  const own = db.selectFrom('notifications').selectAll().where('adminId', '=', caller.id);
-  return mapPage(await fetchPage(own, NEWEST_FIRST, page), (row) => ({ ...row, read: row.read === 1 }));
+  return mapPage(await findEntries(db, page, { adminId: caller.id }), (row) => ({
+    ...row,
+    read: row.read === 1,
+  }));
 }
 
-export function countUnread({ db, caller }: AdminCall): Promise<UnreadTotal> {
+const findUnreadTotal = reusable((db, { adminId }: { adminId: string }) => {
   const unread = db
     .selectFrom('notifications')
     .select('read')
-    .where('adminId', '=', caller.id)
-    .where('read', '=', 0)
-    .limit(LIMITS.countCap);
-  return db
-    .selectFrom(unread.as('unread'))
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
+    .where('adminId', '=', adminId)
+    .where('read', '=', sql.lit(0))
+    .orderBy('read')
+    .limit(sql.lit(LIMITS.countCap));
+  return db.selectFrom(unread.as('unread')).select(({ fn }) => fn.countAll<number>().as('count'));
+});
+
+export async function countUnread({ db, caller }: AdminCall): Promise<UnreadTotal> {
+  return (await findUnreadTotal(db, { adminId: caller.id })).rows[0] as UnreadTotal;
 }
 
 export function markEntryRead(call: AdminCall, id: string): Promise<UnreadTotal> {

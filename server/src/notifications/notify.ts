@@ -2,6 +2,7 @@ import type { InboxEntry } from '@rqa/domain/schemas/overview';
 import type { Context } from '../core/context.ts';
 import { newId } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
+import { insertRows } from '../db/inserts.ts';
 import { ROOMS } from '../realtime/hub.ts';
 
 export type Notice = Pick<InboxEntry, 'category' | 'subjectType' | 'subjectId' | 'ref' | 'text'>;
@@ -9,13 +10,12 @@ export type Notice = Pick<InboxEntry, 'category' | 'subjectType' | 'subjectId' |
 /** Puts the notice in every active admin's inbox, and after the commit alerts those connected. */
 export async function notifyAdmins(tx: Writing<Context>, notice: Notice): Promise<void> {
   const admins = await tx.db.selectFrom('admins').select('id').where('active', '=', 1).execute();
-  if (admins.length === 0) return;
-
   const entries = admins.map((admin) => ({ ...notice, id: newId(), adminId: admin.id, createdAt: tx.now() }));
-  await tx.db
-    .insertInto('notifications')
-    .values(entries.map((entry) => ({ ...entry, read: 0 as const })))
-    .execute();
+  await insertRows(
+    tx.db,
+    'notifications',
+    entries.map((entry) => ({ read: 0 as const, ...entry })),
+  );
   tx.afterCommit(() => {
     for (const entry of entries) {
       tx.hub.to(ROOMS.caller(entry.adminId)).emit('notification:new', { ...entry, read: false });

@@ -1,34 +1,40 @@
 import { showDate } from '@rqa/domain/calendar';
 import { canTakeOrder, WITH_UNIT_STAGES } from '@rqa/domain/order-flow';
 import { GOODS_LABELS } from '@rqa/domain/quotation-flow';
-import type { Unit } from '@rqa/domain/schemas/directory';
+import { unit as unitShape, type Unit } from '@rqa/domain/schemas/directory';
 import type { AssignBody, EligibleUnit, OrderDetail } from '@rqa/domain/schemas/orders';
 import { startThread } from '../chat/new-thread.ts';
 import { postToThread } from '../chat/post-message.ts';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
-import { invalidFields } from '../core/errors.ts';
+import { invalidFields, notFound } from '../core/errors.ts';
 import { write, type Writing } from '../core/write.ts';
-import { holding } from '../db/expressions.ts';
+import { holding, isOneOf } from '../db/expressions.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
+import { together } from '../db/together.ts';
 import { toUnit } from '../units/units.ts';
-import { readOrderRow } from './detail.ts';
+import { readOrder } from './detail.ts';
 import { changeOrder, holdOrder, type OrderEvent } from './moves.ts';
 import { lateAcceptance, storeInstruction } from './planning.ts';
 
-/** The active units that can make this order, least loaded first. */
-export async function eligibleUnitsFor(call: Call<AdminCaller>, orderId: string): Promise<EligibleUnit[]> {
-  const { type } = await readOrderRow(call, orderId);
-  const units = await call.db.selectFrom('units').selectAll().orderBy('code').execute();
-  const loads = await call.db
+const findUnitsFor = together((db, { orderId }: { orderId: string }) => ({
+  orders: db.selectFrom('orders').select('type').where('id', '=', orderId),
+  units: db.selectFrom('units').select(unitShape.keyof().options).orderBy('code'),
+  loads: db
     .selectFrom('orderCounts')
     .select(({ fn, cast }) => ['unitId', cast<number>(fn.sum('count'), 'bigint').as('count')])
-    .where('status', 'in', WITH_UNIT_STAGES)
-    .groupBy('unitId')
-    .execute();
+    .where(isOneOf('status', WITH_UNIT_STAGES))
+    .groupBy('unitId'),
+}));
+
+/** The active units that can make this order, least loaded first. */
+export async function eligibleUnitsFor({ db }: Call<AdminCaller>, orderId: string): Promise<EligibleUnit[]> {
+  const { orders, units, loads } = await findUnitsFor(db, { orderId });
+  const type = orders[0]?.type;
+  if (!type) throw notFound('order');
   const loadOf = new Map(loads.map(({ unitId, count }) => [unitId, count]));
   return units
-    .map((row) => ({ ...toUnit(row), openLoad: loadOf.get(row.id) ?? 0 }))
+    .map((row) => Object.assign(toUnit(row), { openLoad: loadOf.get(row.id) ?? 0 }))
     .filter((unit) => canTakeOrder(unit, type))
     .sort((first, second) => first.openLoad - second.openLoad);
 }
@@ -79,7 +85,7 @@ export function assignUnit(call: Call<AdminCaller>, id: string, body: AssignBody
     const due = `production due ${showDate(productionDue)}`;
     let event: OrderEvent = { action: 'order.assign', note: `${unit.name}, ${due}` };
     if (held.unitThreadId) {
-      const { unitName } = await readOrderRow(tx, id);
+      const { unitName } = await readOrder(tx, id);
       const audited = { from: held.unitId, to: unit.id };
       event = { action: 'order.change_unit', audited, note: `${unitName} → ${unit.name}, ${due}` };
       await postToThread(tx, held.unitThreadId, {

@@ -9,9 +9,9 @@ import { refuseIf } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { nextReference } from '../core/references.ts';
 import { write } from '../core/write.ts';
-import { documentsOf } from '../documents/read.ts';
+import { selectDocuments } from '../documents/read.ts';
 import { listedSearchText } from '../lists/search-text.ts';
-import { readSummary } from '../quotations/detail.ts';
+import { readQuotation } from '../quotations/detail.ts';
 import { holdForMove, moveQuotation } from '../quotations/moves.ts';
 import { requiredDocumentsOf, steadyStore } from '../stores/stores.ts';
 import { reportOrder } from './moves.ts';
@@ -23,10 +23,11 @@ export function confirmOrder(
   body: ConfirmOrderBody,
 ): Promise<OrderDetail> {
   return write(call, async (tx) => {
-    const store = await steadyStore(tx, (await readSummary(tx, quotationId)).storeId);
+    const store = await steadyStore(tx, (await readQuotation(tx, quotationId)).storeId);
     const quotation = await holdForMove(tx, quotationId, body.updatedAt, 'convert');
     const { customerLabel, type, currency, total, totalHundredths } = quotation;
-    refuseIf(missingDocumentsProblem(requiredDocumentsOf(store)[type], await documentsOf(tx, quotationId)));
+    const documents = await selectDocuments(tx.db, quotationId).execute();
+    refuseIf(missingDocumentsProblem(requiredDocumentsOf(store)[type], documents));
 
     const id = newId();
     const ref = await nextReference(tx, 'O');

@@ -1,6 +1,7 @@
 import { orderMoveProblem, type OrderMove } from '@rqa/domain/order-flow';
 import { orderSummary, type OrderDetail } from '@rqa/domain/schemas/orders';
 import type { Updateable } from 'kysely';
+import { z } from 'zod';
 import { reportChange, type Change } from '../core/changes.ts';
 import { refuseIf } from '../core/errors.ts';
 import { holdRecord, saveRecord } from '../core/records.ts';
@@ -8,9 +9,9 @@ import type { Writing } from '../core/write.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
 import { notifyAdmins, type Notice } from '../notifications/notify.ts';
-import { maySeeOrder, orderDetailOf, readOrderRow } from './detail.ts';
+import { maySeeOrder, readOrder } from './detail.ts';
 
-const sharedRow = orderSummary.omit({ unreadCount: true });
+const sharedRow = z.compile(orderSummary.omit({ unreadCount: true }));
 
 export interface OrderEvent extends Pick<Change, 'action' | 'note' | 'audited'> {
   /** What goes in every admin's inbox. */
@@ -38,21 +39,22 @@ export async function reportOrder(
   before: { id: string; status: OrderRow['status'] | null },
   events: OrderEvent[],
 ): Promise<OrderDetail> {
-  const order = await readOrderRow(tx, before.id);
+  const order = await readOrder(tx, before.id);
   const row = sharedRow.parse(order);
   for (const [index, { alert, ...event }] of events.entries()) {
-    await reportChange(tx, {
+    const audited = await reportChange(tx, {
       ...event,
       subjectType: 'order',
       row,
       from: index === 0 ? before.status : row.status,
     });
+    order.timeline.push(audited);
     if (alert) {
       const subject = { subjectType: 'order', subjectId: order.id, ref: order.ref } as const;
       await notifyAdmins(tx, { ...subject, ...alert });
     }
   }
-  return orderDetailOf(tx, order);
+  return order;
 }
 
 export async function changeOrder(

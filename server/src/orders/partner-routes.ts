@@ -22,7 +22,7 @@ export function partnerOrderRoutes(router: Router): void {
     query: partnerOrdersQuery,
     answer: pageOf(partnerOrderSummary),
     handle: async (call, { query }) =>
-      mapPage(await listOrders(call, { ...query, sort: 'newest' }), (order) => shownTo(call, order)),
+      mapPage((await listOrders(call, { ...query, sort: 'newest' })).read(), (order) => shownTo(call, order)),
   });
 
   router.get('/partner/orders/:id', {

@@ -7,10 +7,16 @@ import type {
   QuotationSummary,
   StatusCounts,
 } from '@rqa/domain/schemas/quotations';
+import { sql } from 'kysely';
 import type { Call, Context } from '../core/context.ts';
-import { countRecords, listRecords, sortedBy, type ListOrdering } from '../lists/record-list.ts';
+import type { Written } from '../core/written.ts';
+import { allOf } from '../db/expressions.ts';
+import { reusable } from '../db/reusable.ts';
+import { countRecords } from '../lists/record-counts.ts';
+import { recordList, sortedBy, type ListOrdering } from '../lists/record-list.ts';
 import { needleFor } from '../lists/search-text.ts';
-import { loadSummaries } from './summaries.ts';
+import { selectionOf } from '../lists/selection.ts';
+import { selectSummaries } from './summaries.ts';
 
 const ORDERINGS: Record<QuoteSort, ListOrdering> = {
   newest: sortedBy('createdAt', 'integer', 'desc'),
@@ -19,37 +25,38 @@ const ORDERINGS: Record<QuoteSort, ListOrdering> = {
   total: sortedBy('totalHundredths', 'integer', 'desc'),
 };
 
+const findPage = recordList('quotations', selectSummaries);
+
 /** A store gets only its own, whatever `storeId` it asks for. */
-export function listQuotations(call: Call, query: QuotationListQuery): Promise<Page<QuotationSummary>> {
+export function listQuotations(
+  call: Call,
+  query: QuotationListQuery,
+): Promise<Written<Page<QuotationSummary>>> {
   const storeId = call.caller.kind === 'admin' ? query.storeId : call.caller.partyId;
   const statuses = query.status?.length ? query.status : QUOTE_STATUSES;
-  return listRecords(
-    call,
-    { ...query, table: 'quotations', statuses, storeId },
-    ORDERINGS[query.sort],
-    query,
-    (serials) => loadSummaries(call, { serials }),
-  );
+  return findPage(call, { ...query, statuses, storeId }, ORDERINGS[query.sort], query);
 }
 
-function keptCounts(
-  { db }: Context,
-  { storeId, type }: ListFilters,
-): Promise<{ status: string; count: number }[]> {
-  return db
+const findKeptCounts = reusable((db, { storeId, type }: Pick<ListFilters, 'storeId' | 'type'>) =>
+  db
     .selectFrom('quotationCounts')
     .select(({ fn, cast }) => ['status', cast<number>(fn.sum('count'), 'bigint').as('count')])
-    .where((row) => row.and({ ...(storeId && { storeId }), ...(type && { type }) }))
-    .groupBy('status')
-    .execute();
-}
+    .where(allOf(storeId && sql`"storeId" = ${storeId}`, type && sql`"type" = ${type}`))
+    .groupBy('status'),
+);
 
 /** Exact by store and type. A search or a date range needs rows to be read, so those counts are capped. */
 export async function countQuotations(context: Context, filters: ListFilters): Promise<StatusCounts> {
   const cap = filters.from || filters.to || needleFor(filters.q) ? LIMITS.countCap : null;
-  const found = await (cap === null
-    ? keptCounts(context, filters)
-    : countRecords(context, { ...filters, table: 'quotations', statuses: QUOTE_STATUSES }, cap));
+  const { db } = context;
+  const found =
+    cap === null
+      ? (await findKeptCounts(db, { storeId: filters.storeId, type: filters.type })).rows
+      : await countRecords(
+          db,
+          selectionOf(context, 'quotations', { statuses: QUOTE_STATUSES, ...filters }),
+          cap,
+        );
   const counts = QUOTE_STATUSES.map((status) => [
     status,
     found.find((row) => row.status === status)?.count ?? 0,

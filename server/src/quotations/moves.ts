@@ -7,7 +7,7 @@ import { holdRecord, saveRecord } from '../core/records.ts';
 import type { Writing } from '../core/write.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { QuotationRow } from '../db/tables/quotations.ts';
-import { detailOf, maySeeQuotation, readSummary } from './detail.ts';
+import { maySeeQuotation, readQuotation } from './detail.ts';
 import { queueChange } from './queue.ts';
 import { listRowOf } from './summaries.ts';
 
@@ -30,9 +30,11 @@ export async function reportQuotation(
   id: string,
   change: Pick<Change, 'action' | 'note' | 'audited'> & { from: QuotationRow['status'] | null },
 ): Promise<QuotationDetail> {
-  const summary = await readSummary(tx, id);
-  await reportChange(tx, { ...change, subjectType: 'quotation', row: listRowOf(summary) });
-  return detailOf(tx, summary);
+  const quotation = await readQuotation(tx, id);
+  quotation.timeline.push(
+    await reportChange(tx, { subjectType: 'quotation', row: listRowOf(quotation), ...change }),
+  );
+  return quotation;
 }
 
 /** The one way in which a quotation's status changes. */

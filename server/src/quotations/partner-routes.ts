@@ -27,7 +27,7 @@ export function partnerQuotationRoutes(router: Router): void {
     access: 'store',
     query: quotationListQuery.omit({ storeId: true }),
     answer: pageOf(partnerQuotationSummary),
-    handle: (call, { query }) => listQuotations(call, query),
+    handle: async (call, { query }) => (await listQuotations(call, query)).read(),
   });
 
   router.get('/partner/quotations/:id', {

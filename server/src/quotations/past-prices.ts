@@ -1,9 +1,12 @@
 import { likenessOf, type QuoteTerms } from '@rqa/domain/lines';
 import type { PastPrice, QuotationDetail, QuoteLine } from '@rqa/domain/schemas/quotations';
+import { sql } from 'kysely';
 import type { Context } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { sha256 } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
+import { insertRows } from '../db/inserts.ts';
+import { reusable } from '../db/reusable.ts';
 
 const PRICES_SHOWN = 5;
 
@@ -14,39 +17,34 @@ export function likenessKey(line: Pick<QuoteLine, 'description' | 'stoneType'>, 
 
 export async function rememberPrices({ db, now }: Writing, approved: QuotationDetail): Promise<void> {
   const place = { approvedAt: now(), quotationId: approved.id, revision: approved.currentRevision };
-  await db
-    .insertInto('approvedLines')
-    .values(
-      approved.lines.map((line, position) => ({ ...place, position, likeness: likenessKey(line, approved) })),
-    )
-    .execute();
+  const rows = approved.lines.map((line, position) => ({
+    position,
+    likeness: likenessKey(line, approved),
+    ...place,
+  }));
+  await insertRows(db, 'approvedLines', rows);
 }
 
-/** The latest approved lines of other quotations that are like this one, in any of its revisions. */
-export async function pastPricesFor(
-  { db }: Context,
-  quotationId: string,
-  lineKey: string,
-): Promise<PastPrice[]> {
-  const line = await db
+const findLine = reusable((db, { quotationId, lineKey }: { quotationId: string; lineKey: string }) =>
+  db
     .selectFrom('quotations')
     .innerJoin('lineItems', 'lineItems.quotationId', 'quotations.id')
     .select(['type', 'currency', 'description', 'stoneType'])
     .where('quotations.id', '=', quotationId)
     .where('key', '=', lineKey)
-    .orderBy('revision', 'desc')
-    .executeTakeFirst();
-  if (!line) throw notFound('quotation line');
+    .orderBy('revision', 'desc'),
+);
 
+const findAlike = reusable((db, { quotationId, likeness }: { quotationId: string; likeness: string }) => {
   const latest = db
     .selectFrom('approvedLines')
     .selectAll()
-    .where('likeness', '=', likenessKey(line, line))
+    .where('likeness', '=', likeness)
     .where('quotationId', '<>', quotationId)
     .orderBy('approvedAt', 'desc')
     .orderBy('quotationId', 'desc')
     .orderBy('position', 'desc')
-    .limit(PRICES_SHOWN);
+    .limit(sql.lit(PRICES_SHOWN));
   return db
     .selectFrom(latest.as('latest'))
     .innerJoin('lineItems', (join) =>
@@ -61,6 +59,16 @@ export async function pastPricesFor(
     .select(['latest.quotationId', 'ref', 'stores.name as storeName', 'approvedAt'])
     .orderBy('approvedAt', 'desc')
     .orderBy('latest.quotationId', 'desc')
-    .orderBy('latest.position')
-    .execute();
+    .orderBy('latest.position');
+});
+
+/** The latest approved lines of other quotations that are like this one, in any of its revisions. */
+export async function pastPricesFor(
+  { db }: Context,
+  quotationId: string,
+  lineKey: string,
+): Promise<PastPrice[]> {
+  const [line] = (await findLine(db, { quotationId, lineKey })).rows;
+  if (!line) throw notFound('quotation line');
+  return (await findAlike(db, { quotationId, likeness: likenessKey(line, line) })).rows;
 }

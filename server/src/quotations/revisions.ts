@@ -1,53 +1,53 @@
 import type { RevisionContent } from '@rqa/domain/comparison';
 import { priceLines, withKeys, type QuoteTerms, type TypedLine } from '@rqa/domain/lines';
 import { toHundredths } from '@rqa/domain/money';
-import type { QuoteLine, QuoteRevision } from '@rqa/domain/schemas/quotations';
+import { quoteLine, quoteRevision, type QuoteLine, type QuoteRevision } from '@rqa/domain/schemas/quotations';
+import { sql, type Expression } from 'kysely';
 import type { Context } from '../core/context.ts';
 import { invalidFields } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
-import { reusable } from '../db/reusable.ts';
+import type { Db } from '../db/connection.ts';
+import { allOf } from '../db/expressions.ts';
+import { insertRows } from '../db/inserts.ts';
+import type { Select } from '../db/json.ts';
 import type { QuotationRow } from '../db/tables/quotations.ts';
+import { together, type RowsOf } from '../db/together.ts';
 
-interface Span {
-  quotationId: string;
-  from: number;
-  to: number;
-}
+const REVISION_COLUMNS = quoteRevision.omit({ lines: true }).keyof().options;
+const LINE_COLUMNS = quoteLine.keyof().options;
 
-const findRevisions = reusable((db, { quotationId, from, to }: Span) =>
-  db
+type RevisionSelects = {
+  revisions: Select<Omit<QuoteRevision, 'lines'>>;
+  lines: Select<QuoteLine & { revision: number }>;
+};
+
+/** For `together`: a quotation's revisions, or the one with this number, and their lines. */
+export const selectRevisions = (
+  db: Db,
+  quotationId: string | Expression<string>,
+  number?: number | Expression<number>,
+): RevisionSelects => ({
+  revisions: db
     .selectFrom('revisions')
-    .selectAll()
+    .select(REVISION_COLUMNS)
     .where('quotationId', '=', quotationId)
-    .where('number', '>=', from)
-    .where('number', '<=', to)
+    .where(allOf(number !== undefined && sql`"number" = ${number}`))
     .orderBy('number'),
-);
-
-const findLines = reusable((db, { quotationId, from, to }: Span) =>
-  db
+  lines: db
     .selectFrom('lineItems')
-    .select(['revision', 'key', 'description', 'quantity', 'unitPrice'])
-    .select(['metal', 'stoneType', 'caratWeight', 'lineTotal'])
+    .select(['revision', ...LINE_COLUMNS])
     .where('quotationId', '=', quotationId)
-    .where('revision', '>=', from)
-    .where('revision', '<=', to)
+    .where(allOf(number !== undefined && sql`"revision" = ${number}`))
     .orderBy('revision')
     .orderBy('position'),
-);
+});
 
-/** Oldest first, with their lines. */
-export async function revisionsOf(
-  { db }: Context,
-  quotationId: string,
-  { from, to }: Omit<Span, 'quotationId'>,
-): Promise<QuoteRevision[]> {
-  const { rows: stored } = await findRevisions(db, { quotationId, from, to });
-  const { rows: lines } = await findLines(db, { quotationId, from, to });
-
-  const revisions = stored.map((revision) => Object.assign(revision, { lines: [] as QuoteLine[] }));
-  for (const line of lines) revisions[line.revision - from]?.lines.push(line);
+/** Oldest first, each with its lines. */
+export function toRevisions(found: RowsOf<RevisionSelects>): QuoteRevision[] {
+  const revisions = found.revisions.map((revision) => Object.assign(revision, { lines: [] as QuoteLine[] }));
+  const first = revisions[0]?.number ?? 1;
+  for (const line of found.lines) revisions[line.revision - first]?.lines.push(line);
   return revisions;
 }
 
@@ -57,11 +57,15 @@ export function latestOf(revisions: QuoteRevision[]): QuoteRevision {
   return latest;
 }
 
+const findRevision = together((db, { id, number }: { id: string; number: number }) =>
+  selectRevisions(db, id, number),
+);
+
 export async function currentRevisionOf(
-  context: Context,
+  { db }: Context,
   { id, currentRevision }: Pick<QuotationRow, 'id' | 'currentRevision'>,
 ): Promise<QuoteRevision> {
-  return latestOf(await revisionsOf(context, id, { from: currentRevision, to: currentRevision }));
+  return latestOf(toRevisions(await findRevision(db, { id, number: currentRevision })));
 }
 
 /** Checks and prices what was typed. Lines keep the keys they had in `earlierLines`. */
@@ -91,14 +95,23 @@ export async function appendRevision(
   { lines, ...content }: RevisionContent,
   note: string,
 ): Promise<void> {
-  const author = { authorId: caller.id, authorName: caller.name, authorRole: caller.kind };
-  await db
-    .insertInto('revisions')
-    .values({ ...place, ...content, ...author, id: newId(), note, createdAt: now() })
-    .execute();
-  const { quotationId, number: revision } = place;
-  await db
-    .insertInto('lineItems')
-    .values(lines.map((line, position) => ({ ...line, quotationId, revision, position })))
-    .execute();
+  const { quotationId, number } = place;
+  await insertRows(db, 'revisions', [
+    {
+      quotationId,
+      number,
+      id: newId(),
+      authorId: caller.id,
+      authorName: caller.name,
+      authorRole: caller.kind,
+      note,
+      createdAt: now(),
+      ...content,
+    },
+  ]);
+  await insertRows(
+    db,
+    'lineItems',
+    lines.map((line, position) => ({ quotationId, revision: number, position, ...line })),
+  );
 }

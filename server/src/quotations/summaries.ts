@@ -1,19 +1,15 @@
 import { quotationSummary, type QuotationSummary } from '@rqa/domain/schemas/quotations';
+import type { SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
 import { unreadCountIn } from '../chat/unread.ts';
-import type { Call } from '../core/context.ts';
-import { reusable } from '../db/reusable.ts';
-import type { QuotationRow } from '../db/tables/quotations.ts';
-import { isWanted, loaderArgs, type LoaderArgs, type WantedRows } from '../lists/wanted-rows.ts';
-
-/** A list row, with the few stored values that the detail and the paging need besides. */
-export type LoadedSummary = QuotationSummary &
-  Pick<QuotationRow, 'serial' | 'rejectReason' | 'orderId'> & { requiredDocuments: string };
+import type { Db } from '../db/connection.ts';
+import { jsonBoolean, jsonObject } from '../db/json.ts';
+import type { Tables } from '../db/tables/index.ts';
 
 const OWN_COLUMNS = [
   'quotations.id',
   'quotations.createdAt',
   'quotations.updatedAt',
-  'serial',
   'ref',
   'storeId',
   'customerLabel',
@@ -23,40 +19,31 @@ const OWN_COLUMNS = [
   'total',
   'status',
   'currentRevision',
-  'reviewerId',
-  'resubmitted',
   'waitingSince',
   'threadId',
-  'rejectReason',
-  'orderId',
 ] as const;
 
-const findSummaries = reusable((db, args: LoaderArgs) =>
-  db
+/** Its rows must be read as JSON. */
+export function selectSummaries(
+  db: Db,
+  readerId: string | undefined,
+): SelectQueryBuilder<Tables, 'quotations' | 'stores', QuotationSummary> {
+  return db
     .selectFrom('quotations')
     .innerJoin('stores', 'stores.id', 'quotations.storeId')
-    .leftJoin('admins', 'admins.id', 'quotations.reviewerId')
     .select(OWN_COLUMNS)
-    .select(['stores.name as storeName', 'stores.code as storeCode', 'requiredDocuments'])
-    .select([
-      'admins.name as reviewerName',
-      unreadCountIn('quotations.threadId', args.readerId).as('unreadCount'),
-    ])
-    .where(isWanted(db, 'quotations', args)),
-);
-
-export async function loadSummaries(call: Call, wanted: WantedRows): Promise<LoadedSummary[]> {
-  const { rows } = await findSummaries(call.db, loaderArgs(call, wanted));
-  // In place, since spreading into a row with more fields costs as much as the query.
-  return rows.map((row) =>
-    Object.assign(row as Omit<typeof row, 'resubmitted'>, {
-      resubmitted: row.resubmitted === 1,
-      reviewer: row.reviewerId && row.reviewerName ? { id: row.reviewerId, name: row.reviewerName } : null,
-    }),
-  );
+    .select((row) => [
+      'stores.name as storeName',
+      'stores.code as storeCode',
+      jsonObject(db, row.selectFrom('admins').select(['id', 'name']).whereRef('id', '=', 'reviewerId')).as(
+        'reviewer',
+      ),
+      jsonBoolean(db, row.ref('resubmitted')).as('resubmitted'),
+      unreadCountIn('quotations.threadId', readerId).as('unreadCount'),
+    ]);
 }
 
-const sharedRow = quotationSummary.omit({ unreadCount: true });
+const sharedRow = z.compile(quotationSummary.omit({ unreadCount: true }));
 
 /** The list row that every admin is sent when the quotation changes. */
 export function listRowOf(quotation: QuotationSummary): Omit<QuotationSummary, 'unreadCount'> {

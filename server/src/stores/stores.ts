@@ -15,7 +15,7 @@ import { write, type Writing } from '../core/write.ts';
 import { toFlag } from '../db/columns.ts';
 import { holding } from '../db/expressions.ts';
 import type { StoreRow } from '../db/tables/people.ts';
-import { fetchPage, mapPage, NEWEST_FIRST, type PageRequest } from '../lists/paging.ts';
+import { mapPage, NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
 import { renameStoreInSearch } from '../lists/search-text.ts';
 
 const CODE_TAKEN = { code: 'Another store has this code' };
@@ -38,8 +38,10 @@ export function steadyStore({ db }: Writing<Context>, id: string): Promise<Store
     .executeTakeFirstOrThrow();
 }
 
+const findStores = paged(NEWEST_FIRST, (db) => db.selectFrom('stores').selectAll());
+
 export async function listStores({ db }: Context, page: PageRequest): Promise<Page<Store>> {
-  return mapPage(await fetchPage(db.selectFrom('stores').selectAll(), NEWEST_FIRST, page), toStore);
+  return mapPage(await findStores(db, page, {}), toStore);
 }
 
 export function addStore(call: Call<AdminCaller>, body: NewStoreBody): Promise<Store> {
@@ -66,16 +68,15 @@ export function addStore(call: Call<AdminCaller>, body: NewStoreBody): Promise<S
 }
 
 export function editStore(call: Call<AdminCaller>, id: string, body: StorePatchBody): Promise<Store> {
-  return write(call, async (tx) => {
+  const editing = write(call, async (tx) => {
     const before = await holdRecord(tx, 'stores', id, { updatedAt: body.updatedAt });
-    const saving = saveRecord(tx, 'stores', before, {
+    const after = await saveRecord(tx, 'stores', before, {
       code: body.code,
       name: body.name,
       city: body.city,
       active: body.active === undefined ? undefined : toFlag(body.active),
       requiredDocuments: body.requiredDocuments && JSON.stringify(body.requiredDocuments),
     });
-    const after = await refusingDuplicate(saving, CODE_TAKEN);
     await renameStoreInSearch(tx, before, after);
     await audit(tx, {
       action: 'store.update',
@@ -86,4 +87,5 @@ export function editStore(call: Call<AdminCaller>, id: string, body: StorePatchB
     });
     return toStore(after);
   });
+  return refusingDuplicate(editing, CODE_TAKEN);
 }

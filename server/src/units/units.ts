@@ -9,7 +9,7 @@ import { holdRecord, saveRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
 import { toFlag } from '../db/columns.ts';
 import type { UnitRow } from '../db/tables/people.ts';
-import { fetchPage, mapPage, NEWEST_FIRST, type PageRequest } from '../lists/paging.ts';
+import { mapPage, NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
 
 const CODE_TAKEN = { code: 'Another unit has this code' };
 
@@ -21,8 +21,10 @@ export function toUnit(row: UnitRow): Unit {
   return { ...row, active: row.active === 1, capabilities };
 }
 
+const findUnits = paged(NEWEST_FIRST, (db) => db.selectFrom('units').selectAll());
+
 export async function listUnits({ db }: Context, page: PageRequest): Promise<Page<Unit>> {
-  return mapPage(await fetchPage(db.selectFrom('units').selectAll(), NEWEST_FIRST, page), toUnit);
+  return mapPage(await findUnits(db, page, {}), toUnit);
 }
 
 export function addUnit(call: Call<AdminCaller>, body: NewUnitBody): Promise<Unit> {
@@ -46,16 +48,16 @@ export function addUnit(call: Call<AdminCaller>, body: NewUnitBody): Promise<Uni
 
 /** A unit that is deactivated, or loses a capability, keeps the orders that it holds. */
 export function editUnit(call: Call<AdminCaller>, id: string, body: UnitPatchBody): Promise<Unit> {
-  return write(call, async (tx) => {
+  const editing = write(call, async (tx) => {
     const { updatedAt, active, capabilities, ...names } = body;
     const before = await holdRecord(tx, 'units', id, { updatedAt });
-    const saving = saveRecord(tx, 'units', before, {
+    const after = await saveRecord(tx, 'units', before, {
       ...names,
       active: active === undefined ? undefined : toFlag(active),
       capabilities: capabilities && JSON.stringify(capabilities),
     });
-    const after = await refusingDuplicate(saving, CODE_TAKEN);
     await audit(tx, { ...subjectOf(after), action: 'unit.update', ...describeEdit(before, after) });
     return toUnit(after);
   });
+  return refusingDuplicate(editing, CODE_TAKEN);
 }

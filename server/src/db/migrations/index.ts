@@ -5,6 +5,7 @@ import * as chat from './003-chat.ts';
 import * as orders from './004-orders.ts';
 import * as activity from './005-activity.ts';
 import * as socketEvents from './006-socket-events.ts';
+import * as quickReads from './007-quick-reads.ts';
 
 /** Run in name order. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '004-orders': orders,
   '005-activity': activity,
   '006-socket-events': socketEvents,
+  '007-quick-reads': quickReads,
 };

@@ -1,0 +1,112 @@
+import type { Message, MessageQuery } from '@rqa/domain/schemas/chat';
+import type { Page } from '@rqa/domain/schemas/common';
+import { countCodePoints, foldText } from '@rqa/domain/text';
+import { sql, type InferResult } from 'kysely';
+import type { Call, Context } from '../core/context.ts';
+import type { Db } from '../db/connection.ts';
+import { allOf, asList, listAsTable } from '../db/expressions.ts';
+import { matchingMessages, UNINDEXED_MESSAGES } from '../db/message-index.ts';
+import { perShape, reusable } from '../db/reusable.ts';
+import { holdsText, searchTerm, type SearchTerm } from '../db/search-index.ts';
+import { isCommonIn, shortlist } from '../db/shortlist.ts';
+import { urlOfFile } from '../files/access.ts';
+import { mapPage, paged } from '../lists/paging.ts';
+import { visibleThread } from './threads.ts';
+
+const MOST_SHORTLISTED = 500;
+
+const selectMessages = (db: Db) =>
+  db
+    .selectFrom('messages')
+    .leftJoin('files', 'files.id', 'messages.fileId')
+    .select(['messages.id', 'seq', 'authorId', 'authorName', 'authorRole', 'body', 'clientId'])
+    .select(['messages.createdAt', 'fileId', 'name', 'mime', 'sizeBytes']);
+
+function toMessage(row: InferResult<ReturnType<typeof selectMessages>>[number], threadId: string): Message {
+  // Named one by one, since a rest and a spread for each row cost more than the query.
+  const { id, seq, authorId, authorName, authorRole, body, clientId, createdAt } = row;
+  const { fileId, name, mime, sizeBytes } = row;
+  return {
+    id,
+    threadId,
+    seq,
+    authorId,
+    authorName,
+    authorRole,
+    body,
+    clientId,
+    createdAt,
+    attachmentUrl: fileId && urlOfFile(fileId),
+    attachment: name === null || mime === null || sizeBytes === null ? null : { name, mime, sizeBytes },
+  };
+}
+
+interface WantedMessages {
+  threadId: string;
+  afterSeq: number | undefined;
+  beforeSeq: number | undefined;
+  needle: string | undefined;
+  seqs: unknown;
+}
+
+const findMessages = perShape((direction: 'asc' | 'desc') =>
+  paged({ keys: { seq: 'integer' }, direction }, (db, wanted: WantedMessages) => {
+    const { threadId, afterSeq, beforeSeq, needle, seqs } = wanted;
+    // PostgreSQL takes every thread for a short one, and would read all of it rather than seek each number.
+    const scope = seqs
+      ? sql`"messages"."id" in (select (
+          select "one"."id" from "messages" as "one" where "one"."threadId" = ${threadId} and "one"."seq" = "value"
+        ) from ${listAsTable(db, seqs)})`
+      : sql`"threadId" = ${threadId}`;
+    return selectMessages(db).where(
+      allOf(
+        scope,
+        afterSeq !== undefined && sql`"seq" > ${afterSeq}`,
+        beforeSeq !== undefined && sql`"seq" < ${beforeSeq}`,
+        needle && holdsText(db, 'searchText', needle),
+      ),
+    );
+  }),
+);
+
+const findMatches = shortlist((db, { threadId, ...term }: SearchTerm & { threadId: string }) => ({
+  keys: matchingMessages(db, threadId, term),
+  most: MOST_SHORTLISTED,
+  unless: isCommonIn(db, sql`from "messages" where "threadId" = ${threadId}`, 'seq', term.needle),
+}));
+
+/** Newest first; with `afterSeq`, oldest first. `q` finds a part of the body or of the attachment's name. */
+export async function listMessages(
+  call: Call,
+  threadId: string,
+  query: MessageQuery,
+): Promise<Page<Message>> {
+  const { db } = call;
+  const { afterSeq, beforeSeq, q = '' } = query;
+  const { lastSeq } = await visibleThread(call, threadId);
+  const needle = foldText(q);
+  const indexHelps = lastSeq > UNINDEXED_MESSAGES && countCodePoints(needle) >= 3;
+  const matches = indexHelps ? await findMatches(db, { threadId, ...searchTerm(db, needle) }) : null;
+
+  const page = await findMessages(afterSeq === undefined ? 'desc' : 'asc')(db, query, {
+    threadId,
+    afterSeq,
+    beforeSeq,
+    needle: needle || undefined,
+    seqs: matches ? asList(db, matches) : undefined,
+  });
+  return mapPage(page, (row) => toMessage(row, threadId));
+}
+
+const findByClientId = reusable((db, { threadId, clientId }: { threadId: string; clientId: string }) =>
+  selectMessages(db).where('threadId', '=', threadId).where('clientId', '=', clientId),
+);
+
+export async function messageWithClientId(
+  { db }: Context,
+  threadId: string,
+  clientId: string,
+): Promise<Message | undefined> {
+  const [row] = (await findByClientId(db, { threadId, clientId })).rows;
+  return row && toMessage(row, threadId);
+}

@@ -1,0 +1,22 @@
+import DataLoader from 'dataloader';
+
+/**
+ * Gathers the calls made on one connection in one turn of the event loop into one call of `run`, which answers each
+ * item in its place. Nothing is remembered, so every answer comes from work that began after its call.
+ */
+export function batchedPer<Connection extends object, Item, Answer>(
+  run: (connection: Connection, items: readonly Item[]) => Promise<Answer[]>,
+): (connection: Connection, item: Item) => Promise<Answer> {
+  const loaders = new WeakMap<Connection, DataLoader<Item, Answer>>();
+  return (connection, item) => {
+    let loader = loaders.get(connection);
+    if (!loader) {
+      loader = new DataLoader((items) => run(connection, items), {
+        cache: false,
+        batchScheduleFn: setImmediate,
+      });
+      loaders.set(connection, loader);
+    }
+    return loader.load(item);
+  };
+}

@@ -1,0 +1,47 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Unmigrated } from './columns.ts';
+import { isPostgres, type Db } from './connection.ts';
+import { holdsText, TRIGRAMS, type SearchTerm } from './search-index.ts';
+import { createTrigger } from './triggers.ts';
+
+/** Most threads are short enough to read whole, so only the messages after these are indexed. Stored data relies on it. */
+export const UNINDEXED_MESSAGES = 100;
+
+const LAST_UNINDEXED = sql.lit(UNINDEXED_MESSAGES);
+
+export async function createMessageIndex(db: Unmigrated): Promise<void> {
+  if (isPostgres(db)) {
+    await sql`create index "messagesSearch" on "messages" using gin ("searchText" gin_trgm_ops)
+      with (fastupdate = off) where "seq" > ${LAST_UNINDEXED}`.execute(db);
+    return;
+  }
+
+  await sql`create virtual table "messagesSearch"
+    using fts5("searchText", "threadId" unindexed, "seq" unindexed, ${TRIGRAMS})`.execute(db);
+  await sql`insert into "messagesSearch"
+    select "searchText", "threadId", "seq" from "messages" where "seq" > ${LAST_UNINDEXED}`.execute(db);
+  await createTrigger(db, {
+    name: 'messagesSearch_insert',
+    table: 'messages',
+    timing: 'after insert',
+    when: `new."seq" > ${UNINDEXED_MESSAGES}`,
+    statements: ['insert into "messagesSearch" values (new."searchText", new."threadId", new."seq")'],
+  });
+}
+
+/** Selects, as `key`, the numbers of the thread's messages that hold a term of three characters or more. */
+export function matchingMessages(
+  db: Db,
+  threadId: string,
+  { needle, pattern }: SearchTerm,
+): RawBuilder<unknown> {
+  // Apart from the thread, or PostgreSQL would rather read all of that.
+  const indexed = isPostgres(db)
+    ? sql`(with "found" as materialized (
+        select "threadId", "seq" from "messages" where "seq" > ${LAST_UNINDEXED} and "searchText" like ${pattern}
+      ) select * from "found") as "found" where true`
+    : sql`"messagesSearch" where "messagesSearch" match ${pattern}`;
+  return sql`select "seq" as "key" from "messages"
+      where "threadId" = ${threadId} and "seq" <= ${LAST_UNINDEXED} and ${holdsText(db, 'searchText', needle)}
+    union all select "seq" from ${indexed} and "threadId" = ${threadId}`;
+}

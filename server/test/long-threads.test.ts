@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+import { Migrator } from 'kysely';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { newId } from '../src/core/ids.ts';
+import { connect, IN_MEMORY, type Db } from '../src/db/connection.ts';
+import { insertRows } from '../src/db/inserts.ts';
+import { matchingMessages, UNINDEXED_MESSAGES } from '../src/db/message-index.ts';
+import { migrate } from '../src/db/migrate.ts';
+import { migrations } from '../src/db/migrations/index.ts';
+import { searchTerm } from '../src/db/search-index.ts';
+import { freshDatabase } from './support/database.ts';
+import { withCompany } from './support/server.ts';
+
+const LENGTH = 900;
+
+/** Each term is spread differently: everywhere, at one end, at the edge of the index, or too often to shortlist. */
+function bodyOf(seq: number): string {
+  const words = [
+    seq % 7 === 0 && 'gold',
+    seq < 5 && 'opening',
+    seq > LENGTH - 5 && '100% "closing"',
+    Math.abs(seq - UNINDEXED_MESSAGES) <= 1 && 'રસીદ',
+    seq > 200 && 'lately',
+  ];
+  return [`no. ${seq}`, ...words.filter(Boolean)].join(' ');
+}
+
+async function storeThread(db: Db): Promise<string> {
+  const [threadId, createdAt] = [newId(), Date.now()];
+  const subject = { subjectType: 'quotation', subjectId: newId(), ref: 'Q', partyId: newId() } as const;
+  await insertRows(db, 'threads', [
+    { ...subject, id: threadId, audience: 'store', lastSeq: LENGTH, createdAt },
+  ]);
+  const author = { authorId: newId(), authorName: 'Counter', authorRole: 'store' } as const;
+  const messages = Array.from({ length: LENGTH }, (_, index) => {
+    const [seq, body] = [index + 1, bodyOf(index + 1)];
+    return { ...author, id: newId(), clientId: newId(), threadId, seq, body, searchText: body, createdAt };
+  });
+  await insertRows(db, 'messages', messages);
+  return threadId;
+}
+
+const company = withCompany();
+let threadId: string;
+beforeAll(async () => {
+  threadId = await storeThread(company.server.context.db);
+  await storeThread(company.server.context.db);
+});
+
+test.each(['gold', 'opening', '% "clo', 'રસીદ', 'lately', 'no. 10', '99', 'silver'])(
+  'a search of a long thread for %j finds what reading it all finds',
+  async (q) => {
+    const bound = fc.option(fc.integer({ min: 1, max: LENGTH }), { nil: undefined, freq: 2 });
+    await fc.assert(
+      fc.asyncProperty(bound, bound, async (afterSeq, beforeSeq) => {
+        const oldestFirst = Array.from({ length: LENGTH }, (_, index) => index + 1).filter(
+          (seq) => bodyOf(seq).includes(q) && seq > (afterSeq ?? 0) && seq < (beforeSeq ?? Infinity),
+        );
+        const found = await company.admin.all(
+          `/threads/${threadId}/messages?limit=50&q=${encodeURIComponent(q)}&afterSeq=${afterSeq ?? ''}&beforeSeq=${beforeSeq ?? ''}`,
+        );
+        expect(found.map(({ seq }) => seq)).toEqual(afterSeq ? oldestFirst : oldestFirst.reverse());
+        expect(found.every((message) => message.threadId === threadId)).toBe(true);
+      }),
+      { seed: 3, numRuns: 6, examples: [[undefined, undefined]] },
+    );
+  },
+);
+
+test('messages stored before there was an index are in it', async () => {
+  const { url, drop } = await freshDatabase();
+  const { db } = connect(url ? { postgresUrl: url } : IN_MEMORY);
+  onTestFinished(() => db.destroy().then(drop));
+  await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateTo(
+    '006-socket-events',
+  );
+  const older = await storeThread(db);
+
+  await migrate(db);
+
+  const { rows } = await matchingMessages(db, older, searchTerm(db, 'રસીદ')).execute(db);
+  expect(rows).toEqual([99, 100, 101].map((key) => ({ key })));
+});

@@ -62,7 +62,7 @@ describe('a page that the database writes', () => {
     ['/quotations', quotationSummary],
     ['/orders', orderSummary],
   ])('of %s holds exactly the fields of its schema, as the record has them', async (path, schema) => {
-    await orderAt(company, 'assigned');
+    await orderAt('assigned', company);
     await submitted(company, { customerLabel: '{"id": 1} \\ પટેલ 🙏' });
     const { headers, body } = await company.admin.send('GET', path);
     expect(headers.get('content-type')).toBe('application/json; charset=utf-8');

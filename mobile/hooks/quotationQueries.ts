@@ -1,5 +1,11 @@
 import type { QuotationDetail, StatusCounts } from '@rqa/domain/schemas/quotations';
-import { keepPreviousData, useQuery, type QueryFunction, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryFunction,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
 import { queryClient, SEARCH_QUERY } from '@/config/queryClient';
 import type { ListParams } from '@/services/api/paging';
@@ -19,11 +25,14 @@ export function prefetchQuotation(id: string): void {
   void queryClient.prefetchQuery(quotationDetailQuery(id));
 }
 
-export function useStatusCounts(params: ListParams): StatusCounts | undefined {
-  return useQuery({
+export function statusCountsQuery(params: ListParams): UseQueryOptions<StatusCounts> {
+  return {
     queryKey: cacheKeys.quotations.counts(params),
     queryFn: ({ signal }) => fetchStatusCounts(params, signal),
-    placeholderData: keepPreviousData,
     ...(params.q && SEARCH_QUERY),
-  }).data;
+  };
+}
+
+export function useStatusCounts(params: ListParams): StatusCounts | undefined {
+  return useQuery({ ...statusCountsQuery(params), placeholderData: keepPreviousData }).data;
 }

@@ -1,8 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { UNDECIDED_STATUSES } from '@rqa/domain/quotation-flow';
 import type { Dashboard } from '@rqa/domain/schemas/overview';
 import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
-import { keepPreviousData, queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  queryOptions,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { queryClient } from '@/config/queryClient';
@@ -13,6 +18,15 @@ import { NO_CHOICES, toListParams, type ListChoices } from '@/store/filters';
 import { cacheKeys } from './cacheKeys';
 import { refreshQueries } from './recordCache';
 import { useToday } from './useClock';
+import { useInView } from './useInView';
+
+export function figuresQuery(choices: ListChoices): UseQueryOptions<Dashboard> {
+  const params = toListParams(choices);
+  return {
+    queryKey: cacheKeys.dashboard.figures(params),
+    queryFn: ({ signal }) => fetchFigures(params, signal),
+  };
+}
 
 /** Behind another screen it neither refetches nor re-renders; it catches up on return. */
 export function useFigures(choices: ListChoices): UseQueryResult<Dashboard> {
@@ -24,12 +38,10 @@ export function useFigures(choices: ListChoices): UseQueryResult<Dashboard> {
     countedOn.current = today;
   }, [today]);
 
-  const params = toListParams(choices);
   return useQuery({
-    queryKey: cacheKeys.dashboard.figures(params),
-    queryFn: ({ signal }) => fetchFigures(params, signal),
+    ...figuresQuery(choices),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    subscribed: useInView(),
   });
 }
 
@@ -46,6 +58,6 @@ export function useQueueHead(storeId: string | null): QueueHead {
     queryKey: cacheKeys.quotations.nextWaiting(params),
     queryFn: async ({ signal }) => (await fetchQuotationPage(params, { limit: 1, signal })).items[0] ?? null,
   });
-  const { data: quotation = null } = useQuery({ ...options, subscribed: useIsFocused() });
+  const { data: quotation = null } = useQuery({ ...options, subscribed: useInView() });
   return { quotation, latest: () => queryClient.fetchQuery(options).catch(() => quotation) };
 }

@@ -1,9 +1,10 @@
 import type { Page } from '@rqa/domain/schemas/common';
 import {
-  infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
+  type InfiniteData,
   type QueryKey,
+  type UndefinedInitialDataInfiniteOptions,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -45,16 +46,29 @@ function distinctItems<Item extends { id: string }>(pages: Page<Item>[]): Item[]
   return pages.flatMap((page) => page.items).filter(({ id }) => !seen.has(id) && seen.add(id));
 }
 
-export function usePagedQuery<Item extends { id: string }>(options: PagedOptions<Item>): Paged<Item> {
-  const { queryKey, fetchPage, transient = false, watched = true } = options;
-  const online = useOnline();
-  const paging = infiniteQueryOptions({
+type Cursor = string | null;
+type PagesQuery<Item> = UndefinedInitialDataInfiniteOptions<
+  Page<Item>,
+  ApiFailure,
+  InfiniteData<Page<Item>>,
+  QueryKey,
+  Cursor
+>;
+
+export function pagesQuery<Item>({ queryKey, fetchPage, transient }: PagedOptions<Item>): PagesQuery<Item> {
+  return {
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam ?? undefined, signal }),
-    initialPageParam: null as string | null,
+    initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...(transient && SEARCH_QUERY),
-  });
+  };
+}
+
+export function usePagedQuery<Item extends { id: string }>(options: PagedOptions<Item>): Paged<Item> {
+  const { queryKey, watched = true } = options;
+  const online = useOnline();
+  const paging = pagesQuery(options);
   const query = useInfiniteQuery({ ...paging, placeholderData: keepPreviousData, subscribed: watched });
   const pages = query.data?.pages;
   const items = useMemo(() => distinctItems(pages ?? []), [pages]);

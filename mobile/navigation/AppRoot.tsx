@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 
+import { fetchFirstData } from '@/hooks/firstData';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { startSession } from '@/store/sessionLifecycle';
 
@@ -16,7 +17,7 @@ function SessionGate(): ReactElement | null {
   const starting = useAppSelector(({ session }) => session.starting);
   const adminId = useAppSelector(({ session }) => session.admin?.id);
   const choseToLeave = useAppSelector(({ session }) => session.cause === 'chosen');
-  useEffect(startSession, []);
+  useLayoutEffect(() => startSession(fetchFirstData), []);
   // After a forced sign-out the admin returns to where they were; after a chosen one, to the start.
   useEffect(() => {
     if (choseToLeave) forgetStartingLink();

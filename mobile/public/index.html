@@ -23,7 +23,25 @@
       #root {
         display: flex;
       }
+      /* Seen until the app covers it. Drawing it also loads the fonts while the script is on its way. */
+      body::before {
+        content: 'Quotation Admin' / '';
+        position: fixed;
+        inset: 45% 0 auto;
+        z-index: -1;
+        text-align: center;
+        color: #346556;
+        font:
+          800 16px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+      }
     </style>
+    <script src="/app/warm-up.js" async></script>
   </head>
   <body>
     <noscript>Quotation Admin needs JavaScript. Turn it on and reload this page.</noscript>

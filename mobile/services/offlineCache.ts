@@ -79,13 +79,15 @@ export async function keepCacheOnDisk(adminId: string): Promise<() => Promise<vo
   await restore(entry).catch(ignore);
 
   let nextSave: ReturnType<typeof setTimeout> | undefined;
-  const stopSaving = queryClient.getQueryCache().subscribe(({ type }) => {
-    if (type !== 'updated') return;
+  const saveSoon = (): void => {
     nextSave ??= setTimeout(() => {
       nextSave = undefined;
       AsyncStorage.setItem(entry, cacheText()).catch(ignore);
     }, SAVE_DELAY_MS);
-  });
+  };
+  const stopSaving = queryClient.getQueryCache().subscribe(({ type }) => type === 'updated' && saveSoon());
+  // The first screen's data may be here already.
+  saveSoon();
   return () => {
     stopSaving();
     clearTimeout(nextSave);

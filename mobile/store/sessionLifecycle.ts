@@ -1,4 +1,4 @@
-import type { TokenPair } from '@rqa/domain/schemas/auth';
+import type { Profile, TokenPair } from '@rqa/domain/schemas/auth';
 
 import { queryClient } from '@/config/queryClient';
 import { fetchHealth, fetchOwnProfile, revokeSignIn } from '@/services/api/auth';
@@ -26,10 +26,23 @@ import { adminKnown, signedOut, type SignOutCause } from './session';
 /** Undoes what the current sign-in started. */
 let closeSession: (() => Promise<unknown>) | null = null;
 
+/** Handed over at start-up, since the store may not import the queries. */
+let fetchFirstData: () => Promise<unknown> = async () => undefined;
+/** Data that comes this soon after the profile is waited for, so that the first screen is drawn only once. */
+const FIRST_DATA_GRACE_MS = 100;
+
+/** With nothing on the device, the profile and the first screen's data share one round trip. */
+async function fetchProfileAndFirstData(): Promise<Profile> {
+  const firstData = fetchFirstData();
+  const profile = await fetchOwnProfile();
+  await Promise.race([firstData, new Promise((resolve) => setTimeout(resolve, FIRST_DATA_GRACE_MS))]);
+  return profile;
+}
+
 const signedInAdmin = () => appStore.getState().session.admin;
 
 async function begin({ adminId, role }: Claims): Promise<void> {
-  const profile = (await readSavedProfile(adminId)) ?? (await fetchOwnProfile());
+  const profile = (await readSavedProfile(adminId)) ?? (await fetchProfileAndFirstData());
   const [stopKeeping, eraseCache] = await Promise.all([
     keepSlicesOnDisk(adminId),
     keepCacheOnDisk(adminId),
@@ -119,7 +132,8 @@ export function signOut(cause: SignOutCause = 'chosen'): Promise<void> {
 }
 
 /** Wires the services to the store and resumes the stored sign-in, if there is one. */
-export function startSession(): Unsubscribe {
+export function startSession(firstData = fetchFirstData): Unsubscribe {
+  fetchFirstData = firstData;
   const resume = (): Promise<void> => followTokens().catch(() => end(null));
   const stops = [
     onReachabilityChange((online) => appStore.dispatch(reachabilityChanged(online))),

@@ -53,9 +53,18 @@ export function retypedFields(line: LineText, original: LineText): LineField[] {
   return LINE_FIELDS.filter((field) => line[field] !== original[field]);
 }
 
+/** Kept, since every key press compares the whole form with them. */
+const formLines = new WeakMap<BaseRevision, Map<string, FormLine>>();
+
+function formLinesOf(base: BaseRevision): Map<string, FormLine> {
+  const lines = formLines.get(base) ?? new Map(base.lines.map((line) => [line.key, toFormLine(line)]));
+  formLines.set(base, lines);
+  return lines;
+}
+
 /** Null when the form is as it began. */
 export function editsIn(values: RevisionValues, base: BaseRevision): RevisionEdits | null {
-  const originals = new Map(base.lines.map((line) => [line.key, toFormLine(line)]));
+  const originals = formLinesOf(base);
   const edits: RevisionEdits = {
     base: base.number,
     changed: [],

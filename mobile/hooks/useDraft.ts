@@ -36,6 +36,11 @@ export function useDraftHandle<Value>(kind: DraftKind, subjectId: string): Draft
   }, [kind, subjectId]);
 }
 
+/** Re-renders only when that changes, and not at each key. */
+export function useHasDraft(kind: DraftKind, subjectId: string): boolean {
+  return useAppSelector((state) => `${kind}:${subjectId}` in state.drafts);
+}
+
 /** What this admin has typed about this subject. It is on the device at once, and outlasts a sign-out. */
 export function useDraft<Value>(
   kind: DraftKind,

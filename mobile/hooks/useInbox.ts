@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { LIMITS } from '@rqa/domain/limits';
 import type { Page } from '@rqa/domain/schemas/common';
 import type { InboxEntry, UnreadTotal } from '@rqa/domain/schemas/overview';
@@ -10,6 +9,7 @@ import { showToast } from '@/services/toasts';
 import { cacheKeys } from './cacheKeys';
 import { editQuery, refreshQueries } from './recordCache';
 import { useAction, type Action } from './useAction';
+import { useInView } from './useInView';
 import { useOpenSubject } from './useOpenSubject';
 import { usePagedQuery, type Paged } from './usePagedQuery';
 
@@ -34,7 +34,7 @@ export function addToInbox(entry: InboxEntry): void {
 }
 
 export function useInbox(): Paged<InboxEntry> {
-  return usePagedQuery({ queryKey: keys.inbox, fetchPage: fetchInboxPage, watched: useIsFocused() });
+  return usePagedQuery({ queryKey: keys.inbox, fetchPage: fetchInboxPage, watched: useInView() });
 }
 
 export function useUnreadTotal(): number {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { isOverdue } from '@rqa/domain/order-flow';
 import type { Page } from '@rqa/domain/schemas/common';
 import type { RecordChange } from '@rqa/domain/schemas/events';
@@ -11,6 +10,7 @@ import { fitsChoices } from '@/utils/listMatch';
 import { keysOfSubject, type SubjectType } from './cacheKeys';
 import { refreshQueries } from './recordCache';
 import { useToday } from './useClock';
+import { useInView } from './useInView';
 import { useListChoices, type ChoicesHandle } from './useListChoices';
 import { usePagedQuery, type Paged } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
@@ -48,7 +48,7 @@ export function useRecordList<Row extends { id: string }>(
   const { choices } = handle;
   const { timeZone } = useSignedInAdmin();
   const today = useToday();
-  const focused = useIsFocused();
+  const focused = useInView();
   const params = useMemo(() => toListParams(choices), [choices]);
   const queryKey = keysOfSubject[SUBJECTS[name]].list(params);
   const paged = usePagedQuery({

@@ -1,11 +1,12 @@
 import { AUTHOR_ROLE_LABELS, type AuthorRole } from '@rqa/domain/roles';
 import { WORDING } from '@rqa/domain/wording';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, type ViewProps } from 'react-native';
 
 import { FileSummary } from '@/components/files/FileSummary';
 import { FileTile } from '@/components/files/FileTile';
 import { AppText } from '@/components/ui/AppText';
+import { PlainView } from '@/components/ui/Plain';
 import { color, hues, radius, space, type Hue } from '@/constants/theme';
 import { copyText } from '@/hooks/useCopying';
 import { timeText } from '@/utils/instants';
@@ -41,7 +42,7 @@ export function Bubble({ entry, own, found, onMenu }: BubbleProps): ReactElement
   const { ink, fill } = hues[ROLE_HUES[authorRole]];
   const when = seq !== null ? timeText(entry.createdAt) : refusal ? 'Not sent' : WORDING.sending;
   return (
-    <View
+    <PlainView
       testID="bubble"
       style={[
         styles.bubble,
@@ -49,8 +50,11 @@ export function Bubble({ entry, own, found, onMenu }: BubbleProps): ReactElement
         refusal ? styles.refused : found && styles.found,
       ]}
     >
-      <View style={styles.words} {...(onMenu && Platform.OS !== 'web' && screenReaderActions(entry, onMenu))}>
-        <View style={styles.byline}>
+      <PlainView
+        style={styles.words}
+        {...(onMenu && Platform.OS !== 'web' && screenReaderActions(entry, onMenu))}
+      >
+        <PlainView style={styles.byline}>
           <AppText variant="label" tone="secondary">
             {authorName}
           </AppText>
@@ -60,9 +64,9 @@ export function Bubble({ entry, own, found, onMenu }: BubbleProps): ReactElement
           <AppText variant="meta" tone={refusal ? 'reject' : 'muted'} figures style={styles.when}>
             {when}
           </AppText>
-        </View>
+        </PlainView>
         {body !== attachment?.name && <AppText testID="message-body">{body}</AppText>}
-      </View>
+      </PlainView>
       {attachment &&
         (attachmentUrl && onMenu ? (
           <FileTile url={attachmentUrl} {...attachment} onLongPress={onMenu} />
@@ -71,7 +75,7 @@ export function Bubble({ entry, own, found, onMenu }: BubbleProps): ReactElement
         ))}
       {attachment && seq === null && <UploadProgress clientId={clientId} />}
       {refusal && onMenu ? <Refusal key={clientId} clientId={clientId} body={body} cause={refusal} /> : null}
-    </View>
+    </PlainView>
   );
 }
 

@@ -84,6 +84,13 @@ export function MessageList({
     setPlaced(true);
   };
 
+  // FlashList opens with the last message alone. A second render, before that is painted, fills the screen above it.
+  const [laidOut, setLaidOut] = useState(false);
+  const afterLayout = (): void => {
+    setLaidOut(true);
+    keepUp();
+  };
+
   useReadMark(thread, shown, atNewest && !covered);
 
   const latest = messages.latest.data ?? [];
@@ -133,7 +140,8 @@ export function MessageList({
             />
           )
         }
-        drawDistance={atNewest ? DRAW_AHEAD.atEnd : DRAW_AHEAD.scrolling}
+        drawDistance={!laidOut ? 0 : atNewest ? DRAW_AHEAD.atEnd : DRAW_AHEAD.scrolling}
+        onCommitLayoutEffect={laidOut ? undefined : afterLayout}
         onLoad={goToPlace}
         maintainVisibleContentPosition={{ startRenderingFromBottom: opensAtEnd }}
         onScroll={onScroll}

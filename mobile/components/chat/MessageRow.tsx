@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { PlainView } from '@/components/ui/Plain';
 import { Touchable } from '@/components/ui/Touchable';
 import { color, size, space } from '@/constants/theme';
 
@@ -25,11 +26,11 @@ export function MessageRow({ entry, own, found, selected, onMenu, onToggle }: Me
   if (selected === undefined) {
     const openMenu = (): void => onMenu(entry);
     return (
-      <View style={[styles.row, side]}>
+      <PlainView style={[styles.row, side]}>
         <MenuTrigger entry={entry} onMenu={openMenu}>
           <Bubble entry={entry} own={own} found={found} onMenu={openMenu} />
         </MenuTrigger>
-      </View>
+      </PlainView>
     );
   }
   return (
@@ -39,16 +40,16 @@ export function MessageRow({ entry, own, found, selected, onMenu, onToggle }: Me
       onPress={() => onToggle(entry)}
       style={[styles.row, side, selected && styles.selected]}
     >
-      <View style={styles.bubble}>
+      <PlainView style={styles.bubble}>
         <Bubble entry={entry} own={own} found={false} />
-      </View>
-      <View style={styles.tick}>
+      </PlainView>
+      <PlainView style={styles.tick}>
         <Icon
           name={selected ? 'checkmark-circle' : 'ellipse-outline'}
           size={24}
           color={selected ? color.accent : color.inputBorder}
         />
-      </View>
+      </PlainView>
     </Touchable>
   );
 }

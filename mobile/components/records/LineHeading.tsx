@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { PlainView } from '@/components/ui/Plain';
 import { color, radius, space } from '@/constants/theme';
 
 interface LineHeadingProps {
@@ -15,13 +16,13 @@ interface LineHeadingProps {
 
 export function LineHeading({ number, title, titleLines, detail, children }: LineHeadingProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={styles.tile}>
+    <PlainView style={styles.row}>
+      <PlainView style={styles.tile}>
         <AppText variant="label" tone="accent">
           {number}
         </AppText>
-      </View>
-      <View style={styles.words}>
+      </PlainView>
+      <PlainView style={styles.words}>
         <AppText variant="strong" numberOfLines={titleLines}>
           {title}
         </AppText>
@@ -30,9 +31,9 @@ export function LineHeading({ number, title, titleLines, detail, children }: Lin
             {detail}
           </AppText>
         ) : null}
-      </View>
+      </PlainView>
       {children}
-    </View>
+    </PlainView>
   );
 }
 

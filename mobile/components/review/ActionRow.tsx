@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { PlainView } from '@/components/ui/Plain';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { space } from '@/constants/theme';
 import { useChatAhead } from '@/hooks/useThread';
@@ -19,7 +20,7 @@ export function ActionRow({
   const navigation = useNavigation();
   useChatAhead(quotation.threadId);
   return (
-    <View style={styles.row}>
+    <PlainView style={styles.row}>
       <IconButton
         icon="chatbubbles-outline"
         label="Chat"
@@ -28,10 +29,10 @@ export function ActionRow({
         count={quotation.unreadCount}
         onPress={() => navigation.navigate('Chat', { id: quotation.threadId })}
       />
-      <View style={styles.buttons}>
+      <PlainView style={styles.buttons}>
         <SideBySide>{children}</SideBySide>
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   );
 }
 

@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useDraft } from '@/hooks/useDraft';
+import { useDraftHandle, useHasDraft } from '@/hooks/useDraft';
 
 export function DiscardEditsButton({ id }: { id: string }): ReactElement {
   const navigation = useNavigation();
-  const draft = useDraft('revision', id);
+  const draft = useDraftHandle('revision', id);
+  const edited = useHasDraft('revision', id);
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -15,7 +16,7 @@ export function DiscardEditsButton({ id }: { id: string }): ReactElement {
         icon="trash-outline"
         label="Discard edits"
         variant="square"
-        disabled={!draft.value}
+        disabled={!edited}
         onPress={() => setAsking(true)}
       />
       {asking && (

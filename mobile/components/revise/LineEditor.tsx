@@ -1,7 +1,7 @@
 import type { LineField } from '@rqa/domain/comparison';
 import { priceLine } from '@rqa/domain/lines';
 import { showMoney } from '@rqa/domain/money';
-import { retypedFields, toFormLine, type FormLine, type RevisionValues } from '@rqa/domain/revision-edits';
+import { retypedFields, toFormLine, type RevisionValues } from '@rqa/domain/revision-edits';
 import type { QuotationDetail, QuoteLine } from '@rqa/domain/schemas/quotations';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type Control, type UseFormSetValue } from 'react-hook-form';
@@ -41,7 +41,7 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
     !original || DETAIL_FIELDS.some((field) => retyped.includes(field)),
   );
   const [askingPrices, setAskingPrices] = useState(false);
-  const replace = (next: FormLine): void => setValue(`lines.${index}`, next);
+  const setRemoved = (removed: boolean): void => setValue(`lines.${index}.removed`, removed);
   const title = line.description || 'New line';
 
   if (line.removed) {
@@ -53,7 +53,7 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
             accessibleName={`Restore line ${number}`}
             variant="plain"
             compact
-            onPress={() => replace({ ...line, removed: false })}
+            onPress={() => setRemoved(false)}
           />
         </LineHeading>
       </Card>
@@ -91,7 +91,7 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
         <IconButton
           icon="remove-circle-outline"
           label={`Remove line ${number}`}
-          onPress={() => replace({ ...line, removed: true })}
+          onPress={() => setRemoved(true)}
         />
       </LineHeading>
       {!original && input('description')}
@@ -136,7 +136,7 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
               accessibleName={`Reset line ${number}`}
               variant="plainDanger"
               compact
-              onPress={() => replace(toFormLine(original))}
+              onPress={() => setValue(`lines.${index}`, toFormLine(original))}
             />
           )}
         </Row>

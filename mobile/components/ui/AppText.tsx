@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 import { color, maxTextScale, typeScale, type TypeVariant } from '@/constants/theme';
+import { PlainText } from './Plain';
 
 export type Tone = keyof typeof tones;
 
@@ -26,7 +27,7 @@ export function AppText({
   ...rest
 }: AppTextProps): ReactElement {
   return (
-    <Text
+    <PlainText
       maxFontSizeMultiplier={scaleLimits[variant]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}

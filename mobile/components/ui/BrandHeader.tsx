@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { GemMark } from './GemMark';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
+import { PlainView } from './Plain';
 
 interface BrandHeaderProps {
   /** Takes the wordmark's place. */
@@ -39,12 +40,12 @@ export function BrandHeader({
         </>
       }
     >
-      <View style={styles.brand}>
+      <PlainView style={styles.brand}>
         <GemMark />
         <AppText variant="barTitle" heading={1}>
           {title}
         </AppText>
-      </View>
+      </PlainView>
     </HeaderBar>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { color, radius, shadow, space } from '@/constants/theme';
+import { PlainView } from './Plain';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -26,7 +27,7 @@ export function Card({
   return onPress ? (
     <Touchable onPress={onPress} aria-label={accessibleName} style={look} {...rest} />
   ) : (
-    <View style={look} {...rest} />
+    <PlainView style={look} {...rest} />
   );
 }
 

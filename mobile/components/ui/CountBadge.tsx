@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { color, radius, space } from '@/constants/theme';
 import { AppText } from './AppText';
+import { PlainView } from './Plain';
 
 /** Hidden from screen readers: the control that it sits on says the count in its name. */
 export function CountBadge({
@@ -13,11 +14,11 @@ export function CountBadge({
 }): ReactElement | null {
   if (count <= 0) return null;
   return (
-    <View aria-hidden style={[styles.badge, style]}>
+    <PlainView aria-hidden style={[styles.badge, style]}>
       <AppText variant="badge" tone="inverse" numberOfLines={1}>
         {count > 99 ? '99+' : count}
       </AppText>
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { color, radius, size, space, typeScale } from '@/constants/theme';
 import { AppText } from './AppText';
+import { PlainView } from './Plain';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
@@ -31,7 +32,7 @@ export function Field({
 }: FieldFrameProps): ReactElement {
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <PlainView style={styles.field}>
       <AppText variant={trackedLabel ? 'caps' : 'label'} tone="secondary">
         {label}
       </AppText>
@@ -45,7 +46,7 @@ export function Field({
           {hint}
         </AppText>
       ) : null}
-    </View>
+    </PlainView>
   );
 }
 

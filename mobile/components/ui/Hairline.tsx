@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { color } from '@/constants/theme';
+import { PlainView } from './Plain';
 
 export function Hairline(): ReactElement {
-  return <View style={styles.line} />;
+  return <PlainView style={styles.line} />;
 }
 
 const styles = StyleSheet.create({ line: { height: 1, backgroundColor: color.hairline } });

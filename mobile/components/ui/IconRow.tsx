@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { color, space, type Hue } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { PlainView } from './Plain';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface IconRowProps extends Pick<
@@ -34,7 +35,7 @@ export function IconRow({
   const content = (
     <>
       {icon && <IconCircle icon={icon} hue={hue} />}
-      <View style={styles.words}>
+      <PlainView style={styles.words}>
         <AppText variant="strong" numberOfLines={maxLines}>
           {label}
         </AppText>
@@ -43,7 +44,7 @@ export function IconRow({
             {detail}
           </AppText>
         ) : null}
-      </View>
+      </PlainView>
       {trailing === undefined && control.onPress ? (
         <Icon name="chevron-forward" size={16} color={color.inputBorder} />
       ) : (
@@ -60,9 +61,9 @@ export function IconRow({
       {content}
     </Touchable>
   ) : (
-    <View testID={control.testID} style={styles.row}>
+    <PlainView testID={control.testID} style={styles.row}>
       {content}
-    </View>
+    </PlainView>
   );
 }
 

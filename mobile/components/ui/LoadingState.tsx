@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, type DimensionValue } from 'react-native';
 import { color, space } from '@/constants/theme';
 import { Card } from './Card';
+import { PlainView } from './Plain';
 
 const boneWidths: readonly (readonly [DimensionValue, DimensionValue])[] = [
   ['38%', '22%'],
@@ -18,18 +19,18 @@ export function LoadingState({
   cards?: number;
 }): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label={label} style={styles.stack}>
+    <PlainView accessible role="progressbar" aria-label={label} style={styles.stack}>
       {Array.from({ length: cards }, (_, card) => (
         <Card key={card} style={[styles.card, { opacity: 1 - card / (cards + 1) }]}>
           {boneWidths.map(([left, right]) => (
-            <View key={String(left)} style={styles.row}>
-              <View style={[styles.bone, { width: left }]} />
-              <View style={[styles.bone, { width: right }]} />
-            </View>
+            <PlainView key={String(left)} style={styles.row}>
+              <PlainView style={[styles.bone, { width: left }]} />
+              <PlainView style={[styles.bone, { width: right }]} />
+            </PlainView>
           ))}
         </Card>
       ))}
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { hues, space, type Hue } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { PlainView } from './Plain';
 
 interface PillProps {
   label: string;
@@ -13,24 +14,29 @@ interface PillProps {
 /** Fills the width of a column; put it in a Row to keep it to its label. */
 export function Pill({ label, hue = 'grey', icon }: PillProps): ReactElement {
   const { ink, fill } = hues[hue];
+  if (!icon) {
+    return (
+      <AppText variant="pill" style={[styles.pill, { color: ink, backgroundColor: fill }]}>
+        {label}
+      </AppText>
+    );
+  }
   return (
-    <View style={[styles.pill, { backgroundColor: fill }]}>
-      {icon && <Icon name={icon} size={12} color={ink} />}
+    <PlainView style={[styles.pill, styles.withIcon, { backgroundColor: fill }]}>
+      <Icon name={icon} size={12} color={ink} />
       <AppText variant="pill" style={{ color: ink }}>
         {label}
       </AppText>
-    </View>
+    </PlainView>
   );
 }
 
 const styles = StyleSheet.create({
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: space.xs,
     borderRadius: 20,
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

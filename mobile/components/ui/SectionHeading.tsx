@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { color, space } from '@/constants/theme';
 import { AppText } from './AppText';
+import { PlainView } from './Plain';
 
 interface SectionHeadingProps {
   title: string;
@@ -11,16 +12,16 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={styles.title}>
-        <View style={styles.bar} />
+    <PlainView style={styles.row}>
+      <PlainView style={styles.title}>
+        <PlainView style={styles.bar} />
         <AppText variant="caps" tone="secondary" heading={2}>
           {title}
         </AppText>
-      </View>
-      <View style={styles.line} />
+      </PlainView>
+      <PlainView style={styles.line} />
       {action}
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space, textLength } from '@/constants/theme';
+import { PlainView } from './Plain';
 
 interface SideBySideProps {
   children: ReactNode;
@@ -13,15 +14,15 @@ export function SideBySide({ children, minWidth }: SideBySideProps): ReactElemen
   const { fontScale } = useWindowDimensions();
   const basis = minWidth !== undefined && { flexBasis: textLength(minWidth * fontScale) };
   return (
-    <View style={styles.row}>
+    <PlainView style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
-          <View key={child.key} style={[styles.cell, basis]}>
+          <PlainView key={child.key} style={[styles.cell, basis]}>
             {child}
-          </View>
+          </PlainView>
         ))}
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { color, hues, radius, space, type Hue } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Note } from './Note';
+import { PlainView } from './Plain';
 
 export interface TimelineStep {
   key: string;
@@ -19,21 +20,21 @@ export interface TimelineStep {
 
 export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactElement {
   return (
-    <View role="list">
+    <PlainView role="list">
       {steps.map(({ key, title, meta, note, hue = 'accent', upcoming, extra }, index) => {
         const last = index === steps.length - 1;
         return (
-          <View key={key} role="listitem" style={styles.step}>
-            <View style={styles.rail}>
-              <View
+          <PlainView key={key} role="listitem" style={styles.step}>
+            <PlainView style={styles.rail}>
+              <PlainView
                 style={[
                   styles.dot,
                   upcoming ? styles.hollow : { backgroundColor: hues[hue].ink, borderColor: hues[hue].fill },
                 ]}
               />
-              {!last && <View style={styles.line} />}
-            </View>
-            <View style={[styles.words, !last && styles.spaced]}>
+              {!last && <PlainView style={styles.line} />}
+            </PlainView>
+            <PlainView style={[styles.words, !last && styles.spaced]}>
               <AppText variant={upcoming ? 'body' : 'strong'} tone={upcoming ? 'muted' : 'text'}>
                 {title}
               </AppText>
@@ -43,16 +44,16 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
                 </AppText>
               ) : null}
               {note ? (
-                <View style={styles.note}>
+                <PlainView style={styles.note}>
                   <Note hue={hue}>{note}</Note>
-                </View>
+                </PlainView>
               ) : null}
               {extra}
-            </View>
-          </View>
+            </PlainView>
+          </PlainView>
         );
       })}
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,0 +1,2 @@
+// For what a screen draws by the dozen. On a phone these are the usual components; see the web twin.
+export { Text as PlainText, View as PlainView } from 'react-native';

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { LIMITS } from '@rqa/domain/limits';
 
 import { banglePicture, samplePdf } from '../server/src/demo/sample-files.ts';
+import { upload } from '../server/test/support/files.ts';
 import { expectAccessible, goOffline, openLive } from './support/browser.ts';
 import { attach, expectCopied, longPress, newChat } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -134,7 +135,7 @@ test("a store's image opens full screen and zooms; a long press on it copies ins
 }) => {
   const chat = await newChat(company);
   await chat.say('The sketch', {
-    attachmentUrl: (await chat.store.upload('bangle.png', banglePicture())).url,
+    attachmentUrl: (await upload(chat.store, banglePicture(), 'bangle.png')).url,
   });
   await openLive(app, chat.path);
 

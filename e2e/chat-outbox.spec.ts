@@ -177,7 +177,7 @@ test('signing out with unsent messages asks first, and they go out at the next s
   unblock();
   await field(app, 'Work e-mail').fill(OWNER_EMAIL);
   await button(app, 'Send code').tap();
-  await field(app, 'Code').fill(await server.nextCode(OWNER_EMAIL));
+  await field(app, 'Code').fill(await server.program.nextCode(OWNER_EMAIL));
   await field(app, 'Code').press('Enter');
   await expect.poll(chat.bodies).toEqual(['Before I go']);
 });

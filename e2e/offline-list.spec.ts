@@ -87,3 +87,21 @@ test('what arrived during an outage waits behind the pill, so no row moves', asy
   await pill.tap();
   await expectQuotations(app, [second, first]);
 });
+
+test('a first start asks for the list without waiting for the profile, and keeps it', async ({
+  app,
+  company,
+}) => {
+  const quotation = await company.submit();
+  const listAnswered = app.waitForResponse((response) => new URL(response.url()).pathname === '/quotations');
+  await app.route('**/me', async (route) => {
+    await listAnswered;
+    await route.continue();
+  });
+  // With no socket there is no catch-up, so what is stored is that first answer.
+  await app.routeWebSocket(/socket\.io/, () => {});
+  await app.goto(LIST);
+
+  await expectQuotations(app, [quotation]);
+  await expectStored(app, quotation.ref);
+});

@@ -69,7 +69,7 @@ test('a code pasted with spaces signs in, and the link that was opened is follow
   await expect(codeField(page)).toHaveValue('042917');
   await expectAccessible(page);
 
-  const code = await server.nextCode(OWNER_EMAIL);
+  const code = await server.program.nextCode(OWNER_EMAIL);
   await page.keyboard.insertText(` ${code.slice(0, 3)} ${code.slice(3)}`);
   await button(page, 'Sign in').tap();
 
@@ -85,12 +85,12 @@ test('a code pasted with spaces signs in, and the link that was opened is follow
 test('a short or replaced code is refused, and the new one works', async ({ page, server }) => {
   await page.goto('/');
   await askForCode(page, OWNER_EMAIL);
-  const first = await server.nextCode(OWNER_EMAIL);
+  const first = await server.program.nextCode(OWNER_EMAIL);
   await enterCode(page, first.slice(1));
   await expect(page.getByText('Enter the six-digit code')).toBeVisible();
 
   await button(page, 'Send a new one').tap();
-  const second = await server.nextCode(OWNER_EMAIL);
+  const second = await server.program.nextCode(OWNER_EMAIL);
   await enterCode(page, first);
   await expect(codeField(page)).toHaveAttribute('aria-invalid', 'true');
 
@@ -120,7 +120,7 @@ test('signing out ends the sign-in in every tab and on the server, and leaves no
   await expect(otherTab.getByLabel('Work e-mail')).toBeVisible();
   await expect.poll(() => storedText(app)).not.toMatch(new RegExp(`${ref}|${OWNER_EMAIL}|refreshToken`));
   await revoked;
-  expect((await company.admin.attempt('POST', '/auth/refresh', { refreshToken })).status).toBe(401);
+  expect((await company.admin.send('POST', '/auth/refresh', { refreshToken })).status).toBe(401);
 });
 
 test("two tabs that renew their token in turn do not end each other's sign-in", async ({ app, company }) => {

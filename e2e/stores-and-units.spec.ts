@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { Api } from './support/api.ts';
+import { Client } from '../server/test/support/client.ts';
 import { blockServer, expectAccessible, expectStored, offlineBanner, openLive } from './support/browser.ts';
 import { expect, test } from './support/fixtures.ts';
 import { breakPath, control, directoryRow, openFromMenu, textField } from './support/office.ts';
@@ -144,8 +144,8 @@ test('a key is shown once, is copied, works, and stops working when revoked', as
   const key = await app.evaluate(() => navigator.clipboard.readText());
   await expect(app.getByTestId('issued-key').getByText(key, { exact: true })).toBeVisible();
   await expectAccessible(app);
-  const tablet = new Api(server.url, key);
-  expect((await tablet.attempt('GET', '/partner/orders')).status).toBe(200);
+  const tablet = new Client(server.url, key);
+  expect((await tablet.send('GET', '/partner/orders')).status).toBe(200);
 
   await control(app, 'Done').tap();
   await expect(app.getByText(key)).toHaveCount(0);
@@ -153,7 +153,7 @@ test('a key is shown once, is copied, works, and stops working when revoked', as
   await control(app, 'Revoke Bench tablet').tap();
   await control(app, 'Revoke key').tap();
   await expect(app.getByTestId('keys')).toContainText(/Bench tabletRevoked/);
-  expect((await tablet.attempt('GET', '/partner/orders')).status).toBe(401);
+  expect((await tablet.send('GET', '/partner/orders')).status).toBe(401);
   await expectStored(app, 'Bench tablet');
   expect(await app.evaluate(() => JSON.stringify(localStorage))).not.toContain(key);
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { Api } from './support/api.ts';
+import { Client } from '../server/test/support/client.ts';
 import { daysFromToday } from './support/company.ts';
 import { expect, test } from './support/fixtures.ts';
 import { expectStage, uploadDocument } from './support/orders.ts';
@@ -39,10 +39,10 @@ test('from an empty database to a completed order, with only the app and the par
   await page.goto('/');
   await field(page, 'Work e-mail').fill(OWNER_EMAIL);
   await button(page, 'Send code').tap();
-  await field(page, 'Code').fill(await server.nextCode(OWNER_EMAIL));
+  await field(page, 'Code').fill(await server.program.nextCode(OWNER_EMAIL));
   await button(page, 'Sign in').tap();
-  const store = new Api(server.url, await addWithKey(page, 'store', 'Zaveri Bazaar', 'S01'));
-  const unit = new Api(server.url, await addWithKey(page, 'unit', 'Surat Works', 'U01'));
+  const store = new Client(server.url, await addWithKey(page, 'store', 'Zaveri Bazaar', 'S01'));
+  const unit = new Client(server.url, await addWithKey(page, 'unit', 'Surat Works', 'U01'));
 
   const quotation = await store.post('/partner/quotations', {
     customerLabel: 'Meera Iyer',

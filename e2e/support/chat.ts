@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Message } from '@rqa/domain/schemas/chat';
 
-import type { Api } from './api.ts';
+import type { Client } from '../../server/test/support/client.ts';
 import type { Company } from './company.ts';
 import { button, field } from './review.ts';
 
@@ -13,8 +13,8 @@ export async function newChat(company: Company) {
   const { threadId } = quotation;
   const store = (await company.store()).api;
   const messagesPath = `/threads/${threadId}/messages`;
-  const say = (body: string, { by = store, attachmentUrl }: { by?: Api; attachmentUrl?: string } = {}) =>
-    by.post<Message>(messagesPath, { body, attachmentUrl, clientId: randomUUID() });
+  const say = (body: string, { by = store, attachmentUrl }: { by?: Client; attachmentUrl?: string } = {}) =>
+    by.post(messagesPath, { body, attachmentUrl, clientId: randomUUID() });
   const stored = async (): Promise<Message[]> =>
     (await company.admin.get(`${messagesPath}?afterSeq=0&limit=100`)).items;
   return {

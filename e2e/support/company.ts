@@ -3,10 +3,10 @@ import type { TokenPair } from '@rqa/domain/schemas/auth';
 import type { NewStoreBody, NewUnitBody, StaffMember, Store, Unit } from '@rqa/domain/schemas/directory';
 import type { PartnerQuotation, QuotationDetail, SubmissionBody } from '@rqa/domain/schemas/quotations';
 
-import { Api } from './api.ts';
+import { Client } from '../../server/test/support/client.ts';
 import { COMPANY_TIME_ZONE, OWNER_EMAIL, type TestServer } from './server.ts';
 
-export type WithApi<Site> = Site & { api: Api };
+export type WithApi<Site> = Site & { api: Client };
 
 /** A date this many days from the company's today. */
 export function daysFromToday(days: number): string {
@@ -16,7 +16,7 @@ export function daysFromToday(days: number): string {
 /** One test's company. It starts with a super admin and nothing else. */
 export class Company {
   /** The super admin, in a sign-in apart from the browser's. */
-  admin!: Api;
+  admin!: Client;
   private firstStore: Promise<WithApi<Store>> | undefined;
 
   private constructor(readonly server: TestServer) {}
@@ -27,14 +27,12 @@ export class Company {
     return company;
   }
 
-  async tokensFor(email: string): Promise<TokenPair> {
-    const anyone = new Api(this.server.url);
-    await anyone.post('/auth/request-code', { email });
-    return anyone.post('/auth/verify', { email, code: await this.server.nextCode(email) });
+  tokensFor(email: string): Promise<TokenPair> {
+    return this.server.program.signIn(email);
   }
 
-  async apiFor(email: string): Promise<Api> {
-    return new Api(this.server.url, (await this.tokensFor(email)).accessToken);
+  async apiFor(email: string): Promise<Client> {
+    return new Client(this.server.url, (await this.tokensFor(email)).accessToken);
   }
 
   addAdmin(fields: Partial<Pick<StaffMember, 'email' | 'name' | 'role'>> = {}): Promise<StaffMember> {
@@ -89,7 +87,7 @@ export class Company {
     body = {},
     admin = this.admin,
   ): Promise<QuotationDetail> {
-    const { updatedAt, lines } = await admin.post<QuotationDetail>(`/quotations/${id}/open`);
+    const { updatedAt, lines } = await admin.post(`/quotations/${id}/open`);
     const usual = {
       approve: {},
       reject: { reason: 'Price too low' },
@@ -101,7 +99,7 @@ export class Company {
   /** The store answers a revision request, by default with the admin's lines. */
   async resubmit(id: string, body = {}, store?: WithApi<Store>): Promise<PartnerQuotation> {
     const { api } = store ?? (await this.store());
-    const { updatedAt, lines } = await api.get<PartnerQuotation>(`/partner/quotations/${id}`);
+    const { updatedAt, lines } = await api.get(`/partner/quotations/${id}`);
     return api.post(`/partner/quotations/${id}/resubmit`, {
       updatedAt,
       lines,
@@ -113,6 +111,6 @@ export class Company {
   private async addSite(path: string, fields: object, label: string): Promise<any> {
     const site = await this.admin.post(path, fields);
     const { key } = await this.admin.post(`${path}/${site.id}/keys`, { label });
-    return { ...site, api: new Api(this.server.url, key) };
+    return { ...site, api: new Client(this.server.url, key) };
   }
 }

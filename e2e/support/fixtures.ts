@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { StaffMember } from '@rqa/domain/schemas/directory';
 
-import type { Api } from './api.ts';
+import type { Client } from '../../server/test/support/client.ts';
 import { plantTokens } from './browser.ts';
 import { Company } from './company.ts';
 import { OWNER_EMAIL, TestServer } from './server.ts';
@@ -12,7 +12,7 @@ interface Fixtures {
   /** `page`, signed in as the super admin. It has opened nothing yet. */
   app: Page;
   /** A second admin, Ravi Shah, signed in on another device. */
-  colleague: StaffMember & { page: Page; api: Api };
+  colleague: StaffMember & { page: Page; api: Client };
 }
 
 /** Gives the uncaught errors and content-security refusals of every page in the context. */

@@ -5,19 +5,20 @@ import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import type { OrderDetail } from '@rqa/domain/schemas/orders';
 import type { QuotationDetail, SubmissionBody } from '@rqa/domain/schemas/quotations';
 
-import type { Api } from './api.ts';
+import type { Client } from '../../server/test/support/client.ts';
+import { upload } from '../../server/test/support/files.ts';
 import { daysFromToday, type Company } from './company.ts';
 
 const PDF = new TextEncoder().encode('%PDF-1.4\n%%EOF\n');
 
 export async function uploadDocument(
-  store: Api,
+  store: Client,
   quotationId: string,
   name = 'receipt.pdf',
   kind: DocumentKind = 'sales_receipt',
   bytes: Uint8Array = PDF,
 ): Promise<QuoteDocument> {
-  const { url } = await store.upload(name, bytes);
+  const { url } = await upload(store, bytes, name);
   return store.post(`/partner/quotations/${quotationId}/documents`, { kind, fileUrl: url });
 }
 
@@ -35,7 +36,7 @@ export async function readyToOrder(
 
 /** Acts on the order as it now stands. */
 export async function actOn(
-  admin: Api,
+  admin: Client,
   { id }: { id: string },
   action: string,
   body = {},
@@ -55,7 +56,7 @@ export async function orderAt(
   }: Partial<SubmissionBody> & { unit?: { id: string }; productionDue?: string } = {},
 ): Promise<OrderDetail> {
   const { id, updatedAt } = await readyToOrder(company, fields);
-  let order = await company.admin.post<OrderDetail>(`/quotations/${id}/confirm-order`, { updatedAt });
+  let order = await company.admin.post(`/quotations/${id}/confirm-order`, { updatedAt });
   const actions: Partial<Record<OrderStage, [string, object]>> = {
     assigned: ['assign', { unitId: unit?.id, productionDue }],
     dispatched: ['dispatch', { carrier: 'Sequel Logistics' }],

@@ -1,13 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { Client } from './client.ts';
-
-type Environment = Record<string, string | undefined>;
+import { Program, type Environment } from './program.ts';
 
 export const OWNER = 'owner@example.com';
 export const FROM_SOURCE = [
@@ -24,26 +21,15 @@ export function scratchFolder(): string {
   return folder;
 }
 
-/** Runs the command-line program as an operator does, with these settings and none of the developer's. */
-export function launch(commandLine: string[], settings: Environment, cwd?: string) {
-  const env = { PATH: process.env.PATH, PORT: '0', RATE_LIMIT: '1000000', ADMIN_EMAIL: OWNER, ...settings };
-  const child = spawn(commandLine[0]!, commandLine.slice(1), { env, cwd, stdio: ['ignore', 'pipe', 'pipe'] });
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
-  const ended = once(child, 'close').then(([status]) => ({ status, output }));
-  const end = (signal: NodeJS.Signals) => {
-    child.kill(signal);
-    return ended;
-  };
-  onTestFinished(async () => void (await end('SIGKILL')));
-
-  const printed = (pattern: RegExp) =>
-    vi.waitFor(() => {
-      const [, found] = pattern.exec(output) ?? [];
-      if (!found) throw new Error(`The program never printed ${pattern}, only:\n${output}`);
-      return found;
-    }, PATIENTLY);
-  return { pid: child.pid!, ended, end, printed };
+/** Runs the command-line program as an operator does, until the test ends. */
+function launch(commandLine: string[], settings: Environment, cwd?: string) {
+  const program = new Program(
+    commandLine,
+    { RATE_LIMIT: '1000000', ADMIN_EMAIL: OWNER, ...settings },
+    { cwd },
+  );
+  onTestFinished(async () => void (await program.end('SIGKILL')));
+  return program;
 }
 
 export const runCommand = (args: string[], settings: Environment) =>
@@ -56,14 +42,8 @@ export async function startProcess(
   cwd?: string,
 ) {
   const program = launch(commandLine, settings, cwd);
-  const url = await program.printed(/is at (\S+)\n/);
-  const anonymous = new Client(url);
-
-  async function signIn(email = OWNER) {
-    await anonymous.post('/auth/request-code', { email });
-    const code = await program.printed(new RegExp(`Sign-in code for ${email}: (\\d{6})`));
-    return new Client(url, (await anonymous.post('/auth/verify', { email, code })).accessToken);
-  }
+  const url = await program.address();
+  const signIn = async (email = OWNER) => new Client(url, (await program.signIn(email)).accessToken);
 
   /** The super admin and a new store's key. */
   async function foundCompany() {
@@ -74,9 +54,10 @@ export async function startProcess(
   }
 
   return {
-    ...program,
+    pid: program.child.pid!,
+    end: (signal: NodeJS.Signals) => program.end(signal),
     url,
-    anonymous,
+    anonymous: new Client(url),
     signIn,
     foundCompany,
     as: (caller: Client) => new Client(url, caller.token),

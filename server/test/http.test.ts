@@ -1,9 +1,10 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { brotliCompressSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { afterAll, describe, expect, test } from 'vitest';
 import { readSettings } from '../src/settings.ts';
+import { submitted } from './support/quotations.ts';
 import { withCompany } from './support/server.ts';
 
 describe('requests and the web build', () => {
@@ -26,6 +27,25 @@ describe('requests and the web build', () => {
       status,
       { code: expect.any(String), message: expect.any(String) },
     ]);
+  });
+
+  test('a long answer is compressed for a caller that accepts it, and only for such a one', async () => {
+    const { id } = await submitted(company, { requirements: 'Antique finish. '.repeat(200) });
+    const ask = (encoding: string) =>
+      company.admin.send('GET', `/quotations/${id}`, undefined, { 'accept-encoding': encoding });
+    const [packed, plain] = [await ask('gzip, br'), await ask('identity')];
+    expect([packed, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null]);
+    expect(packed.body).toEqual(plain.body);
+  });
+
+  test('a compressed request body is refused, not inflated', async () => {
+    const headers = {
+      authorization: `Bearer ${company.admin.token}`,
+      'content-type': 'application/json',
+      'content-encoding': 'gzip',
+    };
+    const body = gzipSync(JSON.stringify({ code: 'S09', name: 'Fort', city: 'Mumbai' }));
+    expect((await fetch(`${company.server.url}/stores`, { method: 'POST', headers, body })).status).toBe(422);
   });
 
   test('a malformed id is not found, and an oversized page names the limit', async () => {

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@rqa/domain/limits';
@@ -79,6 +80,13 @@ export async function createHttpApp(
   });
   // Fastify's own plugin for helmet would set it up again for every request.
   app.addHook('onRequest', ({ raw }, reply, done) => addSecurityHeaders(raw, reply.raw, () => done()));
+  // The lightest level already takes a page to a quarter of its size. Request bodies are never inflated.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    syncThreshold: 65_536,
+    globalDecompression: false,
+  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -4,15 +4,16 @@ import * as SecureStore from 'expo-secure-store';
 
 import { queryClient } from '@/config/queryClient';
 import { cacheKeys } from '@/hooks/cacheKeys';
+import { fetchFirstData } from '@/hooks/firstData';
 import { isSocketConnected } from '@/services/socket';
-import { httpStandIn, refusal } from '@/test/httpStandIn';
+import { httpStandIn, NO_REPLY, refusal } from '@/test/httpStandIn';
 import { ASHA, setReachable, signInAs, tokensFor } from '@/test/session';
 import { socketStandIn } from '@/test/socketStandIn';
 
 import { appStore } from './appStore';
 import { draftDiscarded, draftSaved } from './drafts';
 import { changesWritten } from './persistence';
-import { signOut } from './sessionLifecycle';
+import { signInWith, signOut, startSession } from './sessionLifecycle';
 
 const RAVI = { ...ASHA, id: 'admin-ravi', name: 'Ravi Shah' };
 const state = () => appStore.getState();
@@ -24,6 +25,23 @@ async function saveDraft(name: string, value: unknown) {
   appStore.dispatch(draftSaved({ name, value }));
   await changesWritten();
 }
+
+test("what was fetched ahead for a sign-in that failed is not the next admin's", async () => {
+  const stop = startSession(fetchFirstData);
+  const list = () => JSON.stringify(queryClient.getQueryData(cacheKeys.quotations.list()));
+  const listWith = (id: string) =>
+    httpStandIn.on('GET /quotations', () => ({ items: [{ id }], nextCursor: null }));
+  listWith('seen-by-asha');
+  httpStandIn.on('GET /me', () => NO_REPLY);
+  await expect(signInWith(tokensFor(ASHA))).rejects.toBeDefined();
+  await waitFor(() => expect(list()).toContain('seen-by-asha'));
+
+  listWith('seen-by-ravi');
+  await signInAs(RAVI);
+
+  expect(list()).toContain('seen-by-ravi');
+  stop();
+});
 
 describe('tokens', () => {
   test('are in the secure store and nowhere else, until sign-out removes and revokes them', async () => {

@@ -27,12 +27,14 @@ import { adminKnown, signedOut, type SignOutCause } from './session';
 let closeSession: (() => Promise<unknown>) | null = null;
 
 /** Handed over at start-up, since the store may not import the queries. */
-let fetchFirstData: () => Promise<unknown> = async () => undefined;
+let fetchFirstData: () => Promise<unknown>;
 /** Data that comes this soon after the profile is waited for, so that the first screen is drawn only once. */
 const FIRST_DATA_GRACE_MS = 100;
 
 /** With nothing on the device, the profile and the first screen's data share one round trip. */
 async function fetchProfileAndFirstData(): Promise<Profile> {
+  // A sign-in that failed here may have left its first data behind.
+  queryClient.clear();
   const firstData = fetchFirstData();
   const profile = await fetchOwnProfile();
   await Promise.race([firstData, new Promise((resolve) => setTimeout(resolve, FIRST_DATA_GRACE_MS))]);
@@ -132,7 +134,7 @@ export function signOut(cause: SignOutCause = 'chosen'): Promise<void> {
 }
 
 /** Wires the services to the store and resumes the stored sign-in, if there is one. */
-export function startSession(firstData = fetchFirstData): Unsubscribe {
+export function startSession(firstData: () => Promise<unknown>): Unsubscribe {
   fetchFirstData = firstData;
   const resume = (): Promise<void> => followTokens().catch(() => end(null));
   const stops = [

@@ -52,7 +52,7 @@ let stopSession: () => void;
 
 beforeEach(() => {
   httpStandIn.on('GET /health', () => ({}));
-  stopSession = startSession();
+  stopSession = startSession(async () => undefined);
 });
 
 afterEach(async () => {

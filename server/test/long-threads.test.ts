@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { Migrator } from 'kysely';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { MOST_READ_WHOLE } from '../src/chat/read-messages.ts';
 import { newId } from '../src/core/ids.ts';
 import { connect, IN_MEMORY, type Db } from '../src/db/connection.ts';
 import { insertRows } from '../src/db/inserts.ts';
@@ -11,7 +12,7 @@ import { searchTerm } from '../src/db/search-index.ts';
 import { freshDatabase } from './support/database.ts';
 import { withCompany } from './support/server.ts';
 
-const LENGTH = 900;
+const LENGTH = MOST_READ_WHOLE + 50;
 
 /** Each term is spread differently: everywhere, at one end, at the edge of the index, or too often to shortlist. */
 function bodyOf(seq: number): string {
@@ -47,7 +48,7 @@ beforeAll(async () => {
   await storeThread(company.server.context.db);
 });
 
-test.each(['gold', 'opening', '% "clo', 'રસીદ', 'lately', 'no. 10', '99', 'silver'])(
+test.each(['gold', 'opening', '% "clo', 'રસીદ', 'lately', 'no. 10', '99', '% "', 'silver'])(
   'a search of a long thread for %j finds what reading it all finds',
   async (q) => {
     const bound = fc.option(fc.integer({ min: 1, max: LENGTH }), { nil: undefined, freq: 2 });
@@ -75,9 +76,11 @@ test('messages stored before there was an index are in it', async () => {
     '006-socket-events',
   );
   const older = await storeThread(db);
+  await storeThread(db);
 
   await migrate(db);
 
   const { rows } = await matchingMessages(db, older, searchTerm(db, 'રસીદ')).execute(db);
-  expect(rows).toEqual([99, 100, 101].map((key) => ({ key })));
+  // The other thread's one indexed match counts towards a limit, and names no message here.
+  expect(rows).toEqual([99, 100, 101, 0].map((key) => ({ key })));
 });

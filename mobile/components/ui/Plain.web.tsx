@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactElement } from 'react';
+import { createContext, isValidElement, use, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextProps, type ViewProps } from 'react-native';
 
 // react-native-web prepares every View and Text for touches, measuring and a hundred attributes, which is a good
@@ -19,6 +19,9 @@ export function PlainView(props: ViewProps): ReactElement {
   );
 }
 
+/** Text within text is left to the library, which keeps it in one line of reading. */
+const InsideText = createContext(false);
+
 export function PlainText(props: TextProps): ReactElement {
   const {
     style,
@@ -29,7 +32,15 @@ export function PlainText(props: TextProps): ReactElement {
     maxFontSizeMultiplier,
     ...rest
   } = props;
-  if (!isEmpty(rest)) return <Text {...props} />;
+  const nested = use(InsideText);
+  if ([children].flat().some(isValidElement)) {
+    return (
+      <InsideText value>
+        <Text {...props} />
+      </InsideText>
+    );
+  }
+  if (nested || !isEmpty(rest)) return <Text {...props} />;
   const [className, inline] = toCss([resets.text$raw, style]);
   return (
     <div

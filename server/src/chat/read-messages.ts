@@ -1,11 +1,11 @@
 import type { Message, MessageQuery } from '@rqa/domain/schemas/chat';
 import type { Page } from '@rqa/domain/schemas/common';
-import { countCodePoints, foldText } from '@rqa/domain/text';
+import { foldText } from '@rqa/domain/text';
 import { sql, type InferResult } from 'kysely';
 import type { Call, Context } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
 import { allOf, asList, listAsTable } from '../db/expressions.ts';
-import { matchingMessages, UNINDEXED_MESSAGES } from '../db/message-index.ts';
+import { isIndexable, matchingMessages } from '../db/message-index.ts';
 import { perShape, reusable } from '../db/reusable.ts';
 import { holdsText, searchTerm, type SearchTerm } from '../db/search-index.ts';
 import { isCommonIn, shortlist } from '../db/shortlist.ts';
@@ -13,6 +13,8 @@ import { urlOfFile } from '../files/access.ts';
 import { mapPage, paged } from '../lists/paging.ts';
 import { visibleThread } from './threads.ts';
 
+/** Up to this many messages, reading them costs no more than asking the index. */
+export const MOST_READ_WHOLE = 1000;
 const MOST_SHORTLISTED = 500;
 
 const selectMessages = (db: Db) =>
@@ -85,7 +87,7 @@ export async function listMessages(
   const { afterSeq, beforeSeq, q = '' } = query;
   const { lastSeq } = await visibleThread(call, threadId);
   const needle = foldText(q);
-  const indexHelps = lastSeq > UNINDEXED_MESSAGES && countCodePoints(needle) >= 3;
+  const indexHelps = lastSeq > MOST_READ_WHOLE && isIndexable(db, needle);
   const matches = indexHelps ? await findMatches(db, { threadId, ...searchTerm(db, needle) }) : null;
 
   const page = await findMessages(afterSeq === undefined ? 'desc' : 'asc')(db, query, {

@@ -29,19 +29,24 @@ export async function createMessageIndex(db: Unmigrated): Promise<void> {
   });
 }
 
-/** Selects, as `key`, the numbers of the thread's messages that hold a term of three characters or more. */
+/** Whether the index can find this term. PostgreSQL's holds only letters and digits. */
+export function isIndexable(db: Db, needle: string): boolean {
+  return (isPostgres(db) ? /[\p{L}\p{N}]{3}/u : /.{3}/su).test(needle);
+}
+
+/**
+ * Selects, as `key`, the numbers of the thread's messages that hold an indexable term. The index serves all threads,
+ * so another thread's match is selected too, as 0: a limit then bounds the work.
+ */
 export function matchingMessages(
   db: Db,
   threadId: string,
   { needle, pattern }: SearchTerm,
 ): RawBuilder<unknown> {
-  // Apart from the thread, or PostgreSQL would rather read all of that.
   const indexed = isPostgres(db)
-    ? sql`(with "found" as materialized (
-        select "threadId", "seq" from "messages" where "seq" > ${LAST_UNINDEXED} and "searchText" like ${pattern}
-      ) select * from "found") as "found" where true`
+    ? sql`"messages" where "seq" > ${LAST_UNINDEXED} and "searchText" like ${pattern}`
     : sql`"messagesSearch" where "messagesSearch" match ${pattern}`;
   return sql`select "seq" as "key" from "messages"
       where "threadId" = ${threadId} and "seq" <= ${LAST_UNINDEXED} and ${holdsText(db, 'searchText', needle)}
-    union all select "seq" from ${indexed} and "threadId" = ${threadId}`;
+    union all select case when "threadId" = ${threadId} then "seq" else 0 end from ${indexed}`;
 }

@@ -1,7 +1,8 @@
 import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
 import pg from 'pg';
 
-const MOST_PREPARED = 400;
+/** Of statement text, for each connection. PostgreSQL keeps about a hundred times as many bytes of plans. */
+const MOST_PREPARED_CHARACTERS = 400_000;
 
 type Statement = Pick<CompiledQuery, 'sql' | 'parameters'> & { unanswered?: true };
 
@@ -18,6 +19,7 @@ class Session implements DatabaseConnection {
   broken = false;
   private inTransaction = false;
   private corked = false;
+  private preparedCharacters = 0;
   private readonly unanswered: Promise<unknown>[] = [];
   private readonly names = new Map<string, string>();
 
@@ -36,7 +38,10 @@ class Session implements DatabaseConnection {
     }
     // A named statement is parsed once per connection, and planned once where that is safe.
     const repeats = parameters.length > 0 || /^\s*(select|with)\b/.test(text);
-    if (repeats && !names.has(text) && names.size < MOST_PREPARED) names.set(text, `s${names.size}`);
+    if (repeats && !names.has(text) && this.preparedCharacters < MOST_PREPARED_CHARACTERS) {
+      names.set(text, `s${names.size}`);
+      this.preparedCharacters += text.length;
+    }
     return new Promise((resolve, reject) => {
       // Given an object of options, pg would copy it, which costs more than the rest of this.
       const query = new pg.Query(text, parameters as unknown[], (error, result) =>

@@ -15,7 +15,7 @@ import { searchShortlist } from './shortlists.ts';
 /** Counting walks much further than a page does, so a longer shortlist pays. */
 const SHORTLIST_FOR_COUNTS = 2000;
 
-export interface StatusCount {
+interface StatusCount {
   status: string;
   count: number;
 }

@@ -13,7 +13,6 @@ import { holding, isOneOf } from '../db/expressions.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
 import { together } from '../db/together.ts';
 import { toUnit } from '../units/units.ts';
-import { readOrder } from './detail.ts';
 import { changeOrder, holdOrder, type OrderEvent } from './moves.ts';
 import { lateAcceptance, storeInstruction } from './planning.ts';
 
@@ -85,9 +84,13 @@ export function assignUnit(call: Call<AdminCaller>, id: string, body: AssignBody
     const due = `production due ${showDate(productionDue)}`;
     let event: OrderEvent = { action: 'order.assign', note: `${unit.name}, ${due}` };
     if (held.unitThreadId) {
-      const { unitName } = await readOrder(tx, id);
+      const before = await tx.db
+        .selectFrom('units')
+        .select('name')
+        .where('id', '=', held.unitId)
+        .executeTakeFirstOrThrow();
       const audited = { from: held.unitId, to: unit.id };
-      event = { action: 'order.change_unit', audited, note: `${unitName} → ${unit.name}, ${due}` };
+      event = { action: 'order.change_unit', audited, note: `${before.name} → ${unit.name}, ${due}` };
       await postToThread(tx, held.unitThreadId, {
         body: `${held.ref} has moved to another unit. Please stop work on it.`,
       });

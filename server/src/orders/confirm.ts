@@ -5,13 +5,12 @@ import type { ConfirmOrderBody, OrderDetail } from '@rqa/domain/schemas/orders';
 import { startThread } from '../chat/new-thread.ts';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
-import { refuseIf } from '../core/errors.ts';
+import { notFound, refuseIf } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { nextReference } from '../core/references.ts';
 import { write } from '../core/write.ts';
 import { selectDocuments } from '../documents/read.ts';
 import { listedSearchText } from '../lists/search-text.ts';
-import { readQuotation } from '../quotations/detail.ts';
 import { holdForMove, moveQuotation } from '../quotations/moves.ts';
 import { requiredDocumentsOf, steadyStore } from '../stores/stores.ts';
 import { reportOrder } from './moves.ts';
@@ -23,7 +22,13 @@ export function confirmOrder(
   body: ConfirmOrderBody,
 ): Promise<OrderDetail> {
   return write(call, async (tx) => {
-    const store = await steadyStore(tx, (await readQuotation(tx, quotationId)).storeId);
+    const owner = await tx.db
+      .selectFrom('quotations')
+      .select('storeId')
+      .where('id', '=', quotationId)
+      .executeTakeFirst();
+    if (!owner) throw notFound('quotation');
+    const store = await steadyStore(tx, owner.storeId);
     const quotation = await holdForMove(tx, quotationId, body.updatedAt, 'convert');
     const { customerLabel, type, currency, total, totalHundredths } = quotation;
     const documents = await selectDocuments(tx.db, quotationId).execute();

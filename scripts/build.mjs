@@ -6,8 +6,6 @@ import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-import { build } from 'esbuild';
-
 import { ROOT, run } from './run.mjs';
 
 const NOT_SOURCE = /^(node_modules|\.expo|android|ios|dist|test|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
@@ -64,6 +62,7 @@ async function buildIfChanged(name, sourceFolder, make) {
  */
 async function bundleServer(folder) {
   const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
+  const { build } = await import('esbuild');
   await build({
     entryPoints: [join(ROOT, 'server/src/main.ts')],
     outdir: folder,

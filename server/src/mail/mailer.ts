@@ -1,4 +1,3 @@
-import nodemailer from 'nodemailer';
 import { Refusal } from '../core/errors.ts';
 
 export interface Letter {
@@ -14,13 +13,15 @@ export type Mailer = (letter: Letter) => Promise<void>;
 const PATIENCE_MS = 8000;
 
 export function smtpMailer(url: string, from: string): Mailer {
-  const transport = nodemailer.createTransport({
+  const options = {
     url,
     connectionTimeout: PATIENCE_MS,
     greetingTimeout: PATIENCE_MS,
     socketTimeout: PATIENCE_MS,
-  });
+  };
   return async ({ to, subject, text }) => {
+    // Loaded at the first letter, so that the server starts sooner. Each letter has a connection of its own anyway.
+    const transport = (await import('nodemailer')).default.createTransport(options);
     try {
       await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
     } catch (cause) {

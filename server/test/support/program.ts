@@ -6,6 +6,13 @@ import { Client } from './client.ts';
 
 export type Environment = Record<string, string | undefined>;
 
+interface ProgramOptions {
+  cwd?: string;
+  ipc?: true;
+  /** Signals reach its children too, which npm does not see to. */
+  group?: true;
+}
+
 const PATIENCE_MS = 50_000;
 
 /** The command-line program in a process of its own, for the tests and the benchmark. */
@@ -17,13 +24,19 @@ export class Program {
   private readonly codesTaken = new Map<string, number>();
 
   /** The developer's own settings are not passed on: they could name a real database or mail server. */
-  constructor(commandLine: string[], settings: Environment, { cwd, ipc }: { cwd?: string; ipc?: true } = {}) {
+  constructor(
+    commandLine: string[],
+    settings: Environment,
+    private readonly options: ProgramOptions = {},
+  ) {
+    const { cwd, ipc, group: detached } = options;
     const [command = '', ...args] = commandLine;
     const stdio: StdioOptions = ['ignore', 'pipe', 'pipe', ipc ? 'ipc' : 'ignore'];
     this.child = spawn(command, args, {
       env: { PATH: process.env.PATH, PORT: '0', ...settings },
       cwd,
       stdio,
+      detached,
     });
     for (const stream of [this.child.stdout, this.child.stderr])
       stream?.on('data', (text) => (this.output += text));
@@ -34,7 +47,8 @@ export class Program {
   }
 
   end(signal: NodeJS.Signals): Program['ended'] {
-    this.child.kill(signal);
+    if (this.options.group && this.child.pid) process.kill(-this.child.pid, signal);
+    else this.child.kill(signal);
     return this.ended;
   }
 

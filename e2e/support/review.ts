@@ -40,11 +40,7 @@ export async function loseFirstReply(page: Page, path: string): Promise<void> {
   );
 }
 
-/** The page gets no live events, as on a network that blocks WebSockets. */
+/** The page gets no live events, nor the catch-up after a connect, as on a network that blocks WebSockets. */
 export async function silenceEvents(page: Page): Promise<void> {
-  await page.routeWebSocket(/socket\.io/, (socket) => {
-    socket.connectToServer().onMessage((packet) => {
-      if (!String(packet).includes(':changed')) socket.send(packet);
-    });
-  });
+  await page.routeWebSocket(/socket\.io/, () => undefined);
 }

@@ -36,9 +36,16 @@ export function useDraftHandle<Value>(kind: DraftKind, subjectId: string): Draft
   }, [kind, subjectId]);
 }
 
-/** Re-renders only when that changes, and not at each key. */
-export function useHasDraft(kind: DraftKind, subjectId: string): boolean {
-  return useAppSelector((state) => `${kind}:${subjectId}` in state.drafts);
+/** Whether there is one that passes `test`. Re-renders only when that changes, and not at each key. */
+export function useHasDraft<Value>(
+  kind: DraftKind,
+  subjectId: string,
+  test?: (value: Value) => boolean,
+): boolean {
+  return useAppSelector((state) => {
+    const value = state.drafts[`${kind}:${subjectId}`] as Value | undefined;
+    return value !== undefined && (test?.(value) ?? true);
+  });
 }
 
 /** What this admin has typed about this subject. It is on the device at once, and outlasts a sign-out. */

@@ -3,21 +3,19 @@ import { alreadySent } from '@rqa/domain/revision-preview';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useEffect } from 'react';
 
-import { useDraft, type DraftHandle } from './useDraft';
+import { useDraftHandle, useHasDraft } from './useDraft';
 import { useSignedInAdmin } from './useSession';
 
-type RevisionDraft = DraftHandle<RevisionEdits> & {
-  value: RevisionEdits | undefined;
-};
-
-/** The unsent edits. A draft that the server already has, its reply lost, is dropped. */
-export function useRevisionDraft(quotation: QuotationDetail): RevisionDraft {
-  const draft = useDraft<RevisionEdits>('revision', quotation.id);
+/** Whether there are unsent edits. A draft that the server already has, its reply lost, is dropped. */
+export function useRevisionDraft(quotation: QuotationDetail): { unsent: boolean; discard: () => void } {
+  const { discard } = useDraftHandle('revision', quotation.id);
   const admin = useSignedInAdmin();
-  const sent = draft.value !== undefined && alreadySent(draft.value, quotation, admin.id);
-  const { discard } = draft;
+  const edited = useHasDraft('revision', quotation.id);
+  const sent = useHasDraft<RevisionEdits>('revision', quotation.id, (edits) =>
+    alreadySent(edits, quotation, admin.id),
+  );
   useEffect(() => {
     if (sent) discard();
   }, [sent, discard]);
-  return { ...draft, value: sent ? undefined : draft.value };
+  return { unsent: edited && !sent, discard };
 }

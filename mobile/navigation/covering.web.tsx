@@ -1,15 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-
-import { useInView } from '@/hooks/useInView';
 
 // The navigators hide a covered screen with `display: none`, under which a list measures its rows as empty
 // and loses its place. These options leave the screen laid out, and the wrapper hides it instead.
 export const STACK_COVERING: NativeStackNavigationOptions = { presentation: 'transparentModal' };
 export const DETACH_COVERED_TABS = false;
 
-const FILL = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;
+const FILL = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0, contain: 'strict' } as const;
 
 export function HiddenWhenCovered({ children }: { children: ReactNode }): ReactNode {
-  return <div style={{ ...FILL, visibility: useInView() ? undefined : 'hidden' }}>{children}</div>;
+  return <div style={{ ...FILL, contentVisibility: useIsFocused() ? undefined : 'hidden' }}>{children}</div>;
 }

@@ -1,13 +1,14 @@
 import { LIMITS } from '@rqa/domain/limits';
 import { countCodePoints } from '@rqa/domain/text';
 import { useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { FileSummary } from '@/components/files/FileSummary';
 import { AppText } from '@/components/ui/AppText';
 import { inputLook } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { PlainView } from '@/components/ui/Plain';
 import { color, radius, size, space, textLength } from '@/constants/theme';
 import { useComposer } from '@/hooks/useComposer';
 
@@ -46,7 +47,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
         />
       )}
       {(problem || length >= COUNTER_FROM) && (
-        <View style={styles.notes}>
+        <PlainView style={styles.notes}>
           <AppText variant="meta" tone="reject" role="alert">
             {problem}
           </AppText>
@@ -55,11 +56,11 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
               {withCommas(length)} / {withCommas(LIMITS.message)}
             </AppText>
           )}
-        </View>
+        </PlainView>
       )}
-      <View style={styles.row}>
+      <PlainView style={styles.row}>
         <AttachButton busy={composer.preparing} onChoose={composer.attach} />
-        <View
+        <PlainView
           style={[
             inputLook.box,
             styles.box,
@@ -82,7 +83,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
             onBlur={() => setFocused(false)}
             style={[inputLook.text, styles.input]}
           />
-        </View>
+        </PlainView>
         <IconButton
           icon="arrow-up"
           label="Send"
@@ -90,7 +91,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
           disabled={!composer.canSend}
           onPress={send}
         />
-      </View>
+      </PlainView>
     </>
   );
 }

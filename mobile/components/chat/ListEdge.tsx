@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { PlainView } from '@/components/ui/Plain';
 import { size, space } from '@/constants/theme';
 import type { ThreadEdge } from '@/hooks/useMessages';
 import { useOnline } from '@/hooks/useOnline';
@@ -17,7 +18,7 @@ export function ListEdge({ edge, side }: { edge: ThreadEdge; side: 'older' | 'ne
 
   const note = edge.hasMore ? `Go online for ${side} messages` : 'Kept with the record, never edited';
   return (
-    <View style={styles.edge}>
+    <PlainView style={styles.edge}>
       {edge.hasMore && online ? (
         <Button
           label={edge.failure ? 'Could not load more. Try again' : `Show ${side}`}
@@ -31,7 +32,7 @@ export function ListEdge({ edge, side }: { edge: ThreadEdge; side: 'older' | 'ne
           {note}
         </AppText>
       )}
-    </View>
+    </PlainView>
   );
 }
 

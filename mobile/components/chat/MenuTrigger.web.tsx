@@ -1,8 +1,6 @@
 import { useState, type MouseEvent, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { size, space } from '@/constants/theme';
 import { timeText } from '@/utils/instants';
 
@@ -29,16 +27,17 @@ export function MenuTrigger({ entry, onMenu, children }: MenuTriggerProps): Reac
       <LongPressArea gestureId={`hold-${entry.clientId}`} onHold={onMenu}>
         {children}
       </LongPressArea>
-      <Touchable
+      <button
+        type="button"
         aria-label={`Actions: ${entry.authorName}, ${timeText(entry.createdAt)}`}
         aria-haspopup="dialog"
-        onPress={onMenu}
+        onClick={onMenu}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={styles.button}
+        style={BUTTON}
       >
         {(hovered || focused) && <Icon name="ellipsis-horizontal" />}
-      </Touchable>
+      </button>
       <div style={FILLER} />
     </div>
   );
@@ -46,7 +45,13 @@ export function MenuTrigger({ entry, onMenu, children }: MenuTriggerProps): Reac
 
 const CONTENTS = { display: 'contents' } as const;
 const FILLER = { flex: 1 } as const;
-
-const styles = StyleSheet.create({
-  button: { width: size.touch, alignItems: 'center', justifyContent: 'center', borderRadius: space.xl },
-});
+const BUTTON = {
+  flex: 'none',
+  width: size.touch,
+  height: size.touch,
+  padding: 0,
+  border: 0,
+  borderRadius: space.xl,
+  background: 'none',
+  cursor: 'pointer',
+} as const;

@@ -68,7 +68,7 @@ export function WaitingHero({ count, storeId }: { count: number; storeId: string
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden' },
+  card: { position: 'relative', overflow: 'hidden' },
   ring: {
     position: 'absolute',
     top: -56,
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     borderWidth: 18,
     borderColor: color.inverse,
     opacity: 0.07,
+    pointerEvents: 'none',
   },
 });

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StackHeader } from '@/components/shell/StackHeader';
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +10,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { PagedList } from '@/components/ui/PagedList';
 import { Pill } from '@/components/ui/Pill';
+import { PlainView } from '@/components/ui/Plain';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -57,7 +58,7 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
     return (
       <Card testID="directory-row" onPress={() => onOpen(entry)} style={styles.card}>
         <IconCircle icon={look.icon} hue={entry.active ? look.hue : 'grey'} />
-        <View style={styles.words}>
+        <PlainView style={styles.words}>
           <Row spread>
             <AppText variant="cardTitle">{entry.name}</AppText>
             <Pill label={entry.active ? 'Active' : 'Inactive'} hue={entry.active ? 'green' : 'grey'} />
@@ -70,7 +71,7 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
               <Pill key={tag} label={tag} />
             ))}
           </Row>
-        </View>
+        </PlainView>
       </Card>
     );
   };
@@ -80,9 +81,9 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
       header={<StackHeader title={look.title} />}
       footer={<Button label={look.addLabel} icon="add" disabled={!online} onPress={onAdd} />}
     >
-      <View style={styles.search}>
+      <PlainView style={styles.search}>
         <SearchField label={`Search ${plural}`} value={search} onChangeText={setSearch} />
-      </View>
+      </PlainView>
       <PagedList
         items={entries}
         keyOf={({ id }) => id}

@@ -46,7 +46,7 @@ export function ApproveSheet(props: DecisionSheetProps): ReactElement {
           message={`${counted(unreadCount, 'unread message')} in the chat.`}
         />
       )}
-      {draft.value && (
+      {draft.unsent && (
         <Notice kind="warning" message="Your unsent edits are not part of this, and will be discarded." />
       )}
     </ActionSheet>

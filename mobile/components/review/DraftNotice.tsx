@@ -7,7 +7,7 @@ import { useRevisionDraft } from '@/hooks/useRevisionDraft';
 
 export function DraftNotice({ quotation }: { quotation: QuotationDetail }): ReactElement | null {
   const navigation = useNavigation();
-  if (!useRevisionDraft(quotation).value) return null;
+  if (!useRevisionDraft(quotation).unsent) return null;
   return (
     <Notice
       icon="create-outline"

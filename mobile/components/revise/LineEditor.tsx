@@ -9,17 +9,16 @@ import { StyleSheet } from 'react-native';
 
 import { OldAndNew } from '@/components/compare/OldAndNew';
 import { LineHeading } from '@/components/records/LineHeading';
-import { PastPricesSheet } from '@/components/review/PastPricesSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { color, space } from '@/constants/theme';
 import { lineDetailText } from '@/utils/lineText';
 
 import { LineInput } from './LineInput';
+import { LineTools } from './LineTools';
 
 const DETAIL_FIELDS = ['description', 'metal', 'stoneType', 'caratWeight'] as const;
 
@@ -40,7 +39,8 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
   const [detailed, setDetailed] = useState(
     !original || DETAIL_FIELDS.some((field) => retyped.includes(field)),
   );
-  const [askingPrices, setAskingPrices] = useState(false);
+  const showDetails = (): void => setDetailed(true);
+  const reset = (): void => original && setValue(`lines.${index}`, toFormLine(original));
   const setRemoved = (removed: boolean): void => setValue(`lines.${index}.removed`, removed);
   const title = line.description || 'New line';
 
@@ -113,36 +113,13 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
         <FactRow label="Line total" value={lineTotal} />
       )}
       {original && (
-        <Row style={styles.tools}>
-          <Button
-            label="Past prices"
-            accessibleName={`Past prices of line ${number}`}
-            variant="plain"
-            compact
-            onPress={() => setAskingPrices(true)}
-          />
-          {!detailed && (
-            <Button
-              label="Edit details"
-              accessibleName={`Edit details of line ${number}`}
-              variant="plain"
-              compact
-              onPress={() => setDetailed(true)}
-            />
-          )}
-          {retyped.length > 0 && (
-            <Button
-              label="Reset"
-              accessibleName={`Reset line ${number}`}
-              variant="plainDanger"
-              compact
-              onPress={() => setValue(`lines.${index}`, toFormLine(original))}
-            />
-          )}
-        </Row>
-      )}
-      {askingPrices && original && (
-        <PastPricesSheet quotation={quotation} line={original} onClose={() => setAskingPrices(false)} />
+        <LineTools
+          quotation={quotation}
+          line={original}
+          number={number}
+          onEditDetails={detailed ? undefined : showDetails}
+          onReset={retyped.length > 0 ? reset : undefined}
+        />
       )}
     </Card>
   );
@@ -151,5 +128,4 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
 const styles = StyleSheet.create({
   card: { marginBottom: space.gutter, paddingTop: space.sm },
   edited: { borderColor: color.revise },
-  tools: { marginHorizontal: -space.sm, marginTop: -space.sm, marginBottom: -space.md },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { hues, radius, size, space, type Hue } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { PlainView } from './Plain';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -33,17 +34,17 @@ export function Notice({ kind = 'info', title, message, icon, action, testID }: 
       style={[styles.notice, { backgroundColor: fill }]}
     >
       <Row spread>
-        <View style={styles.main}>
+        <PlainView style={styles.main}>
           <Icon name={icon ?? kinds[kind].icon} size={20} color={ink} />
-          <View style={styles.words}>
+          <PlainView style={styles.words}>
             {title ? (
               <AppText variant="strong" style={{ color: ink }}>
                 {title}
               </AppText>
             ) : null}
             {message ? <AppText style={{ color: ink }}>{message}</AppText> : null}
-          </View>
-        </View>
+          </PlainView>
+        </PlainView>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
             <AppText variant="strong" style={[styles.link, { color: ink }]}>

@@ -55,7 +55,8 @@ export function PlainText(props: TextProps): ReactElement {
   );
 }
 
-const box = { border: '0 solid black', boxSizing: 'border-box', position: 'relative' };
+// Not positioned, as the library's are: the browser gives every positioned element a paint layer of its own.
+const box = { border: '0 solid black', boxSizing: 'border-box' };
 
 // What the library's own components start from. With `$raw` it makes one class of each, which other styles override.
 const resets = StyleSheet.create({
@@ -67,7 +68,6 @@ const resets = StyleSheet.create({
     alignContent: 'flex-start',
     minHeight: 0,
     minWidth: 0,
-    zIndex: 0,
   },
   text$raw: {
     ...box,

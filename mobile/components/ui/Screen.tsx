@@ -24,7 +24,7 @@ export function Screen({ header, footer, background = 'page', children, testID }
     <KeyboardSafe role="main" testID={testID} style={[styles.fill, { backgroundColor: color[background] }]}>
       {header ?? <PlainView style={{ height: insets.top }} />}
       <PlainView style={[styles.fill, sides]}>
-        <PlainView style={[styles.fill, column]}>{children}</PlainView>
+        <PlainView style={[styles.body, column]}>{children}</PlainView>
       </PlainView>
       {footer ? (
         <PlainView style={[styles.footer, sides, { paddingBottom: insets.bottom }]}>
@@ -37,6 +37,7 @@ export function Screen({ header, footer, background = 'page', children, testID }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  body: { flex: 1, position: 'relative' },
   footer: { backgroundColor: color.card, borderTopWidth: 1, borderTopColor: color.hairline },
   footerContent: { paddingHorizontal: space.gutter, paddingVertical: space.sm + 2, gap: space.sm },
 });

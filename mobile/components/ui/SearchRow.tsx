@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import { IconButton } from './IconButton';
+import { PlainView } from './Plain';
 import { SearchField, type SearchFieldProps } from './SearchField';
 
 interface SearchRowProps extends SearchFieldProps {
@@ -19,10 +20,10 @@ export function SearchRow({
   ...search
 }: SearchRowProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={styles.search}>
+    <PlainView style={styles.row}>
+      <PlainView style={styles.search}>
         <SearchField {...search} />
-      </View>
+      </PlainView>
       {actions}
       {onFilterPress && (
         <IconButton
@@ -35,7 +36,7 @@ export function SearchRow({
           onPress={onFilterPress}
         />
       )}
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, space } from '@/constants/theme';
@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { column } from './column';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { PlainView } from './Plain';
 import { ScrollArea } from './ScrollArea';
 
 export interface SheetProps {
@@ -21,24 +22,28 @@ export interface SheetProps {
   testID?: string;
 }
 
-export function Sheet({ title, footer, children, testID, ...overlay }: SheetProps): ReactElement {
+export function Sheet({ title, footer, children, testID, ...overlay }: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
+  // Most sheets are never opened, and even a closed overlay takes time to mount.
+  const [wasOpened, setWasOpened] = useState(overlay.visible);
+  if (overlay.visible && !wasOpened) setWasOpened(true);
+  if (!wasOpened) return null;
   return (
     <Overlay label={title} {...overlay}>
       <View
         testID={testID}
         style={[styles.sheet, column, { marginTop: insets.top + space.xl, paddingBottom: insets.bottom }]}
       >
-        <View style={styles.head}>
+        <PlainView style={styles.head}>
           <AppText variant="title" heading={2}>
             {title}
           </AppText>
           <IconButton icon="close" label="Close" onPress={overlay.onClose} />
-        </View>
+        </PlainView>
         <ScrollArea style={styles.scroller} contentStyle={styles.body}>
           {children}
         </ScrollArea>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <PlainView style={styles.footer}>{footer}</PlainView> : null}
       </View>
     </Overlay>
   );

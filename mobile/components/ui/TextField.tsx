@@ -1,8 +1,9 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { color, size, space, textLength } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Field, inputLook, type FieldProps } from './Field';
+import { PlainView } from './Plain';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'editable'> {
   /** A unit before the text, such as a currency sign. */
@@ -37,7 +38,7 @@ export function TextField({
   };
   return (
     <Field label={label} hint={hint} error={error} messageId={messageId} trackedLabel={large}>
-      <View
+      <PlainView
         style={[
           inputLook.box,
           large && styles.large,
@@ -75,7 +76,7 @@ export function TextField({
         ) : (
           suffix
         )}
-      </View>
+      </PlainView>
     </Field>
   );
 }

@@ -42,6 +42,16 @@ describe('search', () => {
     expect(items.map((item) => LABELS.indexOf(item.customerLabel))).toEqual(expected);
   });
 
+  test('a reference finds its own quotation, and not the same number of another year', async () => {
+    const [{ ref }] = await company.admin.all('/quotations?q=00003');
+    const found = async (q: string) =>
+      (await company.admin.all(`/quotations?q=${q}`)).map((item) => item.ref);
+    expect(await found(ref)).toEqual([ref]);
+    expect(await found(ref.slice(0, -1))).toHaveLength(LABELS.length);
+    expect(await found('Q-1999-00003')).toEqual([]);
+    expect((await company.admin.get('/quotations/counts?q=Q-1999-00003')).counts.submitted).toBe(0);
+  });
+
   test('a broken cursor, or one from another sort, is refused', async () => {
     const { nextCursor } = await company.admin.get('/quotations?limit=1');
     for (const query of [
@@ -105,6 +115,8 @@ describe('with more rows than a shortlist holds', () => {
         type: fc.constantFrom('jewellery' as const, 'raw_stone' as const),
         customerLabel: fc.constantFrom(...Array<string>(8).fill('Asha Rao'), 'Vijay Rao', 'Neha Kapoor'),
         rank: fc.nat(40),
+        // A revision may move the date far from those of the quotations made beside it.
+        moved: fc.constantFrom(...Array<number>(98).fill(0), -90, 90),
       }),
     ),
     { seed: 1, numRuns: SHORTLIST * 1.5 },
@@ -115,19 +127,24 @@ describe('with more rows than a shortlist holds', () => {
     id: newId(),
     index,
     day: Math.floor(index / 48),
+    due: Math.floor(index / 48) + shape.rank + shape.moved,
     createdAt: KOLKATA_NEW_YEAR + Math.floor(index / 2) * HOUR,
   }));
   type Row = (typeof rows)[number];
   const ORDERS: Record<string, (a: Row, b: Row) => number> = {
     newest: (a, b) => b.index - a.index,
     waiting: (a, b) => b.rank - a.rank || a.index - b.index,
-    due: (a, b) => a.rank - b.rank || a.index - b.index,
+    due: (a, b) => a.due - b.due || a.index - b.index,
     total: (a, b) => b.rank - a.rank || b.index - a.index,
   };
 
+  const LONG_RANGES = QUOTE_SORTS.flatMap((sort) =>
+    [{ from: 8 }, { to: 22 }, { from: 6, to: 28 }].map((range) => [{ sort, statuses: [], ...range }]),
+  );
+
   beforeAll(async () => {
     storeIds.push(company.store.id, (await company.server.addStore(company.admin)).id);
-    const stored = rows.map(({ id, index, store, status, type, customerLabel, rank, createdAt }) => ({
+    const stored = rows.map(({ id, index, store, status, type, customerLabel, rank, day, createdAt }) => ({
       ...{ id, status, type, customerLabel, createdAt, updatedAt: createdAt, waitingSince: createdAt },
       ...{
         ref: `R${index}`,
@@ -137,10 +154,18 @@ describe('with more rows than a shortlist holds', () => {
         resubmitted: 0 as const,
       },
       ...{ currency: 'INR', total: `${rank}.00`, totalHundredths: rank * 100 },
-      ...{ requestedDate: dateOf(rank), queuePosition: 100 - rank },
+      ...{ requestedDate: dateOf(day + rank), queuePosition: 100 - rank },
       searchText: listedSearchText({ name: 'Fort', code: 'F1' }, [], customerLabel),
     }));
-    await company.server.context.db.insertInto('quotations').values(stored).execute();
+    const { db } = company.server.context;
+    await db.insertInto('quotations').values(stored).execute();
+    for (const { id, due } of rows.filter(({ moved }) => moved)) {
+      await db
+        .updateTable('quotations')
+        .set({ requestedDate: dateOf(due) })
+        .where('id', '=', id)
+        .execute();
+    }
   });
 
   test('every mix of filters, sort and page gives what filtering and sorting all rows gives', async () => {
@@ -185,7 +210,7 @@ describe('with more rows than a shortlist holds', () => {
           );
         }
       }),
-      { seed: 7, numRuns: 80 },
+      { seed: 7, numRuns: 80, examples: LONG_RANGES },
     );
   });
 });

@@ -10,6 +10,7 @@ import type { Db } from '../db/connection.ts';
 import { allOf, isOneOf } from '../db/expressions.ts';
 import { mergeInOrder, throughIndex } from '../db/listed-table.ts';
 import { together } from '../db/together.ts';
+import { keptCount } from '../lists/kept-counts.ts';
 import { passes } from '../lists/selection.ts';
 import { selectOrders } from '../orders/summaries.ts';
 
@@ -26,17 +27,16 @@ function overdueRows(db: Db, statuses: readonly string[], filters: Filters): Raw
 /** Read from the counts that triggers keep. Only the overdue depend on the day, and are counted in their index. */
 const selectCounts = (db: Db, filters: Filters) => {
   const { storeId, unitId } = filters;
-  const kept = (table: string, statuses: readonly string[], wanted: DashboardQuery): RawBuilder<number> =>
-    sql`(select cast(coalesce(sum("count"), 0) as bigint) from ${sql.id(table)}
-      where ${isOneOf('status', statuses)} and ${passes(db, wanted)})`;
   // Quotations have no unit, so their counts ignore that filter.
-  const quotations = (status: QuoteStatus) => kept('quotationCounts', [status], { storeId });
+  const quotations = (status: QuoteStatus) => keptCount('quotationCounts', [status], passes(db, { storeId }));
+  const orders = (stages: readonly string[]) =>
+    keptCount('orderCounts', stages, passes(db, { storeId, unitId }));
   return db.selectNoFrom([
     quotations('submitted').as('submitted'),
     quotations('under_review').as('underReview'),
     quotations('approved').as('awaitingDocuments'),
-    kept('orderCounts', WITH_UNIT_STAGES, { storeId, unitId }).as('inProduction'),
-    kept('orderCounts', ['dispatched'], { storeId, unitId }).as('dispatched'),
+    orders(WITH_UNIT_STAGES).as('inProduction'),
+    orders(['dispatched']).as('dispatched'),
     sql<number>`(select count(*) ${overdueRows(db, BEFORE_READY_STAGES, filters)})`.as('overdue'),
   ]);
 };

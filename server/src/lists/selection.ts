@@ -81,12 +81,29 @@ export function passes(db: Db, tests: Partial<Tests>): RawBuilder<SqlBool> {
   );
 }
 
+/** The tests that the indexes by creation time can seek, or null when none of them is given. */
+export function seekableOf({
+  storeId,
+  unitId,
+  createdFrom,
+  createdBefore,
+}: Partial<Tests>): Partial<Tests> | null {
+  if ((storeId ?? unitId ?? createdFrom ?? createdBefore) === undefined) return null;
+  return { storeId, unitId, createdFrom, createdBefore };
+}
+
 const isOfKinds = ({ statuses, types }: Kinds): Condition =>
   allOf(isOneOf('status', statuses), isOneOf('type', types));
 
 /** One for each status and type, which is a stretch of every sort index. */
 export function stretchesOf({ table, statuses, types }: Kinds): Kinds[] {
   return statuses.flatMap((status) => types.map((type) => ({ table, statuses: [status], types: [type] })));
+}
+
+/** Finds one stretch, or nothing if none of its rows passes these tests, which saves walking it to its end. */
+function isStretchWithAny(db: Db, kinds: Kinds, tests: Partial<Tests>): Condition {
+  const first = sql`${bySortIndex(db, { kinds, tests }, 'createdAt')} order by "createdAt" limit 1`;
+  return allOf(sql`"status" = (select "status" ${first})`, isOneOf('type', kinds.types));
 }
 
 /** The `from … where` of the selected rows, read through the index of a sort column. `seek` narrows them further. */
@@ -100,9 +117,11 @@ export function bySortIndex(
   const seeks = sortColumn === 'createdAt';
   const owner = tests.storeId ? 'storeId' : tests.unitId ? 'unitId' : null;
   const passing = seeks ? passes(db, tests) : rowByRow(passes(db, tests));
+  const seekable = !seeks && seekableOf(tests);
+  const stretch = seekable ? isStretchWithAny(db, kinds, seekable) : isOfKinds(kinds);
   // Of two bounds on one column, SQLite seeks to the first.
   return sql`from ${throughSortIndex(db, kinds.table, seeks ? owner : null, sortColumn)}
-    where ${allOf(isOfKinds(kinds), seek, passing)}`;
+    where ${allOf(stretch, seek, passing)}`;
 }
 
 /** The `from … where` of the selected rows that are on a shortlist, which is bound as a list. */

@@ -3,7 +3,15 @@ import type { Db } from '../db/connection.ts';
 import { perShape } from '../db/reusable.ts';
 import { indexedMatches, searchTerm, type SearchTerm } from '../db/search-index.ts';
 import { isCommonIn, shortlist } from '../db/shortlist.ts';
-import { bySortIndex, type Kinds, type ListedTable, type Selection, type Tests } from './selection.ts';
+import { tellingPartOf } from './search-text.ts';
+import {
+  bySortIndex,
+  seekableOf,
+  type Kinds,
+  type ListedTable,
+  type Selection,
+  type Tests,
+} from './selection.ts';
 
 /** Sorting this many rows costs about as much as a walk for something just too common to shortlist. */
 export const SHORTLIST = 1000;
@@ -23,18 +31,17 @@ const findByCreation = perShape((kinds: Kinds) =>
   }),
 );
 
-/** The serials of the rows that hold the search term. Null with no term, or with too many. */
+/** The serials of the rows that may hold the search term. Null with no term, or with too many. */
 export async function searchShortlist(
   db: Db,
   { kinds: { table }, tests: { needle } }: Selection,
   most = SHORTLIST,
 ): Promise<number[] | null> {
-  return needle ? findMatches({ table, most })(db, searchTerm(db, needle)) : null;
+  return needle ? findMatches({ table, most })(db, searchTerm(db, tellingPartOf(needle))) : null;
 }
 
 /** The same for the store, the unit and the date range, which only the indexes by creation time can seek. */
 export async function ownerOrDateShortlist(db: Db, { kinds, tests }: Selection): Promise<number[] | null> {
-  const { storeId, unitId, createdFrom, createdBefore } = tests;
-  if ((storeId ?? unitId ?? createdFrom ?? createdBefore) === undefined) return null;
-  return findByCreation(kinds)(db, { storeId, unitId, createdFrom, createdBefore });
+  const seekable = seekableOf(tests);
+  return seekable && findByCreation(kinds)(db, seekable);
 }

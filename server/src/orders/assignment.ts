@@ -3,37 +3,37 @@ import { canTakeOrder, WITH_UNIT_STAGES } from '@rqa/domain/order-flow';
 import { GOODS_LABELS } from '@rqa/domain/quotation-flow';
 import { unit as unitShape, type Unit } from '@rqa/domain/schemas/directory';
 import type { AssignBody, EligibleUnit, OrderDetail } from '@rqa/domain/schemas/orders';
+import { sql } from 'kysely';
 import { startThread } from '../chat/new-thread.ts';
 import { postToThread } from '../chat/post-message.ts';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { invalidFields, notFound } from '../core/errors.ts';
 import { write, type Writing } from '../core/write.ts';
-import { holding, isOneOf } from '../db/expressions.ts';
+import { holding } from '../db/expressions.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
 import { together } from '../db/together.ts';
+import { keptCount } from '../lists/kept-counts.ts';
 import { toUnit } from '../units/units.ts';
 import { changeOrder, holdOrder, type OrderEvent } from './moves.ts';
 import { lateAcceptance, storeInstruction } from './planning.ts';
 
 const findUnitsFor = together((db, { orderId }: { orderId: string }) => ({
   orders: db.selectFrom('orders').select('type').where('id', '=', orderId),
-  units: db.selectFrom('units').select(unitShape.keyof().options).orderBy('code'),
-  loads: db
-    .selectFrom('orderCounts')
-    .select(({ fn, cast }) => ['unitId', cast<number>(fn.sum('count'), 'bigint').as('count')])
-    .where(isOneOf('status', WITH_UNIT_STAGES))
-    .groupBy('unitId'),
+  units: db
+    .selectFrom('units')
+    .select(unitShape.keyof().options)
+    .select(keptCount('orderCounts', WITH_UNIT_STAGES, sql`"unitId" = "units"."id"`).as('openLoad'))
+    .orderBy('code'),
 }));
 
 /** The active units that can make this order, least loaded first. */
 export async function eligibleUnitsFor({ db }: Call<AdminCaller>, orderId: string): Promise<EligibleUnit[]> {
-  const { orders, units, loads } = await findUnitsFor(db, { orderId });
+  const { orders, units } = await findUnitsFor(db, { orderId });
   const type = orders[0]?.type;
   if (!type) throw notFound('order');
-  const loadOf = new Map(loads.map(({ unitId, count }) => [unitId, count]));
   return units
-    .map((row) => Object.assign(toUnit(row), { openLoad: loadOf.get(row.id) ?? 0 }))
+    .map((row) => Object.assign(toUnit(row), { openLoad: row.openLoad }))
     .filter((unit) => canTakeOrder(unit, type))
     .sort((first, second) => first.openLoad - second.openLoad);
 }

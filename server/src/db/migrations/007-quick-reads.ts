@@ -1,4 +1,5 @@
 import { createIndex, type Unmigrated } from '../columns.ts';
+import { keepDueSpans } from '../due-spans.ts';
 import { createSortIndex, dropSortIndex } from '../listed-table.ts';
 import { createMessageIndex } from '../message-index.ts';
 
@@ -7,7 +8,7 @@ const SORTS = {
   orders: { owners: ['storeId', 'unitId'], columns: ['promisedDate', 'totalHundredths'] },
 };
 
-/** Changes indexes only. */
+/** Changes how records are found, and no record. */
 export async function up(db: Unmigrated): Promise<void> {
   // With these, a list row's unread messages are counted without reading a thread or a message.
   await createIndex(db, 'threads', ['subjectId', 'id']);
@@ -23,4 +24,8 @@ export async function up(db: Unmigrated): Promise<void> {
   }
   await dropSortIndex(db, 'orders', null, 'createdAt');
   await createSortIndex(db, 'orders', null, 'createdAt', ['productionDue']);
+
+  await createIndex(db, 'orderCounts', ['storeId', 'status']);
+  await keepDueSpans(db, 'quotations', 'requestedDate');
+  await keepDueSpans(db, 'orders', 'promisedDate');
 }

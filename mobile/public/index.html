@@ -23,6 +23,12 @@
       #root {
         display: flex;
       }
+      button:enabled {
+        cursor: pointer;
+      }
+      button:enabled:active {
+        opacity: 0.7;
+      }
       /* Seen until the app covers it. Drawing it also loads the fonts while the script is on its way. */
       body::before {
         content: 'Quotation Admin' / '';

@@ -1,6 +1,9 @@
 import { useState, type MouseEvent, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { PlainView } from '@/components/ui/Plain';
+import { styledAs } from '@/components/ui/styledAs';
 import { size, space } from '@/constants/theme';
 import { timeText } from '@/utils/instants';
 
@@ -34,24 +37,24 @@ export function MenuTrigger({ entry, onMenu, children }: MenuTriggerProps): Reac
         onClick={onMenu}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={BUTTON}
+        {...styledAs('button', styles.button)}
       >
         {(hovered || focused) && <Icon name="ellipsis-horizontal" />}
       </button>
-      <div style={FILLER} />
+      <PlainView style={styles.filler} />
     </div>
   );
 }
 
 const CONTENTS = { display: 'contents' } as const;
-const FILLER = { flex: 1 } as const;
-const BUTTON = {
-  flex: 'none',
-  width: size.touch,
-  height: size.touch,
-  padding: 0,
-  border: 0,
-  borderRadius: space.xl,
-  background: 'none',
-  cursor: 'pointer',
-} as const;
+
+const styles = StyleSheet.create({
+  button: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: space.xl,
+  },
+  filler: { flex: 1 },
+});

@@ -1,19 +1,17 @@
-import { createContext, isValidElement, use, type CSSProperties, type ReactElement } from 'react';
-import { StyleSheet, Text, View, type TextProps, type ViewProps } from 'react-native';
+import { createContext, isValidElement, use, type ReactElement } from 'react';
+import { Text, View, type TextProps, type ViewProps } from 'react-native';
+import { styledAs } from './styledAs';
 
 // react-native-web prepares every View and Text for touches, measuring and a hundred attributes, which is a good
 // part of the time that a screen takes to draw. One that has only a style needs none of that.
-
-const toCss = StyleSheet as unknown as (styles: unknown[]) => [string, CSSProperties | null];
 
 const isEmpty = (props: object): boolean => Object.values(props).every((value) => value === undefined);
 
 export function PlainView(props: ViewProps): ReactElement {
   const { style, children, testID, ...rest } = props;
   if (!isEmpty(rest)) return <View {...props} />;
-  const [className, inline] = toCss([resets.view$raw, style]);
   return (
-    <div className={className} style={inline ?? undefined} data-testid={testID}>
+    <div {...styledAs('view', style)} data-testid={testID}>
       {children}
     </div>
   );
@@ -41,41 +39,9 @@ export function PlainText(props: TextProps): ReactElement {
     );
   }
   if (nested || !isEmpty(rest)) return <Text {...props} />;
-  const [className, inline] = toCss([resets.text$raw, style]);
   return (
-    <div
-      dir="auto"
-      className={className}
-      style={inline ?? undefined}
-      data-testid={testID}
-      aria-hidden={hidden}
-    >
+    <div dir="auto" {...styledAs('text', style)} data-testid={testID} aria-hidden={hidden}>
       {children}
     </div>
   );
 }
-
-// Not positioned, as the library's are: the browser gives every positioned element a paint layer of its own.
-const box = { border: '0 solid black', boxSizing: 'border-box' };
-
-// What the library's own components start from. With `$raw` it makes one class of each, which other styles override.
-const resets = StyleSheet.create({
-  view$raw: {
-    ...box,
-    display: 'flex',
-    flexDirection: 'column',
-    flexShrink: 0,
-    alignContent: 'flex-start',
-    minHeight: 0,
-    minWidth: 0,
-  },
-  text$raw: {
-    ...box,
-    display: 'inline',
-    color: 'black',
-    font: '14px System',
-    textAlign: 'start',
-    whiteSpace: 'pre-wrap',
-    wordWrap: 'break-word',
-  },
-} as Record<'view$raw' | 'text$raw', object>);

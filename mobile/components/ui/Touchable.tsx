@@ -1,39 +1,24 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { size } from '@/constants/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TouchableProps extends Pick<
+  ViewProps,
+  'style' | 'testID' | 'role' | `aria-${'label' | 'busy' | 'checked' | 'selected' | 'expanded'}`
+> {
   onPress?: () => void;
-  style?: StyleProp<ViewStyle>;
+  /** On a phone only. */
+  onLongPress?: () => void;
+  disabled?: boolean;
   children?: ReactNode;
-  ref?: Ref<View>;
 }
 
 /** The base of every control: a role, a thumb-sized target, and a visible press. */
 export function Touchable({ role = 'button', style, onPress, ...rest }: TouchableProps): ReactElement {
-  // react-native-web answers the space bar only on buttons; radios, switches and tabs need it too.
-  const spaceBar = Platform.OS === 'web' &&
-    role !== 'button' &&
-    !rest.disabled && {
-      onKeyDown: (event: KeyboardEvent) => {
-        if (event.key !== ' ') return;
-        event.preventDefault();
-        onPress?.();
-      },
-    };
   return (
     <Pressable
       role={role}
       onPress={onPress && (() => onPress())}
-      {...spaceBar}
       {...rest}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import { queryClient } from '@/config/queryClient';
 import { cacheKeys } from '@/hooks/cacheKeys';
 import { fetchFirstData } from '@/hooks/firstData';
+import { writeSavedProfile } from '@/services/savedProfile';
 import { isSocketConnected } from '@/services/socket';
 import { httpStandIn, NO_REPLY, refusal } from '@/test/httpStandIn';
 import { ASHA, setReachable, signInAs, tokensFor } from '@/test/session';
@@ -26,7 +27,10 @@ async function saveDraft(name: string, value: unknown) {
   await changesWritten();
 }
 
-test("what was fetched ahead for a sign-in that failed is not the next admin's", async () => {
+test.each([
+  ['a new', null],
+  ['a returning', RAVI],
+])("what was fetched ahead for a sign-in that failed is not %s admin's", async (_kind, savedProfile) => {
   const stop = startSession(fetchFirstData);
   const list = () => JSON.stringify(queryClient.getQueryData(cacheKeys.quotations.list()));
   const listWith = (id: string) =>
@@ -37,9 +41,11 @@ test("what was fetched ahead for a sign-in that failed is not the next admin's",
   await waitFor(() => expect(list()).toContain('seen-by-asha'));
 
   listWith('seen-by-ravi');
+  await writeSavedProfile(RAVI.id, savedProfile);
   await signInAs(RAVI);
 
-  expect(list()).toContain('seen-by-ravi');
+  expect(state().session.admin?.id).toBe(RAVI.id);
+  expect(list() ?? '').not.toContain('seen-by-asha');
   stop();
 });
 

@@ -33,8 +33,6 @@ const FIRST_DATA_GRACE_MS = 100;
 
 /** With nothing on the device, the profile and the first screen's data share one round trip. */
 async function fetchProfileAndFirstData(): Promise<Profile> {
-  // A sign-in that failed here may have left its first data behind.
-  queryClient.clear();
   const firstData = fetchFirstData();
   const profile = await fetchOwnProfile();
   await Promise.race([firstData, new Promise((resolve) => setTimeout(resolve, FIRST_DATA_GRACE_MS))]);
@@ -44,6 +42,8 @@ async function fetchProfileAndFirstData(): Promise<Profile> {
 const signedInAdmin = () => appStore.getState().session.admin;
 
 async function begin({ adminId, role }: Claims): Promise<void> {
+  // A sign-in that failed here may have left its first data behind.
+  queryClient.clear();
   const profile = (await readSavedProfile(adminId)) ?? (await fetchProfileAndFirstData());
   const [stopKeeping, eraseCache] = await Promise.all([
     keepSlicesOnDisk(adminId),

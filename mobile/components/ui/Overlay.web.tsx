@@ -5,7 +5,7 @@ import type { OverlayProps } from './Overlay';
 
 /** react-native-web's Modal traps the focus, gives it back on closing, and closes on Escape. */
 export function Overlay({ visible, label, onClose, onHidden, children }: OverlayProps): ReactElement {
-  useLayoutEffect(() => (visible ? ignoreTouchInProgress() : undefined), [visible]);
+  useLayoutEffect(() => (visible ? ignorePressInProgress() : undefined), [visible]);
   return (
     <Modal transparent visible={visible} aria-label={label} onRequestClose={onClose} onDismiss={onHidden}>
       <div aria-hidden onClick={onClose} style={backdrop} />
@@ -14,13 +14,15 @@ export function Overlay({ visible, label, onClose, onHidden, children }: Overlay
   );
 }
 
-/** After a long press, lifting the finger would click whatever has just appeared under it. */
-function ignoreTouchInProgress(): () => void {
+/** After a long press, lifting the finger would click whatever has just appeared under it, and a mouse what it held. */
+function ignorePressInProgress(): () => void {
   const listening = new AbortController();
   const options = { capture: true, signal: listening.signal };
   const stop = (): void => listening.abort();
   document.addEventListener('touchstart', stop, options);
   document.addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), options);
+  document.addEventListener('mousedown', stop, options);
+  document.addEventListener('click', (event) => event.detail > 0 && event.stopPropagation(), options);
   return stop;
 }
 

@@ -29,9 +29,9 @@ export async function createMessageIndex(db: Unmigrated): Promise<void> {
   });
 }
 
-/** Whether the index can find this term. PostgreSQL's holds only letters and digits. */
+/** Whether the index can find this term. PostgreSQL's holds only words and numbers. */
 export function isIndexable(db: Db, needle: string): boolean {
-  return (isPostgres(db) ? /[\p{L}\p{N}]{3}/u : /.{3}/su).test(needle);
+  return (isPostgres(db) ? /[\p{L}\p{M}\p{N}]{3}/u : /.{3}/su).test(needle);
 }
 
 /**

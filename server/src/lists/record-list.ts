@@ -20,6 +20,7 @@ import {
 import {
   byShortlist,
   bySortIndex,
+  dateRangeOf,
   selectionOf,
   stretchesOf,
   type Kinds,
@@ -27,7 +28,7 @@ import {
   type Tests,
   type WantedRecords,
 } from './selection.ts';
-import { ownerOrDateShortlist, searchShortlist } from './shortlists.ts';
+import { dateShortlist, searchShortlist } from './shortlists.ts';
 
 export interface ListOrdering extends Ordering {
   column: string;
@@ -59,7 +60,7 @@ const orderOf = ({ direction }: Ordering): RawBuilder<unknown> =>
 /** Without a shortlist the sort's index is walked, one stretch for each status and type, and the stretches merged. */
 function keysOnPage(db: Db, { kinds, ordering, limit }: PageShape, args: PageArgs): RawBuilder<unknown> {
   const key = sql.ref(ordering.column);
-  const spanned = ordering.byDue && !args.shortlist && (args.createdFrom ?? args.createdBefore) !== undefined;
+  const spanned = ordering.byDue && !args.shortlist && dateRangeOf(args);
   const inReach = allOf(
     pastPosition(args, ordering),
     spanned && args.firstKey === undefined && sql`${key} >= (select "earliest" from "span")`,
@@ -116,7 +117,7 @@ export function recordList<Schema, Table extends keyof Schema, Row extends objec
     if (kinds.statuses.length === 0) return writtenPage('[]', null);
     const serials =
       (await searchShortlist(db, selection)) ??
-      (ordering.column === 'createdAt' ? null : await ownerOrDateShortlist(db, selection));
+      (ordering.column === 'createdAt' ? null : await dateShortlist(db, selection));
     if (serials?.length === 0) return writtenPage('[]', null);
 
     const shortlist = serials ? asList(db, serials) : undefined;

@@ -81,15 +81,12 @@ export function passes(db: Db, tests: Partial<Tests>): RawBuilder<SqlBool> {
   );
 }
 
-/** The tests that the indexes by creation time can seek, or null when none of them is given. */
-export function seekableOf({
-  storeId,
-  unitId,
-  createdFrom,
-  createdBefore,
-}: Partial<Tests>): Partial<Tests> | null {
-  if ((storeId ?? unitId ?? createdFrom ?? createdBefore) === undefined) return null;
-  return { storeId, unitId, createdFrom, createdBefore };
+/** The date range with the owner, which an index by creation time can seek. Null when no date is given. */
+export function dateRangeOf(tests: Partial<Tests>): Partial<Tests> | null {
+  const { storeId, unitId, createdFrom, createdBefore } = tests;
+  return (createdFrom ?? createdBefore) === undefined
+    ? null
+    : { storeId, unitId, createdFrom, createdBefore };
 }
 
 const isOfKinds = ({ statuses, types }: Kinds): Condition =>
@@ -113,15 +110,18 @@ export function bySortIndex(
   sortColumn: string,
   seek?: Condition,
 ): RawBuilder<unknown> {
-  // Only the index by creation time can seek a date, and only it has a twin for each owner.
-  const seeks = sortColumn === 'createdAt';
-  const owner = tests.storeId ? 'storeId' : tests.unitId ? 'unitId' : null;
-  const passing = seeks ? passes(db, tests) : rowByRow(passes(db, tests));
-  const seekable = !seeks && seekableOf(tests);
-  const stretch = seekable ? isStretchWithAny(db, kinds, seekable) : isOfKinds(kinds);
-  // Of two bounds on one column, SQLite seeks to the first.
-  return sql`from ${throughSortIndex(db, kinds.table, seeks ? owner : null, sortColumn)}
-    where ${allOf(stretch, seek, passing)}`;
+  const { storeId, unitId, needle, ...dates } = tests;
+  const owner = storeId ? 'storeId' : unitId ? 'unitId' : null;
+  const seeksDates = sortColumn === 'createdAt';
+  const unsought = !seeksDates && dateRangeOf(tests);
+  const conditions = allOf(
+    unsought ? isStretchWithAny(db, kinds, unsought) : isOfKinds(kinds),
+    // Of two bounds on one column, SQLite seeks to the first.
+    seek,
+    seeksDates ? passes(db, dates) : rowByRow(passes(db, dates)),
+    passes(db, { storeId, unitId, needle }),
+  );
+  return sql`from ${throughSortIndex(db, kinds.table, owner, sortColumn)} where ${conditions}`;
 }
 
 /** The `from … where` of the selected rows that are on a shortlist, which is bound as a list. */

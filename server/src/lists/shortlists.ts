@@ -6,7 +6,7 @@ import { isCommonIn, shortlist } from '../db/shortlist.ts';
 import { tellingPartOf } from './search-text.ts';
 import {
   bySortIndex,
-  seekableOf,
+  dateRangeOf,
   type Kinds,
   type ListedTable,
   type Selection,
@@ -40,8 +40,8 @@ export async function searchShortlist(
   return needle ? findMatches({ table, most })(db, searchTerm(db, tellingPartOf(needle))) : null;
 }
 
-/** The same for the store, the unit and the date range, which only the indexes by creation time can seek. */
-export async function ownerOrDateShortlist(db: Db, { kinds, tests }: Selection): Promise<number[] | null> {
-  const seekable = seekableOf(tests);
-  return seekable && findByCreation(kinds)(db, seekable);
+/** The same for the date range, which only the indexes by creation time can seek. */
+export async function dateShortlist(db: Db, { kinds, tests }: Selection): Promise<number[] | null> {
+  const range = dateRangeOf(tests);
+  return range && findByCreation(kinds)(db, range);
 }

@@ -11,7 +11,7 @@ const LARGEST_NOTIFICATION = 7500;
 /** How the adapter sends each event. */
 const NOTIFY = 'SELECT pg_notify($1, $2)';
 
-/** A change makes several events, and they cost one round trip together. */
+/** A change makes several events, and they cost one round trip together. Identical ones arrive as one. */
 const notify = batchedPer(async (pool: pg.Pool, events: readonly string[]) => {
   await pool.query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, events]);
   return events.map(() => undefined);

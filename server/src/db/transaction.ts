@@ -32,10 +32,19 @@ async function attempt(trx: Db, { work, resolve, reject }: QueuedWrite): Promise
   return tell;
 }
 
+/** Lets requests join this commit for as long as they keep coming. A lone one waits for no timer. */
+async function gather(queue: QueuedWrite[]): Promise<void> {
+  for (let waiting = 0; waiting < queue.length && queue.length < MOST_PER_COMMIT;) {
+    waiting = queue.length;
+    // A request is read in one turn, and its caller is known in the next.
+    await nextTurn();
+    await nextTurn();
+  }
+}
+
 async function drain(db: Db, queue: QueuedWrite[]): Promise<void> {
   while (queue.length > 0) {
-    // Lets the requests that have already arrived join this commit.
-    await nextTurn();
+    await gather(queue);
     const batch = queue.splice(0, MOST_PER_COMMIT);
     const outcomes: (() => void)[] = [];
     try {

@@ -143,6 +143,11 @@ test("a store's image opens full screen and zooms; a long press on it copies ins
   await button(app, 'Copy').tap();
   await expectCopied(app, 'The sketch');
 
+  await button(app, 'Open bangle.png').click({ delay: 900 });
+  await expect(button(app, 'Copy')).toBeVisible();
+  await expect(button(app, 'Zoom in')).toBeHidden();
+  await app.keyboard.press('Escape');
+
   await button(app, 'Open bangle.png').tap();
   const image = sheet(app).getByRole('img', { name: 'bangle.png' });
   await expect.poll(() => image.evaluate((img: HTMLImageElement) => img.naturalWidth)).toBeGreaterThan(0);

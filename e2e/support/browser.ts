@@ -72,7 +72,8 @@ export async function openLive(page: Page, path: string): Promise<void> {
 }
 
 export async function expectAccessible(page: Page): Promise<void> {
-  // Contrast is misjudged on something that is still fading in.
+  // Contrast is misjudged on something that is still dimmed by a tap, or fading in.
+  await expect(page.locator('button:active')).toHaveCount(0);
   await page.waitForFunction(() =>
     document
       .getAnimations()

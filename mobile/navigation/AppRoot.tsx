@@ -1,17 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 
-import { fetchFirstData } from '@/hooks/firstData';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { fetchFirstData } from '@/hooks/cache/firstData';
+import { useAppSelector } from '@/hooks/device/useAppStore';
 import { startSession } from '@/store/sessionLifecycle';
 
 import { CrashBoundary } from './CrashBoundary';
-import { late } from './late';
+import { lazyScreen } from './lazy';
 import { Providers } from './Providers';
 import { SignedInApp } from './SignedInApp';
 import { forgetStartingLink } from './startingLink';
 
-const SignIn = late('SignInRoute');
+const SignIn = lazyScreen('SignInRoute');
 
 function SessionGate(): ReactElement | null {
   const starting = useAppSelector(({ session }) => session.starting);

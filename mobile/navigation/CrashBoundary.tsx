@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import { ScreenFailure } from '@/components/shell/ScreenStates';
+import { ScreenFailure } from '@/components/shared/frames/ScreenStates';
 
 interface Props {
   children: ReactNode;

@@ -3,8 +3,8 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { FloatingTabBar, type TabEntry } from '@/components/ui/FloatingTabBar';
 import { MenuPanel, type MenuEntry } from '@/components/ui/MenuPanel';
-import { useUnreadTotal } from '@/hooks/useInbox';
-import { useIsSuperAdmin } from '@/hooks/useSession';
+import { useUnreadTotal } from '@/hooks/notifications/useInbox';
+import { useIsSuperAdmin } from '@/hooks/auth/useSession';
 
 import { DETACH_COVERED_TABS, HiddenWhenCovered } from './covering';
 import { CrashBoundary } from './CrashBoundary';

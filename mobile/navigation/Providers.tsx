@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { ToastHost } from '@/components/shell/ToastHost';
+import { ToastHost } from '@/components/shared/frames/ToastHost';
 import { queryClient } from '@/config/queryClient';
 import { appStore } from '@/store/appStore';
 

@@ -3,15 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 
 import { color } from '@/constants/theme';
-import { useAlerts } from '@/hooks/useAlerts';
-import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { useOnline } from '@/hooks/useOnline';
-import { useOutboxSender } from '@/hooks/useOutbox';
-import { afterFirstScreen } from '@/services/firstScreen';
+import { useAlerts } from '@/hooks/notifications/useAlerts';
+import { useLiveUpdates } from '@/hooks/cache/useLiveUpdates';
+import { useOnline } from '@/hooks/device/useOnline';
+import { useOutboxSender } from '@/hooks/chat/useOutbox';
+import { afterFirstScreen } from '@/services/device/firstScreen';
 
 import { HiddenWhenCovered, STACK_COVERING } from './covering';
 import { CrashBoundary } from './CrashBoundary';
-import { loadLateScreens } from './late';
+import { loadLazyScreens } from './lazy';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { STACK_ROUTES, type StackName, type StackParams } from './routes';
@@ -33,7 +33,7 @@ function BackgroundWork(): null {
   useOutboxSender();
   const online = useOnline();
   // Fetched ahead, so that every screen opens at once, and opens offline too.
-  useEffect(() => afterFirstScreen(() => void loadLateScreens().catch(() => undefined)), [online]);
+  useEffect(() => afterFirstScreen(() => void loadLazyScreens().catch(() => undefined)), [online]);
   return null;
 }
 

@@ -1,6 +1,6 @@
 import { combineSlices, configureStore, createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { Entries } from '@/services/keptEntries';
+import type { Entries } from '@/services/storage/storedEntries';
 
 import { connectivitySlice } from './connectivity';
 import { draftsSlice } from './drafts';
@@ -26,16 +26,16 @@ const slices = combineSlices(
  * The slices kept on the device for each admin, with the version of their format. Such a slice is a record
  * of JSON values, none of them null; each is saved as it changes.
  */
-export const KEPT_SLICES = {
+export const PERSISTED_SLICES = {
   drafts: 1,
   silenced: 1,
   outbox: 1,
 } satisfies Partial<Record<keyof StoreState, number>>;
 
 export type StoreState = ReturnType<typeof slices>;
-export type KeptSlice = keyof typeof KEPT_SLICES;
+export type PersistedSlice = keyof typeof PERSISTED_SLICES;
 
-export const entriesLoaded = createAction<{ slice: KeptSlice; entries: Entries }>('kept/entriesLoaded');
+export const entriesLoaded = createAction<{ slice: PersistedSlice; entries: Entries }>('kept/entriesLoaded');
 
 function reducer(state: StoreState | undefined, action: UnknownAction): StoreState {
   if (state && entriesLoaded.match(action)) {

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { KeptFile } from '@/services/keptFiles';
+import type { KeptFile } from '@/services/storage/storedFiles';
 
 export interface QueuedMessage {
   clientId: string;

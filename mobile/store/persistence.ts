@@ -1,8 +1,8 @@
-import { openShelf, type Entries } from '@/services/keptEntries';
-import type { Unsubscribe } from '@/services/signal';
-import { showToast } from '@/services/toasts';
+import { openShelf, type Entries } from '@/services/storage/storedEntries';
+import type { Unsubscribe } from '@/utils/signal';
+import { showToast } from '@/services/device/toasts';
 
-import { appStore, entriesLoaded, KEPT_SLICES, type KeptSlice } from './appStore';
+import { appStore, entriesLoaded, PERSISTED_SLICES, type PersistedSlice } from './appStore';
 
 let writing: Promise<unknown> = Promise.resolve();
 
@@ -22,8 +22,8 @@ function reportUnsaved(): void {
   });
 }
 
-async function keepSlice(adminId: string, slice: KeptSlice): Promise<Unsubscribe> {
-  const shelf = openShelf(adminId, slice, KEPT_SLICES[slice]);
+async function keepSlice(adminId: string, slice: PersistedSlice): Promise<Unsubscribe> {
+  const shelf = openShelf(adminId, slice, PERSISTED_SLICES[slice]);
   const current = (): Entries => appStore.getState()[slice];
   let onDisk = current();
   let loading = false;
@@ -53,7 +53,7 @@ async function keepSlice(adminId: string, slice: KeptSlice): Promise<Unsubscribe
 /** Loads this admin's kept slices and saves their changes. Stopping leaves what is on disk. */
 export async function keepSlicesOnDisk(adminId: string): Promise<Unsubscribe> {
   const stops = await Promise.all(
-    Object.keys(KEPT_SLICES).map((slice) => keepSlice(adminId, slice as KeptSlice)),
+    Object.keys(PERSISTED_SLICES).map((slice) => keepSlice(adminId, slice as PersistedSlice)),
   );
   return () => stops.forEach((stop) => stop());
 }

@@ -3,10 +3,10 @@ import { waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 
 import { queryClient } from '@/config/queryClient';
-import { cacheKeys } from '@/hooks/cacheKeys';
-import { fetchFirstData } from '@/hooks/firstData';
-import { writeSavedProfile } from '@/services/savedProfile';
-import { isSocketConnected } from '@/services/socket';
+import { cacheKeys } from '@/hooks/cache/cacheKeys';
+import { fetchFirstData } from '@/hooks/cache/firstData';
+import { writeSavedProfile } from '@/services/storage/savedProfile';
+import { isSocketConnected } from '@/services/realtime/socket';
 import { httpStandIn, NO_REPLY, refusal } from '@/test/httpStandIn';
 import { ASHA, setReachable, signInAs, tokensFor } from '@/test/session';
 import { socketStandIn } from '@/test/socketStandIn';

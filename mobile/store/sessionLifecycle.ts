@@ -9,14 +9,20 @@ import {
   freshAccessToken,
   renewAccessToken,
 } from '@/services/api/renewal';
-import { onReachabilityChange, watchConnectivity } from '@/services/connectivity';
-import { afterFirstScreen } from '@/services/firstScreen';
-import { keepCacheOnDisk } from '@/services/offlineCache';
-import { readSavedProfile, writeSavedProfile } from '@/services/savedProfile';
-import { loadServerAddress } from '@/services/serverAddress';
-import type { Unsubscribe } from '@/services/signal';
-import { keepSocketOpen, onSocketConnect } from '@/services/socket';
-import { claimsOf, onTokensChangedElsewhere, readTokens, writeTokens, type Claims } from '@/services/tokens';
+import { onReachabilityChange, watchConnectivity } from '@/services/realtime/connectivity';
+import { afterFirstScreen } from '@/services/device/firstScreen';
+import { keepCacheOnDisk } from '@/services/storage/offlineCache';
+import { readSavedProfile, writeSavedProfile } from '@/services/storage/savedProfile';
+import { loadServerAddress } from '@/services/storage/serverAddress';
+import type { Unsubscribe } from '@/utils/signal';
+import { keepSocketOpen, onSocketConnect } from '@/services/realtime/socket';
+import {
+  claimsOf,
+  onTokensChangedElsewhere,
+  readTokens,
+  writeTokens,
+  type Claims,
+} from '@/services/storage/tokens';
 
 import { appStore } from './appStore';
 import { reachabilityChanged } from './connectivity';

@@ -4,7 +4,7 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup } from '@testing-library/react-native';
 
 import { queryClient } from '@/config/queryClient';
-import { reportReachable } from '@/services/connectivity';
+import { reportReachable } from '@/services/realtime/connectivity';
 import { signInWith, signOut, startSession } from '@/store/sessionLifecycle';
 
 import { httpStandIn } from './httpStandIn';

@@ -58,4 +58,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-jest.mock('@/services/socketLink', () => ({ openLink: require('./socketStandIn').openLink }));
+jest.mock('@/services/realtime/socketLink', () => ({ openLink: require('./socketStandIn').openLink }));

@@ -1,6 +1,6 @@
 import type { ClientEvents, ServerEvents } from '@rqa/domain/schemas/events';
 
-import type { Link, LinkHandlers } from '@/services/socketLink';
+import type { Link, LinkHandlers } from '@/services/realtime/socketLink';
 
 let client: LinkHandlers | null = null;
 const responders = new Map<string, (payload: any) => unknown>();

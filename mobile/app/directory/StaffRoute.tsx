@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { StaffList } from '@/components/staff/StaffList';
-import { SuperAdminsOnly } from '@/components/staff/SuperAdminsOnly';
+import { StaffList } from '@/components/directory/staff/StaffList';
+import { SuperAdminsOnly } from '@/components/directory/staff/SuperAdminsOnly';
 
 export function StaffRoute(): ReactElement {
   return (

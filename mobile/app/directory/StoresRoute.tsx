@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { STORE_KIND } from '@/components/sites/siteKinds';
-import { SiteList } from '@/components/sites/SiteList';
+import { STORE_KIND } from '@/components/directory/sites/siteKinds';
+import { SiteList } from '@/components/directory/sites/SiteList';
 
 export function StoresRoute(): ReactElement {
   return <SiteList kind={STORE_KIND} />;

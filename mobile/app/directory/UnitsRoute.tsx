@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { UNIT_KIND } from '@/components/sites/siteKinds';
-import { SiteList } from '@/components/sites/SiteList';
+import { UNIT_KIND } from '@/components/directory/sites/siteKinds';
+import { SiteList } from '@/components/directory/sites/SiteList';
 
 export function UnitsRoute(): ReactElement {
   return <SiteList kind={UNIT_KIND} />;

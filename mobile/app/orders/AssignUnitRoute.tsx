@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { AssignmentForm } from '@/components/order/AssignmentForm';
-import { RecordLoader } from '@/components/records/RecordLoader';
-import { useOrderDetail } from '@/hooks/orderQueries';
+import { AssignmentForm } from '@/components/orders/detail/AssignmentForm';
+import { RecordLoader } from '@/components/shared/records/RecordLoader';
+import { useOrderDetail } from '@/hooks/orders/orderQueries';
 import type { StackProps } from '@/navigation/routes';
 
 export function AssignUnitRoute({ route: { params }, navigation }: StackProps<'AssignUnit'>): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { OrderTracking } from '@/components/order/OrderTracking';
-import { RecordLoader } from '@/components/records/RecordLoader';
-import { useOrderDetail } from '@/hooks/orderQueries';
+import { OrderTracking } from '@/components/orders/detail/OrderTracking';
+import { RecordLoader } from '@/components/shared/records/RecordLoader';
+import { useOrderDetail } from '@/hooks/orders/orderQueries';
 import type { StackProps } from '@/navigation/routes';
 
 export function OrderRoute({ route: { params } }: StackProps<'Order'>): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { RevisionComparison } from '@/components/compare/RevisionComparison';
-import { QuotationLoader } from '@/components/review/QuotationLoader';
+import { RevisionComparison } from '@/components/quotations/compare/RevisionComparison';
+import { QuotationLoader } from '@/components/quotations/detail/QuotationLoader';
 import type { StackProps } from '@/navigation/routes';
 
 export function CompareRoute({ route, navigation }: StackProps<'Compare'>): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { DocumentValidation } from '@/components/documents/DocumentValidation';
-import { QuotationLoader } from '@/components/review/QuotationLoader';
+import { DocumentValidation } from '@/components/quotations/documents/DocumentValidation';
+import { QuotationLoader } from '@/components/quotations/detail/QuotationLoader';
 import type { StackProps } from '@/navigation/routes';
 
 export function DocumentsRoute({ route: { params }, navigation }: StackProps<'Documents'>): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { QuotationLoader } from '@/components/review/QuotationLoader';
-import { QuotationReview } from '@/components/review/QuotationReview';
+import { QuotationLoader } from '@/components/quotations/detail/QuotationLoader';
+import { QuotationReview } from '@/components/quotations/detail/QuotationReview';
 import type { StackProps } from '@/navigation/routes';
 
 export function QuotationRoute({ route: { params } }: StackProps<'Quotation'>): ReactElement {

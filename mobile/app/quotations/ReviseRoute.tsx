@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { QuotationLoader } from '@/components/review/QuotationLoader';
-import { RevisionEditor } from '@/components/revise/RevisionEditor';
+import { QuotationLoader } from '@/components/quotations/detail/QuotationLoader';
+import { RevisionEditor } from '@/components/quotations/revise/RevisionEditor';
 import type { StackProps } from '@/navigation/routes';
 
 export function ReviseRoute({ route: { params } }: StackProps<'Revise'>): ReactElement {

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { signInProblem, useCodeCheck, useCodeRequest, type CodeRequest } from '@/hooks/useSignIn';
+import { signInProblem, useCodeCheck, useCodeRequest, type CodeRequest } from '@/hooks/auth/useSignIn';
 
 import { CodeBoxes } from './CodeBoxes';
 

@@ -14,10 +14,10 @@ import { Row } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TextField } from '@/components/ui/TextField';
 import { size, space } from '@/constants/theme';
-import { useAppSelector } from '@/hooks/useAppStore';
-import { signInProblem, useCodeRequest, type CodeRequest } from '@/hooks/useSignIn';
-import { isAddressASetting, serverAddress } from '@/services/serverAddress';
-import { readTypedAddress } from '@/services/typedAddress';
+import { useAppSelector } from '@/hooks/device/useAppStore';
+import { signInProblem, useCodeRequest, type CodeRequest } from '@/hooks/auth/useSignIn';
+import { isAddressASetting, serverAddress } from '@/services/storage/serverAddress';
+import { readTypedAddress } from '@/utils/typedAddress';
 
 import { CodeSheet } from './CodeSheet';
 

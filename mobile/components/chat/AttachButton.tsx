@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconRow } from '@/components/ui/IconRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { pickFile, pickPhoto } from '@/services/pickers';
+import { pickFile, pickPhoto } from '@/services/device/pickers';
 import { fileSizeText } from '@/utils/fileSize';
 
 type Picker = typeof pickFile;

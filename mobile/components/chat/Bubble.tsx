@@ -3,12 +3,12 @@ import { WORDING } from '@rqa/domain/wording';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, type ViewProps } from 'react-native';
 
-import { FileSummary } from '@/components/files/FileSummary';
-import { FileTile } from '@/components/files/FileTile';
+import { FileSummary } from '@/components/shared/files/FileSummary';
+import { FileTile } from '@/components/shared/files/FileTile';
 import { AppText } from '@/components/ui/AppText';
 import { PlainView } from '@/components/ui/Plain';
 import { color, hues, radius, space, type Hue } from '@/constants/theme';
-import { copyText } from '@/hooks/useCopying';
+import { copyText } from '@/hooks/chat/useCopying';
 import { timeText } from '@/utils/instants';
 
 import type { ChatEntry } from './chatRows';

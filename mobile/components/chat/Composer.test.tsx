@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
-import { keptContent } from '@/services/keptFiles';
+import { keptContent } from '@/services/storage/storedFiles';
 import { appStore } from '@/store/appStore';
 import { renderSignedIn } from '@/test/render';
 

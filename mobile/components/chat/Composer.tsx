@@ -3,14 +3,14 @@ import { countCodePoints } from '@rqa/domain/text';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
-import { FileSummary } from '@/components/files/FileSummary';
+import { FileSummary } from '@/components/shared/files/FileSummary';
 import { AppText } from '@/components/ui/AppText';
 import { inputLook } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { PlainView } from '@/components/ui/Plain';
 import { color, radius, size, space, textLength } from '@/constants/theme';
-import { useComposer } from '@/hooks/useComposer';
+import { useComposer } from '@/hooks/chat/useComposer';
 
 import { AttachButton } from './AttachButton';
 

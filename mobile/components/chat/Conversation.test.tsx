@@ -5,13 +5,13 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { isSocketConnected } from '@/services/socket';
+import { isSocketConnected } from '@/services/realtime/socket';
 import { appStore } from '@/store/appStore';
 import { serveThread } from '@/test/chatStandIn';
 import { httpStandIn } from '@/test/httpStandIn';
 import { renderSignedIn } from '@/test/render';
 import { setReachable } from '@/test/session';
-import { useOutboxSender } from '@/hooks/useOutbox';
+import { useOutboxSender } from '@/hooks/chat/useOutbox';
 
 import { EXACT_BODIES } from '../../../domain/test/exact-bodies';
 import { Conversation } from './Conversation';

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StackHeader } from '@/components/shell/StackHeader';
+import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FailedState } from '@/components/ui/FailedState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,10 +9,10 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
-import { useMessages } from '@/hooks/useMessages';
-import { useQueuedMessages } from '@/hooks/useOutbox';
-import { useSignedInAdmin } from '@/hooks/useSession';
-import { useThread } from '@/hooks/useThread';
+import { useMessages } from '@/hooks/chat/useMessages';
+import { useQueuedMessages } from '@/hooks/chat/useOutbox';
+import { useSignedInAdmin } from '@/hooks/auth/useSession';
+import { useThread } from '@/hooks/chat/useThread';
 
 import { unsentEntries } from './chatRows';
 import { Composer } from './Composer';

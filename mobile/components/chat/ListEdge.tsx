@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { PlainView } from '@/components/ui/Plain';
 import { size, space } from '@/constants/theme';
-import type { ThreadEdge } from '@/hooks/useMessages';
-import { useOnline } from '@/hooks/useOnline';
+import type { ThreadEdge } from '@/hooks/chat/useMessages';
+import { useOnline } from '@/hooks/device/useOnline';
 
 /** What lies beyond the loaded messages. Its height is the same in every state, so that nothing below it moves. */
 export function ListEdge({ edge, side }: { edge: ThreadEdge; side: 'older' | 'newer' }): ReactElement {

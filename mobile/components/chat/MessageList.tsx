@@ -7,9 +7,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { space } from '@/constants/theme';
-import type { MessageWindow } from '@/hooks/useMessages';
-import { useSignedInAdmin } from '@/hooks/useSession';
-import { useReadMark, type UnreadSpan } from '@/hooks/useThread';
+import type { MessageWindow } from '@/hooks/chat/useMessages';
+import { useSignedInAdmin } from '@/hooks/auth/useSession';
+import { useReadMark, type UnreadSpan } from '@/hooks/chat/useThread';
 
 import { isDivider, unreadLabel, withDividers, type ChatEntry, type ChatRow } from './chatRows';
 import { DividerRow } from './DividerRow';

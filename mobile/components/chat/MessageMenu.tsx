@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconRow } from '@/components/ui/IconRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { copyText } from '@/hooks/useCopying';
+import { copyText } from '@/hooks/chat/useCopying';
 import { dayAndTimeText } from '@/utils/instants';
 
 import type { ChatEntry } from './chatRows';

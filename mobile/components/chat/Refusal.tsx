@@ -4,9 +4,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Row } from '@/components/ui/Row';
-import { removeFromOutbox } from '@/hooks/outboxSender';
-import { copyText } from '@/hooks/useCopying';
-import { retryMessage } from '@/hooks/useOutbox';
+import { removeFromOutbox } from '@/hooks/chat/outboxSender';
+import { copyText } from '@/hooks/chat/useCopying';
+import { retryMessage } from '@/hooks/chat/useOutbox';
 
 interface RefusalProps {
   clientId: string;

@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { space } from '@/constants/theme';
-import { knownMessages } from '@/hooks/messageCache';
-import { copyText, transcriptText } from '@/hooks/useCopying';
+import { knownMessages } from '@/hooks/chat/messageCache';
+import { copyText, transcriptText } from '@/hooks/chat/useCopying';
 
 import type { Selection } from './useMessageChoice';
 

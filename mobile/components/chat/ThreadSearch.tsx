@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Touchable } from '@/components/ui/Touchable';
 import { color, hues, radius, space } from '@/constants/theme';
-import { useMessageSearch } from '@/hooks/useMessageSearch';
+import { useMessageSearch } from '@/hooks/chat/useMessageSearch';
 import { dayAndTimeText } from '@/utils/instants';
 import { excerptAround } from '@/utils/excerpt';
 

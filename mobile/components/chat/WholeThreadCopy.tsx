@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import type { Messages } from '@/hooks/messageCache';
-import { copyText, transcriptText, useWholeThread } from '@/hooks/useCopying';
+import type { Messages } from '@/hooks/chat/messageCache';
+import { copyText, transcriptText, useWholeThread } from '@/hooks/chat/useCopying';
 
 import type { ChatEntry } from './chatRows';
 

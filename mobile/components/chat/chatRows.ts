@@ -2,8 +2,8 @@ import type { Profile } from '@rqa/domain/schemas/auth';
 import type { Message } from '@rqa/domain/schemas/chat';
 import type { TranscriptEntry } from '@rqa/domain/transcript';
 
-import type { Messages } from '@/hooks/messageCache';
-import type { UnreadSpan } from '@/hooks/useThread';
+import type { Messages } from '@/hooks/chat/messageCache';
+import type { UnreadSpan } from '@/hooks/chat/useThread';
 import type { QueuedMessage } from '@/store/outbox';
 import { dayHeading } from '@/utils/instants';
 

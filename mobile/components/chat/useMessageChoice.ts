@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
-import { playHaptic } from '@/services/haptics';
+import { playHaptic } from '@/services/device/haptics';
 
 import type { ChatEntry } from './chatRows';
 

@@ -2,8 +2,8 @@ import type { Dashboard } from '@rqa/domain/schemas/overview';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { SiteSelect } from '@/components/lists/SiteSelect';
-import { TabHeader } from '@/components/shell/TabHeader';
+import { SiteSelect } from '@/components/shared/lists/SiteSelect';
+import { TabHeader } from '@/components/shared/frames/TabHeader';
 import { Button } from '@/components/ui/Button';
 import { FailedState } from '@/components/ui/FailedState';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -11,10 +11,10 @@ import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { cacheKeys } from '@/hooks/cacheKeys';
-import { refreshQueries } from '@/hooks/recordCache';
-import { useListChoices } from '@/hooks/useListChoices';
-import { useFigures } from '@/hooks/useOverview';
+import { cacheKeys } from '@/hooks/cache/cacheKeys';
+import { refreshQueries } from '@/hooks/cache/recordCache';
+import { useListChoices } from '@/hooks/lists/useListChoices';
+import { useFigures } from '@/hooks/dashboard/useOverview';
 
 import { CountTiles } from './CountTiles';
 import { NothingYet } from './NothingYet';

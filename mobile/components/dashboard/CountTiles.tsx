@@ -11,8 +11,8 @@ import { PlainView } from '@/components/ui/Plain';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Touchable } from '@/components/ui/Touchable';
 import { color, radius, space, type Hue } from '@/constants/theme';
-import { useOpenList } from '@/hooks/useOpenList';
-import type { RecordListName } from '@/hooks/useRecordList';
+import { useOpenList } from '@/hooks/lists/useOpenList';
+import type { RecordListName } from '@/hooks/lists/useRecordList';
 import type { ListChoices } from '@/store/filters';
 
 export type Scope = Pick<ListChoices, 'storeId' | 'unitId'>;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useAllStores } from '@/hooks/useSites';
+import { useAllStores } from '@/hooks/directory/useSites';
 
 export function NothingYet(): ReactElement {
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { IconRow } from '@/components/ui/IconRow';
 import { RowsCard } from '@/components/ui/RowsCard';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useOpenList } from '@/hooks/useOpenList';
+import { useOpenList } from '@/hooks/lists/useOpenList';
 
 import type { Scope } from './CountTiles';
 

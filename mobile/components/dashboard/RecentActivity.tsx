@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { IconRow } from '@/components/ui/IconRow';
 import { RowsCard } from '@/components/ui/RowsCard';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useNow } from '@/hooks/useClock';
-import { useOpenSubject } from '@/hooks/useOpenSubject';
+import { useNow } from '@/hooks/device/useClock';
+import { useOpenSubject } from '@/hooks/notifications/useOpenSubject';
 import { agoText } from '@/utils/instants';
 
 export function RecentActivity({ events }: { events: readonly AuditEvent[] }): ReactElement {

@@ -8,11 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { color, radius } from '@/constants/theme';
-import { prefetchQuotation } from '@/hooks/quotationQueries';
-import { useNow } from '@/hooks/useClock';
-import { useListChoices } from '@/hooks/useListChoices';
-import { useOpenList } from '@/hooks/useOpenList';
-import { useQueueHead } from '@/hooks/useOverview';
+import { prefetchQuotation } from '@/hooks/quotations/quotationQueries';
+import { useNow } from '@/hooks/device/useClock';
+import { useListChoices } from '@/hooks/lists/useListChoices';
+import { useOpenList } from '@/hooks/lists/useOpenList';
+import { useQueueHead } from '@/hooks/dashboard/useOverview';
 import { elapsedText } from '@/utils/instants';
 
 export function WaitingHero({ count, storeId }: { count: number; storeId: string | null }): ReactElement {

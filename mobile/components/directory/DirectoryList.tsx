@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StackHeader } from '@/components/shell/StackHeader';
+import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,7 +15,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { space, type Hue } from '@/constants/theme';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/hooks/device/useOnline';
 
 export interface DirectoryLook {
   title: string;

@@ -3,15 +3,15 @@ import type { InboxEntry } from '@rqa/domain/schemas/overview';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 
-import { TabHeader } from '@/components/shell/TabHeader';
+import { TabHeader } from '@/components/shared/frames/TabHeader';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { cacheKeys } from '@/hooks/cacheKeys';
-import { refreshQueries } from '@/hooks/recordCache';
-import { useNow } from '@/hooks/useClock';
-import { useInbox, useMarkAllRead, useUnreadTotal } from '@/hooks/useInbox';
+import { cacheKeys } from '@/hooks/cache/cacheKeys';
+import { refreshQueries } from '@/hooks/cache/recordCache';
+import { useNow } from '@/hooks/device/useClock';
+import { useInbox, useMarkAllRead, useUnreadTotal } from '@/hooks/notifications/useInbox';
 import { dayHeading } from '@/utils/instants';
 
 import { InboxRow } from './InboxRow';

@@ -9,7 +9,7 @@ import { PlainView } from '@/components/ui/Plain';
 import { Row } from '@/components/ui/Row';
 import { ALERT_LOOKS } from '@/constants/alertLooks';
 import { color, radius, space } from '@/constants/theme';
-import { useOpenEntry } from '@/hooks/useInbox';
+import { useOpenEntry } from '@/hooks/notifications/useInbox';
 import { timeText } from '@/utils/instants';
 
 export function InboxRow({ entry }: { entry: InboxEntry }): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { StackHeader } from '@/components/shell/StackHeader';
+import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { Card } from '@/components/ui/Card';
 import { IconRow } from '@/components/ui/IconRow';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useSignedInAdmin } from '@/hooks/useSession';
-import { serverAddress } from '@/services/serverAddress';
+import { useSignedInAdmin } from '@/hooks/auth/useSession';
+import { serverAddress } from '@/services/storage/serverAddress';
 
 import { AlertSettings } from './AlertSettings';
 import { ProfileCard } from './ProfileCard';

@@ -6,7 +6,7 @@ import { RowsCard } from '@/components/ui/RowsCard';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { ALERT_LOOKS } from '@/constants/alertLooks';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/device/useAppStore';
 import { alertsSwitched } from '@/store/silenced';
 
 import { PermissionHint } from './PermissionHint';

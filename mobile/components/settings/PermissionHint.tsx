@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
-import { useAlertPermission } from '@/hooks/useAlerts';
+import { useAlertPermission } from '@/hooks/notifications/useAlerts';
 
 const ON_WEB = Platform.OS === 'web';
 

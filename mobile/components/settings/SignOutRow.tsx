@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconRow } from '@/components/ui/IconRow';
-import { useUnsentCount } from '@/hooks/useOutbox';
+import { useUnsentCount } from '@/hooks/chat/useOutbox';
 import { signOut } from '@/store/sessionLifecycle';
 
 export function SignOutRow(): ReactElement {

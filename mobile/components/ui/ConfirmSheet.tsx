@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { usePastDoubleTap } from '@/hooks/usePastDoubleTap';
+import { usePastDoubleTap } from '@/hooks/actions/usePastDoubleTap';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { Notice } from './Notice';

@@ -1,5 +1,5 @@
-import { isServerReachable } from '@/services/connectivity';
-import { readTokens } from '@/services/tokens';
+import { isServerReachable } from '@/services/realtime/connectivity';
+import { readTokens } from '@/services/storage/tokens';
 import { appStore } from '@/store/appStore';
 import { httpStandIn, NO_REPLY, refusal } from '@/test/httpStandIn';
 import { ASHA, signInAs, tokensFor } from '@/test/session';

@@ -1,7 +1,7 @@
 import type { SignedLink, StoredFile } from '@rqa/domain/schemas/files';
 
 import { UPLOAD_STALL_MS } from '@/config/network';
-import { serverAddress } from '@/services/serverAddress';
+import { serverAddress } from '@/services/storage/serverAddress';
 
 import { apiGet, callApi } from './client';
 

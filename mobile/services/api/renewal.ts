@@ -1,9 +1,9 @@
 import type { TokenPair } from '@rqa/domain/schemas/auth';
 
 import { TOKEN_MARGIN_MS } from '@/config/network';
-import { oneTabAtATime } from '@/services/otherTabs';
-import { createSignal } from '@/services/signal';
-import { claimsOf, readTokens, writeTokens, type Claims } from '@/services/tokens';
+import { oneTabAtATime } from '@/services/storage/otherTabs';
+import { createSignal } from '@/utils/signal';
+import { claimsOf, readTokens, writeTokens, type Claims } from '@/services/storage/tokens';
 
 import { ApiFailure, toFailure } from './failure';
 import { exchange } from './transport';

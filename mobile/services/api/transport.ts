@@ -1,8 +1,8 @@
 import { create, isCancel, type AxiosRequestConfig } from 'axios';
 
 import { REQUEST_TIMEOUT_MS } from '@/config/network';
-import { reportReachable } from '@/services/connectivity';
-import { serverAddress } from '@/services/serverAddress';
+import { reportReachable } from '@/services/realtime/connectivity';
+import { serverAddress } from '@/services/storage/serverAddress';
 
 import { toFailure } from './failure';
 

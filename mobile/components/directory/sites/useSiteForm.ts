@@ -1,0 +1,41 @@
+import type { LoadedVersion } from '@rqa/domain/schemas/common';
+import { useEffect } from 'react';
+import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
+
+import { reloadFromDirectory, showInDirectory } from '@/hooks/directory/useDirectory';
+import { useVersionedAction, type VersionedAction } from '@/hooks/actions/useVersionedAction';
+import { addToDirectory, editInDirectory } from '@/services/api/directory';
+import { showFieldErrors } from '@/utils/fieldErrors';
+
+import type { SiteKind, SiteValues } from './siteKinds';
+
+/** It has no id until it is first saved. */
+export type EditedSite = SiteValues & LoadedVersion & { id?: string };
+
+export function useSiteForm(
+  { directory, resolver }: SiteKind,
+  site: EditedSite,
+): {
+  form: UseFormReturn<SiteValues>;
+  action: VersionedAction<EditedSite, SiteValues, SiteValues>;
+  edited: boolean;
+} {
+  const { id } = site;
+  const form = useForm<SiteValues>({ resolver, defaultValues: site });
+  const action = useVersionedAction({
+    latest: site,
+    refetch: async (): Promise<EditedSite | undefined> =>
+      id ? reloadFromDirectory(directory, id) : undefined,
+    ruleProblem: () => null,
+    send: (body: SiteValues, key) =>
+      id ? editInDirectory(directory, id, body, key) : addToDirectory(directory, body, key),
+    onSaved: (saved) => showInDirectory(directory, saved),
+    placeRefusal: (failure) => showFieldErrors(failure, form),
+  });
+
+  // After Reload, the fields that the admin changed stay, and the others take the colleague's values.
+  const { reset, control } = form;
+  useEffect(() => reset(action.seen, { keepDirtyValues: true }), [reset, action.seen]);
+
+  return { form, action, edited: useFormState({ control }).isDirty };
+}

@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { showDate } from '@rqa/domain/calendar';
+import { assignmentForm } from '@rqa/domain/schemas/order-forms';
+import type { OrderDetail } from '@rqa/domain/schemas/orders';
+import { useRef, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import { ActionNotice } from '@/components/shared/records/ActionNotice';
+import { FormDate } from '@/components/shared/records/FormDate';
+import { FormText } from '@/components/shared/records/FormText';
+import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import type { ScrollHandle } from '@/components/ui/ScrollArea';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useEligibleUnits } from '@/hooks/orders/orderQueries';
+import { useDraftForm } from '@/hooks/actions/useDraftForm';
+import { useOrderAction } from '@/hooks/orders/useOrderAction';
+
+import { OrderStanding } from './OrderStanding';
+import { UnitChoice } from './UnitChoice';
+import { useLateQuestion } from './useLateQuestion';
+
+const resolver = zodResolver(assignmentForm);
+
+/** Gives an order its first unit, or another. */
+export function AssignmentForm({
+  order,
+  onAssigned,
+}: {
+  order: OrderDetail;
+  onAssigned: () => void;
+}): ReactElement {
+  const form = useDraftForm('assignment', order.id, resolver, {
+    unitId: '',
+    productionDue: order.productionDue,
+    instruction: '',
+  });
+  const { control } = form;
+  const action = useOrderAction(order, 'assign', form);
+  const { seen } = action;
+  const units = useEligibleUnits(order.id);
+  const unit = useController({ control, name: 'unitId' });
+  const late = useLateQuestion(useWatch({ control, name: 'productionDue' }), seen.promisedDate);
+  const scroller = useRef<ScrollHandle>(null);
+  const title = seen.unitId ? 'Change unit' : 'Assign unit';
+
+  const assign = async (): Promise<void> => {
+    await form.handleSubmit(async (fields) => {
+      await action.submit({ ...fields, acceptLate: late.acceptLate }, onAssigned);
+    })();
+    const isInvalid = (name: 'unitId' | 'productionDue'): boolean => form.getFieldState(name).invalid;
+    if (isInvalid('unitId') || isInvalid('productionDue')) scroller.current?.scrollTo({ y: 0 });
+    // The unit may have been deactivated meanwhile.
+    if (isInvalid('unitId')) void units.refetch();
+  };
+
+  return (
+    <ScrollScreen
+      scrollRef={scroller}
+      header={<StackHeader title={title} />}
+      footer={
+        <>
+          <ActionNotice action={action} />
+          <Button
+            label="Send to the unit"
+            busy={action.busy}
+            disabled={action.disabled || late.unanswered}
+            onPress={() => void assign()}
+          />
+        </>
+      }
+    >
+      <Card>
+        <OrderStanding order={seen} />
+        <FormDate
+          control={control}
+          name="productionDue"
+          label="Production due"
+          hint={`Promised to the store for ${showDate(seen.promisedDate)}`}
+        />
+        {late.question}
+      </Card>
+      <SectionHeading title="Unit" />
+      <UnitChoice
+        order={seen}
+        units={units}
+        value={unit.field.value}
+        onChange={unit.field.onChange}
+        error={unit.fieldState.error?.message}
+      />
+      <Card>
+        <FormText
+          control={control}
+          name="instruction"
+          label="Instruction"
+          hint="Optional. The unit sees it."
+          multiline
+        />
+      </Card>
+    </ScrollScreen>
+  );
+}

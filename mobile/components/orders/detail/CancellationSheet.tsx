@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { DraftReasonSheet } from '@/components/shared/records/DraftReasonSheet';
+import { AppText } from '@/components/ui/AppText';
+import { useDraftHandle } from '@/hooks/actions/useDraft';
+import { useOrderAction } from '@/hooks/orders/useOrderAction';
+
+import type { OrderSheetProps } from './orderSheets';
+import { OrderStanding } from './OrderStanding';
+
+export function CancellationSheet({ order, onClose }: OrderSheetProps): ReactElement {
+  const draft = useDraftHandle<string>('rejection', order.id);
+  const action = useOrderAction(order, 'cancel', draft);
+  return (
+    <DraftReasonSheet
+      title="Cancel the order?"
+      action={action}
+      draft={draft}
+      confirmLabel="Confirm cancellation"
+      onConfirm={(reason) => void action.submit({ reason }, onClose)}
+      onClose={onClose}
+    >
+      <OrderStanding order={action.seen} />
+      <AppText>Cancelling is final, and the quotation cannot be ordered again.</AppText>
+    </DraftReasonSheet>
+  );
+}

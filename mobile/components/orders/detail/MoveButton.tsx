@@ -1,0 +1,17 @@
+import { orderMoveProblem } from '@rqa/domain/order-flow';
+import type { ReactElement } from 'react';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { useOnline } from '@/hooks/device/useOnline';
+
+import type { OrderPartProps } from './orderSheets';
+
+type MoveButtonProps = OrderPartProps &
+  Omit<ButtonProps, 'onPress'> & { move: Parameters<OrderPartProps['onAsk']>[0] };
+
+/** Shown only while the order's status allows the move, and disabled offline. */
+export function MoveButton({ order, move, onAsk, ...button }: MoveButtonProps): ReactElement | null {
+  const online = useOnline();
+  if (orderMoveProblem(order.status, move) !== null) return null;
+  return <Button {...button} disabled={!online} onPress={() => onAsk(move)} />;
+}

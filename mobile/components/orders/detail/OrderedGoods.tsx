@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { OrderDetail } from '@rqa/domain/schemas/orders';
+import type { ReactElement } from 'react';
+
+import { LineCard } from '@/components/shared/records/LineCard';
+import { Card } from '@/components/ui/Card';
+import { FoldedList } from '@/components/ui/FoldedList';
+import { IconRow } from '@/components/ui/IconRow';
+import { Note } from '@/components/ui/Note';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+
+export function OrderedGoods({ order }: { order: OrderDetail }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeading title="Goods" />
+      <FoldedList items={order.lines} noun="lines">
+        {(line, index) => <LineCard key={line.key} line={line} number={index + 1} terms={order} />}
+      </FoldedList>
+      <Card>
+        <Note label="Requirements">{order.requirements || 'None given'}</Note>
+        <IconRow
+          icon="document-text-outline"
+          label="Open the quotation"
+          detail={order.quotationRef}
+          onPress={() => navigation.navigate('Quotation', { id: order.quotationId })}
+        />
+      </Card>
+    </>
+  );
+}

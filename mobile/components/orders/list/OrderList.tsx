@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { RecordListScreen } from '@/components/shared/lists/RecordListScreen';
+import { useToday } from '@/hooks/device/useClock';
+import { useRecordList } from '@/hooks/lists/useRecordList';
+import { fetchOrderPage } from '@/services/api/orders';
+
+import { ORDER_LIST } from './orderListKind';
+import { OrderRow } from './OrderRow';
+
+export function OrderList(): ReactElement {
+  const list = useRecordList('orders', fetchOrderPage);
+  const today = useToday();
+  return (
+    <RecordListScreen
+      kind={ORDER_LIST}
+      list={list}
+      renderRow={(order) => <OrderRow order={order} today={today} />}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { showDate } from '@rqa/domain/calendar';
+import { showMoney } from '@rqa/domain/money';
+import { isOverdue, ORDER_STAGE_LABELS } from '@rqa/domain/order-flow';
+import { GOODS_LABELS } from '@rqa/domain/quotation-flow';
+import type { OrderSummary } from '@rqa/domain/schemas/orders';
+import { memo, type ReactElement } from 'react';
+
+import { UnreadPill } from '@/components/shared/lists/UnreadPill';
+import { IconText } from '@/components/ui/IconText';
+import { Pill } from '@/components/ui/Pill';
+import { RecordCard } from '@/components/ui/RecordCard';
+import { ORDER_STAGE_HUES } from '@/constants/orderStageHues';
+
+import { OrderMarks } from './OrderMarks';
+
+export const OrderRow = memo(function OrderRow({
+  order,
+  today,
+}: {
+  order: OrderSummary;
+  today: string;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { id, status, unitName } = order;
+  const missedDate = isOverdue(order, today) ? order.productionDue : null;
+  return (
+    <RecordCard
+      testID="order-row"
+      reference={order.ref}
+      status={{ label: ORDER_STAGE_LABELS[status], hue: ORDER_STAGE_HUES[status] }}
+      customer={order.customerLabel}
+      store={order.storeName}
+      date={
+        missedDate ? `Production was due ${showDate(missedDate)}` : `Promised ${showDate(order.promisedDate)}`
+      }
+      late={missedDate !== null}
+      amount={showMoney(order.total, order.currency)}
+      onPress={() => navigation.navigate('Order', { id })}
+    >
+      <Pill label={GOODS_LABELS[order.type]} />
+      <OrderMarks order={order} today={today} />
+      {unitName !== null && (
+        <IconText icon="construct-outline" numberOfLines={1}>
+          {unitName}
+        </IconText>
+      )}
+      <UnreadPill count={order.unreadCount} />
+    </RecordCard>
+  );
+});

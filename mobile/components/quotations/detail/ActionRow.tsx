@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { PlainView } from '@/components/ui/Plain';
+import { SideBySide } from '@/components/ui/SideBySide';
+import { space } from '@/constants/theme';
+import { useChatAhead } from '@/hooks/chat/useThread';
+
+/** The foot of a quotation: Chat, then the buttons given. */
+export function ActionRow({
+  quotation,
+  children,
+}: {
+  quotation: QuotationDetail;
+  children: ReactNode;
+}): ReactElement {
+  const navigation = useNavigation();
+  useChatAhead(quotation.threadId);
+  return (
+    <PlainView style={styles.row}>
+      <IconButton
+        icon="chatbubbles-outline"
+        label="Chat"
+        variant="square"
+        tone="accent"
+        count={quotation.unreadCount}
+        onPress={() => navigation.navigate('Chat', { id: quotation.threadId })}
+      />
+      <PlainView style={styles.buttons}>
+        <SideBySide>{children}</SideBySide>
+      </PlainView>
+    </PlainView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  buttons: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { compareRevisions, isUnchanged, keptTheNumbers } from '@rqa/domain/comparison';
+import { sumUp } from '@rqa/domain/revision-preview';
+import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
+import type { ReactElement } from 'react';
+
+import { RevisionChanges } from '@/components/quotations/compare/RevisionChanges';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Note } from '@/components/ui/Note';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useSignedInAdmin } from '@/hooks/auth/useSession';
+import { revisionOf } from '@/utils/quotationFacts';
+
+/** The store's answer, set against the revision that the admin asked for. */
+export function ResubmissionChanges({ quotation }: { quotation: QuotationDetail }): ReactElement {
+  const navigation = useNavigation();
+  const admin = useSignedInAdmin();
+  const answer = revisionOf(quotation);
+  const asked = revisionOf(quotation, answer.number - 1);
+  const difference = compareRevisions(asked, answer);
+  const kept = keptTheNumbers(difference);
+  const whose = asked.authorId === admin.id ? 'your' : `${asked.authorName}’s`;
+  const comparison = { id: quotation.id, from: asked.number - 1, to: answer.number };
+
+  return (
+    <>
+      <SectionHeading title="What changed" />
+      <Card testID="resubmission">
+        <Notice
+          kind={kept ? (isUnchanged(difference) ? 'success' : 'info') : 'warning'}
+          title={`The store ${kept ? 'took' : 'did not take'} ${whose} numbers`}
+          message={`Since revision ${asked.number}: ${sumUp(difference)}.`}
+        />
+        {!isUnchanged(difference) && (
+          <RevisionChanges earlier={asked} later={answer} currency={quotation.currency} />
+        )}
+        {answer.note ? <Note label={`${answer.authorName} wrote`}>{answer.note}</Note> : null}
+        <Button
+          label="Compare with their previous offer"
+          icon="git-compare-outline"
+          variant="plain"
+          compact
+          onPress={() => navigation.navigate('Compare', comparison)}
+        />
+      </Card>
+    </>
+  );
+}

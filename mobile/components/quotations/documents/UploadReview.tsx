@@ -1,0 +1,74 @@
+import type { DocumentState } from '@rqa/domain/documents';
+import type { QuoteDocument } from '@rqa/domain/schemas/files';
+import { useState, type ReactElement } from 'react';
+
+import { FileTile } from '@/components/shared/files/FileTile';
+import { ActionProblem } from '@/components/shared/records/ActionProblem';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Note } from '@/components/ui/Note';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { SideBySide } from '@/components/ui/SideBySide';
+import type { Hue } from '@/constants/theme';
+import { useVerification } from '@/hooks/quotations/useDocumentReview';
+import { useQuotation } from '@/hooks/quotations/useQuotationReview';
+import { dayAndTimeText } from '@/utils/instants';
+
+import { UploadRejectionSheet } from './UploadRejectionSheet';
+
+const STATE_PILLS: Record<DocumentState, { label: string; hue: Hue }> = {
+  pending: { label: 'Pending', hue: 'amber' },
+  verified: { label: 'Verified', hue: 'green' },
+  rejected: { label: 'Rejected', hue: 'red' },
+};
+
+/** One upload: its file, its state and, while `reviewable`, Verify and Reject. Either can be reversed. */
+export function UploadReview({
+  document,
+  reviewable,
+}: {
+  document: QuoteDocument;
+  reviewable: boolean;
+}): ReactElement {
+  const { id, fileUrl, name, mime, sizeBytes, state, rejectReason, updatedAt } = document;
+  const { refetch } = useQuotation(document.quotationId);
+  const verification = useVerification(id);
+  const [rejecting, setRejecting] = useState(false);
+  const failure = state === 'verified' ? null : verification.failure;
+  const disabled = verification.unavailable || failure?.kind === 'conflict';
+  const reject = { disabled: disabled || verification.busy, onPress: () => setRejecting(true) };
+  const verify = { disabled, busy: verification.busy, onPress: () => void verification.run({ updatedAt }) };
+
+  return (
+    <Card testID="upload">
+      <Row spread>
+        <AppText variant="meta" tone="muted">
+          Uploaded {dayAndTimeText(document.uploadedAt)}
+        </AppText>
+        <Pill {...STATE_PILLS[state]} />
+      </Row>
+      <FileTile url={fileUrl} name={name} mime={mime} sizeBytes={sizeBytes} />
+      {rejectReason !== null && (
+        <Note label="Reason" hue="red">
+          {rejectReason}
+        </Note>
+      )}
+      <ActionProblem failure={failure} onReload={() => void refetch().then(verification.clearFailure)} />
+      {reviewable && state === 'pending' && (
+        <SideBySide>
+          <Button {...reject} label="Reject" accessibleName={`Reject ${name}`} variant="outline" />
+          <Button {...verify} label="Verify" accessibleName={`Verify ${name}`} variant="approve" />
+        </SideBySide>
+      )}
+      {reviewable && state === 'verified' && (
+        <Button {...reject} label="Reject instead" variant="plainDanger" compact />
+      )}
+      {reviewable && state === 'rejected' && (
+        <Button {...verify} label="Verify instead" variant="plain" compact />
+      )}
+      {rejecting && <UploadRejectionSheet document={document} onClose={() => setRejecting(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import { withPercent } from '@rqa/domain/revision-edits';
+import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { Screen } from '@/components/ui/Screen';
+import { usePastDoubleTap } from '@/hooks/actions/usePastDoubleTap';
+import type { SeenRevision } from '@/hooks/quotations/useSeenRevision';
+
+import { DiscardEditsButton } from './DiscardEditsButton';
+import { EditorList, type EditorListHandle } from './EditorList';
+import { PercentSheet } from './PercentSheet';
+import { RevisionFooter } from './RevisionFooter';
+import { SendingProblem } from './SendingProblem';
+import { useRevisionForm } from './useRevisionForm';
+import { useRevisionSending } from './useRevisionSending';
+
+interface RevisionScreenProps {
+  latest: QuotationDetail;
+  version: SeenRevision;
+  /** The admin has not had this version's own screen in front of them. */
+  unread: boolean;
+}
+
+export function RevisionScreen({ latest, version, unread }: RevisionScreenProps): ReactElement {
+  const { seen, outdated } = version;
+  const editor = useRevisionForm(seen);
+  const list = useRef<EditorListHandle>(null);
+  const reveal = (path: string): void => list.current?.reveal(path);
+  const sending = useRevisionSending(editor, latest, version, reveal);
+  const { action } = sending;
+  const [askingPercent, setAskingPercent] = useState(false);
+  const armed = usePastDoubleTap(askingPercent);
+  // An outdated form can still be sent, to be told why not.
+  const sendable = outdated || (latest.status === 'under_review' && !unread);
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Revise quotation"
+          subtitle={seen.ref}
+          offlineDetail="Your edits are saved on this device"
+          actions={<DiscardEditsButton id={seen.id} />}
+        />
+      }
+      footer={
+        <>
+          <SendingProblem action={action} latest={latest} version={version} unread={unread} />
+          <RevisionFooter
+            editor={editor}
+            sending={sending}
+            currency={seen.currency}
+            outdated={outdated}
+            disabled={!sendable || !armed || action.unavailable}
+            onProblemAt={reveal}
+          />
+        </>
+      }
+    >
+      <EditorList
+        ref={list}
+        editor={editor}
+        quotation={seen}
+        frozen={action.busy}
+        onAskPercent={() => setAskingPercent(true)}
+      />
+      {askingPercent && (
+        <PercentSheet
+          editor={editor}
+          currency={seen.currency}
+          onClose={() => setAskingPercent(false)}
+          onApply={(percent) =>
+            editor.form.reset(withPercent(editor.form.getValues(), percent, seen.currency))
+          }
+        />
+      )}
+    </Screen>
+  );
+}

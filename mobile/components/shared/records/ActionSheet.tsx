@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { Button, type ButtonVariant } from '@/components/ui/Button';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { usePastDoubleTap } from '@/hooks/actions/usePastDoubleTap';
+import type { ActionState } from '@/hooks/actions/useVersionedAction';
+
+import { ActionNotice } from './ActionNotice';
+
+interface ActionSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
+  action: ActionState;
+  confirmLabel: string;
+  variant?: ButtonVariant;
+  onConfirm: () => void;
+}
+
+/** An open sheet that ends in one action. */
+export function ActionSheet({
+  action,
+  confirmLabel,
+  variant,
+  onConfirm,
+  ...sheet
+}: ActionSheetProps): ReactElement {
+  const armed = usePastDoubleTap();
+  return (
+    <Sheet
+      visible
+      {...sheet}
+      footer={
+        <>
+          <ActionNotice action={action} />
+          <Button
+            label={confirmLabel}
+            variant={variant}
+            busy={action.busy}
+            disabled={action.disabled || !armed}
+            onPress={onConfirm}
+          />
+        </>
+      }
+    />
+  );
+}

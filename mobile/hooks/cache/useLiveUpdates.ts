@@ -1,0 +1,78 @@
+import type { Thread } from '@rqa/domain/schemas/chat';
+import type { RecordChange, ThreadActivity } from '@rqa/domain/schemas/events';
+import { useEffect } from 'react';
+
+import { queryClient } from '@/config/queryClient';
+import { onReachabilityChange } from '@/services/realtime/connectivity';
+import type { Unsubscribe } from '@/utils/signal';
+import { onServerEvent, onSocketConnect } from '@/services/realtime/socket';
+
+import { cacheKeys, keysOfSubject } from './cacheKeys';
+import { editQuery, editUnreadCount, refreshQueries, showRowChange, type RecordRow } from './recordCache';
+import { useSignedInAdmin } from '@/hooks/auth/useSession';
+
+/** A burst of changes costs one refetch of the counts. */
+const TALLY_DELAY_MS = 500;
+
+function showChange({ subjectType, subjectId, updatedAt, row }: RecordChange, isStatusChange: boolean): void {
+  if (row) showRowChange(subjectType, row);
+  const detailKey = keysOfSubject[subjectType].detail(subjectId);
+  // The admin's own action has already brought this version. A document's change may not raise the version.
+  const alreadyShown =
+    isStatusChange && queryClient.getQueryData<RecordRow>(detailKey)?.updatedAt === updatedAt;
+  if (!alreadyShown) refreshQueries(detailKey);
+}
+
+function countUnread({ subjectType, subjectId }: ThreadActivity): void {
+  editUnreadCount(subjectType, subjectId, (count) => count + 1);
+  // An order's detail also counts each of its threads.
+  if (subjectType === 'order') refreshQueries(cacheKeys.orders.detail(subjectId));
+}
+
+/** So that a copy of the whole thread, made offline, knows that the device lacks its end. */
+function noteThreadLength({ threadId, seq }: ThreadActivity): void {
+  editQuery<Thread>(cacheKeys.threads.detail(threadId), (thread) => ({
+    ...thread,
+    lastSeq: Math.max(thread.lastSeq, seq),
+  }));
+}
+
+function followServer(adminId: string): Unsubscribe {
+  let tallyTimer: ReturnType<typeof setTimeout> | undefined;
+  const onChange = (change: RecordChange, isStatusChange: boolean): void => {
+    showChange(change, isStatusChange);
+    tallyTimer ??= setTimeout(() => {
+      tallyTimer = undefined;
+      refreshQueries(cacheKeys.quotations.tallies);
+      refreshQueries(cacheKeys.dashboard.all);
+    }, TALLY_DELAY_MS);
+  };
+
+  const stops = [
+    onServerEvent('status:changed', (change) => onChange(change, true)),
+    onServerEvent('record:changed', (change) => onChange(change, false)),
+    onServerEvent('thread:activity', (activity) => {
+      noteThreadLength(activity);
+      if (activity.authorId !== adminId) countUnread(activity);
+    }),
+    onSocketConnect(() => refreshQueries([])),
+    // What failed is repeated at once, in case the socket takes longer to come back.
+    onReachabilityChange((reachable) => {
+      if (!reachable) return;
+      void queryClient.refetchQueries(
+        { type: 'active', predicate: ({ state }) => state.error?.kind === 'offline' },
+        { cancelRefetch: false },
+      );
+    }),
+  ];
+  return () => {
+    clearTimeout(tallyTimer);
+    stops.forEach((stop) => stop());
+  };
+}
+
+/** Keeps the cache in step with the server: by events while connected, and by a catch-up after each connect. */
+export function useLiveUpdates(): void {
+  const adminId = useSignedInAdmin().id;
+  useEffect(() => followServer(adminId), [adminId]);
+}

@@ -1,0 +1,98 @@
+import type { Page } from '@rqa/domain/schemas/common';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UndefinedInitialDataInfiniteOptions,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { PageSource } from '@/components/ui/PagedList';
+import { queryClient, SEARCH_QUERY } from '@/config/queryClient';
+import type { ApiFailure } from '@/services/api/failure';
+import type { PageRequest } from '@/services/api/paging';
+
+import { useOnline } from '@/hooks/device/useOnline';
+
+const APP_STARTED_AT = Date.now();
+
+interface PagedOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage(page: PageRequest): Promise<Page<Item>>;
+  /** For searches: not kept on disk, and soon dropped from memory. */
+  transient?: boolean;
+  /** While false, as behind another screen, it neither refetches nor re-renders; it catches up when true again. */
+  watched?: boolean;
+}
+
+/** It is also the `source` of a PagedList. */
+export interface Paged<Item> extends Required<PageSource> {
+  /** A failed refetch keeps the items. */
+  items: Item[];
+  /** The items are the previous key's, shown until this key's arrive. */
+  outdated: boolean;
+  /** The items come from the device's cache, and the server has not been heard since the app started. */
+  fromDisk: boolean;
+  /** Null when the cause is the connection, which the banner and `isPaused` already tell. */
+  error: ApiFailure | null;
+  /** Starts again from the first page, and says whether that worked. */
+  refetch(): Promise<boolean>;
+}
+
+/** A row whose sort value changes between two pages comes twice; the first is kept. */
+function distinctItems<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
+  const seen = new Set<string>();
+  return pages.flatMap((page) => page.items).filter(({ id }) => !seen.has(id) && seen.add(id));
+}
+
+type Cursor = string | null;
+type PagesQuery<Item> = UndefinedInitialDataInfiniteOptions<
+  Page<Item>,
+  ApiFailure,
+  InfiniteData<Page<Item>>,
+  QueryKey,
+  Cursor
+>;
+
+export function pagesQuery<Item>({ queryKey, fetchPage, transient }: PagedOptions<Item>): PagesQuery<Item> {
+  return {
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam ?? undefined, signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    ...(transient && SEARCH_QUERY),
+  };
+}
+
+export function usePagedQuery<Item extends { id: string }>(options: PagedOptions<Item>): Paged<Item> {
+  const { queryKey, watched = true } = options;
+  const online = useOnline();
+  const paging = pagesQuery(options);
+  const query = useInfiniteQuery({ ...paging, placeholderData: keepPreviousData, subscribed: watched });
+  const pages = query.data?.pages;
+  const items = useMemo(() => distinctItems(pages ?? []), [pages]);
+
+  const cutOff = query.error?.kind === 'offline';
+
+  return {
+    items,
+    outdated: query.isPlaceholderData,
+    fromDisk: query.dataUpdatedAt < APP_STARTED_AT,
+    isPending: pages === undefined,
+    isFetching: query.isFetching,
+    isPaused: !online,
+    error: cutOff ? null : query.error,
+    hasNextPage: query.hasNextPage && !query.isPlaceholderData,
+    isFetchNextPageError: query.isFetchNextPageError && !cutOff,
+    fetchNextPage: () => online && query.fetchNextPage({ cancelRefetch: false }),
+    async refetch() {
+      await queryClient.cancelQueries({ queryKey, exact: true });
+      // Asking for one page leaves the old ones in place should the request fail.
+      return queryClient.fetchInfiniteQuery({ ...paging, pages: 1, staleTime: 0 }).then(
+        () => true,
+        () => false,
+      );
+    },
+  };
+}

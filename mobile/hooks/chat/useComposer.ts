@@ -1,0 +1,79 @@
+import { LIMITS } from '@rqa/domain/limits';
+import { isBlank, textProblem } from '@rqa/domain/text';
+import { useMutation } from '@tanstack/react-query';
+
+import { dropFile, type KeptFile } from '@/services/storage/storedFiles';
+import { prepareAttachment, type PickedFile } from '@/services/device/pickers';
+
+import { useDraft } from '@/hooks/actions/useDraft';
+import { queueMessage } from './useOutbox';
+
+export interface ComposerState {
+  text: string;
+  setText(text: string): void;
+  /** Why the text cannot be sent as it stands. */
+  problem: string | null;
+  file: KeptFile | undefined;
+  attach(pick: () => Promise<PickedFile | null>): void;
+  preparing: boolean;
+  attachFailure: string | undefined;
+  detach(): void;
+  canSend: boolean;
+  /** Whether a message was queued. */
+  send(): boolean;
+}
+
+/** The message being written. Its text and its attachment are both drafts, so they outlast the app. */
+export function useComposer(threadId: string): ComposerState {
+  const textDraft = useDraft<string>('message', threadId);
+  const fileDraft = useDraft<KeptFile>('attachment', threadId);
+  const text = textDraft.value ?? '';
+  const problem = textProblem(text, LIMITS.message);
+
+  const dropAttachment = (): void => {
+    const file = fileDraft.read();
+    fileDraft.discard();
+    if (file) dropFile(file.id).catch(() => undefined);
+  };
+  const preparation = useMutation({
+    mutationFn: prepareAttachment,
+    onSuccess(file) {
+      dropAttachment();
+      fileDraft.save(file);
+    },
+  });
+  // Apart from the preparation, since a browser does not always say that its picker was closed.
+  const picking = useMutation({
+    mutationFn: (pick: () => Promise<PickedFile | null>) => pick(),
+    onMutate: () => preparation.reset(),
+    onSuccess: (picked) => void (picked && preparation.mutate(picked)),
+  });
+  const forgetFailure = (): void => [picking, preparation].forEach((step) => step.reset());
+  const canSend = !problem && !preparation.isPending && (!isBlank(text) || fileDraft.value !== undefined);
+
+  return {
+    text,
+    setText: (typed) => (typed === '' ? textDraft.discard() : textDraft.save(typed)),
+    problem,
+    file: fileDraft.value,
+    attach: picking.mutate,
+    preparing: preparation.isPending,
+    attachFailure: (picking.error ?? preparation.error)?.message,
+    detach() {
+      forgetFailure();
+      dropAttachment();
+    },
+    canSend,
+    send() {
+      // Read afresh, so that the second tap of a double tap finds nothing to send.
+      const [typed = '', file = null] = [textDraft.read(), fileDraft.read()];
+      const body = isBlank(typed) ? file?.name : typed;
+      if (!canSend || body === undefined) return false;
+      queueMessage(threadId, body, file);
+      textDraft.discard();
+      fileDraft.discard();
+      forgetFailure();
+      return true;
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { newId } from '@/utils/ids';
+import type { KeptFile } from '@/services/storage/storedFiles';
+import { showToast } from '@/services/device/toasts';
+import { appStore } from '@/store/appStore';
+import { messageQueued, queuedIn, queuedMessageChanged, type QueuedMessage } from '@/store/outbox';
+
+import { keepSending, messageRefused } from './outboxSender';
+import { useAppSelector } from '@/hooks/device/useAppStore';
+import { useSignedInAdmin } from '@/hooks/auth/useSession';
+
+export function queueMessage(threadId: string, body: string, file: KeptFile | null): void {
+  appStore.dispatch(messageQueued({ clientId: newId(), threadId, body, file, queuedAt: Date.now() }));
+}
+
+export function retryMessage(clientId: string): void {
+  appStore.dispatch(queuedMessageChanged({ clientId, refusal: null }));
+}
+
+export function useQueuedMessages(threadId: string): QueuedMessage[] {
+  return useAppSelector(({ outbox }) => queuedIn(outbox, threadId), shallowEqual);
+}
+
+export function useUnsentCount(): number {
+  return useAppSelector(({ outbox }) => Object.keys(outbox).length);
+}
+
+export function useUploadPercent(clientId: string): number | undefined {
+  return useAppSelector(({ uploads }) => uploads[clientId]);
+}
+
+/** Runs the outbox for as long as the sign-in lasts. A refusal is told at once, since its chat may be closed. */
+export function useOutboxSender(): void {
+  const adminId = useSignedInAdmin().id;
+  const navigation = useNavigation();
+  useEffect(keepSending, [adminId]);
+  useEffect(
+    () =>
+      messageRefused.listen(({ threadId }) =>
+        showToast('error', 'A message was not sent', {
+          detail: 'It is kept in its chat, with the reason.',
+          onPress: () => navigation.navigate('Chat', { id: threadId }),
+        }),
+      ),
+    [navigation],
+  );
+}

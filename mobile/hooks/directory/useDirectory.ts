@@ -1,0 +1,39 @@
+import { useQuery, type QueryFunction, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+
+import { queryClient } from '@/config/queryClient';
+import { fetchDirectory, type Directories, type DirectoryName } from '@/services/api/directory';
+
+import { cacheKeys } from '@/hooks/cache/cacheKeys';
+import { editQuery, refreshQueries } from '@/hooks/cache/recordCache';
+
+export function directoryQuery<Name extends DirectoryName>(
+  name: Name,
+): { queryKey: QueryKey; queryFn: QueryFunction<Directories[Name][]> } {
+  return { queryKey: cacheKeys[name].every, queryFn: ({ signal }) => fetchDirectory(name, signal) };
+}
+
+/** No event announces a colleague's edit, so each screen that manages the records loads them afresh. */
+export function useDirectory<Name extends DirectoryName>(name: Name): UseQueryResult<Directories[Name][]> {
+  return useQuery({ ...directoryQuery(name), refetchOnMount: 'always' });
+}
+
+/** The record as the server now has it, or undefined if that cannot be learnt. */
+export function reloadFromDirectory<Name extends DirectoryName>(
+  name: Name,
+  id: string,
+): Promise<Directories[Name] | undefined> {
+  return queryClient.fetchQuery({ ...directoryQuery(name), staleTime: 0 }).then(
+    (records) => records.find((record) => record.id === id),
+    () => undefined,
+  );
+}
+
+export function showInDirectory<Name extends DirectoryName>(name: Name, saved: Directories[Name]): void {
+  editQuery<Directories[Name][]>(cacheKeys[name].every, (records) => [
+    saved,
+    ...records.filter(({ id }) => id !== saved.id),
+  ]);
+  if (name === 'staff') return;
+  // Quotations and orders show their store's and unit's names, required documents and capabilities.
+  for (const { all } of [cacheKeys.quotations, cacheKeys.orders, cacheKeys.dashboard]) refreshQueries(all);
+}

@@ -1,0 +1,118 @@
+import { isOverdue } from '@rqa/domain/order-flow';
+import type { Page } from '@rqa/domain/schemas/common';
+import type { RecordChange } from '@rqa/domain/schemas/events';
+import { useMemo, useState } from 'react';
+
+import type { ListParams, PageRequest } from '@/services/api/paging';
+import { toListParams } from '@/store/filters';
+import { fitsChoices } from '@/utils/listMatch';
+
+import { keysOfSubject, type SubjectType } from '@/hooks/cache/cacheKeys';
+import { refreshQueries } from '@/hooks/cache/recordCache';
+import { useToday } from '@/hooks/device/useClock';
+import { useInView } from '@/hooks/device/useInView';
+import { useListChoices, type ChoicesHandle } from './useListChoices';
+import { usePagedQuery, type Paged } from '@/hooks/cache/usePagedQuery';
+import { useServerEvent } from '@/hooks/cache/useServerEvent';
+import { useSignedInAdmin } from '@/hooks/auth/useSession';
+
+export type RecordListName = 'quotations' | 'orders';
+
+export interface RecordList<Row> extends Paged<Row>, ChoicesHandle {
+  name: RecordListName;
+  params: ListParams;
+  /** Whether a search or a filter narrows the list. */
+  narrowed: boolean;
+  /** Records that have come to belong here and are held back until `refetch`, so that no row moves. */
+  arrivals: number;
+}
+
+const SUBJECTS: Record<RecordListName, SubjectType> = { quotations: 'quotation', orders: 'order' };
+const NOBODY: readonly string[] = [];
+
+/** The rows that the catch-up after an outage has put above or among those that were there. */
+function slippedIn(rows: readonly { id: string }[], beforeOutage: readonly string[]): string[] {
+  if (beforeOutage.length === 0) return [];
+  const known = new Set(beforeOutage);
+  const ids = rows.map(({ id }) => id);
+  const lastKnown = ids.map((id) => known.has(id)).lastIndexOf(true);
+  return ids.slice(0, lastKnown + 1).filter((id) => !known.has(id));
+}
+
+/** The quotation or order list: its search, filters and sort, its pages, and what arrives live. */
+export function useRecordList<Row extends { id: string }>(
+  name: RecordListName,
+  fetchPage: (params: ListParams, page: PageRequest) => Promise<Page<Row>>,
+): RecordList<Row> {
+  const handle = useListChoices(name);
+  const { choices } = handle;
+  const { timeZone } = useSignedInAdmin();
+  const today = useToday();
+  const focused = useInView();
+  const params = useMemo(() => toListParams(choices), [choices]);
+  const queryKey = keysOfSubject[SUBJECTS[name]].list(params);
+  const paged = usePagedQuery({
+    queryKey,
+    fetchPage: (page) => fetchPage(params, page),
+    transient: params.q !== undefined,
+    watched: focused,
+  });
+
+  // Arrivals are held for one look at one list: other choices, or a return to the screen, load afresh.
+  const look = JSON.stringify([params, focused]);
+  const [held, setHeld] = useState({ look, ids: NOBODY, beforeOutage: NOBODY });
+  if (held.look !== look) setHeld({ look, ids: NOBODY, beforeOutage: NOBODY });
+  else if (paged.isPaused && !paged.fromDisk && held.beforeOutage === NOBODY)
+    setHeld({ ...held, beforeOutage: paged.items.map(({ id }) => id) });
+  const heldIds = useMemo(
+    () => [...new Set([...held.ids, ...slippedIn(paged.items, held.beforeOutage)])],
+    [held, paged.items],
+  );
+
+  const onChange = (change: RecordChange): void => {
+    const { row, from, to } = change;
+    if (!focused || !row || change.subjectType !== SUBJECTS[name]) return;
+    const overdue =
+      change.subjectType === 'order' && change.row !== undefined && isOverdue(change.row, today);
+    const fits = fitsChoices(row, choices, timeZone) && (overdue || !choices.overdue);
+    if (!fits) return setHeld((now) => ({ ...now, ids: now.ids.filter((id) => id !== row.id) }));
+    if (paged.items.length === 0 || paged.outdated) return refreshQueries(queryKey);
+
+    // Any other record that is not among the loaded rows is simply further down the list.
+    const changedStatusGroup =
+      from !== null && choices.statuses.length > 0 && !choices.statuses.includes(from);
+    const isNewHere =
+      from === null || (from !== to && to === 'submitted') || changedStatusGroup || !paged.hasNextPage;
+    if (isNewHere && !paged.items.some(({ id }) => id === row.id)) {
+      setHeld((now) => ({ ...now, ids: [...new Set([...now.ids, row.id])] }));
+    }
+  };
+  useServerEvent('status:changed', onChange);
+  useServerEvent('record:changed', onChange);
+
+  const items = useMemo(
+    () => (heldIds.length === 0 ? paged.items : paged.items.filter(({ id }) => !heldIds.includes(id))),
+    [paged.items, heldIds],
+  );
+
+  return {
+    ...paged,
+    ...handle,
+    name,
+    params,
+    items,
+    narrowed: Object.keys(params).some((param) => param !== 'sort'),
+    arrivals: heldIds.length,
+    async refetch() {
+      const expected = held.ids;
+      const loaded = await paged.refetch();
+      if (loaded)
+        setHeld((now) => ({
+          ...now,
+          ids: now.ids.filter((id) => !expected.includes(id)),
+          beforeOutage: NOBODY,
+        }));
+      return loaded;
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { ALERT_CATEGORIES } from '@rqa/domain/alerts';
+import type { InboxEntry } from '@rqa/domain/schemas/overview';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import {
+  MAY_ASK_UNPROMPTED,
+  onAlertTapped,
+  readAlertPermission,
+  withdrawAlerts,
+  type AlertPermission,
+} from '@/services/device/deviceAlerts';
+import { afterFirstScreen } from '@/services/device/firstScreen';
+import { pushGateway } from '@/services/realtime/pushGateway';
+import type { Unsubscribe } from '@/utils/signal';
+
+import { useAppActive } from '@/hooks/device/useAppActive';
+import { useAppSelector } from '@/hooks/device/useAppStore';
+import { addToInbox, useOpenEntry } from './useInbox';
+import { useSignedInAdmin } from '@/hooks/auth/useSession';
+
+/** For as long as the sign-in lasts: feeds the inbox, raises alerts, and opens the one that is tapped. */
+export function useAlerts(): void {
+  const adminId = useSignedInAdmin().id;
+  const silenced = useAppSelector((state) => state.silenced);
+  const openEntry = useOpenEntry();
+  const onTap = useEffectEvent((entry: InboxEntry) => entry.adminId === adminId && openEntry(entry));
+
+  useEffect(() => {
+    pushGateway.setCategories(ALERT_CATEGORIES.filter((category) => !silenced[category]));
+  }, [silenced]);
+
+  useEffect(() => {
+    const stops: Unsubscribe[] = [
+      pushGateway.onReceive(addToInbox),
+      afterFirstScreen(() => {
+        if (MAY_ASK_UNPROMPTED) void pushGateway.register();
+        stops.push(onAlertTapped((entry) => onTap(entry)));
+      }),
+    ];
+    return () => {
+      stops.forEach((stop) => stop());
+      // They name customers, so they leave with the admin.
+      void withdrawAlerts();
+    };
+  }, [adminId]);
+}
+
+/** Null until known. It is read again on each return to the app, as from the device's settings. */
+export function useAlertPermission(): { permission: AlertPermission | null; ask(): void } {
+  const [permission, setPermission] = useState<AlertPermission | null>(null);
+  const active = useAppActive();
+  useEffect(() => {
+    if (active) void readAlertPermission().then(setPermission);
+  }, [active]);
+  return { permission, ask: () => void pushGateway.register().then(setPermission) };
+}

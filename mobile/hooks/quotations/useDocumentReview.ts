@@ -1,0 +1,86 @@
+import { missingDocumentsProblem } from '@rqa/domain/documents';
+import { quoteMoveProblem } from '@rqa/domain/quotation-flow';
+import type { LoadedVersion } from '@rqa/domain/schemas/common';
+import type { QuoteDocument } from '@rqa/domain/schemas/files';
+import type { OrderDetail } from '@rqa/domain/schemas/orders';
+import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
+
+import { queryClient } from '@/config/queryClient';
+import { rejectDocument, verifyDocument } from '@/services/api/documents';
+import { confirmOrder } from '@/services/api/quotations';
+import { playHaptic } from '@/services/device/haptics';
+
+import { cacheKeys } from '@/hooks/cache/cacheKeys';
+import { refreshQueries, showSavedRecord } from '@/hooks/cache/recordCache';
+import { useAction, type Action } from '@/hooks/actions/useAction';
+import type { FormLink } from '@/hooks/actions/useDraftForm';
+import { useQuotation } from './useQuotationReview';
+import { useVersionedAction, type VersionedAction } from '@/hooks/actions/useVersionedAction';
+
+function showSavedDocument(saved: QuoteDocument): void {
+  const queryKey = cacheKeys.quotations.detail(saved.quotationId);
+  queryClient.setQueryData<QuotationDetail>(
+    queryKey,
+    (quotation) =>
+      quotation && {
+        ...quotation,
+        documents: quotation.documents.map((known) =>
+          known.id === saved.id && known.updatedAt < saved.updatedAt ? saved : known,
+        ),
+      },
+  );
+  // The quotation's timeline has grown too.
+  refreshQueries(queryKey);
+}
+
+/** Takes one tap on the document as it is shown, so it needs no sheet. */
+export function useVerification(id: string): Action<LoadedVersion, QuoteDocument> {
+  return useAction({
+    send: (body: LoadedVersion, key) => verifyDocument(id, body, key),
+    onDone(verified) {
+      playHaptic('success');
+      showSavedDocument(verified);
+    },
+  });
+}
+
+export function useDocumentRejection(
+  document: QuoteDocument,
+  form: FormLink,
+): VersionedAction<QuoteDocument, { reason: string }, QuoteDocument> {
+  const { refetch } = useQuotation(document.quotationId);
+  return useVersionedAction({
+    latest: document,
+    refetch: async () => (await refetch()).data?.documents.find(({ id }) => id === document.id),
+    ruleProblem: ({ state }) => (state === 'rejected' ? 'This document is already rejected' : null),
+    send: (body, key) => rejectDocument(document.id, body, key),
+    onSaved(rejected) {
+      form.discard?.();
+      showSavedDocument(rejected);
+    },
+  });
+}
+
+/** Why the quotation cannot become an order, or null when it can. */
+export function confirmationProblem({ status, requiredKinds, documents }: QuotationDetail): string | null {
+  if (status === 'converted') return 'This quotation is already an order';
+  return quoteMoveProblem(status, 'convert') ?? missingDocumentsProblem(requiredKinds, documents);
+}
+
+export function useOrderConfirmation(
+  quotation: QuotationDetail,
+  form: FormLink,
+): VersionedAction<QuotationDetail, { promisedDate: string }, OrderDetail> {
+  const { refetch } = useQuotation(quotation.id);
+  return useVersionedAction({
+    latest: quotation,
+    refetch: async () => (await refetch()).data,
+    ruleProblem: confirmationProblem,
+    send: (body, key) => confirmOrder(quotation.id, body, key),
+    onSaved(order) {
+      showSavedRecord('order', order);
+      refreshQueries(cacheKeys.quotations.detail(quotation.id));
+    },
+    placeRefusal: form.placeRefusal,
+  });
+}

@@ -1,0 +1,15 @@
+import type { Profile } from '@rqa/domain/schemas/auth';
+
+import { openShelf, type Shelf } from './storedEntries';
+
+const profileShelf = (adminId: string): Shelf => openShelf(adminId, 'session', 1);
+
+/** Kept so that the app can start with no connection. */
+export async function readSavedProfile(adminId: string): Promise<Profile | null> {
+  const { profile = null } = await profileShelf(adminId).read();
+  return profile as Profile | null;
+}
+
+export function writeSavedProfile(adminId: string, profile: Profile | null): Promise<void> {
+  return profileShelf(adminId).write({ profile });
+}

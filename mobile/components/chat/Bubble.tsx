@@ -1,12 +1,11 @@
 import { AUTHOR_ROLE_LABELS, type AuthorRole } from '@rqa/domain/roles';
 import { WORDING } from '@rqa/domain/wording';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { FileSummary } from '@/components/shared/files/FileSummary';
 import { FileTile } from '@/components/shared/files/FileTile';
 import { AppText } from '@/components/ui/AppText';
-import { PlainView } from '@/components/ui/Plain';
 import { color, hues, radius, space, type Hue } from '@/constants/theme';
 import { copyText } from '@/hooks/chat/useCopying';
 import { timeText } from '@/utils/instants';
@@ -42,7 +41,7 @@ export function Bubble({ entry, own, found, onMenu }: BubbleProps): ReactElement
   const { ink, fill } = hues[ROLE_HUES[authorRole]];
   const when = seq !== null ? timeText(entry.createdAt) : refusal ? 'Not sent' : WORDING.sending;
   return (
-    <PlainView
+    <View
       testID="bubble"
       style={[
         styles.bubble,
@@ -50,11 +49,8 @@ export function Bubble({ entry, own, found, onMenu }: BubbleProps): ReactElement
         refusal ? styles.refused : found && styles.found,
       ]}
     >
-      <PlainView
-        style={styles.words}
-        {...(onMenu && Platform.OS !== 'web' && screenReaderActions(entry, onMenu))}
-      >
-        <PlainView style={styles.byline}>
+      <View style={styles.words} {...(onMenu && Platform.OS !== 'web' && screenReaderActions(entry, onMenu))}>
+        <View style={styles.byline}>
           <AppText variant="label" tone="secondary">
             {authorName}
           </AppText>
@@ -64,9 +60,9 @@ export function Bubble({ entry, own, found, onMenu }: BubbleProps): ReactElement
           <AppText variant="meta" tone={refusal ? 'reject' : 'muted'} figures style={styles.when}>
             {when}
           </AppText>
-        </PlainView>
+        </View>
         {body !== attachment?.name && <AppText testID="message-body">{body}</AppText>}
-      </PlainView>
+      </View>
       {attachment &&
         (attachmentUrl && onMenu ? (
           <FileTile url={attachmentUrl} {...attachment} onLongPress={onMenu} />
@@ -75,7 +71,7 @@ export function Bubble({ entry, own, found, onMenu }: BubbleProps): ReactElement
         ))}
       {attachment && seq === null && <UploadProgress clientId={clientId} />}
       {refusal && onMenu ? <Refusal key={clientId} clientId={clientId} body={body} cause={refusal} /> : null}
-    </PlainView>
+    </View>
   );
 }
 

@@ -1,14 +1,13 @@
 import { LIMITS } from '@rqa/domain/limits';
 import { countCodePoints } from '@rqa/domain/text';
 import { useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
 import { FileSummary } from '@/components/shared/files/FileSummary';
 import { AppText } from '@/components/ui/AppText';
 import { inputLook } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { PlainView } from '@/components/ui/Plain';
 import { color, radius, size, space, textLength } from '@/constants/theme';
 import { useComposer } from '@/hooks/chat/useComposer';
 
@@ -47,7 +46,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
         />
       )}
       {(problem || length >= COUNTER_FROM) && (
-        <PlainView style={styles.notes}>
+        <View style={styles.notes}>
           <AppText variant="meta" tone="reject" role="alert">
             {problem}
           </AppText>
@@ -56,11 +55,11 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
               {withCommas(length)} / {withCommas(LIMITS.message)}
             </AppText>
           )}
-        </PlainView>
+        </View>
       )}
-      <PlainView style={styles.row}>
+      <View style={styles.row}>
         <AttachButton busy={composer.preparing} onChoose={composer.attach} />
-        <PlainView
+        <View
           style={[
             inputLook.box,
             styles.box,
@@ -83,7 +82,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
             onBlur={() => setFocused(false)}
             style={[inputLook.text, styles.input]}
           />
-        </PlainView>
+        </View>
         <IconButton
           icon="arrow-up"
           label="Send"
@@ -91,7 +90,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
           disabled={!composer.canSend}
           onPress={send}
         />
-      </PlainView>
+      </View>
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { PlainView } from '@/components/ui/Plain';
 import { size, space } from '@/constants/theme';
 import type { ThreadEdge } from '@/hooks/chat/useMessages';
 import { useOnline } from '@/hooks/device/useOnline';
@@ -18,7 +17,7 @@ export function ListEdge({ edge, side }: { edge: ThreadEdge; side: 'older' | 'ne
 
   const note = edge.hasMore ? `Go online for ${side} messages` : 'Kept with the record, never edited';
   return (
-    <PlainView style={styles.edge}>
+    <View style={styles.edge}>
       {edge.hasMore && online ? (
         <Button
           label={edge.failure ? 'Could not load more. Try again' : `Show ${side}`}
@@ -32,7 +31,7 @@ export function ListEdge({ edge, side }: { edge: ThreadEdge; side: 'older' | 'ne
           {note}
         </AppText>
       )}
-    </PlainView>
+    </View>
   );
 }
 

@@ -1,8 +1,7 @@
 import { useState, type MouseEvent, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { PlainView } from '@/components/ui/Plain';
 import { styledAs } from '@/components/ui/styledAs';
 import { size, space } from '@/constants/theme';
 import { timeText } from '@/utils/instants';
@@ -41,7 +40,7 @@ export function MenuTrigger({ entry, onMenu, children }: MenuTriggerProps): Reac
       >
         {(hovered || focused) && <Icon name="ellipsis-horizontal" />}
       </button>
-      <PlainView style={styles.filler} />
+      <View style={styles.filler} />
     </div>
   );
 }

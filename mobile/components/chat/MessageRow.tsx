@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { PlainView } from '@/components/ui/Plain';
 import { Touchable } from '@/components/ui/Touchable';
 import { color, size, space } from '@/constants/theme';
 
@@ -26,11 +25,11 @@ export function MessageRow({ entry, own, found, selected, onMenu, onToggle }: Me
   if (selected === undefined) {
     const openMenu = (): void => onMenu(entry);
     return (
-      <PlainView style={[styles.row, side]}>
+      <View style={[styles.row, side]}>
         <MenuTrigger entry={entry} onMenu={openMenu}>
           <Bubble entry={entry} own={own} found={found} onMenu={openMenu} />
         </MenuTrigger>
-      </PlainView>
+      </View>
     );
   }
   return (
@@ -40,16 +39,16 @@ export function MessageRow({ entry, own, found, selected, onMenu, onToggle }: Me
       onPress={() => onToggle(entry)}
       style={[styles.row, side, selected && styles.selected]}
     >
-      <PlainView style={styles.bubble}>
+      <View style={styles.bubble}>
         <Bubble entry={entry} own={own} found={false} />
-      </PlainView>
-      <PlainView style={styles.tick}>
+      </View>
+      <View style={styles.tick}>
         <Icon
           name={selected ? 'checkmark-circle' : 'ellipse-outline'}
           size={24}
           color={selected ? color.accent : color.inputBorder}
         />
-      </PlainView>
+      </View>
     </Touchable>
   );
 }

@@ -1,13 +1,12 @@
 import { WITH_UNIT_STAGES } from '@rqa/domain/order-flow';
 import type { Dashboard } from '@rqa/domain/schemas/overview';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
-import { PlainView } from '@/components/ui/Plain';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Touchable } from '@/components/ui/Touchable';
 import { color, radius, space, type Hue } from '@/constants/theme';
@@ -88,14 +87,14 @@ export function CountTiles({ figures, scope }: { figures: Dashboard; scope: Scop
               style={styles.tile}
             >
               <IconCircle icon={icon} hue={hue} size={34} />
-              <PlainView style={styles.words}>
+              <View style={styles.words}>
                 <AppText variant="meta" tone="muted">
                   {label}
                 </AppText>
                 <AppText variant="reference" figures>
                   {counts[figure].toLocaleString('en-IN')}
                 </AppText>
-              </PlainView>
+              </View>
             </Touchable>
           ))}
         </SideBySide>

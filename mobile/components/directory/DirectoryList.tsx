@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { AppText } from '@/components/ui/AppText';
@@ -10,7 +10,6 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { PagedList } from '@/components/ui/PagedList';
 import { Pill } from '@/components/ui/Pill';
-import { PlainView } from '@/components/ui/Plain';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -58,7 +57,7 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
     return (
       <Card testID="directory-row" onPress={() => onOpen(entry)} style={styles.card}>
         <IconCircle icon={look.icon} hue={entry.active ? look.hue : 'grey'} />
-        <PlainView style={styles.words}>
+        <View style={styles.words}>
           <Row spread>
             <AppText variant="cardTitle">{entry.name}</AppText>
             <Pill label={entry.active ? 'Active' : 'Inactive'} hue={entry.active ? 'green' : 'grey'} />
@@ -71,7 +70,7 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
               <Pill key={tag} label={tag} />
             ))}
           </Row>
-        </PlainView>
+        </View>
       </Card>
     );
   };
@@ -81,9 +80,9 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
       header={<StackHeader title={look.title} />}
       footer={<Button label={look.addLabel} icon="add" disabled={!online} onPress={onAdd} />}
     >
-      <PlainView style={styles.search}>
+      <View style={styles.search}>
         <SearchField label={`Search ${plural}`} value={search} onChangeText={setSearch} />
-      </PlainView>
+      </View>
       <PagedList
         items={entries}
         keyOf={({ id }) => id}

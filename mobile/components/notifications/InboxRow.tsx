@@ -1,11 +1,10 @@
 import type { InboxEntry } from '@rqa/domain/schemas/overview';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
-import { PlainView } from '@/components/ui/Plain';
 import { Row } from '@/components/ui/Row';
 import { ALERT_LOOKS } from '@/constants/alertLooks';
 import { color, radius, space } from '@/constants/theme';
@@ -24,7 +23,7 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactElement {
       style={styles.card}
     >
       <IconCircle {...ALERT_LOOKS[category]} />
-      <PlainView style={styles.words}>
+      <View style={styles.words}>
         <Row spread>
           <AppText variant={read ? 'strong' : 'cardTitle'} tone={read ? 'secondary' : 'accent'}>
             {reference}
@@ -33,11 +32,11 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactElement {
             <AppText variant="meta" tone="muted" figures>
               {time}
             </AppText>
-            {!read && <PlainView style={styles.dot} />}
+            {!read && <View style={styles.dot} />}
           </Row>
         </Row>
         <AppText tone={read ? 'muted' : 'text'}>{text}</AppText>
-      </PlainView>
+      </View>
     </Card>
   );
 }

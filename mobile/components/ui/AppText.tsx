@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { color, maxTextScale, typeScale, type TypeVariant } from '@/constants/theme';
-import { PlainText } from './Plain';
 
 export type Tone = keyof typeof tones;
 
@@ -27,7 +26,7 @@ export function AppText({
   ...rest
 }: AppTextProps): ReactElement {
   return (
-    <PlainText
+    <Text
       maxFontSizeMultiplier={scaleLimits[variant]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}

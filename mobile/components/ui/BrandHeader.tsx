@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { GemMark } from './GemMark';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
-import { PlainView } from './Plain';
 
 interface BrandHeaderProps {
   /** Takes the wordmark's place. */
@@ -40,12 +39,12 @@ export function BrandHeader({
         </>
       }
     >
-      <PlainView style={styles.brand}>
+      <View style={styles.brand}>
         <GemMark />
         <AppText variant="barTitle" heading={1}>
           {title}
         </AppText>
-      </PlainView>
+      </View>
     </HeaderBar>
   );
 }

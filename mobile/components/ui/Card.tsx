@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { color, radius, shadow, space } from '@/constants/theme';
-import { PlainView } from './Plain';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -27,7 +26,7 @@ export function Card({
   return onPress ? (
     <Touchable onPress={onPress} aria-label={accessibleName} style={look} {...rest} />
   ) : (
-    <PlainView style={look} {...rest} />
+    <View style={look} {...rest} />
   );
 }
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { color, hues, space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { PlainView } from './Plain';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -44,7 +43,7 @@ export function Chip({
       onPress={onPress}
       style={[styles.target, disabled && styles.disabled]}
     >
-      <PlainView style={[styles.chip, selected && styles.selected, removable && styles.removable]}>
+      <View style={[styles.chip, selected && styles.selected, removable && styles.removable]}>
         {leading && <Icon name={leading} size={14} color={ink} />}
         <AppText variant="label" style={{ color: ink }}>
           {label}
@@ -55,7 +54,7 @@ export function Chip({
           </AppText>
         )}
         {removable && <Icon name="close" size={14} color={ink} />}
-      </PlainView>
+      </View>
     </Touchable>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { color, radius, space } from '@/constants/theme';
 import { AppText } from './AppText';
-import { PlainView } from './Plain';
 
 /** Hidden from screen readers: the control that it sits on says the count in its name. */
 export function CountBadge({
@@ -14,11 +13,11 @@ export function CountBadge({
 }): ReactElement | null {
   if (count <= 0) return null;
   return (
-    <PlainView aria-hidden style={[styles.badge, style]}>
+    <View aria-hidden style={[styles.badge, style]}>
       <AppText variant="badge" tone="inverse" numberOfLines={1}>
         {count > 99 ? '99+' : count}
       </AppText>
-    </PlainView>
+    </View>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { color, radius, size, space, typeScale } from '@/constants/theme';
 import { AppText } from './AppText';
-import { PlainView } from './Plain';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
@@ -32,7 +31,7 @@ export function Field({
 }: FieldFrameProps): ReactElement {
   useAnnouncement(error);
   return (
-    <PlainView style={styles.field}>
+    <View style={styles.field}>
       <AppText variant={trackedLabel ? 'caps' : 'label'} tone="secondary">
         {label}
       </AppText>
@@ -46,7 +45,7 @@ export function Field({
           {hint}
         </AppText>
       ) : null}
-    </PlainView>
+    </View>
   );
 }
 

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, size, space } from '@/constants/theme';
 import { column } from './column';
-import { PlainView } from './Plain';
 
 interface HeaderBarProps {
   left?: ReactNode;
@@ -16,17 +15,17 @@ export function HeaderBar({ left, right, children }: HeaderBarProps): ReactEleme
   const insets = useSafeAreaInsets();
   const [rightWidth, setRightWidth] = useState<number>(size.touch);
   return (
-    <PlainView
+    <View
       style={[styles.bar, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <PlainView style={[styles.row, column]}>
-        <PlainView style={[styles.left, { flexBasis: rightWidth }]}>{left}</PlainView>
-        <PlainView style={styles.middle}>{children}</PlainView>
+      <View style={[styles.row, column]}>
+        <View style={[styles.left, { flexBasis: rightWidth }]}>{left}</View>
+        <View style={styles.middle}>{children}</View>
         <View style={styles.right} onLayout={({ nativeEvent }) => setRightWidth(nativeEvent.layout.width)}>
           {right}
         </View>
-      </PlainView>
-    </PlainView>
+      </View>
+    </View>
   );
 }
 

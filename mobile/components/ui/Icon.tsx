@@ -1,9 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { isLoaded, loadAsync } from 'expo-font';
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { color as palette } from '@/constants/theme';
-import { PlainText } from './Plain';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -35,13 +34,13 @@ function whenFontLoads(redraw: () => void): () => void {
 export function Icon({ name, size = 18, color = palette.muted }: IconProps): ReactElement {
   const drawable = useSyncExternalStore(whenFontLoads, () => ready);
   return (
-    <PlainText
+    <Text
       aria-hidden
       allowFontScaling={false}
       style={[styles.glyph, { width: size, height: size, fontSize: size, lineHeight: size, color }]}
     >
       {drawable && String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </PlainText>
+    </Text>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hues, radius, type Hue } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
-import { PlainView } from './Plain';
 
 interface IconCircleProps {
   icon: IconName;
@@ -12,9 +11,9 @@ interface IconCircleProps {
 
 export function IconCircle({ icon, hue = 'accent', size = 36 }: IconCircleProps): ReactElement {
   return (
-    <PlainView style={[styles.circle, { width: size, height: size, backgroundColor: hues[hue].fill }]}>
+    <View style={[styles.circle, { width: size, height: size, backgroundColor: hues[hue].fill }]}>
       <Icon name={icon} size={size / 2} color={hues[hue].ink} />
-    </PlainView>
+    </View>
   );
 }
 

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { color, space, type Hue } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { PlainView } from './Plain';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface IconRowProps extends Pick<
@@ -35,7 +34,7 @@ export function IconRow({
   const content = (
     <>
       {icon && <IconCircle icon={icon} hue={hue} />}
-      <PlainView style={styles.words}>
+      <View style={styles.words}>
         <AppText variant="strong" numberOfLines={maxLines}>
           {label}
         </AppText>
@@ -44,7 +43,7 @@ export function IconRow({
             {detail}
           </AppText>
         ) : null}
-      </PlainView>
+      </View>
       {trailing === undefined && control.onPress ? (
         <Icon name="chevron-forward" size={16} color={color.inputBorder} />
       ) : (
@@ -61,9 +60,9 @@ export function IconRow({
       {content}
     </Touchable>
   ) : (
-    <PlainView testID={control.testID} style={styles.row}>
+    <View testID={control.testID} style={styles.row}>
       {content}
-    </PlainView>
+    </View>
   );
 }
 

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { color, space } from '@/constants/theme';
 import { AppText, type AppTextProps } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { PlainView } from './Plain';
 
 /** A short piece of text after a small icon of the same tone. */
 export function IconText({ icon, tone = 'muted', ...text }: AppTextProps & { icon: IconName }): ReactElement {
   return (
-    <PlainView style={styles.row}>
+    <View style={styles.row}>
       <Icon name={icon} size={14} color={color[tone]} />
       <AppText variant="meta" tone={tone} {...text} />
-    </PlainView>
+    </View>
   );
 }
 

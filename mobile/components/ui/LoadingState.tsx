@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { color, space } from '@/constants/theme';
 import { Card } from './Card';
-import { PlainView } from './Plain';
 
 const boneWidths: readonly (readonly [DimensionValue, DimensionValue])[] = [
   ['38%', '22%'],
@@ -19,18 +18,18 @@ export function LoadingState({
   cards?: number;
 }): ReactElement {
   return (
-    <PlainView accessible role="progressbar" aria-label={label} style={styles.stack}>
+    <View accessible role="progressbar" aria-label={label} style={styles.stack}>
       {Array.from({ length: cards }, (_, card) => (
         <Card key={card} style={[styles.card, { opacity: 1 - card / (cards + 1) }]}>
           {boneWidths.map(([left, right]) => (
-            <PlainView key={String(left)} style={styles.row}>
-              <PlainView style={[styles.bone, { width: left }]} />
-              <PlainView style={[styles.bone, { width: right }]} />
-            </PlainView>
+            <View key={String(left)} style={styles.row}>
+              <View style={[styles.bone, { width: left }]} />
+              <View style={[styles.bone, { width: right }]} />
+            </View>
           ))}
         </Card>
       ))}
-    </PlainView>
+    </View>
   );
 }
 

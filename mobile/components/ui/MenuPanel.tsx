@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Hue } from '@/constants/theme';
 import { Hairline } from './Hairline';
 import type { IconName } from './Icon';
 import { IconRow } from './IconRow';
-import { PlainView } from './Plain';
 import { Sheet } from './Sheet';
 
 export interface MenuEntry<Key extends string = string> {
@@ -41,14 +41,14 @@ export function MenuPanel<Key extends string>({
   return (
     <Sheet title={title} {...sheet}>
       {children}
-      <PlainView>
+      <View>
         {entries.map(({ key, ...row }, index) => (
           <Fragment key={key}>
             {index > 0 && <Hairline />}
             <IconRow {...row} onPress={() => choose(key)} />
           </Fragment>
         ))}
-      </PlainView>
+      </View>
     </Sheet>
   );
 }

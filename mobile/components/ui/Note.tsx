@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { color, hues, radius, space, type Hue } from '@/constants/theme';
 import { AppText } from './AppText';
-import { PlainView } from './Plain';
 
 interface NoteProps {
   children: string;
@@ -14,7 +13,7 @@ interface NoteProps {
 /** Somebody's own words: requirements, a reason, an instruction. */
 export function Note({ children, label, hue = 'accent', numberOfLines }: NoteProps): ReactElement {
   return (
-    <PlainView style={[styles.note, { borderLeftColor: hues[hue].ink }]}>
+    <View style={[styles.note, { borderLeftColor: hues[hue].ink }]}>
       {label ? (
         <AppText variant="label" style={{ color: hues[hue].ink }}>
           {label}
@@ -23,7 +22,7 @@ export function Note({ children, label, hue = 'accent', numberOfLines }: NotePro
       <AppText tone="secondary" selectable={numberOfLines === undefined} numberOfLines={numberOfLines}>
         {children}
       </AppText>
-    </PlainView>
+    </View>
   );
 }
 

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { hues, radius, size, space, type Hue } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { PlainView } from './Plain';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -34,17 +33,17 @@ export function Notice({ kind = 'info', title, message, icon, action, testID }: 
       style={[styles.notice, { backgroundColor: fill }]}
     >
       <Row spread>
-        <PlainView style={styles.main}>
+        <View style={styles.main}>
           <Icon name={icon ?? kinds[kind].icon} size={20} color={ink} />
-          <PlainView style={styles.words}>
+          <View style={styles.words}>
             {title ? (
               <AppText variant="strong" style={{ color: ink }}>
                 {title}
               </AppText>
             ) : null}
             {message ? <AppText style={{ color: ink }}>{message}</AppText> : null}
-          </PlainView>
-        </PlainView>
+          </View>
+        </View>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
             <AppText variant="strong" style={[styles.link, { color: ink }]}>

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { color, space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -9,7 +9,6 @@ import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FailedState } from './FailedState';
 import { LoadingState } from './LoadingState';
 import { Notice } from './Notice';
-import { PlainView } from './Plain';
 import { Row } from './Row';
 import { useDrawDistance } from './useDrawDistance';
 import { useRefreshing } from './useRefreshing';
@@ -70,7 +69,7 @@ export function PagedList<Item>({
       data={items}
       drawDistance={drawDistance}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => <PlainView style={styles.row}>{renderItem(item, index)}</PlainView>}
+      renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       onRefresh={canPull ? asked.refresh : undefined}
@@ -79,7 +78,7 @@ export function PagedList<Item>({
       keyboardDismissMode={canPull ? 'on-drag' : 'none'}
       contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom: clearance }}
       ListHeaderComponent={
-        <PlainView style={canPull && styles.row}>
+        <View style={canPull && styles.row}>
           {header}
           <Row spread style={styles.summary}>
             {typeof summary === 'string' ? (
@@ -102,16 +101,16 @@ export function PagedList<Item>({
             )}
           </Row>
           {hasRows && source.error && !source.isFetchNextPageError && (
-            <PlainView style={styles.row}>
+            <View style={styles.row}>
               <Notice
                 kind="warning"
                 title="Could not refresh"
                 message={source.error.message}
                 action={{ label: 'Retry', onPress: asked.refresh }}
               />
-            </PlainView>
+            </View>
           )}
-        </PlainView>
+        </View>
       }
       ListEmptyComponent={<NoRows source={source} empty={empty} />}
       ListFooterComponent={hasRows ? <NextPage source={source} /> : null}

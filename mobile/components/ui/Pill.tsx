@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hues, space, type Hue } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { PlainView } from './Plain';
 
 interface PillProps {
   label: string;
@@ -22,12 +21,12 @@ export function Pill({ label, hue = 'grey', icon }: PillProps): ReactElement {
     );
   }
   return (
-    <PlainView style={[styles.pill, styles.withIcon, { backgroundColor: fill }]}>
+    <View style={[styles.pill, styles.withIcon, { backgroundColor: fill }]}>
       <Icon name={icon} size={12} color={ink} />
       <AppText variant="pill" style={{ color: ink }}>
         {label}
       </AppText>
-    </PlainView>
+    </View>
   );
 }
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/constants/theme';
-import { PlainView } from './Plain';
 
 /** A line of pills, texts or icons that wraps rather than cuts. `spread` pushes the first and last to the edges. */
 export function Row({ spread, style, ...rest }: ViewProps & { spread?: boolean }): ReactElement {
-  return <PlainView {...rest} style={[styles.row, spread && styles.spread, style]} />;
+  return <View {...rest} style={[styles.row, spread && styles.spread, style]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space } from '@/constants/theme';
 import { column } from './column';
 import { KeyboardSafe } from './KeyboardSafe';
-import { PlainView } from './Plain';
 
 export interface ScreenProps {
   /** A BrandHeader or InnerHeader, with any banner under it. Headers pad for the status bar themselves. */
@@ -22,14 +21,14 @@ export function Screen({ header, footer, background = 'page', children, testID }
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <KeyboardSafe role="main" testID={testID} style={[styles.fill, { backgroundColor: color[background] }]}>
-      {header ?? <PlainView style={{ height: insets.top }} />}
-      <PlainView style={[styles.fill, sides]}>
-        <PlainView style={[styles.body, column]}>{children}</PlainView>
-      </PlainView>
+      {header ?? <View style={{ height: insets.top }} />}
+      <View style={[styles.fill, sides]}>
+        <View style={[styles.body, column]}>{children}</View>
+      </View>
       {footer ? (
-        <PlainView style={[styles.footer, sides, { paddingBottom: insets.bottom }]}>
-          <PlainView style={[styles.footerContent, column]}>{footer}</PlainView>
-        </PlainView>
+        <View style={[styles.footer, sides, { paddingBottom: insets.bottom }]}>
+          <View style={[styles.footerContent, column]}>{footer}</View>
+        </View>
       ) : null}
     </KeyboardSafe>
   );

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { color, space } from '@/constants/theme';
 import { inputLook } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { PlainView } from './Plain';
 
 export interface SearchFieldProps extends Pick<
   TextInputProps,
@@ -19,7 +18,7 @@ export interface SearchFieldProps extends Pick<
 export function SearchField({ label, placeholder = label, ...input }: SearchFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
-    <PlainView style={[inputLook.box, styles.box, focused && inputLook.focused]}>
+    <View style={[inputLook.box, styles.box, focused && inputLook.focused]}>
       <Icon name="search" />
       <TextInput
         role="searchbox"
@@ -42,7 +41,7 @@ export function SearchField({ label, placeholder = label, ...input }: SearchFiel
           onPress={() => input.onChangeText('')}
         />
       )}
-    </PlainView>
+    </View>
   );
 }
 

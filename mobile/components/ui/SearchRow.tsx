@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { IconButton } from './IconButton';
-import { PlainView } from './Plain';
 import { SearchField, type SearchFieldProps } from './SearchField';
 
 interface SearchRowProps extends SearchFieldProps {
@@ -20,10 +19,10 @@ export function SearchRow({
   ...search
 }: SearchRowProps): ReactElement {
   return (
-    <PlainView style={styles.row}>
-      <PlainView style={styles.search}>
+    <View style={styles.row}>
+      <View style={styles.search}>
         <SearchField {...search} />
-      </PlainView>
+      </View>
       {actions}
       {onFilterPress && (
         <IconButton
@@ -36,7 +35,7 @@ export function SearchRow({
           onPress={onFilterPress}
         />
       )}
-    </PlainView>
+    </View>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { color, space } from '@/constants/theme';
 import { AppText } from './AppText';
-import { PlainView } from './Plain';
 
 interface SectionHeadingProps {
   title: string;
@@ -12,16 +11,16 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
   return (
-    <PlainView style={styles.row}>
-      <PlainView style={styles.title}>
-        <PlainView style={styles.bar} />
+    <View style={styles.row}>
+      <View style={styles.title}>
+        <View style={styles.bar} />
         <AppText variant="caps" tone="secondary" heading={2}>
           {title}
         </AppText>
-      </PlainView>
-      <PlainView style={styles.line} />
+      </View>
+      <View style={styles.line} />
       {action}
-    </PlainView>
+    </View>
   );
 }
 

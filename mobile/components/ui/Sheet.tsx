@@ -6,7 +6,6 @@ import { AppText } from './AppText';
 import { column } from './column';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { PlainView } from './Plain';
 import { ScrollArea } from './ScrollArea';
 
 export interface SheetProps {
@@ -34,16 +33,16 @@ export function Sheet({ title, footer, children, testID, ...overlay }: SheetProp
         testID={testID}
         style={[styles.sheet, column, { marginTop: insets.top + space.xl, paddingBottom: insets.bottom }]}
       >
-        <PlainView style={styles.head}>
+        <View style={styles.head}>
           <AppText variant="title" heading={2}>
             {title}
           </AppText>
           <IconButton icon="close" label="Close" onPress={overlay.onClose} />
-        </PlainView>
+        </View>
         <ScrollArea style={styles.scroller} contentStyle={styles.body}>
           {children}
         </ScrollArea>
-        {footer ? <PlainView style={styles.footer}>{footer}</PlainView> : null}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </Overlay>
   );

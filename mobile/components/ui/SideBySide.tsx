@@ -1,7 +1,6 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { space, textLength } from '@/constants/theme';
-import { PlainView } from './Plain';
 
 interface SideBySideProps {
   children: ReactNode;
@@ -14,15 +13,15 @@ export function SideBySide({ children, minWidth }: SideBySideProps): ReactElemen
   const { fontScale } = useWindowDimensions();
   const basis = minWidth !== undefined && { flexBasis: textLength(minWidth * fontScale) };
   return (
-    <PlainView style={styles.row}>
+    <View style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
-          <PlainView key={child.key} style={[styles.cell, basis]}>
+          <View key={child.key} style={[styles.cell, basis]}>
             {child}
-          </PlainView>
+          </View>
         ))}
-    </PlainView>
+    </View>
   );
 }
 

@@ -1,9 +1,8 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { color, size, space, textLength } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Field, inputLook, type FieldProps } from './Field';
-import { PlainView } from './Plain';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'editable'> {
   /** A unit before the text, such as a currency sign. */
@@ -38,7 +37,7 @@ export function TextField({
   };
   return (
     <Field label={label} hint={hint} error={error} messageId={messageId} trackedLabel={large}>
-      <PlainView
+      <View
         style={[
           inputLook.box,
           large && styles.large,
@@ -76,7 +75,7 @@ export function TextField({
         ) : (
           suffix
         )}
-      </PlainView>
+      </View>
     </Field>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { color, hues, radius, space, type Hue } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Note } from './Note';
-import { PlainView } from './Plain';
 
 export interface TimelineStep {
   key: string;
@@ -20,21 +19,21 @@ export interface TimelineStep {
 
 export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactElement {
   return (
-    <PlainView role="list">
+    <View role="list">
       {steps.map(({ key, title, meta, note, hue = 'accent', upcoming, extra }, index) => {
         const last = index === steps.length - 1;
         return (
-          <PlainView key={key} role="listitem" style={styles.step}>
-            <PlainView style={styles.rail}>
-              <PlainView
+          <View key={key} role="listitem" style={styles.step}>
+            <View style={styles.rail}>
+              <View
                 style={[
                   styles.dot,
                   upcoming ? styles.hollow : { backgroundColor: hues[hue].ink, borderColor: hues[hue].fill },
                 ]}
               />
-              {!last && <PlainView style={styles.line} />}
-            </PlainView>
-            <PlainView style={[styles.words, !last && styles.spaced]}>
+              {!last && <View style={styles.line} />}
+            </View>
+            <View style={[styles.words, !last && styles.spaced]}>
               <AppText variant={upcoming ? 'body' : 'strong'} tone={upcoming ? 'muted' : 'text'}>
                 {title}
               </AppText>
@@ -44,16 +43,16 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
                 </AppText>
               ) : null}
               {note ? (
-                <PlainView style={styles.note}>
+                <View style={styles.note}>
                   <Note hue={hue}>{note}</Note>
-                </PlainView>
+                </View>
               ) : null}
               {extra}
-            </PlainView>
-          </PlainView>
+            </View>
+          </View>
         );
       })}
-    </PlainView>
+    </View>
   );
 }
 

@@ -7,14 +7,13 @@ import {
 } from '@rqa/domain/comparison';
 import { showChange, showMoney } from '@rqa/domain/money';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FactRow } from '@/components/ui/FactRow';
 import { FoldedList } from '@/components/ui/FoldedList';
 import { Note } from '@/components/ui/Note';
 import { Pill } from '@/components/ui/Pill';
-import { PlainView } from '@/components/ui/Plain';
 import { Row } from '@/components/ui/Row';
 import { color, space } from '@/constants/theme';
 import { LINE_FIELD_LABELS, lineFieldText, quantityTimesPrice } from '@/utils/lineText';
@@ -96,7 +95,7 @@ function ChangedLine({
   currency,
 }: LineChange & { currency: string }): ReactElement {
   return (
-    <PlainView style={styles.line}>
+    <View style={styles.line}>
       <Row>
         <Pill label={kind} hue={HUES[kind]} />
         <AppText variant="strong">{line.description}</AppText>
@@ -113,7 +112,7 @@ function ChangedLine({
       ) : (
         <FactRow label={quantityTimesPrice(line, currency)} value={showMoney(line.lineTotal, currency)} />
       )}
-    </PlainView>
+    </View>
   );
 }
 

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { PlainView } from '@/components/ui/Plain';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { space } from '@/constants/theme';
 import { useChatAhead } from '@/hooks/chat/useThread';
@@ -20,7 +19,7 @@ export function ActionRow({
   const navigation = useNavigation();
   useChatAhead(quotation.threadId);
   return (
-    <PlainView style={styles.row}>
+    <View style={styles.row}>
       <IconButton
         icon="chatbubbles-outline"
         label="Chat"
@@ -29,10 +28,10 @@ export function ActionRow({
         count={quotation.unreadCount}
         onPress={() => navigation.navigate('Chat', { id: quotation.threadId })}
       />
-      <PlainView style={styles.buttons}>
+      <View style={styles.buttons}>
         <SideBySide>{children}</SideBySide>
-      </PlainView>
-    </PlainView>
+      </View>
+    </View>
   );
 }
 

@@ -2,13 +2,13 @@ import type { PricedLine, QuoteTerms } from '@rqa/domain/lines';
 import { showMoney } from '@rqa/domain/money';
 import type { QuotationDetail, QuoteLine } from '@rqa/domain/schemas/quotations';
 import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FailedState } from '@/components/ui/FailedState';
 import { Hairline } from '@/components/ui/Hairline';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { PlainView } from '@/components/ui/Plain';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePastPrices } from '@/hooks/quotations/useQuotationReview';
@@ -65,7 +65,7 @@ interface PriceRowProps {
 function PriceRow({ title, origin, line, terms, tone }: PriceRowProps): ReactElement {
   const perCarat = perCaratText(line, terms.currency);
   return (
-    <PlainView>
+    <View>
       <Row spread>
         <AppText variant="strong" tone={tone}>
           {title}
@@ -84,6 +84,6 @@ function PriceRow({ title, origin, line, terms, tone }: PriceRowProps): ReactEle
           </AppText>
         )}
       </Row>
-    </PlainView>
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import { showMoney } from '@rqa/domain/money';
 import { awaitsDecision, GOODS_LABELS, QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +12,6 @@ import { Hairline } from '@/components/ui/Hairline';
 import { IconText } from '@/components/ui/IconText';
 import { Note } from '@/components/ui/Note';
 import { Pill } from '@/components/ui/Pill';
-import { PlainView } from '@/components/ui/Plain';
 import { Row } from '@/components/ui/Row';
 import { QUOTE_STATUS_HUES } from '@/constants/quoteStatusHues';
 import { useToday } from '@/hooks/device/useClock';
@@ -34,7 +34,7 @@ export function QuotationOverview({ quotation }: { quotation: QuotationDetail })
 
   return (
     <Card testID="overview">
-      <PlainView>
+      <View>
         <Row spread>
           <AppText variant="reference" selectable>
             {quotation.ref}
@@ -44,7 +44,7 @@ export function QuotationOverview({ quotation }: { quotation: QuotationDetail })
         <AppText variant="meta" tone="muted">
           {GOODS_LABELS[quotation.type]} · Revision {quotation.currentRevision}
         </AppText>
-      </PlainView>
+      </View>
       <IconText icon="person-outline" variant="strong" tone="text" numberOfLines={upTo(2)}>
         {customerLabel}
       </IconText>

@@ -2,12 +2,11 @@ import { showMoney } from '@rqa/domain/money';
 import type { GoodsType } from '@rqa/domain/quotation-flow';
 import type { QuoteLine } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { PlainView } from '@/components/ui/Plain';
 import { color, radius, space } from '@/constants/theme';
 import { lineDetailText } from '@/utils/lineText';
 
@@ -33,18 +32,18 @@ export function LineCard({ line, number, terms, onPress }: LineCardProps): React
       <LineHeading number={number} title={line.description} detail={lineDetailText(line, terms)}>
         {onPress && <Icon name="pricetags-outline" size={18} color={color.inputBorder} />}
       </LineHeading>
-      <PlainView style={styles.table}>
+      <View style={styles.table}>
         {cells.map(({ head, value, align }) => (
-          <PlainView key={head} style={styles.cell}>
+          <View key={head} style={styles.cell}>
             <AppText variant="pill" tone="accent" align={align} style={styles.head}>
               {head}
             </AppText>
             <AppText variant="strong" align={align} figures style={styles.value}>
               {value}
             </AppText>
-          </PlainView>
+          </View>
         ))}
-      </PlainView>
+      </View>
     </Card>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { PlainView } from '@/components/ui/Plain';
 import { color, radius, space } from '@/constants/theme';
 
 interface LineHeadingProps {
@@ -16,13 +15,13 @@ interface LineHeadingProps {
 
 export function LineHeading({ number, title, titleLines, detail, children }: LineHeadingProps): ReactElement {
   return (
-    <PlainView style={styles.row}>
-      <PlainView style={styles.tile}>
+    <View style={styles.row}>
+      <View style={styles.tile}>
         <AppText variant="label" tone="accent">
           {number}
         </AppText>
-      </PlainView>
-      <PlainView style={styles.words}>
+      </View>
+      <View style={styles.words}>
         <AppText variant="strong" numberOfLines={titleLines}>
           {title}
         </AppText>
@@ -31,9 +30,9 @@ export function LineHeading({ number, title, titleLines, detail, children }: Lin
             {detail}
           </AppText>
         ) : null}
-      </PlainView>
+      </View>
       {children}
-    </PlainView>
+    </View>
   );
 }
 

@@ -6,7 +6,7 @@ import { DAY, HOUR, MINUTE } from '../core/durations.ts';
 import { accessDisabled, invalidFields, Refusal, tooFast } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { write, type Writing } from '../core/write.ts';
-import { holding } from '../db/expressions.ts';
+import { lockRows } from '../db/expressions.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { AdminRow } from '../db/tables/people.ts';
 import { startSignIn } from './sign-ins.ts';
@@ -27,12 +27,12 @@ function hashCode({ secret }: Context, adminId: string, code: string): string {
 }
 
 /** Holding the admin makes simultaneous guesses and requests take turns, so each one is counted. */
-async function holdAdmin({ db }: Writing<Context>, email: string): Promise<AdminRow> {
+async function lockAdmin({ db }: Writing<Context>, email: string): Promise<AdminRow> {
   const admin = await db
     .selectFrom('admins')
     .selectAll()
     .where('email', '=', email)
-    .$call(holding(db))
+    .$call(lockRows(db))
     .executeTakeFirst();
   if (!admin) throw new Refusal(404, 'unknown', WORDING.unknownAdmin);
   if (!admin.active) throw accessDisabled();
@@ -69,7 +69,7 @@ function latestCode({ db }: Context, adminId: string): Promise<Tables['signInCod
 export async function sendSignInCode(context: Context, email: string, address: string): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const key = await write(context, async (tx) => {
-    const { id: adminId } = await holdAdmin(tx, email);
+    const { id: adminId } = await lockAdmin(tx, email);
     await checkAllowance(tx, 'signInCodes', adminId, address);
     const number = ((await latestCode(tx, adminId))?.number ?? 0) + 1;
     const hash = hashCode(tx, adminId, code);
@@ -103,7 +103,7 @@ export async function signInWithCode(
   address: string,
 ): Promise<TokenPair> {
   const tokens = await write(context, async (tx) => {
-    const admin = await holdAdmin(tx, email);
+    const admin = await lockAdmin(tx, email);
     await checkAllowance(tx, 'wrongGuesses', admin.id, address);
     const issued = await latestCode(tx, admin.id);
     if (!issued || issued.guessesLeft === 0 || tx.now() >= issued.createdAt + CODE_LIFETIME) {

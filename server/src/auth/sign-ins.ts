@@ -4,7 +4,7 @@ import { DAY } from '../core/durations.ts';
 import { accessDisabled, signInRequired } from '../core/errors.ts';
 import { newId, randomToken, sha256 } from '../core/ids.ts';
 import { write, type Writing } from '../core/write.ts';
-import { holding } from '../db/expressions.ts';
+import { lockRows } from '../db/expressions.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { AdminRow } from '../db/tables/people.ts';
 import { cutSockets, ROOMS } from '../realtime/hub.ts';
@@ -72,7 +72,7 @@ export async function rotateTokens(context: Context, refreshToken: string): Prom
       .selectFrom('signIns')
       .selectAll()
       .where('id', '=', token.signInId)
-      .$call(holding(tx.db))
+      .$call(lockRows(tx.db))
       .executeTakeFirst();
     if (!signIn) return null;
     if (signIn.lastUsedHash !== token.hash && signIn.lastUsedHash !== token.parentHash) {

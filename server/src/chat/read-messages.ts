@@ -6,7 +6,7 @@ import type { Call, Context } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
 import { allOf, asList, listAsTable } from '../db/expressions.ts';
 import { isIndexable, matchingMessages } from '../db/message-index.ts';
-import { perShape, reusable } from '../db/reusable.ts';
+import { perShape, prepared } from '../db/prepared.ts';
 import { holdsText, searchTerm, type SearchTerm } from '../db/search-index.ts';
 import { isCommonIn, shortlist } from '../db/shortlist.ts';
 import { urlOfFile } from '../files/access.ts';
@@ -100,7 +100,7 @@ export async function listMessages(
   return mapPage(page, (row) => toMessage(row, threadId));
 }
 
-const findByClientId = reusable((db, { threadId, clientId }: { threadId: string; clientId: string }) =>
+const findByClientId = prepared((db, { threadId, clientId }: { threadId: string; clientId: string }) =>
   selectMessages(db).where('threadId', '=', threadId).where('clientId', '=', clientId),
 );
 

@@ -6,8 +6,8 @@ import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { write } from '../core/write.ts';
 import type { Db } from '../db/connection.ts';
-import { holding } from '../db/expressions.ts';
-import { perShape, reusable } from '../db/reusable.ts';
+import { lockRows } from '../db/expressions.ts';
+import { perShape, prepared } from '../db/prepared.ts';
 import type { ThreadRow } from '../db/tables/chat.ts';
 import type { Select } from '../db/json.ts';
 import { NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
@@ -19,9 +19,9 @@ const PARTY_NAME = sql<string>`coalesce(
 )`.as('partyName');
 
 const findThread = perShape((hold: boolean) =>
-  reusable((db, { id }: { id: string }) => {
+  prepared((db, { id }: { id: string }) => {
     const query = db.selectFrom('threads').selectAll().where('id', '=', id);
-    return hold ? query.$call(holding(db)) : query;
+    return hold ? query.$call(lockRows(db)) : query;
   }),
 );
 
@@ -36,7 +36,7 @@ export async function visibleThread({ db, caller }: Call, id: string, hold?: 'ho
   return ifVisible(caller, (await findThread(hold === 'hold')(db, { id })).rows);
 }
 
-const findWithMark = reusable((db, { id, readerId }: { id: string; readerId: string | undefined }) =>
+const findWithMark = prepared((db, { id, readerId }: { id: string; readerId: string | undefined }) =>
   db
     .selectFrom('threads')
     .selectAll()

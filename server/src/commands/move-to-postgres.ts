@@ -2,7 +2,7 @@ import { rename } from 'node:fs/promises';
 import { hasAdmins } from '../auth/admins.ts';
 import { dataFolder } from '../data-folder.ts';
 import { openExisting } from '../db/sqlite-copy.ts';
-import { copyTables, holdExclusively } from '../db/sqlite-to-postgres.ts';
+import { copyTables, lockExclusively } from '../db/sqlite-to-postgres.ts';
 import { printedProgress } from '../operations/progress.ts';
 import { openContext } from '../server.ts';
 import { readSettings } from '../settings.ts';
@@ -16,7 +16,7 @@ export async function runMoveToPostgres(): Promise<void> {
 
   // Opening migrates, so both sides then have the same tables.
   await (await openContext(settings, { database: { sqlitePath } })).db.destroy();
-  holdExclusively(source);
+  lockExclusively(source);
   const target = await openContext(settings);
   if (await hasAdmins(target))
     throw new Error('That PostgreSQL database already holds a company. Name an empty one.');

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import { reusableWrite } from '../db/reusable.ts';
+import { preparedWrite } from '../db/prepared.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { Context } from './context.ts';
 import { DAY } from './durations.ts';
 
 const KEPT_FOR = DAY;
 
-const insertAnswer = reusableWrite(
+const insertAnswer = preparedWrite(
   (db, { expiredAt, ...kept }: Tables['keptAnswers'] & { expiredAt: number }) =>
     db
       .insertInto('keptAnswers')

@@ -1,7 +1,7 @@
 import type { Kysely, Selectable, Updateable } from 'kysely';
 import type { Db } from '../db/connection.ts';
-import { holding } from '../db/expressions.ts';
-import { reusable, reusableWrite } from '../db/reusable.ts';
+import { lockRows } from '../db/expressions.ts';
+import { prepared, preparedWrite } from '../db/prepared.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { Context } from './context.ts';
 import { notFound, staleWrite } from './errors.ts';
@@ -28,10 +28,10 @@ function queriesOn(table: Editable) {
   // Kysely cannot type a query whose table is not known, so these use the columns that all share.
   const versioned = (db: Db) => db as unknown as Kysely<Record<Editable, Versioned>>;
   return {
-    hold: reusable((db, { id }: { id: string }) =>
-      versioned(db).selectFrom(table).selectAll().where('id', '=', id).$call(holding(db)),
+    hold: prepared((db, { id }: { id: string }) =>
+      versioned(db).selectFrom(table).selectAll().where('id', '=', id).$call(lockRows(db)),
     ),
-    save: reusableWrite((db, { id, ...changed }: Versioned) =>
+    save: preparedWrite((db, { id, ...changed }: Versioned) =>
       versioned(db).updateTable(table).set(changed).where('id', '=', id),
     ),
   };
@@ -45,7 +45,7 @@ const QUERIES = Object.fromEntries(
  * Reads a record and holds it until the commit, so that checks made on it stay true.
  * Answers 404 if it is missing or not `visible`, then 409 if `updatedAt` is given and no longer the record's.
  */
-export async function holdRecord<Table extends Editable>(
+export async function lockRecord<Table extends Editable>(
   tx: Writing<Context>,
   table: Table,
   id: string,
@@ -58,20 +58,20 @@ export async function holdRecord<Table extends Editable>(
 }
 
 /**
- * Changes a held record and raises its `updatedAt`, even if the clock has not. Undefined values are skipped.
+ * Changes a locked record and raises its `updatedAt`, even if the clock has not. Undefined values are skipped.
  * A constraint that it breaks may be reported later in the transaction.
  */
 export async function saveRecord<Table extends Editable>(
   tx: Writing<Context>,
   table: Table,
-  held: RowOf<Table> & Versioned,
+  locked: RowOf<Table> & Versioned,
   changes: Updateable<Tables[Table]>,
 ): Promise<RowOf<Table>> {
-  const changed: Versioned = { id: held.id, updatedAt: Math.max(tx.now(), held.updatedAt + 1) };
+  const changed: Versioned = { id: locked.id, updatedAt: Math.max(tx.now(), locked.updatedAt + 1) };
   Object.assign(
     changed,
     Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
   );
   await QUERIES[table].save(tx.db, changed);
-  return { ...held, ...changed };
+  return { ...locked, ...changed };
 }

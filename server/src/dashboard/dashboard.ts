@@ -9,7 +9,7 @@ import type { Call } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
 import { allOf, isOneOf } from '../db/expressions.ts';
 import { mergeInOrder, throughIndex } from '../db/listed-table.ts';
-import { together } from '../db/together.ts';
+import { preparedSelects } from '../db/prepared-selects.ts';
 import { keptCount } from '../lists/kept-counts.ts';
 import { passes } from '../lists/selection.ts';
 import { selectOrders } from '../orders/summaries.ts';
@@ -41,7 +41,7 @@ const selectCounts = (db: Db, filters: Filters) => {
   ]);
 };
 
-const findFigures = together((db, { readerId, ...filters }: Filters & { readerId: string }) => {
+const findFigures = preparedSelects((db, { readerId, ...filters }: Filters & { readerId: string }) => {
   const longestOverdue = mergeInOrder(
     db,
     BEFORE_READY_STAGES.map(

@@ -51,7 +51,7 @@ export function atMost(db: Db, value: Expression<number>, most: number): RawBuil
  * For `$call`: holds the selected rows until the transaction ends, against all writers (`update`) or only
  * against those that would change them (`share`). A SQLite transaction already holds the whole database.
  */
-export function holding(
+export function lockRows(
   db: Db,
   strength: 'update' | 'share' = 'update',
 ): <Schema, Table extends keyof Schema, Row>(

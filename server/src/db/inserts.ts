@@ -1,10 +1,10 @@
 import { sql, type Insertable } from 'kysely';
 import { isPostgres, type Db } from './connection.ts';
-import { perShape, reusableWrite } from './reusable.ts';
+import { perShape, preparedWrite } from './prepared.ts';
 import type { Tables } from './tables/index.ts';
 
 const insertInto = perShape(({ table, columns }: { table: string; columns: string[] }) =>
-  reusableWrite((db, { json }: { json: string }) => {
+  preparedWrite((db, { json }: { json: string }) => {
     const names = sql.join(columns.map((column) => sql.id(column)));
     const rows = isPostgres(db)
       ? sql`select ${names} from json_populate_recordset(null::${sql.id(table)}, ${json})`

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Db } from './connection.ts';
-import { reusable } from './reusable.ts';
+import { prepared } from './prepared.ts';
 import { holdsText } from './search-index.ts';
 
 // A rare search term or a narrow date range would make a walk in the page's order long. So their own index is
@@ -17,11 +17,11 @@ interface Candidates {
   unless: RawBuilder<SqlBool>;
 }
 
-/** A reusable query for the keys of the candidates, which answers null if there are too many. */
+/** A prepared query for the keys of the candidates, which answers null if there are too many. */
 export function shortlist<Args extends object>(
   build: (db: Db, args: Args) => Candidates,
 ): (db: Db, args: Args) => Promise<number[] | null> {
-  const query = reusable((db, args: Args) => {
+  const query = prepared((db, args: Args) => {
     const { keys, most, unless } = build(db, args);
     // As one string, which is far cheaper to hand over than a row for each.
     return sql<{ keys: string | null }>`select case when not (${unless}) then (

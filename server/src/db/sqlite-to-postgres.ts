@@ -8,7 +8,7 @@ type Row = Record<string, unknown>;
 const ROWS_A_STATEMENT = 1000;
 
 /** Keeps every other process out of the file until it is closed. */
-export function holdExclusively(source: Sqlite.Database): void {
+export function lockExclusively(source: Sqlite.Database): void {
   source.pragma('busy_timeout = 1000');
   source.pragma('locking_mode = EXCLUSIVE');
   try {

@@ -5,7 +5,7 @@ import type { PartnerCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { refuseIf } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
-import { holdRecord } from '../core/records.ts';
+import { lockRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
 import { insertRows } from '../db/inserts.ts';
 import { usableFileAt } from '../files/access.ts';
@@ -19,7 +19,7 @@ export function attachDocument(
   { kind, fileUrl }: NewDocumentBody,
 ): Promise<QuoteDocument> {
   return write(call, async (tx) => {
-    const { status } = await holdRecord(tx, 'quotations', quotationId, {
+    const { status } = await lockRecord(tx, 'quotations', quotationId, {
       visible: (row) => maySeeQuotation(tx.caller, row),
     });
     if (!acceptsDocuments(status)) {

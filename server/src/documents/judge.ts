@@ -5,7 +5,7 @@ import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound, refuseIf } from '../core/errors.ts';
-import { holdRecord, saveRecord } from '../core/records.ts';
+import { lockRecord, saveRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
 import { reportQuotation } from '../quotations/moves.ts';
 import { toDocument } from './read.ts';
@@ -29,19 +29,19 @@ function judge(
     if (!found) throw notFound('document');
 
     // Holding the quotation keeps its order from being confirmed on a document that is being rejected.
-    const { status } = await holdRecord(tx, 'quotations', found.quotationId);
-    const held = await holdRecord(tx, 'documents', id, { updatedAt });
+    const { status } = await lockRecord(tx, 'quotations', found.quotationId);
+    const locked = await lockRecord(tx, 'documents', id, { updatedAt });
     if (!acceptsDocuments(status)) {
       refuseIf(`Cannot judge this document: its quotation's status is ${QUOTE_STATUS_LABELS[status]}`);
     }
-    if (held.state === verdict.state) refuseIf(`This document is already ${held.state}`);
+    if (locked.state === verdict.state) refuseIf(`This document is already ${locked.state}`);
 
-    const document = await saveRecord(tx, 'documents', held, verdict);
+    const document = await saveRecord(tx, 'documents', locked, verdict);
     await reportQuotation(tx, found.quotationId, {
       action: verdict.state === 'verified' ? 'document.verify' : 'document.reject',
       from: status,
-      audited: { from: held.state, to: verdict.state },
-      note: `${DOCUMENT_KIND_LABELS[held.kind]}: ${verdict.rejectReason ?? found.name}`,
+      audited: { from: locked.state, to: verdict.state },
+      note: `${DOCUMENT_KIND_LABELS[locked.kind]}: ${verdict.rejectReason ?? found.name}`,
     });
     return toDocument({ ...found, ...document });
   });

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { Context } from '../core/context.ts';
 import { MINUTE } from '../core/durations.ts';
 import { notFound } from '../core/errors.ts';
-import { Written } from '../core/written.ts';
+import { RawJson } from '../core/raw-json.ts';
 import type { Settings } from '../settings.ts';
 import { guardRoutes } from './access.ts';
 import { answerFor } from './error-answers.ts';
@@ -117,11 +117,11 @@ export async function createHttpApp(
       return { status: 'ok' };
     },
   });
-  let description: Written<unknown> | undefined;
+  let description: RawJson<unknown> | undefined;
   router.get('/openapi.json', {
     summary: 'This document',
     access: 'public',
-    handle: async () => (description ??= new Written(Buffer.from(JSON.stringify(app.swagger())))),
+    handle: async () => (description ??= new RawJson(Buffer.from(JSON.stringify(app.swagger())))),
   });
   for (const addRoutes of features) await addRoutes(router);
   await serveWebBuild(app, settings.WEB_DIR);

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { ACCESS_RULES, type Access, type CallerByAccess } from '../core/caller.ts';
 import type { Call, Context } from '../core/context.ts';
 import { sha256 } from '../core/ids.ts';
-import { Written } from '../core/written.ts';
+import { RawJson } from '../core/raw-json.ts';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -19,7 +19,7 @@ interface Route<Who extends Access, Params, Query, Body, Answer> {
   handle: (
     call: Call<CallerByAccess[Who]>,
     input: { params: Params; query: Query; body: Body; request: FastifyRequest; reply: FastifyReply },
-  ) => Promise<NoInfer<Answer | Written<Answer>>>;
+  ) => Promise<NoInfer<Answer | RawJson<Answer>>>;
 }
 
 type AddRoute = <Who extends Access, Params, Query, Body, Answer>(
@@ -70,7 +70,7 @@ export function createRouter(app: FastifyInstance, context: Context): Router {
             call as Parameters<typeof handle>[0],
             input as Parameters<typeof handle>[1],
           );
-          if (!(result instanceof Written)) return result;
+          if (!(result instanceof RawJson)) return result;
           reply.type(JSON_TYPE);
           return result.bytes;
         },

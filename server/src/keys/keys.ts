@@ -7,7 +7,7 @@ import type { Call, Context } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { newId, randomToken, sha256 } from '../core/ids.ts';
 import { write } from '../core/write.ts';
-import { holding } from '../db/expressions.ts';
+import { lockRows } from '../db/expressions.ts';
 import type { PartyKind } from '../db/tables/people.ts';
 import { NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
 import { cutSockets, ROOMS } from '../realtime/hub.ts';
@@ -56,7 +56,7 @@ export function revokeKey(call: Call<AdminCaller>, id: string): Promise<PartnerK
       .selectFrom('partnerKeys')
       .select([...SHOWN_COLUMNS, 'partyKind', 'partyId'])
       .where('id', '=', id)
-      .$call(holding(tx.db))
+      .$call(lockRows(tx.db))
       .executeTakeFirst();
     if (!found) throw notFound('key');
     const { partyKind, partyId, ...key } = found;

@@ -2,7 +2,7 @@ import type { Page } from '@rqa/domain/schemas/common';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { invalidFields } from '../core/errors.ts';
 import type { Db } from '../db/connection.ts';
-import { perShape, reusable } from '../db/reusable.ts';
+import { perShape, prepared } from '../db/prepared.ts';
 
 export interface PageRequest {
   cursor?: string | undefined;
@@ -53,13 +53,13 @@ export function cursorAfter(keys: unknown[], ordering: Ordering): string {
   return Buffer.from([nameOf(ordering), ...keys].join('|')).toString('base64url');
 }
 
-/** A reusable query that is read a page at a time, by key, so that a deep page costs the same as the first. */
+/** A prepared query that is read a page at a time, by key, so that a deep page costs the same as the first. */
 export function paged<Args extends object, Schema, Table extends keyof Schema, Row>(
   ordering: Ordering,
   build: (db: Db, args: Args) => SelectQueryBuilder<Schema, Table, Row>,
 ): (db: Db, page: PageRequest, args: Args) => Promise<Page<Row>> {
   const queryFor = perShape((limit: number) =>
-    reusable((db, args: Args & Position) => {
+    prepared((db, args: Args & Position) => {
       let query = build(db, args).where(pastPosition(args, ordering));
       for (const key of Object.keys(ordering.keys)) query = query.orderBy(sql.ref(key), ordering.direction);
       return query.limit(sql.lit(limit + 1));

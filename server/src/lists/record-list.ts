@@ -2,13 +2,13 @@ import type { Page } from '@rqa/domain/schemas/common';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { readerOf } from '../chat/unread.ts';
 import type { Call } from '../core/context.ts';
-import { Written } from '../core/written.ts';
+import { RawJson } from '../core/raw-json.ts';
 import type { Db } from '../db/connection.ts';
 import { selectDueSpan } from '../db/due-spans.ts';
 import { allOf, asList } from '../db/expressions.ts';
 import { jsonToSend } from '../db/json.ts';
 import { mergeInOrder } from '../db/listed-table.ts';
-import { perShape, reusable } from '../db/reusable.ts';
+import { perShape, prepared } from '../db/prepared.ts';
 import {
   pastPosition,
   readCursor,
@@ -75,10 +75,10 @@ function keysOnPage(db: Db, { kinds, ordering, limit }: PageShape, args: PageArg
   return spanned ? sql`with "span" as materialized (${selectDueSpan(kinds.table, args)}) ${keys}` : keys;
 }
 
-function writtenPage<Row>(items: string | Buffer, nextCursor: string | null): Written<Page<Row>> {
+function rawPage<Row>(items: string | Buffer, nextCursor: string | null): RawJson<Page<Row>> {
   const [head, tail] = ['{"items":', `,"nextCursor":${JSON.stringify(nextCursor)}}`];
-  if (typeof items === 'string') return new Written(Buffer.from(head + items + tail));
-  return new Written(Buffer.concat([Buffer.from(head), items, Buffer.from(tail)]));
+  if (typeof items === 'string') return new RawJson(Buffer.from(head + items + tail));
+  return new RawJson(Buffer.concat([Buffer.from(head), items, Buffer.from(tail)]));
 }
 
 /** The list of a table made by `createListedTable`. `selectRows` selects exactly a row's fields, from all of it. */
@@ -90,9 +90,9 @@ export function recordList<Schema, Table extends keyof Schema, Row extends objec
   wanted: WantedRecords,
   ordering: ListOrdering,
   page: PageRequest,
-) => Promise<Written<Page<Row>>> {
+) => Promise<RawJson<Page<Row>>> {
   const queryFor = perShape((shape: PageShape) =>
-    reusable((db, args: PageArgs) => {
+    prepared((db, args: PageArgs) => {
       const { ordering, limit } = shape;
       const inOrder = sql`from "page" order by ${orderOf(ordering)}`;
       const serial = sql.ref(`${table}.serial`);
@@ -114,16 +114,16 @@ export function recordList<Schema, Table extends keyof Schema, Row extends objec
     const position = readCursor(cursor, ordering);
     const selection = selectionOf(call, table, wanted);
     const { kinds, tests } = selection;
-    if (kinds.statuses.length === 0) return writtenPage('[]', null);
+    if (kinds.statuses.length === 0) return rawPage('[]', null);
     const serials =
       (await searchShortlist(db, selection)) ??
       (ordering.column === 'createdAt' ? null : await dateShortlist(db, selection));
-    if (serials?.length === 0) return writtenPage('[]', null);
+    if (serials?.length === 0) return rawPage('[]', null);
 
     const shortlist = serials ? asList(db, serials) : undefined;
     const args = Object.assign(position, tests, { shortlist, readerId: readerOf(call.caller) });
     const [page] = (await queryFor({ kinds, ordering, limit })(db, args)).rows;
     const nextCursor = page && page.found > limit ? cursorAfter([page.key, page.serial], ordering) : null;
-    return writtenPage(page?.items ?? '[]', nextCursor);
+    return rawPage(page?.items ?? '[]', nextCursor);
   };
 }

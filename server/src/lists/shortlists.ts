@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/connection.ts';
-import { perShape } from '../db/reusable.ts';
+import { perShape } from '../db/prepared.ts';
 import { indexedMatches, searchTerm, type SearchTerm } from '../db/search-index.ts';
 import { isCommonIn, shortlist } from '../db/shortlist.ts';
 import { tellingPartOf } from './search-text.ts';

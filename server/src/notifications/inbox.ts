@@ -6,7 +6,7 @@ import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { write } from '../core/write.ts';
-import { reusable } from '../db/reusable.ts';
+import { prepared } from '../db/prepared.ts';
 import { mapPage, NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
 
 type AdminCall = Call<AdminCaller>;
@@ -22,7 +22,7 @@ export async function listInbox({ db, caller }: AdminCall, page: PageRequest): P
   }));
 }
 
-const findUnreadTotal = reusable((db, { adminId }: { adminId: string }) => {
+const findUnreadTotal = prepared((db, { adminId }: { adminId: string }) => {
   const unread = db
     .selectFrom('notifications')
     .select('read')

@@ -2,7 +2,7 @@ import { provisionAdmin } from '../auth/admins.ts';
 import { audit } from '../audit/audit-log.ts';
 import { callAs, type Context } from '../core/context.ts';
 import { describeEdit } from '../core/directory.ts';
-import { holdRecord, saveRecord } from '../core/records.ts';
+import { lockRecord, saveRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
 
 /** Makes this e-mail an active super admin, new or not, and lifts its sign-in limits. */
@@ -10,7 +10,7 @@ export function restoreAccess(context: Context, email: string): Promise<void> {
   return write(context, async (anonymous) => {
     const admin = await provisionAdmin(anonymous, { email, role: 'super_admin' });
     const tx = { ...anonymous, ...callAs(anonymous, { ...admin, id: 'operator', name: 'Server operator' }) };
-    const before = await holdRecord(tx, 'admins', admin.id);
+    const before = await lockRecord(tx, 'admins', admin.id);
     const { note, ...states } = describeEdit(
       before,
       await saveRecord(tx, 'admins', before, { role: 'super_admin', active: 1 }),

@@ -10,15 +10,15 @@ import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { invalidFields, notFound } from '../core/errors.ts';
 import { write, type Writing } from '../core/write.ts';
-import { holding } from '../db/expressions.ts';
+import { lockRows } from '../db/expressions.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
-import { together } from '../db/together.ts';
+import { preparedSelects } from '../db/prepared-selects.ts';
 import { keptCount } from '../lists/kept-counts.ts';
 import { toUnit } from '../units/units.ts';
-import { changeOrder, holdOrder, type OrderEvent } from './moves.ts';
+import { changeOrder, lockOrder, type OrderEvent } from './moves.ts';
 import { lateAcceptance, storeInstruction } from './planning.ts';
 
-const findUnitsFor = together((db, { orderId }: { orderId: string }) => ({
+const findUnitsFor = preparedSelects((db, { orderId }: { orderId: string }) => ({
   orders: db.selectFrom('orders').select('type').where('id', '=', orderId),
   units: db
     .selectFrom('units')
@@ -39,12 +39,12 @@ export async function eligibleUnitsFor({ db }: Call<AdminCaller>, orderId: strin
 }
 
 /** The unit cannot be deactivated until the commit. */
-async function steadyUnitFor({ db }: Writing, order: OrderRow, unitId: string): Promise<Unit> {
+async function lockUnitFor({ db }: Writing, order: OrderRow, unitId: string): Promise<Unit> {
   const row = await db
     .selectFrom('units')
     .selectAll()
     .where('id', '=', unitId)
-    .$call(holding(db, 'share'))
+    .$call(lockRows(db, 'share'))
     .executeTakeFirst();
   if (!row) throw invalidFields({ unitId: 'No such unit' });
   const unit = toUnit(row);
@@ -76,29 +76,35 @@ async function threadWithUnit(tx: Writing, { id, ref }: OrderRow, unitId: string
 export function assignUnit(call: Call<AdminCaller>, id: string, body: AssignBody): Promise<OrderDetail> {
   return write(call, async (tx) => {
     const { productionDue } = body;
-    const held = await holdOrder(tx, id, body.updatedAt, 'assign');
-    const unit = await steadyUnitFor(tx, held, body.unitId);
-    const further = lateAcceptance({ ...held, productionDue }, body.acceptLate);
+    const locked = await lockOrder(tx, id, body.updatedAt, 'assign');
+    const unit = await lockUnitFor(tx, locked, body.unitId);
+    const further = lateAcceptance({ ...locked, productionDue }, body.acceptLate);
     if (body.instruction) further.push(await storeInstruction(tx, id, body.instruction));
 
     const due = `production due ${showDate(productionDue)}`;
     let event: OrderEvent = { action: 'order.assign', note: `${unit.name}, ${due}` };
-    if (held.unitThreadId) {
+    if (locked.unitThreadId) {
       const before = await tx.db
         .selectFrom('units')
         .select('name')
-        .where('id', '=', held.unitId)
+        .where('id', '=', locked.unitId)
         .executeTakeFirstOrThrow();
-      const audited = { from: held.unitId, to: unit.id };
+      const audited = { from: locked.unitId, to: unit.id };
       event = { action: 'order.change_unit', audited, note: `${before.name} → ${unit.name}, ${due}` };
-      await postToThread(tx, held.unitThreadId, {
-        body: `${held.ref} has moved to another unit. Please stop work on it.`,
+      await postToThread(tx, locked.unitThreadId, {
+        body: `${locked.ref} has moved to another unit. Please stop work on it.`,
       });
     }
-    const unitThreadId = await threadWithUnit(tx, held, unit.id);
-    await postToThread(tx, unitThreadId, { body: `${held.ref} is assigned to you, ${due}.` });
+    const unitThreadId = await threadWithUnit(tx, locked, unit.id);
+    await postToThread(tx, unitThreadId, { body: `${locked.ref} is assigned to you, ${due}.` });
 
-    const status = held.status === 'confirmed' ? 'assigned' : held.status;
-    return changeOrder(tx, held, { status, unitId: unit.id, unitThreadId, productionDue }, event, ...further);
+    const status = locked.status === 'confirmed' ? 'assigned' : locked.status;
+    return changeOrder(
+      tx,
+      locked,
+      { status, unitId: unit.id, unitThreadId, productionDue },
+      event,
+      ...further,
+    );
   });
 }

@@ -11,8 +11,8 @@ import { nextReference } from '../core/references.ts';
 import { write } from '../core/write.ts';
 import { selectDocuments } from '../documents/read.ts';
 import { listedSearchText } from '../lists/search-text.ts';
-import { holdForMove, moveQuotation } from '../quotations/moves.ts';
-import { requiredDocumentsOf, steadyStore } from '../stores/stores.ts';
+import { lockForMove, moveQuotation } from '../quotations/moves.ts';
+import { requiredDocumentsOf, lockStoreShared } from '../stores/stores.ts';
 import { reportOrder } from './moves.ts';
 
 /** Of two admins who confirm at once, the second finds the quotation changed. */
@@ -28,8 +28,8 @@ export function confirmOrder(
       .where('id', '=', quotationId)
       .executeTakeFirst();
     if (!owner) throw notFound('quotation');
-    const store = await steadyStore(tx, owner.storeId);
-    const quotation = await holdForMove(tx, quotationId, body.updatedAt, 'convert');
+    const store = await lockStoreShared(tx, owner.storeId);
+    const quotation = await lockForMove(tx, quotationId, body.updatedAt, 'convert');
     const { customerLabel, type, currency, total, totalHundredths } = quotation;
     const documents = await selectDocuments(tx.db, quotationId).execute();
     refuseIf(missingDocumentsProblem(requiredDocumentsOf(store)[type], documents));

@@ -6,7 +6,7 @@ import type { Caller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
-import { together } from '../db/together.ts';
+import { preparedSelects } from '../db/prepared-selects.ts';
 import { latestOf, selectRevisions, toRevisions } from '../quotations/revisions.ts';
 import { selectOrders } from './summaries.ts';
 
@@ -22,7 +22,7 @@ interface OrderArgs {
   readingUnitId: string | undefined;
 }
 
-const findOrder = together((db, { id, readerId, readingUnitId }: OrderArgs) => {
+const findOrder = preparedSelects((db, { id, readerId, readingUnitId }: OrderArgs) => {
   const quotation = db
     .selectFrom('orders')
     .innerJoin('quotations', 'quotations.id', 'orders.quotationId')

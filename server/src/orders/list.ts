@@ -3,7 +3,7 @@ import { BEFORE_READY_STAGES, ORDER_STAGES, type OrderSort } from '@rqa/domain/o
 import type { Page } from '@rqa/domain/schemas/common';
 import type { OrderListQuery, OrderSummary } from '@rqa/domain/schemas/orders';
 import type { Call } from '../core/context.ts';
-import type { Written } from '../core/written.ts';
+import type { RawJson } from '../core/raw-json.ts';
 import { recordList, sortedBy, sortedByDue } from '../lists/record-list.ts';
 import { selectOrders } from './summaries.ts';
 
@@ -16,7 +16,7 @@ const ORDERINGS = {
 const findPage = recordList('orders', selectOrders);
 
 /** A store or unit gets only its own, whatever it asks for. */
-export function listOrders(call: Call, query: OrderListQuery): Promise<Written<Page<OrderSummary>>> {
+export function listOrders(call: Call, query: OrderListQuery): Promise<RawJson<Page<OrderSummary>>> {
   const { caller } = call;
   const asked = query.status?.length ? query.status : ORDER_STAGES;
   const selection = query.overdue

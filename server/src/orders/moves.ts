@@ -4,7 +4,7 @@ import type { Updateable } from 'kysely';
 import { z } from 'zod';
 import { reportChange, type Change } from '../core/changes.ts';
 import { refuseIf } from '../core/errors.ts';
-import { holdRecord, saveRecord } from '../core/records.ts';
+import { lockRecord, saveRecord } from '../core/records.ts';
 import type { Writing } from '../core/write.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
@@ -19,18 +19,18 @@ export interface OrderEvent extends Pick<Change, 'action' | 'note' | 'audited'> 
 }
 
 /** Holds an order for a move: 404 unless the caller may see it, 409 if stale, 422 if its status forbids it. */
-export async function holdOrder(
+export async function lockOrder(
   tx: Writing,
   id: string,
   updatedAt: number | undefined,
   move: OrderMove,
 ): Promise<OrderRow> {
-  const held = await holdRecord(tx, 'orders', id, {
+  const locked = await lockRecord(tx, 'orders', id, {
     updatedAt,
     visible: (row) => maySeeOrder(tx.caller, row),
   });
-  refuseIf(orderMoveProblem(held.status, move));
-  return held;
+  refuseIf(orderMoveProblem(locked.status, move));
+  return locked;
 }
 
 /** Audits and announces what was just done to an order, and reads it as it now stands. The first event carries any change of status. */
@@ -59,10 +59,10 @@ export async function reportOrder(
 
 export async function changeOrder(
   tx: Writing,
-  held: OrderRow,
+  locked: OrderRow,
   changes: Updateable<Tables['orders']>,
   ...events: OrderEvent[]
 ): Promise<OrderDetail> {
-  await saveRecord(tx, 'orders', held, changes);
-  return reportOrder(tx, held, events);
+  await saveRecord(tx, 'orders', locked, changes);
+  return reportOrder(tx, locked, events);
 }

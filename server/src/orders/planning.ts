@@ -7,7 +7,7 @@ import { invalidFields, refuseIf } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { write, type Writing } from '../core/write.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
-import { changeOrder, holdOrder, type OrderEvent } from './moves.ts';
+import { changeOrder, lockOrder, type OrderEvent } from './moves.ts';
 
 type Dates = Pick<OrderRow, 'productionDue' | 'promisedDate'>;
 
@@ -26,17 +26,17 @@ export function lateAcceptance({ productionDue, promisedDate }: Dates, acceptLat
 
 export function changeDates(call: Call<AdminCaller>, id: string, body: DatesBody): Promise<OrderDetail> {
   return write(call, async (tx) => {
-    const held = await holdOrder(tx, id, body.updatedAt, 'dates');
-    const { productionDue = held.productionDue, promisedDate = held.promisedDate } = body;
+    const locked = await lockOrder(tx, id, body.updatedAt, 'dates');
+    const { productionDue = locked.productionDue, promisedDate = locked.promisedDate } = body;
     const dates = { productionDue, promisedDate };
     const note = (['productionDue', 'promisedDate'] as const)
-      .filter((field) => dates[field] !== held[field])
-      .map((field) => `${DATE_LABELS[field]}: ${shown(held[field])} → ${shown(dates[field])}`)
+      .filter((field) => dates[field] !== locked[field])
+      .map((field) => `${DATE_LABELS[field]}: ${shown(locked[field])} → ${shown(dates[field])}`)
       .join('; ');
     if (!note) refuseIf('Change at least one of the dates');
     return changeOrder(
       tx,
-      held,
+      locked,
       dates,
       { action: 'order.dates', note },
       ...lateAcceptance(dates, body.acceptLate),
@@ -62,7 +62,7 @@ export function addInstruction(
   body: InstructionBody,
 ): Promise<OrderDetail> {
   return write(call, async (tx) => {
-    const held = await holdOrder(tx, id, body.updatedAt, 'instruct');
-    return changeOrder(tx, held, {}, await storeInstruction(tx, id, body.text));
+    const locked = await lockOrder(tx, id, body.updatedAt, 'instruct');
+    return changeOrder(tx, locked, {}, await storeInstruction(tx, id, body.text));
   });
 }

@@ -11,7 +11,7 @@ import type { Call } from '../core/context.ts';
 import { invalidFields } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { write } from '../core/write.ts';
-import { changeOrder, holdOrder, reportOrder, type OrderEvent } from './moves.ts';
+import { changeOrder, lockOrder, reportOrder, type OrderEvent } from './moves.ts';
 
 type AdminCall = Call<AdminCaller>;
 
@@ -31,8 +31,8 @@ export function reportProgress(
 ): Promise<OrderDetail> {
   return write(call, async (tx) => {
     const { stage, percent, note = '' } = body;
-    const held = await holdOrder(tx, id, undefined, 'report');
-    if (stage !== held.status) requireNextStage(held.status, stage, 'stage');
+    const locked = await lockOrder(tx, id, undefined, 'report');
+    if (stage !== locked.status) requireNextStage(locked.status, stage, 'stage');
 
     const author = { authorId: tx.caller.id, authorName: tx.caller.name, authorRole: tx.caller.kind };
     await tx.db
@@ -46,12 +46,12 @@ export function reportProgress(
       note: note ? `${progress}: ${note}` : progress,
       alert: {
         category: 'production',
-        text: `${tx.caller.name} reported on the order for ${held.customerLabel}: ${progress}`,
+        text: `${tx.caller.name} reported on the order for ${locked.customerLabel}: ${progress}`,
       },
     };
-    return stage === held.status
-      ? reportOrder(tx, held, [event])
-      : changeOrder(tx, held, { status: stage }, event);
+    return stage === locked.status
+      ? reportOrder(tx, locked, [event])
+      : changeOrder(tx, locked, { status: stage }, event);
   });
 }
 
@@ -61,12 +61,12 @@ export function advanceOrder(
   { updatedAt, status }: AdvanceBody,
 ): Promise<OrderDetail> {
   return write(call, async (tx) => {
-    const held = await holdOrder(tx, id, updatedAt, 'advance');
-    requireNextStage(held.status, status, 'status');
-    const text = `${tx.caller.name} moved the order for ${held.customerLabel} to ${ORDER_STAGE_LABELS[status]}`;
+    const locked = await lockOrder(tx, id, updatedAt, 'advance');
+    requireNextStage(locked.status, status, 'status');
+    const text = `${tx.caller.name} moved the order for ${locked.customerLabel} to ${ORDER_STAGE_LABELS[status]}`;
     return changeOrder(
       tx,
-      held,
+      locked,
       { status },
       { action: 'order.advance', alert: { category: 'production', text } },
     );
@@ -75,13 +75,13 @@ export function advanceOrder(
 
 export function dispatchOrder(call: AdminCall, id: string, body: DispatchBody): Promise<OrderDetail> {
   return write(call, async (tx) => {
-    const held = await holdOrder(tx, id, body.updatedAt, 'dispatch');
+    const locked = await lockOrder(tx, id, body.updatedAt, 'dispatch');
     const shipment = { carrier: body.carrier, trackingRef: body.trackingRef || null };
     const note = Object.values(shipment).filter(Boolean).join(', ');
-    const text = `The order for ${held.customerLabel} was dispatched: ${note}`;
+    const text = `The order for ${locked.customerLabel} was dispatched: ${note}`;
     return changeOrder(
       tx,
-      held,
+      locked,
       { ...shipment, status: 'dispatched' },
       { action: 'order.dispatch', note, alert: { category: 'dispatch', text } },
     );
@@ -90,8 +90,8 @@ export function dispatchOrder(call: AdminCall, id: string, body: DispatchBody): 
 
 export function completeOrder(call: AdminCall, id: string, body: LoadedVersion): Promise<OrderDetail> {
   return write(call, async (tx) => {
-    const held = await holdOrder(tx, id, body.updatedAt, 'complete');
-    return changeOrder(tx, held, { status: 'completed' }, { action: 'order.complete' });
+    const locked = await lockOrder(tx, id, body.updatedAt, 'complete');
+    return changeOrder(tx, locked, { status: 'completed' }, { action: 'order.complete' });
   });
 }
 
@@ -101,10 +101,10 @@ export function cancelOrder(
   { updatedAt, reason }: ReasonBody,
 ): Promise<OrderDetail> {
   return write(call, async (tx) => {
-    const held = await holdOrder(tx, id, updatedAt, 'cancel');
+    const locked = await lockOrder(tx, id, updatedAt, 'cancel');
     return changeOrder(
       tx,
-      held,
+      locked,
       { status: 'cancelled', cancelReason: reason },
       { action: 'order.cancel', note: reason },
     );

@@ -4,7 +4,7 @@ import { readerOf } from '../chat/unread.ts';
 import type { Caller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
-import { together } from '../db/together.ts';
+import { preparedSelects } from '../db/prepared-selects.ts';
 import { selectDocuments, toDocument } from '../documents/read.ts';
 import { requiredDocumentsOf } from '../stores/stores.ts';
 import { latestOf, selectRevisions, toRevisions } from './revisions.ts';
@@ -14,14 +14,16 @@ export function maySeeQuotation(caller: Caller, quotation: { storeId: string }):
   return caller.kind === 'admin' || caller.partyId === quotation.storeId;
 }
 
-const findQuotation = together((db, { id, readerId }: { id: string; readerId: string | undefined }) => ({
-  summaries: selectSummaries(db, readerId)
-    .select(['rejectReason', 'orderId', 'requiredDocuments'])
-    .where('quotations.id', '=', id),
-  ...selectRevisions(db, id),
-  documents: selectDocuments(db, id),
-  timeline: selectTimeline(db, id),
-}));
+const findQuotation = preparedSelects(
+  (db, { id, readerId }: { id: string; readerId: string | undefined }) => ({
+    summaries: selectSummaries(db, readerId)
+      .select(['rejectReason', 'orderId', 'requiredDocuments'])
+      .where('quotations.id', '=', id),
+    ...selectRevisions(db, id),
+    documents: selectDocuments(db, id),
+    timeline: selectTimeline(db, id),
+  }),
+);
 
 /** Answers 404 for another store's quotation. */
 export async function readQuotation({ db, caller }: Call, id: string): Promise<QuotationDetail> {

@@ -9,9 +9,9 @@ import type {
 } from '@rqa/domain/schemas/quotations';
 import { sql } from 'kysely';
 import type { Call, Context } from '../core/context.ts';
-import type { Written } from '../core/written.ts';
+import type { RawJson } from '../core/raw-json.ts';
 import { allOf } from '../db/expressions.ts';
-import { reusable } from '../db/reusable.ts';
+import { prepared } from '../db/prepared.ts';
 import { countRecords } from '../lists/record-counts.ts';
 import { recordList, sortedBy, sortedByDue, type ListOrdering } from '../lists/record-list.ts';
 import { needleFor } from '../lists/search-text.ts';
@@ -31,13 +31,13 @@ const findPage = recordList('quotations', selectSummaries);
 export function listQuotations(
   call: Call,
   query: QuotationListQuery,
-): Promise<Written<Page<QuotationSummary>>> {
+): Promise<RawJson<Page<QuotationSummary>>> {
   const storeId = call.caller.kind === 'admin' ? query.storeId : call.caller.partyId;
   const statuses = query.status?.length ? query.status : QUOTE_STATUSES;
   return findPage(call, { ...query, statuses, storeId }, ORDERINGS[query.sort], query);
 }
 
-const findKeptCounts = reusable((db, { storeId, type }: Pick<ListFilters, 'storeId' | 'type'>) =>
+const findStoredCounts = prepared((db, { storeId, type }: Pick<ListFilters, 'storeId' | 'type'>) =>
   db
     .selectFrom('quotationCounts')
     .select(({ fn, cast }) => ['status', cast<number>(fn.sum('count'), 'bigint').as('count')])
@@ -51,7 +51,7 @@ export async function countQuotations(context: Context, filters: ListFilters): P
   const { db } = context;
   const found =
     cap === null
-      ? (await findKeptCounts(db, { storeId: filters.storeId, type: filters.type })).rows
+      ? (await findStoredCounts(db, { storeId: filters.storeId, type: filters.type })).rows
       : await countRecords(
           db,
           selectionOf(context, 'quotations', { statuses: QUOTE_STATUSES, ...filters }),

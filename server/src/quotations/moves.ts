@@ -3,7 +3,7 @@ import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { Updateable } from 'kysely';
 import { reportChange, type Change } from '../core/changes.ts';
 import { refuseIf } from '../core/errors.ts';
-import { holdRecord, saveRecord } from '../core/records.ts';
+import { lockRecord, saveRecord } from '../core/records.ts';
 import type { Writing } from '../core/write.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { QuotationRow } from '../db/tables/quotations.ts';
@@ -12,16 +12,16 @@ import { queueChange } from './queue.ts';
 import { listRowOf } from './summaries.ts';
 
 /** Holds a quotation for a move: 404 unless the caller may see it, 409 if stale, 422 if its status forbids it. */
-export async function holdForMove(
+export async function lockForMove(
   tx: Writing,
   id: string,
   updatedAt: number,
   move: QuoteMove,
 ): Promise<QuotationRow> {
   const visible = (row: QuotationRow): boolean => maySeeQuotation(tx.caller, row);
-  const held = await holdRecord(tx, 'quotations', id, { updatedAt, visible });
-  refuseIf(quoteMoveProblem(held.status, move));
-  return held;
+  const locked = await lockRecord(tx, 'quotations', id, { updatedAt, visible });
+  refuseIf(quoteMoveProblem(locked.status, move));
+  return locked;
 }
 
 /** Audits and announces what was just done to a quotation, and reads it as it now stands. */
@@ -40,11 +40,19 @@ export async function reportQuotation(
 /** The one way in which a quotation's status changes. */
 export async function moveQuotation(
   tx: Writing,
-  held: QuotationRow,
+  locked: QuotationRow,
   move: QuoteMove,
   { changes, note }: { changes?: Updateable<Tables['quotations']>; note?: string } = {},
 ): Promise<QuotationDetail> {
   const status = QUOTE_MOVES[move].to;
-  await saveRecord(tx, 'quotations', held, { ...changes, ...queueChange(held, status, tx.now()), status });
-  return reportQuotation(tx, held.id, { action: `quotation.${move}`, from: held.status, note: note || null });
+  await saveRecord(tx, 'quotations', locked, {
+    ...changes,
+    ...queueChange(locked, status, tx.now()),
+    status,
+  });
+  return reportQuotation(tx, locked.id, {
+    action: `quotation.${move}`,
+    from: locked.status,
+    note: note || null,
+  });
 }

@@ -6,7 +6,7 @@ import { notFound } from '../core/errors.ts';
 import { sha256 } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
 import { insertRows } from '../db/inserts.ts';
-import { reusable } from '../db/reusable.ts';
+import { prepared } from '../db/prepared.ts';
 
 const PRICES_SHOWN = 5;
 
@@ -25,7 +25,7 @@ export async function rememberPrices({ db, now }: Writing, approved: QuotationDe
   await insertRows(db, 'approvedLines', rows);
 }
 
-const findLine = reusable((db, { quotationId, lineKey }: { quotationId: string; lineKey: string }) =>
+const findLine = prepared((db, { quotationId, lineKey }: { quotationId: string; lineKey: string }) =>
   db
     .selectFrom('quotations')
     .innerJoin('lineItems', 'lineItems.quotationId', 'quotations.id')
@@ -35,7 +35,7 @@ const findLine = reusable((db, { quotationId, lineKey }: { quotationId: string; 
     .orderBy('revision', 'desc'),
 );
 
-const findAlike = reusable((db, { quotationId, likeness }: { quotationId: string; likeness: string }) => {
+const findAlike = prepared((db, { quotationId, likeness }: { quotationId: string; likeness: string }) => {
   const latest = db
     .selectFrom('approvedLines')
     .selectAll()

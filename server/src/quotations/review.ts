@@ -5,10 +5,10 @@ import type { QuotationDetail, RevisionBody } from '@rqa/domain/schemas/quotatio
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { invalidFields } from '../core/errors.ts';
-import { holdRecord } from '../core/records.ts';
+import { lockRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
 import { readQuotation } from './detail.ts';
-import { holdForMove, moveQuotation } from './moves.ts';
+import { lockForMove, moveQuotation } from './moves.ts';
 import { rememberPrices } from './past-prices.ts';
 import { appendRevision, currentRevisionOf, draftRevision, revisionColumns } from './revisions.ts';
 
@@ -17,16 +17,16 @@ type AdminCall = Call<AdminCaller>;
 /** Starts the review of a submitted quotation. In any other status it changes nothing. */
 export function openQuotation(call: AdminCall, id: string): Promise<QuotationDetail> {
   return write(call, async (tx) => {
-    const held = await holdRecord(tx, 'quotations', id);
-    if (quoteMoveProblem(held.status, 'open')) return readQuotation(tx, id);
-    return moveQuotation(tx, held, 'open', { changes: { reviewerId: tx.caller.id } });
+    const locked = await lockRecord(tx, 'quotations', id);
+    if (quoteMoveProblem(locked.status, 'open')) return readQuotation(tx, id);
+    return moveQuotation(tx, locked, 'open', { changes: { reviewerId: tx.caller.id } });
   });
 }
 
 export function approveQuotation(call: AdminCall, id: string, body: LoadedVersion): Promise<QuotationDetail> {
   return write(call, async (tx) => {
-    const held = await holdForMove(tx, id, body.updatedAt, 'approve');
-    const approved = await moveQuotation(tx, held, 'approve');
+    const locked = await lockForMove(tx, id, body.updatedAt, 'approve');
+    const approved = await moveQuotation(tx, locked, 'approve');
     await rememberPrices(tx, approved);
     return approved;
   });
@@ -34,23 +34,23 @@ export function approveQuotation(call: AdminCall, id: string, body: LoadedVersio
 
 export function rejectQuotation(call: AdminCall, id: string, body: ReasonBody): Promise<QuotationDetail> {
   return write(call, async (tx) => {
-    const held = await holdForMove(tx, id, body.updatedAt, 'reject');
-    return moveQuotation(tx, held, 'reject', { changes: { rejectReason: body.reason }, note: body.reason });
+    const locked = await lockForMove(tx, id, body.updatedAt, 'reject');
+    return moveQuotation(tx, locked, 'reject', { changes: { rejectReason: body.reason }, note: body.reason });
   });
 }
 
 export function reviseQuotation(call: AdminCall, id: string, body: RevisionBody): Promise<QuotationDetail> {
   return write(call, async (tx) => {
-    const held = await holdForMove(tx, id, body.updatedAt, 'revise');
-    const current = await currentRevisionOf(tx, held);
+    const locked = await lockForMove(tx, id, body.updatedAt, 'revise');
+    const current = await currentRevisionOf(tx, locked);
     const { lines, requestedDate = current.requestedDate, note = '' } = body;
-    const draft = draftRevision({ ...current, lines, requestedDate }, held, current.lines);
+    const draft = draftRevision({ ...current, lines, requestedDate }, locked, current.lines);
     const problem = emptyRevisionProblem(compareRevisions(current, draft), note);
     if (problem) throw invalidFields({ note: problem });
 
     const number = current.number + 1;
     await appendRevision(tx, { quotationId: id, number }, draft, note);
     const changes = { ...revisionColumns(number, draft), resubmitted: 0 as const };
-    return moveQuotation(tx, held, 'revise', { changes, note });
+    return moveQuotation(tx, locked, 'revise', { changes, note });
   });
 }

@@ -12,7 +12,7 @@ import { allOf } from '../db/expressions.ts';
 import { insertRows } from '../db/inserts.ts';
 import type { Select } from '../db/json.ts';
 import type { QuotationRow } from '../db/tables/quotations.ts';
-import { together, type RowsOf } from '../db/together.ts';
+import { preparedSelects, type RowsOf } from '../db/prepared-selects.ts';
 
 const REVISION_COLUMNS = quoteRevision.omit({ lines: true }).keyof().options;
 const LINE_COLUMNS = quoteLine.keyof().options;
@@ -22,7 +22,7 @@ type RevisionSelects = {
   lines: Select<QuoteLine & { revision: number }>;
 };
 
-/** For `together`: a quotation's revisions, or the one with this number, and their lines. */
+/** For `preparedSelects`: a quotation's revisions, or the one with this number, and their lines. */
 export const selectRevisions = (
   db: Db,
   quotationId: string | Expression<string>,
@@ -57,7 +57,7 @@ export function latestOf(revisions: QuoteRevision[]): QuoteRevision {
   return latest;
 }
 
-const findRevision = together((db, { id, number }: { id: string; number: number }) =>
+const findRevision = preparedSelects((db, { id, number }: { id: string; number: number }) =>
   selectRevisions(db, id, number),
 );
 

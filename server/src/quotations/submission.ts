@@ -9,8 +9,8 @@ import { nextReference } from '../core/references.ts';
 import { write, type Writing } from '../core/write.ts';
 import { listedSearchText } from '../lists/search-text.ts';
 import { notifyAdmins } from '../notifications/notify.ts';
-import { steadyStore } from '../stores/stores.ts';
-import { holdForMove, moveQuotation, reportQuotation } from './moves.ts';
+import { lockStoreShared } from '../stores/stores.ts';
+import { lockForMove, moveQuotation, reportQuotation } from './moves.ts';
 import { joinQueue } from './queue.ts';
 import { appendRevision, currentRevisionOf, draftRevision, revisionColumns } from './revisions.ts';
 
@@ -27,7 +27,7 @@ function announce(tx: Writing, quotation: QuotationDetail): Promise<void> {
 
 export function submitQuotation(call: Call<PartnerCaller>, body: SubmissionBody): Promise<QuotationDetail> {
   return write(call, async (tx) => {
-    const store = await steadyStore(tx, tx.caller.partyId);
+    const store = await lockStoreShared(tx, tx.caller.partyId);
     if (!store.active) throw forbidden('This store is deactivated, so it cannot submit quotations');
     const draft = draftRevision(body, body);
 
@@ -68,20 +68,20 @@ export function resubmitQuotation(
   body: ResubmissionBody,
 ): Promise<QuotationDetail> {
   return write(call, async (tx) => {
-    const held = await holdForMove(tx, id, body.updatedAt, 'resubmit');
-    const current = await currentRevisionOf(tx, held);
+    const locked = await lockForMove(tx, id, body.updatedAt, 'resubmit');
+    const current = await currentRevisionOf(tx, locked);
     const {
       lines,
       requestedDate = current.requestedDate,
       requirements = current.requirements,
       note = '',
     } = body;
-    const draft = draftRevision({ lines, requestedDate, requirements }, held, current.lines);
+    const draft = draftRevision({ lines, requestedDate, requirements }, locked, current.lines);
 
     const number = current.number + 1;
     await appendRevision(tx, { quotationId: id, number }, draft, note);
     const changes = { ...revisionColumns(number, draft), resubmitted: 1 as const, reviewerId: null };
-    const quotation = await moveQuotation(tx, held, 'resubmit', { changes, note });
+    const quotation = await moveQuotation(tx, locked, 'resubmit', { changes, note });
     await announce(tx, quotation);
     return quotation;
   });

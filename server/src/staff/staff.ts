@@ -7,10 +7,10 @@ import type { Call, Context } from '../core/context.ts';
 import { describeEdit, refusingDuplicate } from '../core/directory.ts';
 import { forbidden, refuseIf } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
-import { holdRecord, saveRecord } from '../core/records.ts';
+import { lockRecord, saveRecord } from '../core/records.ts';
 import { write, type Writing } from '../core/write.ts';
 import { toFlag } from '../db/columns.ts';
-import { holding } from '../db/expressions.ts';
+import { lockRows } from '../db/expressions.ts';
 import type { AdminRow } from '../db/tables/people.ts';
 import { mapPage, NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
 import type { Letter } from '../mail/mailer.ts';
@@ -60,14 +60,14 @@ export async function inviteAdmin(call: Call<AdminCaller>, body: InviteBody): Pr
 }
 
 /** Holding them all, in one order, makes two super admins who remove each other take turns. */
-async function holdSuperAdmins({ db }: Writing<Context>): Promise<string[]> {
+async function lockSuperAdmins({ db }: Writing<Context>): Promise<string[]> {
   const rows = await db
     .selectFrom('admins')
     .select('id')
     .where('role', '=', 'super_admin')
     .where('active', '=', 1)
     .orderBy('id')
-    .$call(holding(db))
+    .$call(lockRows(db))
     .execute();
   return rows.map((row) => row.id);
 }
@@ -75,10 +75,10 @@ async function holdSuperAdmins({ db }: Writing<Context>): Promise<string[]> {
 export function editAdmin(call: Call<AdminCaller>, id: string, body: StaffPatchBody): Promise<StaffMember> {
   return write(call, async (tx) => {
     const { updatedAt, active, ...changes } = body;
-    const superAdmins = await holdSuperAdmins(tx);
+    const superAdmins = await lockSuperAdmins(tx);
     if (!superAdmins.includes(tx.caller.id)) throw forbidden('Only a super admin can do this');
 
-    const before = await holdRecord(tx, 'admins', id, { updatedAt });
+    const before = await lockRecord(tx, 'admins', id, { updatedAt });
     const after = await saveRecord(tx, 'admins', before, {
       ...changes,
       active: active === undefined ? undefined : toFlag(active),

@@ -10,10 +10,10 @@ import type { AdminCaller } from '../core/caller.ts';
 import type { Call, Context } from '../core/context.ts';
 import { describeEdit, refusingDuplicate } from '../core/directory.ts';
 import { newId } from '../core/ids.ts';
-import { holdRecord, saveRecord } from '../core/records.ts';
+import { lockRecord, saveRecord } from '../core/records.ts';
 import { write, type Writing } from '../core/write.ts';
 import { toFlag } from '../db/columns.ts';
-import { holding } from '../db/expressions.ts';
+import { lockRows } from '../db/expressions.ts';
 import type { StoreRow } from '../db/tables/people.ts';
 import { mapPage, NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
 import { renameStoreInSearch } from '../lists/search-text.ts';
@@ -28,13 +28,13 @@ function toStore(row: StoreRow): Store {
   return { ...row, active: row.active === 1, requiredDocuments: requiredDocumentsOf(row) };
 }
 
-/** Reads a store that cannot then be renamed or deactivated until the commit. Call it before holding its records. */
-export function steadyStore({ db }: Writing<Context>, id: string): Promise<StoreRow> {
+/** Reads a store that cannot then be renamed or deactivated until the commit. Call it before locking its records. */
+export function lockStoreShared({ db }: Writing<Context>, id: string): Promise<StoreRow> {
   return db
     .selectFrom('stores')
     .selectAll()
     .where('id', '=', id)
-    .$call(holding(db, 'share'))
+    .$call(lockRows(db, 'share'))
     .executeTakeFirstOrThrow();
 }
 
@@ -69,7 +69,7 @@ export function addStore(call: Call<AdminCaller>, body: NewStoreBody): Promise<S
 
 export function editStore(call: Call<AdminCaller>, id: string, body: StorePatchBody): Promise<Store> {
   const editing = write(call, async (tx) => {
-    const before = await holdRecord(tx, 'stores', id, { updatedAt: body.updatedAt });
+    const before = await lockRecord(tx, 'stores', id, { updatedAt: body.updatedAt });
     const after = await saveRecord(tx, 'stores', before, {
       code: body.code,
       name: body.name,

@@ -5,7 +5,7 @@ import type { AdminCaller } from '../core/caller.ts';
 import type { Call, Context } from '../core/context.ts';
 import { describeEdit, refusingDuplicate } from '../core/directory.ts';
 import { newId } from '../core/ids.ts';
-import { holdRecord, saveRecord } from '../core/records.ts';
+import { lockRecord, saveRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
 import { toFlag } from '../db/columns.ts';
 import type { UnitRow } from '../db/tables/people.ts';
@@ -50,7 +50,7 @@ export function addUnit(call: Call<AdminCaller>, body: NewUnitBody): Promise<Uni
 export function editUnit(call: Call<AdminCaller>, id: string, body: UnitPatchBody): Promise<Unit> {
   const editing = write(call, async (tx) => {
     const { updatedAt, active, capabilities, ...names } = body;
-    const before = await holdRecord(tx, 'units', id, { updatedAt });
+    const before = await lockRecord(tx, 'units', id, { updatedAt });
     const after = await saveRecord(tx, 'units', before, {
       ...names,
       active: active === undefined ? undefined : toFlag(active),

@@ -1,20 +1,20 @@
 import type { Expression } from 'kysely';
 import type { Db } from './connection.ts';
 import { jsonText, type Select } from './json.ts';
-import { reusable } from './reusable.ts';
+import { prepared } from './prepared.ts';
 
 export type RowsOf<Selects> = {
   [Name in keyof Selects]: Selects[Name] extends Expression<infer Row> ? Row[] : never;
 };
 
 /**
- * Reusable selects that are answered by one statement, so in one round trip and as of one moment. The rows travel
+ * Prepared selects that are answered by one statement, so in one round trip and as of one moment. The rows travel
  * as JSON, which is also quicker to read than a driver's cells.
  */
-export function together<Args extends object, Selects extends Record<string, Select>>(
+export function preparedSelects<Args extends object, Selects extends Record<string, Select>>(
   build: (db: Db, args: Args) => Selects,
 ): (db: Db, args: Args) => Promise<RowsOf<Selects>> {
-  const query = reusable((db, args: Args) => {
+  const query = prepared((db, args: Args) => {
     const columns = Object.entries(build(db, args)).map(([name, select]) => jsonText(db, select).as(name));
     return db.selectNoFrom(columns).$castTo<Record<string, unknown>>();
   });

@@ -1,17 +1,17 @@
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { identify } from '../src/auth/identify.ts';
-import { reusable } from '../src/db/reusable.ts';
+import { prepared } from '../src/db/prepared.ts';
 import { withCompany } from './support/server.ts';
 
 const company = withCompany();
 
-test('a reusable query is built once for each set of arguments, and bound anew each time', async () => {
+test('a prepared query is built once for each set of arguments, and bound anew each time', async () => {
   const build = vi.fn(
     (_db, { first, second }: { first: string; second?: string }) =>
       sql<{ text: string }>`select cast(${first} as text) || cast(${second ?? '-'} as text) as "text"`,
   );
-  const query = reusable(build);
+  const query = prepared(build);
   const texts = [];
   for (const args of [{ first: 'a' }, { first: "'", second: 'b' }, { first: 'c', second: undefined }]) {
     texts.push((await query(company.server.context.db, args)).rows[0].text);

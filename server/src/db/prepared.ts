@@ -36,22 +36,22 @@ function binder<Args extends object, Row>(
  * it is built once for each set of arguments given, undefined counting as not given. `build` gets stand-ins: it may
  * bind an argument or ask whether it is there, but cannot look at its value.
  */
-export function reusable<Args extends object, Row>(
+export function prepared<Args extends object, Row>(
   build: Build<Args, Row>,
 ): (db: Db, args: Args) => Promise<QueryResult<Row>> {
   const bind = binder(build);
   return (db, args) => db.executeQuery(bind(db, args));
 }
 
-/** A reusable write that is not waited for inside a transaction: a later statement, or the commit, may report its failure. */
-export function reusableWrite<Args extends object>(
+/** A prepared write that is not waited for inside a transaction: a later statement, or the commit, may report its failure. */
+export function preparedWrite<Args extends object>(
   build: Build<Args, unknown>,
 ): (db: Db, args: Args) => Promise<unknown> {
   const bind = binder(build);
   return (db, args) => db.executeQuery(withoutAnswer(bind(db, args)));
 }
 
-/** For a reusable query whose text depends on some values, such as a sort or a limit. `Shape` must be plain JSON. */
+/** For a prepared query whose text depends on some values, such as a sort or a limit. `Shape` must be plain JSON. */
 export function perShape<Shape, Query>(make: (shape: Shape) => Query): (shape: Shape) => Query {
   const made = new LruMap<Query>(MOST_SHAPES);
   return (shape) => {

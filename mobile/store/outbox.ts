@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { KeptFile } from '@/services/storage/storedFiles';
+import type { LocalFile } from '@/services/storage/storedFiles';
 
 export interface QueuedMessage {
   clientId: string;
@@ -8,7 +8,7 @@ export interface QueuedMessage {
   body: string;
   /** Rises with each message even if the clock is set back, so it is also their order. */
   queuedAt: number;
-  file: KeptFile | null;
+  file: LocalFile | null;
   /** Set once the file is on the server, so that a retry does not upload it again. */
   attachmentUrl: string | null;
   /** Why it will not be tried again until the admin says so. */

@@ -15,7 +15,7 @@ interface CodeBoxesProps {
   onSubmit: () => void;
 }
 
-/** One real input lies unseen over six drawn boxes, so pasting, autofill and screen readers work as usual. */
+/** One invisible input covers six drawn boxes, so pasting, autofill and screen readers work as usual. */
 export function CodeBoxes({ value, error, onChange, onSubmit }: CodeBoxesProps): ReactElement {
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);

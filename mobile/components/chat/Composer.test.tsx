@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
-import { keptContent } from '@/services/storage/storedFiles';
+import { readLocalFile } from '@/services/storage/storedFiles';
 import { appStore } from '@/store/appStore';
 import { renderSignedIn } from '@/test/render';
 
@@ -90,7 +90,7 @@ test('a portrait HEIC under a .jpg name is encoded again as a JPEG, and that cop
   expect(mockPhoto.resize).toHaveBeenCalledWith({ width: 1536, height: 2048 });
   expect(mockPhoto.save).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
   expect(queued()).toMatchObject([{ body: 'receipt.jpg' }]);
-  expect(await keptContent(queued()[0]!.file!)).toEqual({
+  expect(await readLocalFile(queued()[0]!.file!)).toEqual({
     uri: keptFiles()[0],
     name: 'receipt.jpg',
     type: 'image/jpeg',

@@ -15,8 +15,8 @@ import { queueMessage, retryMessage } from './useOutbox';
 
 jest.mock('@/config/network', () => ({ ...jest.requireActual('@/config/network'), backoffMs: () => 1 }));
 jest.mock('@/services/storage/storedFiles', () => ({
-  keptContent: async ({ id }: { id: string }) => (id === 'gone' ? null : 'bytes'),
-  dropFile: async () => {},
+  readLocalFile: async ({ id }: { id: string }) => (id === 'gone' ? null : 'bytes'),
+  deleteLocalFile: async () => {},
 }));
 
 const POST = 'POST /threads/t1/messages';

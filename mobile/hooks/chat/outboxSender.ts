@@ -4,7 +4,7 @@ import { backoffMs } from '@/config/network';
 import { postMessage } from '@/services/api/chat';
 import { toFailure, type ApiFailure } from '@/services/api/failure';
 import { postFile } from '@/services/api/files';
-import { dropFile, keptContent, type KeptFile } from '@/services/storage/storedFiles';
+import { deleteLocalFile, readLocalFile, type LocalFile } from '@/services/storage/storedFiles';
 import { oneTabAtATime } from '@/services/storage/otherTabs';
 import { createSignal, type Unsubscribe } from '@/utils/signal';
 import { askSocket, onServerEvent } from '@/services/realtime/socket';
@@ -29,7 +29,7 @@ export function removeFromOutbox(clientId: string): void {
   if (!queued) return;
   appStore.dispatch(messageLeftOutbox(clientId));
   // A file that cannot be deleted only takes up room.
-  if (queued.file) dropFile(queued.file.id).catch(() => undefined);
+  if (queued.file) deleteLocalFile(queued.file.id).catch(() => undefined);
 }
 
 function settle(stored: Message): void {
@@ -37,8 +37,8 @@ function settle(stored: Message): void {
   removeFromOutbox(stored.clientId);
 }
 
-async function upload(clientId: string, file: KeptFile, session: AbortSignal): Promise<string | null> {
-  const content = await keptContent(file);
+async function upload(clientId: string, file: LocalFile, session: AbortSignal): Promise<string | null> {
+  const content = await readLocalFile(file);
   if (!content) throw new Error(`${file.name} is no longer on this device. Attach it again.`);
   if (session.aborted) return null;
   const report = (percent: number): void => void appStore.dispatch(uploadMoved({ clientId, percent }));

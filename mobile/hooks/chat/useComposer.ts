@@ -2,7 +2,7 @@ import { LIMITS } from '@rqa/domain/limits';
 import { isBlank, textProblem } from '@rqa/domain/text';
 import { useMutation } from '@tanstack/react-query';
 
-import { dropFile, type KeptFile } from '@/services/storage/storedFiles';
+import { deleteLocalFile, type LocalFile } from '@/services/storage/storedFiles';
 import { prepareAttachment, type PickedFile } from '@/services/device/pickers';
 
 import { useDraft } from '@/hooks/actions/useDraft';
@@ -13,7 +13,7 @@ export interface ComposerState {
   setText(text: string): void;
   /** Why the text cannot be sent as it stands. */
   problem: string | null;
-  file: KeptFile | undefined;
+  file: LocalFile | undefined;
   attach(pick: () => Promise<PickedFile | null>): void;
   preparing: boolean;
   attachFailure: string | undefined;
@@ -26,14 +26,14 @@ export interface ComposerState {
 /** The message being written. Its text and its attachment are both drafts, so they outlast the app. */
 export function useComposer(threadId: string): ComposerState {
   const textDraft = useDraft<string>('message', threadId);
-  const fileDraft = useDraft<KeptFile>('attachment', threadId);
+  const fileDraft = useDraft<LocalFile>('attachment', threadId);
   const text = textDraft.value ?? '';
   const problem = textProblem(text, LIMITS.message);
 
   const dropAttachment = (): void => {
     const file = fileDraft.read();
     fileDraft.discard();
-    if (file) dropFile(file.id).catch(() => undefined);
+    if (file) deleteLocalFile(file.id).catch(() => undefined);
   };
   const preparation = useMutation({
     mutationFn: prepareAttachment,

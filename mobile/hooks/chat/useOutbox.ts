@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { newId } from '@/utils/ids';
-import type { KeptFile } from '@/services/storage/storedFiles';
+import type { LocalFile } from '@/services/storage/storedFiles';
 import { showToast } from '@/services/device/toasts';
 import { appStore } from '@/store/appStore';
 import { messageQueued, queuedIn, queuedMessageChanged, type QueuedMessage } from '@/store/outbox';
@@ -12,7 +12,7 @@ import { keepSending, messageRefused } from './outboxSender';
 import { useAppSelector } from '@/hooks/device/useAppStore';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
 
-export function queueMessage(threadId: string, body: string, file: KeptFile | null): void {
+export function queueMessage(threadId: string, body: string, file: LocalFile | null): void {
   appStore.dispatch(messageQueued({ clientId: newId(), threadId, body, file, queuedAt: Date.now() }));
 }
 

@@ -30,7 +30,7 @@ export async function readAlertPermission(): Promise<AlertPermission> {
   return toPermission(await Notifications.getPermissionsAsync());
 }
 
-/** Readies the device to show alerts, and asks for the permission unless the admin has already answered. */
+/** Sets up notifications, and asks for the permission unless the admin has already answered. */
 export async function prepareAlerts(): Promise<AlertPermission> {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({

@@ -2,10 +2,10 @@ import { queryClient } from '@/config/queryClient';
 
 import type { Unsubscribe } from '@/utils/signal';
 
-const LOOK_EVERY_MS = 100;
+const POLL_MS = 100;
 const LONGEST_WAIT_MS = 2_000;
 
-/** Puts work off until the first screen has its data and has had time to paint it. */
+/** Defers work until the first screen has its data and has had time to paint it. */
 export function afterFirstScreen(work: () => void): Unsubscribe {
   const deadline = Date.now() + LONGEST_WAIT_MS;
   let wasIdle = false;
@@ -16,6 +16,6 @@ export function afterFirstScreen(work: () => void): Unsubscribe {
       work();
     }
     wasIdle = idle;
-  }, LOOK_EVERY_MS);
+  }, POLL_MS);
   return () => clearInterval(timer);
 }

@@ -10,6 +10,6 @@ const PATTERNS: Record<Haptic, () => Promise<void>> = {
 };
 
 export function playHaptic(haptic: Haptic): void {
-  // A phone without a vibrator refuses, and that is no failure of the action.
+  // Rejects on a phone with no vibrator, which must not fail the action.
   PATTERNS[haptic]().catch(() => undefined);
 }

@@ -5,7 +5,7 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'ex
 import { fileSizeText } from '@/utils/fileSize';
 
 import { newId } from '@/utils/ids';
-import { dropFile, keepFile, type KeptFile } from '@/services/storage/storedFiles';
+import { deleteLocalFile, saveLocalFile, type LocalFile } from '@/services/storage/storedFiles';
 import { compressPhoto } from './photoCompression';
 import { showToast } from './toasts';
 
@@ -47,18 +47,18 @@ async function asJpeg({ uri, name }: PickedFile): Promise<PickedFile> {
   return { uri: compressed, name: jpegName, mimeType: 'image/jpeg' };
 }
 
-/** Compresses an image, and keeps the file on the device until it is sent. Its errors are fit to show. */
-export async function prepareAttachment(picked: PickedFile): Promise<KeptFile> {
+/** Compresses an image, and stores the file on the device until it is sent. Error messages are for the user. */
+export async function prepareAttachment(picked: PickedFile): Promise<LocalFile> {
   const file = picked.mimeType?.startsWith('image/') ? await asJpeg(picked) : picked;
   const { uri, name, size = 0 } = file;
   if (size > LIMITS.fileBytes) throw tooLarge(name, size);
 
   const id = newId();
-  const sizeBytes = await keepFile(id, uri).catch(() => {
+  const sizeBytes = await saveLocalFile(id, uri).catch(() => {
     throw new Error(`${name} could not be saved on this device. Its storage may be full.`);
   });
   if (sizeBytes > LIMITS.fileBytes) {
-    await dropFile(id);
+    await deleteLocalFile(id);
     throw tooLarge(name, sizeBytes);
   }
   // The server judges the type by the content, and says why if it refuses.

@@ -1,8 +1,8 @@
 import type { FileFacts } from '@rqa/domain/schemas/files';
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** An attachment that waits on this device. */
-export interface KeptFile extends FileFacts {
+/** An attachment stored on this device until it is sent. */
+export interface LocalFile extends FileFacts {
   id: string;
 }
 
@@ -10,21 +10,21 @@ export interface KeptFile extends FileFacts {
 const folder = (): Directory => new Directory(Paths.document, 'outbox');
 
 /** Copies the file at `uri`, and gives its size. */
-export async function keepFile(id: string, uri: string): Promise<number> {
+export async function saveLocalFile(id: string, uri: string): Promise<number> {
   folder().create({ idempotent: true });
   const copy = new File(folder(), id);
   await new File(uri).copy(copy);
   return copy.size;
 }
 
-/** The file as a form takes it, or null when it has gone. */
-export async function keptContent({ id, name, mime }: KeptFile): Promise<Blob | null> {
+/** The file as a FormData part, or null if it no longer exists. */
+export async function readLocalFile({ id, name, mime }: LocalFile): Promise<Blob | null> {
   const { exists, uri } = new File(folder(), id);
   // React Native's FormData streams a part of this shape from disk.
   return exists ? ({ uri, name, type: mime } as unknown as Blob) : null;
 }
 
-export async function dropFile(id: string): Promise<void> {
+export async function deleteLocalFile(id: string): Promise<void> {
   const file = new File(folder(), id);
   if (file.exists) file.delete();
 }

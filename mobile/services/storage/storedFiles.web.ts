@@ -1,21 +1,21 @@
 import { del, get, set } from 'idb-keyval';
 
-import type { KeptFile } from './storedFiles';
+import type { LocalFile } from './storedFiles';
 
 const keyOf = (id: string): string => `rqa/outbox/${id}`;
 
-export async function keepFile(id: string, uri: string): Promise<number> {
+export async function saveLocalFile(id: string, uri: string): Promise<number> {
   // The bytes themselves: a picked File only points at the original, which may be moved or changed.
   const bytes = await (await fetch(uri)).arrayBuffer();
   await set(keyOf(id), bytes);
   return bytes.byteLength;
 }
 
-export async function keptContent({ id, name, mime }: KeptFile): Promise<Blob | null> {
+export async function readLocalFile({ id, name, mime }: LocalFile): Promise<Blob | null> {
   const bytes = await get<ArrayBuffer>(keyOf(id));
   return bytes ? new File([bytes], name, { type: mime }) : null;
 }
 
-export function dropFile(id: string): Promise<void> {
+export function deleteLocalFile(id: string): Promise<void> {
   return del(keyOf(id));
 }

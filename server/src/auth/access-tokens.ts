@@ -5,7 +5,7 @@ import { MINUTE } from '../core/durations.ts';
 import { signInRequired } from '../core/errors.ts';
 
 const LIFETIME = 10 * MINUTE;
-const MOST_REMEMBERED = 2000;
+const CACHE_SIZE = 2000;
 // Sets these tokens apart from anything else signed with the same secret.
 const TOKEN_TYPE = 'at+jwt';
 
@@ -28,7 +28,7 @@ interface Claims {
   exp: number;
 }
 
-/** Checking a signature costs a trip to the thread pool, and a token is presented many times. */
+/** Caches verified tokens, since each signature check costs a trip to the thread pool. */
 const verifiedBySecret = new WeakMap<Uint8Array, Map<string, Claims>>();
 
 async function verifiedClaims({ secret, now }: Context, accessToken: string): Promise<Claims> {
@@ -40,7 +40,7 @@ async function verifiedClaims({ secret, now }: Context, accessToken: string): Pr
   const { payload } = await jwtVerify<Claims>(accessToken, secret, rules).catch(() =>
     Promise.reject(signInRequired()),
   );
-  if (verified.size >= MOST_REMEMBERED) verified.clear();
+  if (verified.size >= CACHE_SIZE) verified.clear();
   verifiedBySecret.set(secret, verified.set(accessToken, payload));
   return payload;
 }

@@ -7,7 +7,7 @@ export async function hasAdmins({ db }: Context): Promise<boolean> {
   return (await db.selectFrom('admins').select('id').limit(1).executeTakeFirst()) !== undefined;
 }
 
-/** Adds an admin on the operator's word, with no invitation. One who already has this e-mail is left as is. */
+/** Adds an admin without an invitation. An existing admin with this e-mail is left unchanged. */
 export async function provisionAdmin(
   { db, now }: Context,
   admin: Pick<AdminRow, 'email' | 'role'> & Partial<Pick<AdminRow, 'name' | 'active'>>,
@@ -23,6 +23,6 @@ export async function provisionAdmin(
     .select(['id', 'name', 'email', 'role'])
     .where('email', '=', email)
     .executeTakeFirstOrThrow();
-  // Good for calling use cases directly, as the demo does. It belongs to no sign-in.
+  // A caller with no sign-in, so that the demo can call use cases directly.
   return { kind: 'admin', ...stored, signInId: '' };
 }

@@ -1,7 +1,7 @@
 import { randomToken } from '../core/ids.ts';
 import type { Db } from '../db/connection.ts';
 
-/** Made on first use and kept in the database, so that every server signs alike and none has a default. */
+/** Generated on first use and stored in the database, so that all servers share it and there is no default. */
 export async function loadSigningSecret(db: Db): Promise<Uint8Array> {
   await db
     .insertInto('secrets')

@@ -6,7 +6,7 @@ export type FileRecord = FileFacts & { id: string; partyId: string | null };
 
 export const urlOfFile = (id: string): string => `/files/${id}`;
 
-/** Checks no access. */
+/** Does not check access: use `usableFile` for a caller. */
 export async function readFileRecord({ db }: Context, id: string): Promise<FileRecord> {
   const file = await db
     .selectFrom('files')

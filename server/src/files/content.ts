@@ -1,7 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { Refusal } from '../core/errors.ts';
 
-/** What both phones and browsers can show, with the extensions that suit each. SVG can hold scripts. */
+/** The accepted types and their extensions. SVG is left out because it can hold scripts. */
 const EXTENSIONS: Record<string, string[]> = {
   'application/pdf': ['pdf'],
   'image/jpeg': ['jpg', 'jpeg'],

@@ -74,7 +74,7 @@ export async function forgetPartialUploads(context: Context): Promise<void> {
   const folder = await incomingFolder(context);
   for (const name of await readdir(folder)) {
     const path = join(folder, name);
-    // An upload may finish between the listing and this look.
+    // An upload may finish between the listing and this stat.
     const facts = await stat(path).catch(() => null);
     if (facts && facts.mtimeMs < context.now() - DAY) await rm(path, { force: true });
   }

@@ -5,12 +5,12 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { invalidFields, notFound, Refusal } from '../core/errors.ts';
 import { isDiskFull, isUnavailable } from '../db/faults.ts';
 
-const MOST_FIELDS = 1000;
+const MAX_FIELDS = 1000;
 
 /** Keeps the first problem of each field. */
 export function fieldsOfIssues(issues: { path: PropertyKey[]; message: string }[]): Record<string, string> {
   const fields: Record<string, string> = {};
-  for (const { path, message } of issues.slice(0, MOST_FIELDS)) fields[path.join('.') || 'body'] ??= message;
+  for (const { path, message } of issues.slice(0, MAX_FIELDS)) fields[path.join('.') || 'body'] ??= message;
   return fields;
 }
 

@@ -6,7 +6,7 @@ import { Refusal } from '../core/errors.ts';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
 
-/** Serves the app's web build under /app/. Any path that is not a file's is a screen, and gets the page. */
+/** Serves the app's web build under /app/. A path with no extension is a screen, and gets index.html. */
 export async function serveWebBuild(app: FastifyInstance, root: string): Promise<void> {
   await app.register(staticFiles, {
     root,

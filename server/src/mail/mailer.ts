@@ -10,17 +10,17 @@ export interface Letter {
 
 export type Mailer = (letter: Letter) => Promise<void>;
 
-const PATIENCE_MS = 8000;
+const TIMEOUT_MS = 8000;
 
 export function smtpMailer(url: string, from: string): Mailer {
   const options = {
     url,
-    connectionTimeout: PATIENCE_MS,
-    greetingTimeout: PATIENCE_MS,
-    socketTimeout: PATIENCE_MS,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
   };
   return async ({ to, subject, text }) => {
-    // Loaded at the first letter, so that the server starts sooner. Each letter has a connection of its own anyway.
+    // Imported lazily, so that the server starts sooner.
     const transport = (await import('nodemailer')).default.createTransport(options);
     try {
       await transport.sendMail({ from, to: { name: '', address: to }, subject, text });

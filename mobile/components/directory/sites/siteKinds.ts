@@ -15,7 +15,7 @@ import type { SiteDirectory } from '@/services/api/directory';
 export type SiteValues = Pick<Store, 'code' | 'name' | 'city' | 'active'> &
   Partial<Pick<Store, 'requiredDocuments'> & Pick<Unit, 'capabilities'>>;
 
-/** What sets stores and units apart. */
+/** The labels, fields and endpoints that differ between stores and units. */
 export interface SiteKind extends DirectoryLook {
   directory: SiteDirectory;
   noun: 'store' | 'unit';

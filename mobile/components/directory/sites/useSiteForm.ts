@@ -9,7 +9,7 @@ import { showFieldErrors } from '@/utils/fieldErrors';
 
 import type { SiteKind, SiteValues } from './siteKinds';
 
-/** It has no id until it is first saved. */
+/** A new store or unit has no id until it is saved. */
 export type EditedSite = SiteValues & LoadedVersion & { id?: string };
 
 export function useSiteForm(

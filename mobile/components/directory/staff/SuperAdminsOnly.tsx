@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useIsSuperAdmin } from '@/hooks/auth/useSession';
 
-/** For a screen that a link can reach, or that is open when its admin is demoted. */
+/** Guards a screen that a plain admin can still reach, by a link or by being demoted while it is open. */
 export function SuperAdminsOnly({
   title,
   children,

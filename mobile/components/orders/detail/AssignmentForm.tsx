@@ -24,7 +24,7 @@ import { useLateQuestion } from './useLateQuestion';
 
 const resolver = zodResolver(assignmentForm);
 
-/** Gives an order its first unit, or another. */
+/** Assigns or reassigns an order to a unit. */
 export function AssignmentForm({
   order,
   onAssigned,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 
-/** Says in a sheet or form which order, in which state, is being acted on. */
+/** The order's reference and status, at the top of a sheet or form. */
 export function OrderStanding({ order }: { order: OrderSummary }): ReactElement {
   const { ref, status, unitName, customerLabel } = order;
   return (

@@ -7,7 +7,7 @@ export interface OrderSheetProps {
   onClose: () => void;
 }
 
-/** A part of the order's screen that offers actions. */
+/** The props of a section of the order screen that has action buttons. */
 export interface OrderPartProps {
   order: OrderDetail;
   onAsk: (move: OrderSheetName | 'assign') => void;

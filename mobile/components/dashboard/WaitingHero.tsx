@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { UNDECIDED_STATUSES } from '@rqa/domain/quotation-flow';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,35 +8,31 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { color, radius } from '@/constants/theme';
-import { prefetchQuotation } from '@/hooks/quotations/quotationQueries';
 import { useNow } from '@/hooks/device/useClock';
 import { useListChoices } from '@/hooks/lists/useListChoices';
 import { useOpenList } from '@/hooks/lists/useOpenList';
-import { useQueueHead } from '@/hooks/dashboard/useOverview';
+import { useReviewQueue } from '@/hooks/quotations/useReviewQueue';
+import { NO_CHOICES } from '@/store/filters';
 import { elapsedText } from '@/utils/instants';
 
 export function WaitingHero({ count, storeId }: { count: number; storeId: string | null }): ReactElement {
   const navigation = useNavigation();
   const list = useListChoices('quotations');
   const openList = useOpenList();
-  const { quotation: head, latest } = useQueueHead(storeId);
+  const { queue, latest } = useReviewQueue({ ...NO_CHOICES, storeId });
+  const head = queue?.longestWaiting;
   const now = useNow();
   const [starting, setStarting] = useState(false);
 
-  const headId = head?.id;
-  useEffect(() => {
-    if (headId) prefetchQuotation(headId);
-  }, [headId]);
-
   const start = async (): Promise<void> => {
     setStarting(true);
-    const first = await latest();
+    const id = (await latest())?.nextId;
     setStarting(false);
     if (!navigation.isFocused()) return;
-    if (!first) return openList('quotations', { storeId, statuses: UNDECIDED_STATUSES, sort: 'waiting' });
+    if (!id) return openList('quotations', { storeId, statuses: UNDECIDED_STATUSES, sort: 'waiting' });
     // Next follows the list's filters, so they are made to cover what this card counts.
     list.replace({ storeId, sort: list.choices.sort });
-    navigation.navigate('Quotation', { id: first.id });
+    navigation.navigate('Quotation', { id });
   };
 
   const longest = head ? `Longest wait ${elapsedText(head.waitingSince, now)} · ${head.ref}` : ' ';

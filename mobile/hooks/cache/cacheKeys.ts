@@ -18,7 +18,8 @@ export const cacheKeys = {
     /** Refetched shortly after any quotation's status changes. */
     tallies: ['quotations', 'tally'] as const,
     counts: (params: ListParams) => ['quotations', 'tally', 'counts', params] as const,
-    nextWaiting: (params: ListParams) => ['quotations', 'tally', 'next', params] as const,
+    queue: (params: ListParams, currentId?: string) =>
+      ['quotations', 'tally', 'queue', params, currentId] as const,
     pastPrices: (id: string, lineKey: string) => ['quotations', 'pastPrices', id, lineKey] as const,
   },
   orders: {

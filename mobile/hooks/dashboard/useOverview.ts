@@ -1,19 +1,9 @@
-import { UNDECIDED_STATUSES } from '@rqa/domain/quotation-flow';
 import type { Dashboard } from '@rqa/domain/schemas/overview';
-import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
-import {
-  keepPreviousData,
-  queryOptions,
-  useQuery,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { queryClient } from '@/config/queryClient';
 import { fetchFigures } from '@/services/api/dashboard';
-import { fetchQuotationPage } from '@/services/api/quotations';
-import { NO_CHOICES, toListParams, type ListChoices } from '@/store/filters';
+import { toListParams, type ListChoices } from '@/store/filters';
 
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { refreshQueries } from '@/hooks/cache/recordCache';
@@ -43,21 +33,4 @@ export function useFigures(choices: ListChoices): UseQueryResult<Dashboard> {
     placeholderData: keepPreviousData,
     subscribed: useInView(),
   });
-}
-
-interface QueueHead {
-  quotation: QuotationSummary | null;
-  /** The same, but from the server if anything has changed since it was loaded. */
-  latest(): Promise<QuotationSummary | null>;
-}
-
-/** The quotation that has waited longest for a decision. */
-export function useQueueHead(storeId: string | null): QueueHead {
-  const params = toListParams({ ...NO_CHOICES, storeId, statuses: UNDECIDED_STATUSES, sort: 'waiting' });
-  const options = queryOptions({
-    queryKey: cacheKeys.quotations.nextWaiting(params),
-    queryFn: async ({ signal }) => (await fetchQuotationPage(params, { limit: 1, signal })).items[0] ?? null,
-  });
-  const { data: quotation = null } = useQuery({ ...options, subscribed: useInView() });
-  return { quotation, latest: () => queryClient.fetchQuery(options).catch(() => quotation) };
 }

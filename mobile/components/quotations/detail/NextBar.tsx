@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useListChoices } from '@/hooks/lists/useListChoices';
 import { useReviewQueue, type ReviewQueue } from '@/hooks/quotations/useReviewQueue';
 import type { Decision } from '@/utils/quotationFacts';
 
@@ -23,7 +24,7 @@ export function NextBar({
   decision: Decision;
 }): ReactElement {
   const navigation = useNavigation();
-  const { data: queue, isPending } = useReviewQueue(quotation.id);
+  const { queue, isPending } = useReviewQueue(useListChoices('quotations').choices, quotation.id);
   const nextId = queue?.nextId;
   return (
     <>

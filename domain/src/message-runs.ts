@@ -5,7 +5,7 @@ interface Numbered {
   seq: number;
 }
 
-/** Messages never change, so a known one is kept, and with nothing new the same array comes back. */
+/** Messages never change, so duplicates are ignored. With nothing new it returns the same array. */
 export function mergeRuns<Item extends Numbered>(known: Run<Item>, arrived: readonly Item[]): Run<Item> {
   const seen = new Set(known.map(({ seq }) => seq));
   const fresh = arrived.filter(({ seq }) => !seen.has(seq) && seen.add(seq));

@@ -20,7 +20,7 @@ interface ChangeOf<Type extends string, Row extends { status: string }> {
 
 export type RecordChange = ChangeOf<'quotation', QuotationSummary> | ChangeOf<'order', OrderSummary>;
 
-/** Tells every admin, and the store or unit of the thread, that it grew, joined or not. */
+/** Tells every admin and the thread's store or unit of a new message, even outside the thread's room. */
 export type ThreadActivity = Pick<Thread, 'subjectType' | 'subjectId'> &
   Pick<Message, 'threadId' | 'seq' | 'authorId'>;
 

@@ -10,7 +10,7 @@ interface JumpButtonProps {
   onPress: () => void;
 }
 
-/** Floats over the end of the list towards which it leads. */
+/** Floats over the top of the list for unread messages, and over its foot for the newest. */
 export function JumpButton({ to, label, onPress }: JumpButtonProps): ReactElement {
   const icon = to === 'unread' ? 'arrow-up' : 'arrow-down';
   return (

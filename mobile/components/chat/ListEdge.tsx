@@ -7,7 +7,7 @@ import { size, space } from '@/constants/theme';
 import type { ThreadEdge } from '@/hooks/chat/useMessages';
 import { useOnline } from '@/hooks/device/useOnline';
 
-/** What lies beyond the loaded messages. Its height is the same in every state, so that nothing below it moves. */
+/** The row above or below the loaded messages. Its height is constant, so that the messages never shift. */
 export function ListEdge({ edge, side }: { edge: ThreadEdge; side: 'older' | 'newer' }): ReactElement {
   const online = useOnline();
   const resume = useEffectEvent(() => edge.failure && edge.load());

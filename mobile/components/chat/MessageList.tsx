@@ -24,18 +24,18 @@ export interface MessageListHandle {
 }
 
 interface MessageListProps {
-  /** Given once its unread messages have been noted, after which they may be marked as read. */
+  /** Undefined until the unread range is recorded, so that nothing is marked read before that. */
   thread: Thread | undefined;
   messages: MessageWindow;
   unsent: ChatEntry[];
   unread: UnreadSpan | undefined;
   choice: MessageChoice;
-  /** By the search results. */
+  /** Whether the search results hide the list. */
   covered: boolean;
   ref: Ref<MessageListHandle>;
 }
 
-/** Points drawn beyond the screen. Few at the end, where the chat opens, so that it paints soon. */
+/** Points drawn beyond the screen: few while at the end, so that the chat opens quickly. */
 const DRAW_AHEAD = { atEnd: 40, scrolling: 500 };
 const CONTEXT_ABOVE = 64;
 
@@ -43,7 +43,7 @@ const keyOf = (row: ChatRow): string => (isDivider(row) ? row.key : row.clientId
 const seqOf = (row: ChatRow): number => (isDivider(row) ? Infinity : (row.seq ?? Infinity));
 const typeOf = (row: ChatRow): string => (isDivider(row) ? 'divider' : row.attachment ? 'file' : 'text');
 
-/** It opens at the newest message, or at the one jumped to. Give it a new key for each jump. */
+/** Opens at the newest message, or at the one jumped to. Each jump needs a new `key`. */
 export function MessageList({
   thread,
   messages,
@@ -65,7 +65,7 @@ export function MessageList({
   const {
     following: atNewest,
     onScroll,
-    keepUp,
+    stayAtEnd,
     follow,
   } = useFollowing(opensAtEnd, reachesEnd, () =>
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
@@ -88,7 +88,7 @@ export function MessageList({
   const [laidOut, setLaidOut] = useState(false);
   const afterLayout = (): void => {
     setLaidOut(true);
-    keepUp();
+    stayAtEnd();
   };
 
   useReadMark(thread, shown, atNewest && !covered);
@@ -119,7 +119,7 @@ export function MessageList({
     <GestureHandlerRootView
       style={[styles.fill, covered && styles.covered]}
       aria-hidden={covered}
-      onLayout={keepUp}
+      onLayout={stayAtEnd}
     >
       <FlashList
         ref={list}
@@ -145,7 +145,7 @@ export function MessageList({
         onLoad={goToPlace}
         maintainVisibleContentPosition={{ startRenderingFromBottom: opensAtEnd }}
         onScroll={onScroll}
-        onContentSizeChange={keepUp}
+        onContentSizeChange={stayAtEnd}
         onViewableItemsChanged={noteViewable}
         onStartReached={placed ? older.load : undefined}
         onStartReachedThreshold={1}
@@ -169,7 +169,7 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // It keeps its layout, and so its place, but gives up the keyboard's focus on the web.
+  // Hidden, not unmounted: the scroll position stays, and the Tab key skips the list.
   covered: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} }),
   content: { paddingBottom: space.xs },
 });

@@ -20,7 +20,7 @@ interface ThreadSearchProps {
   onChoose: (message: Message) => void;
 }
 
-/** Lies over the thread, which keeps its place. */
+/** Covers the thread, whose scroll position is unchanged. */
 export function ThreadSearch(props: ThreadSearchProps): ReactElement {
   const [typed, setTyped] = useState('');
   const text = useDeferredValue(typed.trim());

@@ -16,7 +16,7 @@ interface WholeThreadCopyProps {
   onCopied: () => void;
 }
 
-/** Loads what the device lacks, then copies. A part of the thread is never passed off as the whole. */
+/** Loads what the device lacks, then copies. If any message cannot be loaded, nothing is copied. */
 export function WholeThreadCopy({ thread, unsent, onCopied }: WholeThreadCopyProps): ReactElement {
   const [refused, setRefused] = useState(false);
   const copy = async (stored: Messages): Promise<void> => {
@@ -42,7 +42,7 @@ export function WholeThreadCopy({ thread, unsent, onCopied }: WholeThreadCopyPro
     );
   }
   if (messages && refused) {
-    // Some browsers allow a copy only straight after a tap, which the loading has outlasted.
+    // Some browsers allow a copy only straight after a tap, and the loading took too long.
     return (
       <>
         <Notice

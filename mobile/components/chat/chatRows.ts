@@ -7,7 +7,7 @@ import type { UnreadSpan } from '@/hooks/chat/useThread';
 import type { QueuedMessage } from '@/store/outbox';
 import { dayHeading } from '@/utils/instants';
 
-/** A stored or a queued message. Its `clientId` stays the same from the one state to the other. */
+/** A stored or a queued message. Its `clientId` is the same before and after sending. */
 export interface ChatEntry extends TranscriptEntry, Pick<Message, 'clientId' | 'authorId' | 'attachmentUrl'> {
   refusal?: string | null;
 }
@@ -24,7 +24,7 @@ export function isDivider(row: ChatRow): row is Divider {
   return 'divides' in row;
 }
 
-/** Those of the queued messages that are not yet among the stored. */
+/** The queued messages that the server has not stored yet. */
 export function unsentEntries(queued: QueuedMessage[], stored: Messages, admin: Profile): ChatEntry[] {
   return queued
     .filter(({ clientId }) => !stored.some((message) => message.clientId === clientId))
@@ -51,7 +51,7 @@ function firstUnread(
   unread: UnreadSpan | undefined,
   adminId: string,
 ): Message | undefined {
-  // Until the stretch reaches back to the mark, the first unread message may lie before it.
+  // The first unread message may be older than those loaded.
   if (!unread?.unreadCount || (messages[0]?.seq ?? 1) > unread.lastReadSeq + 1) return undefined;
   return messages.find(
     ({ seq, authorId }) => seq > unread.lastReadSeq && seq <= unread.lastSeq && authorId !== adminId,
@@ -65,7 +65,7 @@ export function withDividers(messages: Messages, unread: UnreadSpan | undefined,
   return messages.flatMap((message, index) => {
     const rows: ChatRow[] = [];
     const previous = messages[index - 1];
-    // None above a stretch's first message: it would move when older ones load, and take the scroll with it.
+    // No divider above the first loaded message: it would move when older ones load, and shift the scroll.
     if (previous ? dayOf(previous) !== dayOf(message) : message.seq === 1) {
       rows.push({ divides: 'day', key: `day-${message.seq}`, label: dayHeading(message.createdAt) });
     }

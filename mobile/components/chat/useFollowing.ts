@@ -7,14 +7,14 @@ const NEAR_END = 24;
 interface Following {
   following: boolean;
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
-  /** For when the content or its frame changes size. */
-  keepUp(): void;
+  /** Call when the content or its frame changes size. */
+  stayAtEnd(): void;
   follow(): void;
 }
 
 /**
- * Holds a list at its end until the admin scrolls up. FlashList's own setting goes by distance alone, so it
- * lets go when the keyboard, a banner or a long message moves the end away.
+ * Pins a list to its end until the admin scrolls up. FlashList's own setting goes by distance alone, so it
+ * stops following when the keyboard, a banner or a long message moves the end away.
  */
 export function useFollowing(startsAtEnd: boolean, hasEnd: boolean, scrollToEnd: () => void): Following {
   const [following, setFollowing] = useState(startsAtEnd);
@@ -33,7 +33,7 @@ export function useFollowing(startsAtEnd: boolean, hasEnd: boolean, scrollToEnd:
       latest.current.following = hasEnd;
       setFollowing(hasEnd);
     },
-    keepUp() {
+    stayAtEnd() {
       if (latest.current.following && hasEnd) scrollToEnd();
     },
   };

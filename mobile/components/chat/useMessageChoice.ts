@@ -7,9 +7,9 @@ import type { ChatEntry } from './chatRows';
 
 export type Selection = ReadonlyMap<string, ChatEntry>;
 
-/** The messages that the admin is acting on. They are held by value, so nothing that arrives can change them. */
+/** The messages that the admin is acting on. They are copies, so new messages cannot shift the choice. */
 export interface MessageChoice {
-  /** It outlasts `visible`, so that the sheet keeps its content while it sinks. */
+  /** Stays set after closing, so that the sheet has content during its animation. */
   menu: { entry: ChatEntry; visible: boolean; serial: number } | null;
   openMenu(entry: ChatEntry): void;
   closeMenu(): void;

@@ -19,7 +19,7 @@ export function knownMessages(threadId: string): Messages | undefined {
   return queryClient.getQueryData(cacheKeys.threads.messages(threadId));
 }
 
-/** Catches up from the last message held. After a long absence it starts again from the newest. */
+/** Fetches what follows the last cached message. After a long absence it starts again from the newest. */
 async function fetchLatestMessages(threadId: string): Promise<Messages> {
   const afterSeq = unbrokenUpTo(knownMessages(threadId) ?? []);
   const missed =
@@ -36,12 +36,12 @@ export function latestMessagesQuery(threadId: string): UseQueryOptions<Messages>
     queryKey: cacheKeys.threads.messages(threadId),
     queryFn: () => fetchLatestMessages(threadId),
     refetchOnMount: 'always',
-    // Merging already keeps what is unchanged, with no need to compare thousands of messages.
+    // `mergeRuns` already reuses unchanged messages, so a deep comparison would be wasted.
     structuralSharing: false,
   };
 }
 
-/** Fetches what is missing, if the thread is known to reach this number and the cache does not. */
+/** Refetches if the cache ends before this message number. */
 export function catchUpTo(threadId: string, seq: number): void {
   if (unbrokenUpTo(knownMessages(threadId) ?? []) < seq) refreshQueries(cacheKeys.threads.messages(threadId));
 }

@@ -10,7 +10,7 @@ import { httpStandIn, NO_REPLY, refusal } from '@/test/httpStandIn';
 import { ASHA, setReachable, signInAs, tokensFor } from '@/test/session';
 import { socketStandIn } from '@/test/socketStandIn';
 
-import { keepSending } from './outboxSender';
+import { startSending } from './outboxSender';
 import { queueMessage, retryMessage } from './useOutbox';
 
 jest.mock('@/config/network', () => ({ ...jest.requireActual('@/config/network'), backoffMs: () => 1 }));
@@ -32,7 +32,7 @@ beforeEach(async () => {
   server = serveThread();
   await signInAs();
   await waitFor(() => expect(isSocketConnected()).toBe(true));
-  stopSending = keepSending();
+  stopSending = startSending();
 });
 afterEach(() => stopSending());
 

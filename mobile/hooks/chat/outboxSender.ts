@@ -14,10 +14,10 @@ import { uploadEnded, uploadMoved } from '@/store/uploads';
 
 import { showMessage } from './messageCache';
 
-/** After this many server errors or cut uploads a message is set aside, so that it cannot hold up the rest. */
-const SETBACKS_BORNE = 5;
-const LOST_SIGN_IN = 401;
-const TOO_FAST = 429;
+/** After this many server errors or cut uploads a message is marked as failed, so that the rest can go. */
+const MAX_ATTEMPTS = 5;
+const UNAUTHORIZED = 401;
+const TOO_MANY_REQUESTS = 429;
 
 const pause = (milliseconds: number): Promise<void> =>
   new Promise((resume) => setTimeout(resume, milliseconds));
@@ -32,7 +32,7 @@ export function removeFromOutbox(clientId: string): void {
   if (queued.file) deleteLocalFile(queued.file.id).catch(() => undefined);
 }
 
-function settle(stored: Message): void {
+function markSent(stored: Message): void {
   showMessage(stored);
   removeFromOutbox(stored.clientId);
 }
@@ -56,16 +56,21 @@ async function deliver(queued: QueuedMessage, session: AbortSignal): Promise<voi
   const outgoing = { threadId, clientId, body, attachmentUrl };
   const answer = await askSocket('message:send', outgoing);
   if (session.aborted) return;
-  // Anything but a stored message is settled over HTTP, which renews an expired token. Repeating is safe.
-  settle(answer && !('error' in answer) ? answer : await postMessage(outgoing));
+  // Anything but a stored message is sent again over HTTP, which renews an expired token. Repeating is safe.
+  markSent(answer && !('error' in answer) ? answer : await postMessage(outgoing));
 }
 
-/** `wait`: no fault of this message's. `setback`: it may be. `refused`: it is. */
-function judge({ kind, status, code }: ApiFailure, uploading: boolean): 'wait' | 'setback' | 'refused' {
-  if (kind === 'offline' || code === 'disk_full') return uploading ? 'setback' : 'wait';
-  if (status === LOST_SIGN_IN || status === TOO_FAST || code === 'disabled' || code === 'unavailable')
+/** `wait` retries without limit, `retry` up to `MAX_ATTEMPTS` times, and `refused` not at all. */
+function classify({ kind, status, code }: ApiFailure, uploading: boolean): 'wait' | 'retry' | 'refused' {
+  if (kind === 'offline' || code === 'disk_full') return uploading ? 'retry' : 'wait';
+  if (
+    status === UNAUTHORIZED ||
+    status === TOO_MANY_REQUESTS ||
+    code === 'disabled' ||
+    code === 'unavailable'
+  )
     return 'wait';
-  return kind === 'fault' && status !== null ? 'setback' : 'refused';
+  return kind === 'fault' && status !== null ? 'retry' : 'refused';
 }
 
 function nextToSend(threadId: string): QueuedMessage | undefined {
@@ -74,17 +79,21 @@ function nextToSend(threadId: string): QueuedMessage | undefined {
 }
 
 /** Sends one thread's messages in order, until none is left or the server is out of reach. */
-async function drain(threadId: string, session: AbortSignal, setbacks: Map<string, number>): Promise<void> {
+async function drain(
+  threadId: string,
+  session: AbortSignal,
+  failedAttempts: Map<string, number>,
+): Promise<void> {
   let attempts = 0;
   for (let queued; !session.aborted && (queued = nextToSend(threadId));) {
     const { clientId, file } = queued;
     const failure = await deliver(queued, session).then(() => null, toFailure);
     const uploading = Boolean(file) && !appStore.getState().outbox[clientId]?.attachmentUrl;
-    const verdict = failure && judge(failure, uploading);
-    const borne = (setbacks.get(clientId) ?? 0) + 1;
-    if (verdict === 'setback' && borne < SETBACKS_BORNE) {
-      setbacks.set(clientId, borne);
-      await pause(backoffMs(borne - 1));
+    const verdict = failure && classify(failure, uploading);
+    const failed = (failedAttempts.get(clientId) ?? 0) + 1;
+    if (verdict === 'retry' && failed < MAX_ATTEMPTS) {
+      failedAttempts.set(clientId, failed);
+      await pause(backoffMs(failed - 1));
       continue;
     }
     if (verdict === 'wait') {
@@ -92,7 +101,7 @@ async function drain(threadId: string, session: AbortSignal, setbacks: Map<strin
       continue;
     }
     attempts = 0;
-    setbacks.delete(clientId);
+    failedAttempts.delete(clientId);
     if (!failure || session.aborted) continue;
     const cause = Object.values(failure.fields)[0] ?? failure.message;
     const refusal = failure.kind === 'offline' ? 'The upload keeps breaking off.' : cause;
@@ -102,17 +111,17 @@ async function drain(threadId: string, session: AbortSignal, setbacks: Map<strin
 }
 
 /** Works through the outbox, whatever is on screen. Threads go side by side, so an upload delays only its own. */
-export function keepSending(): Unsubscribe {
+export function startSending(): Unsubscribe {
   const session = new AbortController();
   const draining = new Set<string>();
-  // By clientId. They outlast an outage, since a cut upload looks like one.
-  const setbacks = new Map<string, number>();
+  // By clientId. An outage does not reset them, since a cut upload looks like one.
+  const failedAttempts = new Map<string, number>();
 
   const sendWaiting = (): void => {
     for (const { threadId } of Object.values(appStore.getState().outbox)) {
       if (session.signal.aborted || draining.has(threadId) || !nextToSend(threadId)) continue;
       draining.add(threadId);
-      void oneTabAtATime(`outbox/${threadId}`, () => drain(threadId, session.signal, setbacks)).finally(
+      void oneTabAtATime(`outbox/${threadId}`, () => drain(threadId, session.signal, failedAttempts)).finally(
         () => {
           draining.delete(threadId);
           sendWaiting();
@@ -121,7 +130,7 @@ export function keepSending(): Unsubscribe {
     }
   };
 
-  const stops = [appStore.subscribe(sendWaiting), onServerEvent('message:new', settle)];
+  const stops = [appStore.subscribe(sendWaiting), onServerEvent('message:new', markSent)];
   sendWaiting();
   return () => {
     session.abort();

@@ -23,7 +23,7 @@ export interface ComposerState {
   send(): boolean;
 }
 
-/** The message being written. Its text and its attachment are both drafts, so they outlast the app. */
+/** The message being written. Its text and its attachment are both drafts, so they survive a restart. */
 export function useComposer(threadId: string): ComposerState {
   const textDraft = useDraft<string>('message', threadId);
   const fileDraft = useDraft<LocalFile>('attachment', threadId);
@@ -42,7 +42,7 @@ export function useComposer(threadId: string): ComposerState {
       fileDraft.save(file);
     },
   });
-  // Apart from the preparation, since a browser does not always say that its picker was closed.
+  // Separate from the preparation, since a browser does not always say that its picker was closed.
   const picking = useMutation({
     mutationFn: (pick: () => Promise<PickedFile | null>) => pick(),
     onMutate: () => preparation.reset(),

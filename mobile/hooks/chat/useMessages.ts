@@ -22,7 +22,7 @@ export interface ThreadEdge {
 
 export interface MessageWindow {
   latest: UseQueryResult<Messages>;
-  /** One stretch of the thread: its end, or the surroundings of a message that was jumped to. */
+  /** The loaded range: the end of the thread, or the messages around one that was jumped to. */
   shown: Messages;
   older: ThreadEdge;
   newer: ThreadEdge;
@@ -42,7 +42,7 @@ function useEdge(hasMore: boolean, loadPage: () => Promise<void>): ThreadEdge {
   };
 }
 
-/** A page that comes after the stretch was replaced would leave a gap, and is dropped. */
+/** A page that arrives after a jump may not adjoin the loaded range, and is then dropped. */
 function withPage(known: Messages, page: Messages): Messages {
   const run = mergeRuns([], page);
   return runsMeet(run, known) && runsMeet(known, run) ? mergeRuns(known, run) : known;

@@ -8,7 +8,7 @@ import { showToast } from '@/services/device/toasts';
 import { appStore } from '@/store/appStore';
 import { messageQueued, queuedIn, queuedMessageChanged, type QueuedMessage } from '@/store/outbox';
 
-import { keepSending, messageRefused } from './outboxSender';
+import { startSending, messageRefused } from './outboxSender';
 import { useAppSelector } from '@/hooks/device/useAppStore';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
 
@@ -32,11 +32,11 @@ export function useUploadPercent(clientId: string): number | undefined {
   return useAppSelector(({ uploads }) => uploads[clientId]);
 }
 
-/** Runs the outbox for as long as the sign-in lasts. A refusal is told at once, since its chat may be closed. */
+/** Runs the outbox for as long as the sign-in lasts. A refusal shows a toast, since its chat may be closed. */
 export function useOutboxSender(): void {
   const adminId = useSignedInAdmin().id;
   const navigation = useNavigation();
-  useEffect(keepSending, [adminId]);
+  useEffect(startSending, [adminId]);
   useEffect(
     () =>
       messageRefused.listen(({ threadId }) =>

@@ -16,7 +16,7 @@ import { useAppActive } from '@/hooks/device/useAppActive';
 import { useOnline } from '@/hooks/device/useOnline';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
 
-/** What had not been read when the thread was opened. It stays put while the thread is open. */
+/** What had not been read when the thread was opened. It does not change while the thread is open. */
 export type UnreadSpan = Pick<Thread, 'lastReadSeq' | 'lastSeq' | 'unreadCount'>;
 
 function followThread(threadId: string): () => void {
@@ -26,7 +26,7 @@ function followThread(threadId: string): () => void {
   };
   const stops = [
     onSocketConnect(join),
-    // It reaches every admin, so the thread stays live even if the join was lost.
+    // This event reaches every admin, so the thread stays live even if the join was lost.
     onServerEvent('thread:activity', (activity) => {
       if (activity.threadId === threadId) catchUpTo(threadId, activity.seq);
     }),
@@ -54,7 +54,7 @@ export function useChatAhead(threadId: string): void {
   );
 }
 
-/** Loads the thread's facts and keeps its room joined. */
+/** Loads the thread and joins its socket room. */
 export function useThread(id: string): { query: UseQueryResult<Thread>; unread: UnreadSpan | undefined } {
   const query = useQuery(threadQuery(id));
   useEffect(() => followThread(id), [id]);
@@ -78,7 +78,7 @@ function showReadMark(thread: Thread): void {
   }
 }
 
-/** Tells the server how far the admin has read, but only while the newest message is really before their eyes. */
+/** Tells the server how far the admin has read, but only while the newest message is on screen. */
 export function useReadMark(thread: Thread | undefined, messages: Messages, newestInSight: boolean): void {
   const adminId = useSignedInAdmin().id;
   const focused = useIsFocused();

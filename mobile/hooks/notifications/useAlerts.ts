@@ -39,7 +39,7 @@ export function useAlerts(): void {
     ];
     return () => {
       stops.forEach((stop) => stop());
-      // They name customers, so they leave with the admin.
+      // Alerts name customers, so they are removed at sign-out.
       void withdrawAlerts();
     };
   }, [adminId]);

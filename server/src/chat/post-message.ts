@@ -8,7 +8,7 @@ import { ROOMS } from '../realtime/hub.ts';
 
 /**
  * Adds a message in the caller's name, inside the caller's transaction, and delivers it after the commit.
- * It checks no access. Taking the number holds the thread until the commit, so numbers appear in order.
+ * It checks no access. Raising `lastSeq` locks the thread's row until the commit, so numbers appear in order.
  */
 export async function postToThread(
   tx: Writing,
@@ -38,7 +38,7 @@ export async function postToThread(
     authorRole: caller.kind,
     body,
     clientId,
-    // A writer that waited for the thread, or a server with a slow clock, must not answer before the question.
+    // Times never go backwards in a thread, even after waiting for the lock or on a server with a slow clock.
     createdAt: Math.max(tx.now(), previous?.createdAt ?? 0),
   };
   const searchText = (file ? [body, file.name] : [body]).map(foldText).join('\n');

@@ -11,7 +11,7 @@ const LARGEST_NOTIFICATION = 7500;
 /** How the adapter sends each event. */
 const NOTIFY = 'SELECT pg_notify($1, $2)';
 
-/** A change makes several events, and they cost one round trip together. Identical ones arrive as one. */
+/** Sends a change's events in one round trip. PostgreSQL merges identical ones. */
 const notify = batchedPer(async (pool: pg.Pool, events: readonly string[]) => {
   await pool.query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, events]);
   return events.map(() => undefined);
@@ -21,7 +21,7 @@ const notify = batchedPer(async (pool: pg.Pool, events: readonly string[]) => {
  * Passes socket events between the servers on one PostgreSQL database. The adapter never repeats an event, so
  * whenever one may have been lost, the clients are made to reconnect, on which they catch up.
  *
- * Resolves, once this server is listening, to the function that leaves again.
+ * Resolves, once this server is listening, to a function that disconnects it.
  */
 export async function joinOtherServers(hub: Hub, pool: pg.Pool, log: FastifyBaseLogger): Promise<() => void> {
   const makeClientsCatchUp = (): void => hub.sockets.sockets.forEach((socket) => socket.conn.close());

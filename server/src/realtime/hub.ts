@@ -34,7 +34,7 @@ export function createHub(): Hub {
   });
 }
 
-/** Closes every socket in the room, on every server. Call it after the commit that took the access away. */
+/** Closes every socket in the room, on every server. Call it after the commit that revoked the access. */
 export function cutSockets(hub: Hub, room: string): void {
   hub.in(room).disconnectSockets(true);
 }

@@ -14,7 +14,7 @@ type Handler = (call: Call, socket: CallerSocket) => Promise<unknown>;
 /** An event that a client emits. It is acknowledged with what its handler returns, or with `{error}`. */
 export interface SocketEvent {
   name: keyof ClientEvents;
-  /** Checks the payload on arrival, so that what waits its turn is small. */
+  /** Validates the payload on arrival, so that only valid, bounded payloads are queued. */
   accept: (payload: unknown) => Handler;
 }
 
@@ -77,7 +77,7 @@ export function serveSockets(
   context.hub.on('connection', (socket) => {
     const { caller } = socket.data;
     void socket.join(roomsOf(caller));
-    // Access taken away during the handshake found no socket to cut. Closing only the transport makes the
+    // Access may have been revoked during the handshake. Closing only the transport makes the
     // client try again, and be told why.
     recheck(context, caller).catch(() => socket.conn.close());
 

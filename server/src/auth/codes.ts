@@ -14,19 +14,19 @@ import { startSignIn } from './sign-ins.ts';
 const CODE_LIFETIME = 10 * MINUTE;
 const GUESSES_PER_CODE = 5;
 
-/** Each allowance is per e-mail and IP address, so that a stranger elsewhere cannot easily use it up. */
-const ALLOWANCES = {
+/** Each rate limit is per e-mail and IP address, so that a stranger elsewhere cannot easily use it up. */
+const RATE_LIMITS = {
   signInCodes: { each: 10, period: HOUR, message: 'Too many codes were asked for. Try again in an hour.' },
   wrongGuesses: { each: 20, period: DAY, message: 'Too many wrong codes were tried. Try again tomorrow.' },
 };
 const ALL_ADDRESSES_FACTOR = 5;
 
-/** Keyed, because a plain hash of six digits is undone in a moment. */
+/** An HMAC, because a plain hash of six digits is easy to brute-force. */
 function hashCode({ secret }: Context, adminId: string, code: string): string {
   return createHmac('sha256', secret).update(`code:${adminId}:${code}`).digest('base64url');
 }
 
-/** Holding the admin makes simultaneous guesses and requests take turns, so each one is counted. */
+/** The row lock serializes concurrent guesses and requests, so each one is counted. */
 async function lockAdmin({ db }: Writing<Context>, email: string): Promise<AdminRow> {
   const admin = await db
     .selectFrom('admins')
@@ -39,13 +39,13 @@ async function lockAdmin({ db }: Writing<Context>, email: string): Promise<Admin
   return admin;
 }
 
-async function checkAllowance(
+async function checkRateLimit(
   { db, now }: Context,
-  table: keyof typeof ALLOWANCES,
+  table: keyof typeof RATE_LIMITS,
   adminId: string,
   address: string,
 ): Promise<void> {
-  const { each, period, message } = ALLOWANCES[table];
+  const { each, period, message } = RATE_LIMITS[table];
   const recent = await db
     .selectFrom(table)
     .select('address')
@@ -70,7 +70,7 @@ export async function sendSignInCode(context: Context, email: string, address: s
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const key = await write(context, async (tx) => {
     const { id: adminId } = await lockAdmin(tx, email);
-    await checkAllowance(tx, 'signInCodes', adminId, address);
+    await checkRateLimit(tx, 'signInCodes', adminId, address);
     const number = ((await latestCode(tx, adminId))?.number ?? 0) + 1;
     const hash = hashCode(tx, adminId, code);
     await tx.db
@@ -88,7 +88,7 @@ export async function sendSignInCode(context: Context, email: string, address: s
       printed: `Sign-in code for ${email}: ${code}`,
     });
   } catch (error) {
-    // A code that was never sent neither cancels the one before it nor uses up the allowance.
+    // A code that was never sent neither cancels the one before it nor counts against the rate limit.
     await context.db
       .deleteFrom('signInCodes')
       .where((row) => row.and(key))
@@ -104,7 +104,7 @@ export async function signInWithCode(
 ): Promise<TokenPair> {
   const tokens = await write(context, async (tx) => {
     const admin = await lockAdmin(tx, email);
-    await checkAllowance(tx, 'wrongGuesses', admin.id, address);
+    await checkRateLimit(tx, 'wrongGuesses', admin.id, address);
     const issued = await latestCode(tx, admin.id);
     if (!issued || issued.guessesLeft === 0 || tx.now() >= issued.createdAt + CODE_LIFETIME) {
       throw invalidFields({ code: 'This code is no longer valid. Ask for a new one.' });
@@ -133,7 +133,7 @@ export async function forgetOldCodes({ db, now }: Context): Promise<void> {
   for (const table of ['signInCodes', 'wrongGuesses'] as const) {
     await db
       .deleteFrom(table)
-      .where('createdAt', '<=', now() - ALLOWANCES[table].period)
+      .where('createdAt', '<=', now() - RATE_LIMITS[table].period)
       .execute();
   }
 }

@@ -61,7 +61,7 @@ function findToken({ db, now }: Context, refreshToken: string): Promise<Tables['
 }
 
 /**
- * Two kinds of token are good: the one used last, whose reply may have been lost, and its successors.
+ * Two kinds of token are valid: the one used last, whose reply may have been lost, and its successors.
  * Any other means that two parties hold this sign-in's tokens, so it is ended.
  */
 export async function rotateTokens(context: Context, refreshToken: string): Promise<TokenPair> {

@@ -39,7 +39,7 @@ function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply)
   void reply.code(status).send(body);
 }
 
-/** Checks the answer and leaves out what its schema does not name. Compiling waits for first use, to start sooner. */
+/** Checks the answer and leaves out what its schema does not name. Compiled lazily, to start sooner. */
 function serializerFor(schema: z.ZodType): (answer: unknown) => string {
   let compiled: z.ZodType | undefined;
   return (answer) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
@@ -53,7 +53,7 @@ export async function createHttpApp(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
-    // Enough for the largest file on a poor connection; without it a stalled upload is held for ever.
+    // Enough for the largest file on a poor connection; without it a stalled upload stays open for ever.
     requestTimeout: 20 * MINUTE,
     trustProxy: settings.TRUST_PROXY ?? false,
     exposeHeadRoutes: false,
@@ -75,7 +75,7 @@ export async function createHttpApp(
   const addSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
-    // HTTPS is the reverse proxy's business.
+    // The reverse proxy handles HTTPS.
     strictTransportSecurity: false,
   });
   // Fastify's own plugin for helmet would set it up again for every request.

@@ -41,7 +41,7 @@ function invitation(from: AdminCaller, { email, name, role }: InviteBody): Lette
 }
 
 export async function inviteAdmin(call: Call<AdminCaller>, body: InviteBody): Promise<StaffMember> {
-  // The letter goes first: if the mail server refuses it, nothing is stored and the form can be sent again.
+  // The e-mail goes first: if the mail server refuses it, nothing is stored and the form can be sent again.
   const known = await call.db
     .selectFrom('admins')
     .select('id')
@@ -59,7 +59,7 @@ export async function inviteAdmin(call: Call<AdminCaller>, body: InviteBody): Pr
   });
 }
 
-/** Holding them all, in one order, makes two super admins who remove each other take turns. */
+/** Locks every super admin, in a fixed order, so that two cannot remove each other at once. */
 async function lockSuperAdmins({ db }: Writing<Context>): Promise<string[]> {
   const rows = await db
     .selectFrom('admins')

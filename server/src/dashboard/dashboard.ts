@@ -24,7 +24,7 @@ function overdueRows(db: Db, statuses: readonly string[], filters: Filters): Raw
     where ${allOf(isOneOf('status', statuses), passes(db, filters))}`;
 }
 
-/** Read from the counts that triggers keep. Only the overdue depend on the day, and are counted in their index. */
+/** Triggers maintain the counts by status. The overdue count depends on the day, so it is read from an index. */
 const selectCounts = (db: Db, filters: Filters) => {
   const { storeId, unitId } = filters;
   // Quotations have no unit, so their counts ignore that filter.

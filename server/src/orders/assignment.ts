@@ -38,7 +38,7 @@ export async function eligibleUnitsFor({ db }: Call<AdminCaller>, orderId: strin
     .sort((first, second) => first.openLoad - second.openLoad);
 }
 
-/** The unit cannot be deactivated until the commit. */
+/** Locks the unit, so that it cannot be deactivated before the commit. */
 async function lockUnitFor({ db }: Writing, order: OrderRow, unitId: string): Promise<Unit> {
   const row = await db
     .selectFrom('units')

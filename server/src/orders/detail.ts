@@ -10,7 +10,7 @@ import { preparedSelects } from '../db/prepared-selects.ts';
 import { latestOf, selectRevisions, toRevisions } from '../quotations/revisions.ts';
 import { selectOrders } from './summaries.ts';
 
-/** A unit sees an order only while it holds it. */
+/** A unit sees an order only while the order is assigned to it. */
 export function maySeeOrder(caller: Caller, order: Pick<OrderRow, 'storeId' | 'unitId'>): boolean {
   return caller.kind === 'admin' || caller.partyId === order[`${caller.kind}Id`];
 }

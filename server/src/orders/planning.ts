@@ -15,7 +15,7 @@ const DATE_LABELS = { productionDue: 'Production due', promisedDate: 'Promised' 
 
 const shown = (date: string | null): string => (date === null ? 'none' : showDate(date));
 
-/** Refuses production that ends after the promised date, unless the admin accepts it, which is then an event. */
+/** Refuses production that ends after the promised date, unless the admin accepts it. An acceptance is audited. */
 export function lateAcceptance({ productionDue, promisedDate }: Dates, acceptLate = false): OrderEvent[] {
   if (!breaksPromise(productionDue, promisedDate)) return [];
   const conflict = `${shown(productionDue)} is after the promised date, ${shown(promisedDate)}`;

@@ -12,15 +12,15 @@ const END_OF_QUEUE = 1e15;
 
 type QueueColumns = Pick<QuotationRow, 'waitingSince' | 'queuePosition' | 'remindAt'>;
 
-/** For a quotation that the store has just sent. */
+/** The queue columns of a quotation that has just been submitted or resubmitted. */
 export function joinQueue(now: number): QueueColumns {
   return { waitingSince: now, queuePosition: now, remindAt: now + REMIND_AFTER };
 }
 
-/** What changes in the queue when a quotation takes this status. Decided ones sort most recently sent first. */
-export function queueChange(held: QueueColumns, status: QuoteStatus, now: number): Partial<QueueColumns> {
+/** The queue columns to update when a quotation takes this status. Decided ones sort newest first. */
+export function queueChange(locked: QueueColumns, status: QuoteStatus, now: number): Partial<QueueColumns> {
   if (status === 'submitted') return joinQueue(now);
-  return awaitsDecision(status) ? {} : { queuePosition: END_OF_QUEUE - held.waitingSince, remindAt: null };
+  return awaitsDecision(status) ? {} : { queuePosition: END_OF_QUEUE - locked.waitingSince, remindAt: null };
 }
 
 /** Tells the admins, once, of each quotation that has waited a day for a decision. */

@@ -23,7 +23,7 @@ const OWN_COLUMNS = [
   'threadId',
 ] as const;
 
-/** Its rows must be read as JSON. */
+/** Selects list rows. `reviewer` and `resubmitted` are JSON values, so the rows must be read as JSON. */
 export function selectSummaries(
   db: Db,
   readerId: string | undefined,

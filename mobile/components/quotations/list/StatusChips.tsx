@@ -26,7 +26,7 @@ function countText({ counts, cap }: StatusCounts, statuses: readonly QuoteStatus
   return parts.reduce((sum, part) => sum + part, 0).toLocaleString();
 }
 
-/** One tap to a status. Each count is what the list would hold, the other filters kept. */
+/** Filters the list by status. Each count respects the search and the other filters. */
 export function StatusChips(): ReactElement {
   const { choices, change } = useListChoices('quotations');
   const { status, sort, ...others } = toListParams(choices);

@@ -1,17 +1,8 @@
+import { LINE_FIELDS, type LineField } from './line-fields.ts';
 import type { PricedLine } from './lines.ts';
 import { type AmountChange, changeBetween } from './money.ts';
 
 export type KeyedLine = PricedLine & { key: string };
-
-export const LINE_FIELDS = [
-  'description',
-  'quantity',
-  'unitPrice',
-  'metal',
-  'stoneType',
-  'caratWeight',
-] as const;
-export type LineField = (typeof LINE_FIELDS)[number];
 
 export interface RevisionContent {
   lines: readonly KeyedLine[];
@@ -38,7 +29,7 @@ function ifChanged(before: string, after: string): BeforeAndAfter<string> | null
   return before === after ? null : { before, after };
 }
 
-/** Matches lines by key. Priced lines hold amounts in one spelling, so equal values are equal strings. */
+/** Matches lines by key. Pricing normalises amounts, so they can be compared as strings. */
 export function compareRevisions(earlier: RevisionContent, later: RevisionContent): RevisionDifference {
   const earlierLines = new Map(earlier.lines.map((line) => [line.key, line]));
   const laterKeys = new Set(later.lines.map((line) => line.key));
@@ -62,13 +53,13 @@ export function isUnchanged(difference: RevisionDifference): boolean {
   return added.length + removed.length + changed.length === 0 && !requestedDate && !requirements;
 }
 
-/** Why a revision that says nothing new is refused, or null when it does say something. */
+/** A revision needs a change or a note. */
 export function emptyRevisionProblem(difference: RevisionDifference, note: string): string | null {
   return isUnchanged(difference) && note.trim() === '' ? 'Change something or write a note' : null;
 }
 
-/** Given the step from the admin's revision to the store's: are all quantities, prices and weights kept? */
-export function keptTheNumbers({ added, removed, changed }: RevisionDifference): boolean {
+/** Whether the store's revision has the same quantities, prices and weights as the admin's. */
+export function tookTheNumbers({ added, removed, changed }: RevisionDifference): boolean {
   const numbers: readonly LineField[] = ['quantity', 'unitPrice', 'caratWeight'];
   return (
     added.length + removed.length === 0 &&

@@ -1,29 +1,21 @@
 import Big from 'big.js';
 
 import { LIMITS } from './limits.ts';
+import type { LineContent } from './line-fields.ts';
 import { lineTotalOf, padDecimals, sumOf } from './money.ts';
 import type { GoodsType } from './quotation-flow.ts';
 import { foldText, isBlank, textProblem } from './text.ts';
 import { AMOUNT_LIMIT_MESSAGE, readCaratWeight, readPrice, readQuantity } from './typed-numbers.ts';
 
 /** A line as a person typed it or a store sent it. */
-export interface TypedLine {
+export interface TypedLine extends Partial<Omit<LineContent, 'quantity'>> {
   key?: string | undefined;
   description: string;
   quantity: number | string;
   unitPrice: string;
-  metal?: string | null | undefined;
-  stoneType?: string | null | undefined;
-  caratWeight?: string | null | undefined;
 }
 
-export interface PricedLine {
-  description: string;
-  quantity: number;
-  unitPrice: string;
-  metal: string | null;
-  stoneType: string | null;
-  caratWeight: string | null;
+export interface PricedLine extends LineContent {
   lineTotal: string;
 }
 
@@ -127,7 +119,7 @@ export function withKeys<T extends { key: string | undefined; description: strin
   }));
 }
 
-/** Lines with the same likeness are comparable for past prices. */
+/** Past prices are looked up among the lines with the same likeness. */
 export function likenessOf(line: Pick<PricedLine, 'description' | 'stoneType'>, type: GoodsType): string {
   return type === 'raw_stone' && line.stoneType
     ? `stone:${foldText(line.stoneType)}`

@@ -1,4 +1,5 @@
-import { type KeyedLine, LINE_FIELDS, type LineField, type RevisionContent } from './comparison.ts';
+import type { KeyedLine, RevisionContent } from './comparison.ts';
+import { LINE_FIELDS, type LineField } from './line-fields.ts';
 import { applyPercent } from './money.ts';
 import { readPrice } from './typed-numbers.ts';
 
@@ -18,10 +19,7 @@ export interface RevisionValues {
 
 export type BaseRevision = RevisionContent & { number: number };
 
-/**
- * Only what the admin changed, so that it can be laid over a later revision too. Drafts are stored on
- * devices in this shape.
- */
+/** The draft that a device stores. It holds only what was changed, so it can be applied to a later revision too. */
 export interface RevisionEdits {
   base: number;
   changed: { key: string; text: Partial<LineText> }[];
@@ -49,11 +47,11 @@ export function blankLine(key: string): FormLine {
   return { key, removed: false, ...text };
 }
 
-export function retypedFields(line: LineText, original: LineText): LineField[] {
+export function editedFields(line: LineText, original: LineText): LineField[] {
   return LINE_FIELDS.filter((field) => line[field] !== original[field]);
 }
 
-/** Kept, since every key press compares the whole form with them. */
+/** Cached, since every key press compares the whole form with its base revision. */
 const formLines = new WeakMap<BaseRevision, Map<string, FormLine>>();
 
 function formLinesOf(base: BaseRevision): Map<string, FormLine> {
@@ -62,7 +60,7 @@ function formLinesOf(base: BaseRevision): Map<string, FormLine> {
   return lines;
 }
 
-/** Null when the form is as it began. */
+/** Null when nothing was edited. */
 export function editsIn(values: RevisionValues, base: BaseRevision): RevisionEdits | null {
   const originals = formLinesOf(base);
   const edits: RevisionEdits = {
@@ -80,23 +78,23 @@ export function editsIn(values: RevisionValues, base: BaseRevision): RevisionEdi
       continue;
     }
     if (line.removed) edits.removed.push(line.key);
-    const text = retypedFields(line, original).map((field) => [field, line[field]]);
+    const text = editedFields(line, original).map((field) => [field, line[field]]);
     if (text.length > 0) edits.changed.push({ key: line.key, text: Object.fromEntries(text) });
   }
   const lineEdits = edits.changed.length + edits.removed.length + edits.added.length;
   return lineEdits > 0 || edits.requestedDate !== null || edits.note !== '' ? edits : null;
 }
 
-/** The form for this revision, with the edits laid over it field by field. */
+/** The form for this revision, with a draft's edits applied field by field. */
 export function valuesFor(base: BaseRevision, edits?: RevisionEdits | null): RevisionValues {
-  const retyped = new Map(edits?.changed.map(({ key, text }) => [key, text]));
+  const edited = new Map(edits?.changed.map(({ key, text }) => [key, text]));
   const removed = new Set(edits?.removed);
   const keys = new Set(base.lines.map((line) => line.key));
   return {
     lines: [
       ...base.lines.map((line) => ({
         ...toFormLine(line),
-        ...retyped.get(line.key),
+        ...edited.get(line.key),
         removed: removed.has(line.key),
       })),
       ...(edits?.added ?? []).filter((line) => !keys.has(line.key)).map((line) => ({ ...line })),

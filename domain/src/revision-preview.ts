@@ -4,10 +4,10 @@ import {
   compareRevisions,
   isUnchanged,
   type KeyedLine,
-  LINE_FIELDS,
   type RevisionContent,
   type RevisionDifference,
 } from './comparison.ts';
+import { LINE_FIELDS } from './line-fields.ts';
 import {
   type Checked,
   type FieldProblems,
@@ -23,7 +23,7 @@ import { counted } from './text.ts';
 export type PreviewedRevision = RevisionContent & { difference: RevisionDifference };
 export type Preview = Checked<PreviewedRevision>;
 
-/** Problems name lines by their place among those sent; the form counts removed lines too. */
+/** Renumbers problem paths for the form, which still shows the removed lines that are not sent. */
 export function toFormPaths(fields: FieldProblems, values: RevisionValues): FieldProblems {
   const places = values.lines.flatMap((line, index) => (line.removed ? [] : [index]));
   return Object.fromEntries(
@@ -34,20 +34,20 @@ export function toFormPaths(fields: FieldProblems, values: RevisionValues): Fiel
   );
 }
 
-/** Makes the function that prices a form. It remembers each line, so a key press prices only one. */
+/** Makes the function that prices a form. It caches each line, so a key press prices only one. */
 export function previewerFor(base: RevisionContent, terms: QuoteTerms): (values: RevisionValues) => Preview {
-  const known = new Map<string | undefined, { typed: TypedLine; priced: Checked<PricedLine> }>();
-  const priceOnce = (typed: TypedLine): Checked<PricedLine> => {
-    const last = known.get(typed.key);
+  const cache = new Map<string | undefined, { typed: TypedLine; priced: Checked<PricedLine> }>();
+  const priceCached = (typed: TypedLine): Checked<PricedLine> => {
+    const last = cache.get(typed.key);
     if (last && LINE_FIELDS.every((field) => last.typed[field] === typed[field])) return last.priced;
     const priced = priceLine(typed, terms);
-    known.set(typed.key, { typed: { ...typed }, priced });
+    cache.set(typed.key, { typed: { ...typed }, priced });
     return priced;
   };
 
   return (values) => {
-    const kept = values.lines.filter((line) => !line.removed);
-    const priced = priceLines(kept, terms, priceOnce);
+    const remaining = values.lines.filter((line) => !line.removed);
+    const priced = priceLines(remaining, terms, priceCached);
     if (!priced.ok) return { ok: false, fields: toFormPaths(priced.fields, values) };
     const content = {
       // Every form line has a key.
@@ -72,7 +72,7 @@ export function alreadySent(
   return preview.ok && isUnchanged(preview.value.difference);
 }
 
-export interface Surprise {
+export interface SecondLook {
   line: KeyedLine;
   kind: 'zero_price' | 'tenfold_price' | 'tenfold_quantity' | 'tenfold_weight';
 }
@@ -84,11 +84,11 @@ function isTenfold(before: string | number | null, after: string | number | null
   return new Big(low).gt(0) && new Big(low).times(9).lt(high);
 }
 
-/** The changes that look like a slip of the thumb. */
-export function surprisesIn({ added, changed }: RevisionDifference): Surprise[] {
+/** The changes that look like typing mistakes. */
+export function secondLooksIn({ added, changed }: RevisionDifference): SecondLook[] {
   const pairs = [...changed, ...added.map((after) => ({ before: null, after }))];
   return pairs.flatMap(({ before, after }) => {
-    const kinds: (Surprise['kind'] | false | null)[] = [
+    const kinds: (SecondLook['kind'] | false | null)[] = [
       new Big(after.unitPrice).eq(0) && before?.unitPrice !== after.unitPrice && 'zero_price',
       before && isTenfold(before.unitPrice, after.unitPrice) && 'tenfold_price',
       before && isTenfold(before.quantity, after.quantity) && 'tenfold_quantity',

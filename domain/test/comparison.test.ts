@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { compareRevisions, emptyRevisionProblem, keptTheNumbers } from '../src/comparison.ts';
+import { compareRevisions, emptyRevisionProblem, tookTheNumbers } from '../src/comparison.ts';
 import { priceLines } from '../src/lines.ts';
 
 function revision(lines, rest = {}) {
@@ -37,7 +37,7 @@ test('the same price spelled another way is no change, so it needs a note', () =
 
 test('numbers that cancel out in the total are still not the admin’s numbers', () => {
   const asked = revision([{ key: 'a' }, { key: 'b' }]);
-  const answer = (lines) => keptTheNumbers(compareRevisions(asked, revision(lines)));
+  const answer = (lines) => tookTheNumbers(compareRevisions(asked, revision(lines)));
   expect(answer([{ key: 'a', description: 'Gold ring' }, { key: 'b' }])).toBe(true);
   expect(
     answer([

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { priceLines } from '../src/lines.ts';
 import { blankLine, editsIn, orphanedLines, valuesFor, withPercent } from '../src/revision-edits.ts';
-import { alreadySent, previewerFor, sumUp, surprisesIn } from '../src/revision-preview.ts';
+import { alreadySent, previewerFor, sumUp, secondLooksIn } from '../src/revision-preview.ts';
 
 const TERMS = { type: 'jewellery', currency: 'INR' };
 
@@ -102,7 +102,7 @@ test.each([
     FIRST,
     TERMS,
   )(edited(({ lines }) => Object.assign(lines[0], typed))).value;
-  expect(surprisesIn(difference).map(({ kind }) => kind)).toEqual(kinds);
+  expect(secondLooksIn(difference).map(({ kind }) => kind)).toEqual(kinds);
 });
 
 test('a draft counts as sent only when the next revision is this admin’s and the same', () => {

@@ -1,4 +1,4 @@
-import type { LineField } from '@rqa/domain/comparison';
+import type { LineField } from '@rqa/domain/line-fields';
 import type { PricedLine, QuoteTerms } from '@rqa/domain/lines';
 import { pricePerCarat, showMoney } from '@rqa/domain/money';
 
@@ -19,15 +19,6 @@ export function lineDetailText(line: PricedLine, { type, currency }: QuoteTerms)
 export function quantityTimesPrice(line: PricedLine, currency: string): string {
   return `${line.quantity} × ${showMoney(line.unitPrice, currency)}`;
 }
-
-export const LINE_FIELD_LABELS: Record<LineField, string> = {
-  description: 'Description',
-  quantity: 'Quantity',
-  unitPrice: 'Unit price',
-  metal: 'Metal',
-  stoneType: 'Stone type',
-  caratWeight: 'Carat weight',
-};
 
 export function lineFieldText(line: PricedLine, field: LineField, currency: string): string {
   if (field === 'unitPrice') return showMoney(line.unitPrice, currency);

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
+import type { LineField } from '../line-fields.ts';
 import { orderDetail, orderListQuery, orderSummary, productionUpdate } from './orders.ts';
 import { quoteLine } from './quotations.ts';
 
 // Each side is shown only the fields that are named here, so a field added to an order stays private.
 
 const FOR_BOTH = { id: true, ref: true, type: true, status: true, createdAt: true, updatedAt: true } as const;
+
+type HiddenFromUnits = 'unitPrice';
 
 const storeRow = orderSummary
   .pick({
@@ -42,7 +45,7 @@ export const partnerOrder = z.discriminatedUnion('audience', [
         metal: true,
         stoneType: true,
         caratWeight: true,
-      }),
+      } satisfies Record<'key' | Exclude<LineField, HiddenFromUnits>, true>),
     ),
   }),
 ]);

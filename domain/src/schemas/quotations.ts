@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { DOCUMENT_KINDS } from '../documents.ts';
 import { LIMITS } from '../limits.ts';
+import type { LineField } from '../line-fields.ts';
 import { GOODS_TYPES, QUOTE_SORTS, QUOTE_STATUSES } from '../quotation-flow.ts';
 import { AUTHOR_ROLES } from '../roles.ts';
 import { auditEvent } from './audit.ts';
@@ -32,7 +33,7 @@ const typedLines = boundedList(
     metal: z.string().nullish(),
     stoneType: z.string().nullish(),
     caratWeight: decimalText.nullish(),
-  }),
+  } satisfies Record<LineField | 'key', z.ZodType>),
   LIMITS.lines,
   'lines',
 );
@@ -96,7 +97,7 @@ export const quoteLine = z.object({
   stoneType: z.string().nullable(),
   caratWeight: z.string().nullable(),
   lineTotal: z.string(),
-});
+} satisfies Record<LineField | 'key' | 'lineTotal', z.ZodType>);
 export type QuoteLine = z.infer<typeof quoteLine>;
 
 export const quoteRevision = z.object({

@@ -10,7 +10,7 @@ import { write } from '../core/write.ts';
 import { readQuotation } from './detail.ts';
 import { lockForMove, moveQuotation } from './moves.ts';
 import { rememberPrices } from './past-prices.ts';
-import { appendRevision, currentRevisionOf, draftRevision, revisionColumns } from './revisions.ts';
+import { appendRevision, currentRevisionOf, priceRevision, revisionColumns } from './revisions.ts';
 
 type AdminCall = Call<AdminCaller>;
 
@@ -44,13 +44,13 @@ export function reviseQuotation(call: AdminCall, id: string, body: RevisionBody)
     const locked = await lockForMove(tx, id, body.updatedAt, 'revise');
     const current = await currentRevisionOf(tx, locked);
     const { lines, requestedDate = current.requestedDate, note = '' } = body;
-    const draft = draftRevision({ ...current, lines, requestedDate }, locked, current.lines);
-    const problem = emptyRevisionProblem(compareRevisions(current, draft), note);
+    const content = priceRevision({ ...current, lines, requestedDate }, locked, current.lines);
+    const problem = emptyRevisionProblem(compareRevisions(current, content), note);
     if (problem) throw invalidFields({ note: problem });
 
     const number = current.number + 1;
-    await appendRevision(tx, { quotationId: id, number }, draft, note);
-    const changes = { ...revisionColumns(number, draft), resubmitted: 0 as const };
+    await appendRevision(tx, { quotationId: id, number }, content, note);
+    const changes = { ...revisionColumns(number, content), resubmitted: 0 as const };
     return moveQuotation(tx, locked, 'revise', { changes, note });
   });
 }

@@ -69,7 +69,7 @@ export async function currentRevisionOf(
 }
 
 /** Checks and prices what was typed. Lines keep the keys they had in `earlierLines`. */
-export function draftRevision(
+export function priceRevision(
   typed: { lines: readonly TypedLine[]; requestedDate: string; requirements: string },
   terms: QuoteTerms,
   earlierLines: readonly QuoteLine[] = [],

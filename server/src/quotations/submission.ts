@@ -12,7 +12,7 @@ import { notifyAdmins } from '../notifications/notify.ts';
 import { lockStoreShared } from '../stores/stores.ts';
 import { lockForMove, moveQuotation, reportQuotation } from './moves.ts';
 import { joinQueue } from './queue.ts';
-import { appendRevision, currentRevisionOf, draftRevision, revisionColumns } from './revisions.ts';
+import { appendRevision, currentRevisionOf, priceRevision, revisionColumns } from './revisions.ts';
 
 function announce(tx: Writing, quotation: QuotationDetail): Promise<void> {
   const { id, ref, storeName, customerLabel, total, currency, resubmitted } = quotation;
@@ -29,7 +29,7 @@ export function submitQuotation(call: Call<PartnerCaller>, body: SubmissionBody)
   return write(call, async (tx) => {
     const store = await lockStoreShared(tx, tx.caller.partyId);
     if (!store.active) throw forbidden('This store is deactivated, so it cannot submit quotations');
-    const draft = draftRevision(body, body);
+    const content = priceRevision(body, body);
 
     const id = newId();
     const ref = await nextReference(tx, 'Q');
@@ -47,13 +47,13 @@ export function submitQuotation(call: Call<PartnerCaller>, body: SubmissionBody)
         resubmitted: 0,
         threadId: await startThread(tx, { ...subject, audience: 'store', partyId: store.id }),
         searchText: listedSearchText(store, [ref], body.customerLabel),
-        ...revisionColumns(1, draft),
+        ...revisionColumns(1, content),
         ...joinQueue(tx.now()),
         createdAt: tx.now(),
         updatedAt: tx.now(),
       })
       .execute();
-    await appendRevision(tx, { quotationId: id, number: 1 }, draft, '');
+    await appendRevision(tx, { quotationId: id, number: 1 }, content, '');
 
     const quotation = await reportQuotation(tx, id, { action: 'quotation.submit', from: null });
     await announce(tx, quotation);
@@ -76,11 +76,11 @@ export function resubmitQuotation(
       requirements = current.requirements,
       note = '',
     } = body;
-    const draft = draftRevision({ lines, requestedDate, requirements }, locked, current.lines);
+    const content = priceRevision({ lines, requestedDate, requirements }, locked, current.lines);
 
     const number = current.number + 1;
-    await appendRevision(tx, { quotationId: id, number }, draft, note);
-    const changes = { ...revisionColumns(number, draft), resubmitted: 1 as const, reviewerId: null };
+    await appendRevision(tx, { quotationId: id, number }, content, note);
+    const changes = { ...revisionColumns(number, content), resubmitted: 1 as const, reviewerId: null };
     const quotation = await moveQuotation(tx, locked, 'resubmit', { changes, note });
     await announce(tx, quotation);
     return quotation;

@@ -1,10 +1,6 @@
 import { showDate } from '@rqa/domain/calendar';
-import {
-  compareRevisions,
-  type KeyedLine,
-  type LineField,
-  type RevisionContent,
-} from '@rqa/domain/comparison';
+import { compareRevisions, type KeyedLine, type RevisionContent } from '@rqa/domain/comparison';
+import { LINE_FIELD_LABELS, type LineField } from '@rqa/domain/line-fields';
 import { showChange, showMoney } from '@rqa/domain/money';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +12,7 @@ import { Note } from '@/components/ui/Note';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { color, space } from '@/constants/theme';
-import { LINE_FIELD_LABELS, lineFieldText, quantityTimesPrice } from '@/utils/lineText';
+import { lineFieldText, quantityTimesPrice } from '@/utils/lineText';
 
 import { OldAndNew } from './OldAndNew';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compareRevisions, isUnchanged, keptTheNumbers } from '@rqa/domain/comparison';
+import { compareRevisions, isUnchanged, tookTheNumbers } from '@rqa/domain/comparison';
 import { sumUp } from '@rqa/domain/revision-preview';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
@@ -20,7 +20,7 @@ export function ResubmissionChanges({ quotation }: { quotation: QuotationDetail 
   const answer = revisionOf(quotation);
   const asked = revisionOf(quotation, answer.number - 1);
   const difference = compareRevisions(asked, answer);
-  const kept = keptTheNumbers(difference);
+  const took = tookTheNumbers(difference);
   const whose = asked.authorId === admin.id ? 'your' : `${asked.authorName}’s`;
   const comparison = { id: quotation.id, from: asked.number - 1, to: answer.number };
 
@@ -29,8 +29,8 @@ export function ResubmissionChanges({ quotation }: { quotation: QuotationDetail 
       <SectionHeading title="What changed" />
       <Card testID="resubmission">
         <Notice
-          kind={kept ? (isUnchanged(difference) ? 'success' : 'info') : 'warning'}
-          title={`The store ${kept ? 'took' : 'did not take'} ${whose} numbers`}
+          kind={took ? (isUnchanged(difference) ? 'success' : 'info') : 'warning'}
+          title={`The store ${took ? 'took' : 'did not take'} ${whose} numbers`}
           message={`Since revision ${asked.number}: ${sumUp(difference)}.`}
         />
         {!isUnchanged(difference) && (

@@ -10,7 +10,7 @@ import { space } from '@/constants/theme';
 import { useDraftHandle } from '@/hooks/actions/useDraft';
 import { revisionOf } from '@/utils/quotationFacts';
 
-/** Says so when a draft made on an older revision has been laid over this one, and shows how the two differ. */
+/** Says so when a draft made on an older revision has been applied to this one, and shows how the two differ. */
 export function CarriedEditsNotice({ quotation }: { quotation: QuotationDetail }): ReactElement | null {
   const [edits] = useState(useDraftHandle<RevisionEdits>('revision', quotation.id).read);
   if (!edits || edits.base >= quotation.currentRevision) return null;

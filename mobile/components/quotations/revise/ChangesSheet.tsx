@@ -1,5 +1,5 @@
 import type { RevisionContent } from '@rqa/domain/comparison';
-import { surprisesIn, type PreviewedRevision, type Surprise } from '@rqa/domain/revision-preview';
+import { secondLooksIn, type PreviewedRevision, type SecondLook } from '@rqa/domain/revision-preview';
 import type { ReactElement } from 'react';
 
 import { RevisionChanges } from '@/components/quotations/compare/RevisionChanges';
@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FoldedList } from '@/components/ui/FoldedList';
 import { Notice } from '@/components/ui/Notice';
 
-const SURPRISES: Record<Surprise['kind'], string> = {
+const WARNINGS: Record<SecondLook['kind'], string> = {
   zero_price: 'The price is zero.',
   tenfold_price: 'The price changes about tenfold, or more.',
   tenfold_quantity: 'The quantity changes about tenfold, or more.',
@@ -23,7 +23,7 @@ interface ChangesSheetProps {
   onClose: () => void;
 }
 
-/** The changes in full. It opens by itself, before sending, when one of them looks like a slip. */
+/** The changes in full. It opens by itself, before sending, when one of them looks like a mistake. */
 export function ChangesSheet({
   base,
   revision,
@@ -32,21 +32,21 @@ export function ChangesSheet({
   onSend,
   onClose,
 }: ChangesSheetProps): ReactElement {
-  const surprises = surprisesIn(revision.difference);
+  const secondLooks = secondLooksIn(revision.difference);
   return (
     <ConfirmSheet
       visible
-      title={surprises.length > 0 ? 'Take a second look' : 'Your changes'}
+      title={secondLooks.length > 0 ? 'Take a second look' : 'Your changes'}
       cancelLabel="Keep editing"
-      confirmLabel={surprises.length > 0 ? 'Send anyway' : 'Send these changes'}
+      confirmLabel={secondLooks.length > 0 ? 'Send anyway' : 'Send these changes'}
       variant="revise"
       disabled={disabled}
       onConfirm={onSend}
       onClose={onClose}
     >
-      <FoldedList items={surprises} noun="warnings">
+      <FoldedList items={secondLooks} noun="warnings">
         {({ line, kind }) => (
-          <Notice key={line.key + kind} kind="warning" title={line.description} message={SURPRISES[kind]} />
+          <Notice key={line.key + kind} kind="warning" title={line.description} message={WARNINGS[kind]} />
         )}
       </FoldedList>
       <RevisionChanges earlier={base} later={revision} currency={currency} />

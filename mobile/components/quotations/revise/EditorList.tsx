@@ -24,7 +24,7 @@ export interface EditorListHandle {
 interface EditorListProps {
   editor: RevisionForm;
   quotation: QuotationDetail;
-  /** While a revision is on its way, since a later edit would be neither sent nor kept. */
+  /** Blocks editing while the revision is being sent, since such an edit would be lost. */
   frozen: boolean;
   onAskPercent: () => void;
   ref: Ref<EditorListHandle>;

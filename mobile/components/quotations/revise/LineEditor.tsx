@@ -1,7 +1,7 @@
-import type { LineField } from '@rqa/domain/comparison';
+import type { LineField } from '@rqa/domain/line-fields';
 import { priceLine } from '@rqa/domain/lines';
 import { showMoney } from '@rqa/domain/money';
-import { retypedFields, toFormLine, type RevisionValues } from '@rqa/domain/revision-edits';
+import { editedFields, toFormLine, type RevisionValues } from '@rqa/domain/revision-edits';
 import type { QuotationDetail, QuoteLine } from '@rqa/domain/schemas/quotations';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type Control, type UseFormSetValue } from 'react-hook-form';
@@ -20,7 +20,15 @@ import { lineDetailText } from '@/utils/lineText';
 import { LineInput } from './LineInput';
 import { LineTools } from './LineTools';
 
-const DETAIL_FIELDS = ['description', 'metal', 'stoneType', 'caratWeight'] as const;
+/** Whether each field's input waits behind "Edit details". */
+const IS_DETAIL: Record<LineField, boolean> = {
+  description: true,
+  quantity: false,
+  unitPrice: false,
+  metal: true,
+  stoneType: true,
+  caratWeight: true,
+};
 
 interface LineEditorProps {
   control: Control<RevisionValues>;
@@ -35,10 +43,8 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
   const line = useWatch({ control, name: `lines.${index}` });
   const number = index + 1;
   const priced = priceLine(line, quotation);
-  const retyped = original ? retypedFields(line, toFormLine(original)) : [];
-  const [detailed, setDetailed] = useState(
-    !original || DETAIL_FIELDS.some((field) => retyped.includes(field)),
-  );
+  const edited = original ? editedFields(line, toFormLine(original)) : [];
+  const [detailed, setDetailed] = useState(!original || edited.some((field) => IS_DETAIL[field]));
   const showDetails = (): void => setDetailed(true);
   const reset = (): void => original && setValue(`lines.${index}`, toFormLine(original));
   const setRemoved = (removed: boolean): void => setValue(`lines.${index}.removed`, removed);
@@ -76,7 +82,7 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
   return (
     <Card
       testID={`editor-line-${number}`}
-      style={[styles.card, (!original || retyped.length > 0) && styles.edited]}
+      style={[styles.card, (!original || edited.length > 0) && styles.edited]}
     >
       <LineHeading
         number={number}
@@ -118,7 +124,7 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
           line={original}
           number={number}
           onEditDetails={detailed ? undefined : showDetails}
-          onReset={retyped.length > 0 ? reset : undefined}
+          onReset={edited.length > 0 ? reset : undefined}
         />
       )}
     </Card>

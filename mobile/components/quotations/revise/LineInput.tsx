@@ -1,4 +1,4 @@
-import type { LineField } from '@rqa/domain/comparison';
+import { LINE_FIELD_LABELS, type LineField } from '@rqa/domain/line-fields';
 import { showMoney } from '@rqa/domain/money';
 import { toFormLine, type RevisionValues } from '@rqa/domain/revision-edits';
 import type { QuoteLine } from '@rqa/domain/schemas/quotations';
@@ -8,7 +8,7 @@ import { useController, type Control } from 'react-hook-form';
 import type { InputModeOptions } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
-import { LINE_FIELD_LABELS, lineFieldText } from '@/utils/lineText';
+import { lineFieldText } from '@/utils/lineText';
 
 const KEYPADS: Partial<Record<LineField, InputModeOptions>> = {
   quantity: 'numeric',
@@ -20,13 +20,13 @@ interface LineInputProps {
   control: Control<RevisionValues>;
   index: number;
   field: LineField;
-  /** What the rules say of the text as it stands. */
+  /** The validation error for the current text. */
   problem: string | undefined;
   original: QuoteLine | undefined;
   currency: string;
 }
 
-/** One field of a line. Under it stand the amount as it was understood and the old value. */
+/** One field of a line. Its hint shows the amount as it was understood, and the old value. */
 export function LineInput({
   control,
   index,
@@ -46,7 +46,7 @@ export function LineInput({
   const was =
     original && toFormLine(original)[field] !== value && `was ${lineFieldText(original, field, currency)}`;
   // Half-typed text, and a new line's empty field, are not errors until the admin moves on or sends.
-  const settled = error !== undefined || (!focused && (value !== '' || original !== undefined));
+  const showsError = error !== undefined || (!focused && (value !== '' || original !== undefined));
 
   return (
     <TextField
@@ -61,7 +61,7 @@ export function LineInput({
       autoCorrect={!(field in KEYPADS)}
       autoComplete="off"
       hint={[problem ?? understood, was].filter(Boolean).join('\n')}
-      error={error?.type === 'server' ? error.message : settled ? problem : undefined}
+      error={error?.type === 'server' ? error.message : showsError ? problem : undefined}
     />
   );
 }

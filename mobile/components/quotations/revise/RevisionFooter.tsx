@@ -1,4 +1,4 @@
-import { surprisesIn } from '@rqa/domain/revision-preview';
+import { secondLooksIn } from '@rqa/domain/revision-preview';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -31,7 +31,7 @@ export function RevisionFooter({
   const send = async (): Promise<void> => {
     const revision = await sending.check();
     const needsALook =
-      revision !== null && !reviewing && !outdated && surprisesIn(revision.difference).length > 0;
+      revision !== null && !reviewing && !outdated && secondLooksIn(revision.difference).length > 0;
     setReviewing(needsALook);
     if (revision && !needsALook) await sending.send(revision);
   };

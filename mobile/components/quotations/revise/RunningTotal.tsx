@@ -18,7 +18,7 @@ interface RunningTotalProps {
   onProblemAt: (path: string) => void;
 }
 
-/** The new total and the changes in a few words, or the first thing that keeps them from being worked out. */
+/** The new total and a summary of the changes, or else the form's first error. */
 export function RunningTotal({
   editor,
   currency,

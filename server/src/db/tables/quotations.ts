@@ -1,6 +1,5 @@
 import type { GoodsType, QuoteStatus } from '@rqa/domain/quotation-flow';
 import type { AuthorRole } from '@rqa/domain/roles';
-import type { QuoteLine } from '@rqa/domain/schemas/quotations';
 import type { Generated, Selectable } from 'kysely';
 import type { Flag } from '../columns.ts';
 
@@ -52,7 +51,20 @@ export interface QuotationTables {
     total: string;
     createdAt: number;
   };
-  lineItems: QuoteLine & { quotationId: string; revision: number; position: number };
+  /** Spelled out, so that a new line field does not compile until it has a column. */
+  lineItems: {
+    quotationId: string;
+    revision: number;
+    position: number;
+    key: string;
+    description: string;
+    quantity: number;
+    unitPrice: string;
+    metal: string | null;
+    stoneType: string | null;
+    caratWeight: string | null;
+    lineTotal: string;
+  };
   /** Points at each approved line, for looking up past prices. */
   approvedLines: {
     likeness: string;

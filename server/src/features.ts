@@ -5,7 +5,7 @@ import { forgetOldSignIns } from './auth/sign-ins.ts';
 import { chatEvents } from './chat/events.ts';
 import { chatRoutes } from './chat/routes.ts';
 import type { Chore } from './core/chores.ts';
-import { forgetOldAnswers } from './core/kept-answers.ts';
+import { expireIdempotencyKeys } from './core/idempotency.ts';
 import { dashboardRoutes } from './dashboard/routes.ts';
 import { documentRoutes } from './documents/routes.ts';
 import { forgetPartialUploads } from './files/disk.ts';
@@ -45,7 +45,7 @@ export const SOCKET_EVENTS: SocketEvent[] = chatEvents;
 
 export const CHORES: Chore[] = [
   remindOfWaiting,
-  forgetOldAnswers,
+  expireIdempotencyKeys,
   forgetOldCodes,
   forgetOldSignIns,
   forgetPartialUploads,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../src/core/durations.ts';
-import { forgetOldAnswers } from '../src/core/kept-answers.ts';
+import { expireIdempotencyKeys } from '../src/core/idempotency.ts';
 import { write } from '../src/core/write.ts';
 import type { Db } from '../src/db/connection.ts';
 import { isUniqueViolation } from '../src/db/faults.ts';
@@ -66,7 +66,7 @@ describe('Idempotency-Key', () => {
     expect((await submit()).id).toBe(first.id);
     company.server.advanceClock(MINUTE);
     expect((await submit()).id).not.toBe(first.id);
-    await forgetOldAnswers(company.server.context);
+    await expireIdempotencyKeys(company.server.context);
     expect(
       await company.server.context.db.selectFrom('keptAnswers').select('retryKey').execute(),
     ).toHaveLength(1);

@@ -24,10 +24,10 @@ export interface Context {
 export interface Call<Who = Caller> extends Context {
   caller: Who;
   /** Identifies a write that may be repeated, if it came with an Idempotency-Key. */
-  retryKey: string | null;
+  idempotencyKey: string | null;
 }
 
 /** For running a use case outside HTTP. */
 export function callAs<Who extends Caller>(context: Context, caller: Who): Call<Who> {
-  return { ...context, caller, retryKey: null };
+  return { ...context, caller, idempotencyKey: null };
 }

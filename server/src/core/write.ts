@@ -1,6 +1,6 @@
 import { transact } from '../db/transaction.ts';
 import type { Call, Context } from './context.ts';
-import { keepAnswer, keptAnswer } from './kept-answers.ts';
+import { storeAnswer, storedAnswer } from './idempotency.ts';
 
 /** The context inside a transaction: `db` is its handle, and `now()` stands still. */
 export type Writing<Outer extends Context = Call> = Outer & {
@@ -11,15 +11,15 @@ export type Writing<Outer extends Context = Call> = Outer & {
 /**
  * Runs a use case in one transaction. What `work` returns is the answer, and must be plain JSON.
  *
- * A repeat with the same retry key always fails, on the use case's own checks or on keeping its answer. It is
- * rolled back and given the first answer. Since the first holds its rows until it commits, this is also right
+ * A repeat with the same idempotency key always fails, on the use case's own checks or on storing its answer. It is
+ * rolled back and given the first answer. Since the first locks its rows until it commits, this is also right
  * when both arrive at once, and a first attempt pays for no look-up.
  */
-export async function write<Outer extends Context & { retryKey?: string | null }, Answer>(
+export async function write<Outer extends Context & { idempotencyKey?: string | null }, Answer>(
   outer: Outer,
   work: (tx: Writing<Outer>) => Promise<Answer>,
 ): Promise<Answer> {
-  const { retryKey } = outer;
+  const { idempotencyKey } = outer;
   const effects: (() => void)[] = [];
   let answer: Answer;
   try {
@@ -27,11 +27,11 @@ export async function write<Outer extends Context & { retryKey?: string | null }
       const now = outer.now();
       const tx: Writing<Outer> = { ...outer, db, now: () => now, afterCommit: (run) => effects.push(run) };
       const result = await work(tx);
-      if (retryKey) await keepAnswer(tx, retryKey, result);
+      if (idempotencyKey) await storeAnswer(tx, idempotencyKey, result);
       return result;
     });
   } catch (error) {
-    const first = retryKey ? await keptAnswer(outer, retryKey) : undefined;
+    const first = idempotencyKey ? await storedAnswer(outer, idempotencyKey) : undefined;
     if (first === undefined) throw error;
     return JSON.parse(first) as Answer;
   }

@@ -15,8 +15,8 @@ export async function storeFile(call: Call, name: string, content: Content): Pro
   const discard = (): Promise<void> => rm(pathOfFile(call, id), { force: true });
 
   // An Idempotency-Key counts only for the same body, which here is the file.
-  const retryKey = call.retryKey && sha256(JSON.stringify([call.retryKey, name, digest]));
-  const stored = await write({ ...call, retryKey }, async ({ db, now }) => {
+  const idempotencyKey = call.idempotencyKey && sha256(JSON.stringify([call.idempotencyKey, name, digest]));
+  const stored = await write({ ...call, idempotencyKey }, async ({ db, now }) => {
     const partyId = caller.kind === 'admin' ? null : caller.partyId;
     await db
       .insertInto('files')

@@ -36,7 +36,7 @@ export interface Router {
 }
 
 /** An Idempotency-Key counts only for the same caller, route and body: the checked one, which has a bounded depth. */
-function retryKeyOf({ headers, caller, method, url }: FastifyRequest, body: unknown): string | null {
+function idempotencyKeyOf({ headers, caller, method, url }: FastifyRequest, body: unknown): string | null {
   const key = headers['idempotency-key'];
   return key && caller ? sha256(JSON.stringify([key, caller.id, method, url, body])) : null;
 }
@@ -62,7 +62,7 @@ export function createRouter(app: FastifyInstance, context: Context): Router {
           // The access hook and the schemas have already checked what these casts claim.
           const call = {
             caller: request.caller,
-            retryKey: retryKeyOf(request, body && request.body),
+            idempotencyKey: idempotencyKeyOf(request, body && request.body),
             ...context,
           };
           const input = { params: request.params, query: request.query, body: request.body, request, reply };

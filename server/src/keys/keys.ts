@@ -36,8 +36,8 @@ export async function listKeys(context: Context, party: Party, page: PageRequest
 }
 
 export function issueKey(call: Call<AdminCaller>, party: Party, label: string): Promise<IssuedKey> {
-  // The answer holds the key itself, so it is never kept for a retry.
-  return write({ ...call, retryKey: null }, async (tx) => {
+  // The answer holds the key itself, so it is never stored for a repeat.
+  return write({ ...call, idempotencyKey: null }, async (tx) => {
     const subject = await findParty(tx, party);
     const key = KEY_PREFIX + randomToken();
     const shown = { id: newId(), label, createdAt: tx.now(), revokedAt: null };

@@ -4,46 +4,46 @@ import type { Tables } from '../db/tables/index.ts';
 import type { Context } from './context.ts';
 import { DAY } from './durations.ts';
 
-const KEPT_FOR = DAY;
+const KEY_LIFETIME = DAY;
 
 const insertAnswer = preparedWrite(
-  (db, { expiredAt, ...kept }: Tables['keptAnswers'] & { expiredAt: number }) =>
+  (db, { expiredAt, ...stored }: Tables['keptAnswers'] & { expiredAt: number }) =>
     db
       .insertInto('keptAnswers')
-      .values(kept)
+      .values(stored)
       .onConflict((conflict) =>
         conflict.column('retryKey').doUpdateSet({
           // An answer that has not expired makes this null, which the table refuses.
           answer: sql`case when "keptAnswers"."createdAt" <= ${expiredAt} then excluded."answer" end`,
-          createdAt: kept.createdAt,
+          createdAt: stored.createdAt,
         }),
       ),
 );
 
-/** Fails the transaction if an answer is already kept under this key. */
-export async function keepAnswer({ db, now }: Context, retryKey: string, result: unknown): Promise<void> {
+/** Fails the transaction if an answer is already stored under this key. */
+export async function storeAnswer({ db, now }: Context, key: string, result: unknown): Promise<void> {
   const answer = JSON.stringify(result ?? null);
   await insertAnswer(db, {
-    retryKey,
+    retryKey: key,
     answer,
     createdAt: now(),
-    expiredAt: now() - KEPT_FOR,
+    expiredAt: now() - KEY_LIFETIME,
   });
 }
 
-export async function keptAnswer({ db, now }: Context, retryKey: string): Promise<string | undefined> {
-  const kept = await db
+export async function storedAnswer({ db, now }: Context, key: string): Promise<string | undefined> {
+  const stored = await db
     .selectFrom('keptAnswers')
     .select('answer')
-    .where('retryKey', '=', retryKey)
-    .where('createdAt', '>', now() - KEPT_FOR)
+    .where('retryKey', '=', key)
+    .where('createdAt', '>', now() - KEY_LIFETIME)
     .executeTakeFirst();
-  return kept?.answer;
+  return stored?.answer;
 }
 
-export async function forgetOldAnswers({ db, now }: Context): Promise<void> {
+export async function expireIdempotencyKeys({ db, now }: Context): Promise<void> {
   await db
     .deleteFrom('keptAnswers')
-    .where('createdAt', '<=', now() - KEPT_FOR)
+    .where('createdAt', '<=', now() - KEY_LIFETIME)
     .execute();
 }

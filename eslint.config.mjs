@@ -41,6 +41,13 @@ const APP_BANS = [
   { regex: '^(date-fns|@expo/vector-icons)$', message: 'Import the one module; the barrel is heavy.' },
 ];
 
+const HOOKS_DEPTH = APP_LAYERS.findIndex(({ imports }) => imports === 'hooks');
+const ENDPOINT_BAN = {
+  regex: '^@/services/api/',
+  allowTypeImports: true,
+  message: 'Call a named hook; only hooks call endpoints.',
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -106,6 +113,7 @@ export default defineConfig(
           allowTypeImports: true,
           message: 'Imports run one way: see docs/architecture.md.',
         })),
+        ...(depth < HOOKS_DEPTH ? [ENDPOINT_BAN] : []),
       ],
     ),
   ),

@@ -23,7 +23,7 @@ const slices = combineSlices(
 );
 
 /**
- * The slices kept on the device for each admin, with the version of their format. Such a slice is a record
+ * The slices persisted on the device for each admin, with the version of their format. Such a slice is a record
  * of JSON values, none of them null; each is saved as it changes.
  */
 export const PERSISTED_SLICES = {
@@ -35,7 +35,9 @@ export const PERSISTED_SLICES = {
 export type StoreState = ReturnType<typeof slices>;
 export type PersistedSlice = keyof typeof PERSISTED_SLICES;
 
-export const entriesLoaded = createAction<{ slice: PersistedSlice; entries: Entries }>('kept/entriesLoaded');
+export const entriesLoaded = createAction<{ slice: PersistedSlice; entries: Entries }>(
+  'persistence/entriesLoaded',
+);
 
 function reducer(state: StoreState | undefined, action: UnknownAction): StoreState {
   if (state && entriesLoaded.match(action)) {

@@ -22,7 +22,7 @@ function reportUnsaved(): void {
   });
 }
 
-async function keepSlice(adminId: string, slice: PersistedSlice): Promise<Unsubscribe> {
+async function persistSlice(adminId: string, slice: PersistedSlice): Promise<Unsubscribe> {
   const shelf = openShelf(adminId, slice, PERSISTED_SLICES[slice]);
   const current = (): Entries => appStore.getState()[slice];
   let onDisk = current();
@@ -50,10 +50,10 @@ async function keepSlice(adminId: string, slice: PersistedSlice): Promise<Unsubs
   };
 }
 
-/** Loads this admin's kept slices and saves their changes. Stopping leaves what is on disk. */
-export async function keepSlicesOnDisk(adminId: string): Promise<Unsubscribe> {
+/** Loads this admin's persisted slices and saves their changes. Stopping leaves what is on disk. */
+export async function persistSlices(adminId: string): Promise<Unsubscribe> {
   const stops = await Promise.all(
-    Object.keys(PERSISTED_SLICES).map((slice) => keepSlice(adminId, slice as PersistedSlice)),
+    Object.keys(PERSISTED_SLICES).map((slice) => persistSlice(adminId, slice as PersistedSlice)),
   );
   return () => stops.forEach((stop) => stop());
 }

@@ -26,7 +26,7 @@ import {
 
 import { appStore } from './appStore';
 import { reachabilityChanged } from './connectivity';
-import { keepSlicesOnDisk } from './persistence';
+import { persistSlices } from './persistence';
 import { adminKnown, signedOut, type SignOutCause } from './session';
 
 /** Undoes what the current sign-in started. */
@@ -51,15 +51,15 @@ async function begin({ adminId, role }: Claims): Promise<void> {
   // A sign-in that failed here may have left its first data behind.
   queryClient.clear();
   const profile = (await readSavedProfile(adminId)) ?? (await fetchProfileAndFirstData());
-  const [stopKeeping, eraseCache] = await Promise.all([
-    keepSlicesOnDisk(adminId),
+  const [stopPersisting, eraseCache] = await Promise.all([
+    persistSlices(adminId),
     keepCacheOnDisk(adminId),
     writeSavedProfile(adminId, profile),
   ]);
   appStore.dispatch(adminKnown({ ...profile, role }));
 
   const stops: Unsubscribe[] = [
-    stopKeeping,
+    stopPersisting,
     onSocketConnect(checkAccess),
     afterFirstScreen(() => stops.push(keepSocketOpen({ token: freshAccessToken, onTrouble: checkAccess }))),
     watchConnectivity(fetchHealth),
@@ -106,10 +106,10 @@ function adoptRole({ adminId, role }: Claims): void {
 let lastStep: Promise<unknown> = Promise.resolve();
 
 /** Sign-ins and sign-outs come from the admin, the server and other tabs; they must not interleave. */
-function inTurn(step: () => Promise<void>): Promise<void> {
-  const turn = lastStep.then(step);
-  lastStep = turn.catch(() => undefined);
-  return turn;
+function serially(step: () => Promise<void>): Promise<void> {
+  const run = lastStep.then(step);
+  lastStep = run.catch(() => undefined);
+  return run;
 }
 
 /** Makes the session agree with the stored tokens. */
@@ -123,14 +123,14 @@ async function followTokens(): Promise<void> {
 }
 
 export function signInWith(tokens: TokenPair): Promise<void> {
-  return inTurn(async () => {
+  return serially(async () => {
     await writeTokens(tokens);
     await followTokens();
   });
 }
 
 export function signOut(cause: SignOutCause = 'chosen'): Promise<void> {
-  return inTurn(async () => {
+  return serially(async () => {
     const tokens = await readTokens();
     if (!tokens) return;
     await Promise.all([writeTokens(null), end(cause)]);
@@ -147,8 +147,8 @@ export function startSession(firstData: () => Promise<unknown>): Unsubscribe {
     onReachabilityChange((online) => appStore.dispatch(reachabilityChanged(online))),
     accessLost.listen((cause) => void signOut(cause)),
     accessRenewed.listen(adoptRole),
-    onTokensChangedElsewhere(() => void inTurn(resume)),
+    onTokensChangedElsewhere(() => void serially(resume)),
   ];
-  void inTurn(() => loadServerAddress().then(resume, resume));
+  void serially(() => loadServerAddress().then(resume, resume));
   return () => stops.forEach((stop) => stop());
 }

@@ -1,6 +1,5 @@
 import { missingDocumentsProblem } from '@rqa/domain/documents';
 import { quoteMoveProblem } from '@rqa/domain/quotation-flow';
-import type { LoadedVersion } from '@rqa/domain/schemas/common';
 import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import type { OrderDetail } from '@rqa/domain/schemas/orders';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
@@ -8,11 +7,9 @@ import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { queryClient } from '@/config/queryClient';
 import { rejectDocument, verifyDocument } from '@/services/api/documents';
 import { confirmOrder } from '@/services/api/quotations';
-import { playHaptic } from '@/services/device/haptics';
 
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { refreshQueries, showSavedRecord } from '@/hooks/cache/recordCache';
-import { useAction, type Action } from '@/hooks/actions/useAction';
 import type { FormLink } from '@/hooks/actions/useDraftForm';
 import { useQuotation } from './useQuotationReview';
 import { useVersionedAction, type VersionedAction } from '@/hooks/actions/useVersionedAction';
@@ -33,14 +30,21 @@ function showSavedDocument(saved: QuoteDocument): void {
   refreshQueries(queryKey);
 }
 
-/** Takes one tap on the document as it is shown, so it needs no sheet. */
-export function useVerification(id: string): Action<LoadedVersion, QuoteDocument> {
-  return useAction({
-    send: (body: LoadedVersion, key) => verifyDocument(id, body, key),
-    onDone(verified) {
-      playHaptic('success');
-      showSavedDocument(verified);
-    },
+function useDocumentRefetch({ id, quotationId }: QuoteDocument): () => Promise<QuoteDocument | undefined> {
+  const { refetch } = useQuotation(quotationId);
+  return async () => (await refetch()).data?.documents.find((document) => document.id === id);
+}
+
+export function useVerification(
+  document: QuoteDocument,
+): VersionedAction<QuoteDocument, object, QuoteDocument> {
+  return useVersionedAction({
+    latest: document,
+    refetch: useDocumentRefetch(document),
+    // It has no sheet: the tap is on the document as it is shown.
+    changesSince: () => null,
+    send: (body, key) => verifyDocument(document.id, body, key),
+    onSaved: showSavedDocument,
   });
 }
 
@@ -48,10 +52,9 @@ export function useDocumentRejection(
   document: QuoteDocument,
   form: FormLink,
 ): VersionedAction<QuoteDocument, { reason: string }, QuoteDocument> {
-  const { refetch } = useQuotation(document.quotationId);
   return useVersionedAction({
     latest: document,
-    refetch: async () => (await refetch()).data?.documents.find(({ id }) => id === document.id),
+    refetch: useDocumentRefetch(document),
     ruleProblem: ({ state }) => (state === 'rejected' ? 'This document is already rejected' : null),
     send: (body, key) => rejectDocument(document.id, body, key),
     onSaved(rejected) {

@@ -1,16 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PastPrice, QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { fetchPastPrices, openQuotation } from '@/services/api/quotations';
-import { playHaptic } from '@/services/device/haptics';
-import { showToast } from '@/services/device/toasts';
 
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { quotationDetailQuery } from './quotationQueries';
-import { refreshQueries, showSavedRecord } from '@/hooks/cache/recordCache';
-import { useAction, type Action } from '@/hooks/actions/useAction';
+import { showSavedRecord } from '@/hooks/cache/recordCache';
+import { useAction } from '@/hooks/actions/useAction';
 import { useAppActive } from '@/hooks/device/useAppActive';
 
 export function useQuotation(id: string): UseQueryResult<QuotationDetail> {
@@ -39,34 +37,6 @@ export function useOpening({ id, status, updatedAt }: QuotationDetail, painted: 
     if (due) open();
   }, [due, updatedAt]);
   return { problem: due ? opening.failure?.message : undefined, retry };
-}
-
-/** Approve, revise or reject. */
-export function useDecision<Body>(
-  id: string,
-  send: (id: string, body: Body, key: string) => Promise<QuotationDetail>,
-  onDecided?: () => void,
-): Action<Body, QuotationDetail> {
-  const onScreen = useRef(true);
-  useEffect(() => {
-    onScreen.current = true;
-    return () => void (onScreen.current = false);
-  }, []);
-  return useAction({
-    send: (body: Body, key) => send(id, body, key),
-    onDone(decided) {
-      playHaptic('success');
-      onDecided?.();
-      showSavedRecord('quotation', decided);
-    },
-    onFailure(failure) {
-      playHaptic('failure');
-      if (!onScreen.current)
-        showToast('error', 'Your decision did not go through', { detail: failure.message });
-      // Fetched so that the conflict's notice can say who did what.
-      if (failure.kind === 'conflict') refreshQueries(cacheKeys.quotations.detail(id));
-    },
-  });
 }
 
 export function usePastPrices(id: string, lineKey: string): UseQueryResult<{ items: PastPrice[] }> {

@@ -2,9 +2,8 @@ import type { LoadedVersion } from '@rqa/domain/schemas/common';
 import { useEffect } from 'react';
 import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 
-import { reloadFromDirectory, showInDirectory } from '@/hooks/directory/useDirectory';
-import { useVersionedAction, type VersionedAction } from '@/hooks/actions/useVersionedAction';
-import { addToDirectory, editInDirectory } from '@/services/api/directory';
+import type { VersionedAction } from '@/hooks/actions/useVersionedAction';
+import { useDirectorySaving } from '@/hooks/directory/useDirectoryActions';
 import { showFieldErrors } from '@/utils/fieldErrors';
 
 import type { SiteKind, SiteValues } from './siteKinds';
@@ -20,16 +19,8 @@ export function useSiteForm(
   action: VersionedAction<EditedSite, SiteValues, SiteValues>;
   edited: boolean;
 } {
-  const { id } = site;
   const form = useForm<SiteValues>({ resolver, defaultValues: site });
-  const action = useVersionedAction({
-    latest: site,
-    refetch: async (): Promise<EditedSite | undefined> =>
-      id ? reloadFromDirectory(directory, id) : undefined,
-    ruleProblem: () => null,
-    send: (body: SiteValues, key) =>
-      id ? editInDirectory(directory, id, body, key) : addToDirectory(directory, body, key),
-    onSaved: (saved) => showInDirectory(directory, saved),
+  const action = useDirectorySaving(directory, site, {
     placeRefusal: (failure) => showFieldErrors(failure, form),
   });
 

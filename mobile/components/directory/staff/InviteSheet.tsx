@@ -1,15 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { inviteBody, type InviteBody } from '@rqa/domain/schemas/directory';
+import { inviteBody } from '@rqa/domain/schemas/directory';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { FormText } from '@/components/shared/records/FormText';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useAction } from '@/hooks/actions/useAction';
-import { showInDirectory } from '@/hooks/directory/useDirectory';
 import { useDraftForm } from '@/hooks/actions/useDraftForm';
-import { addToDirectory } from '@/services/api/directory';
-import { showToast } from '@/services/device/toasts';
+import { useInvitation } from '@/hooks/directory/useDirectoryActions';
 
 import { RoleChoice } from './RoleChoice';
 
@@ -18,14 +15,7 @@ const resolver = zodResolver(inviteBody);
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const form = useDraftForm('invitation', 'new', resolver, { email: '', name: '', role: 'admin' });
   const { control } = form;
-  const invite = useAction({
-    send: (body: InviteBody, key) => addToDirectory('staff', body, key),
-    onDone(member) {
-      form.discard?.();
-      showInDirectory('staff', member);
-      showToast('success', `Invited ${member.email}`);
-    },
-  });
+  const invite = useInvitation(form);
   const send = form.handleSubmit(async (body) => {
     const outcome = await invite.run(body);
     if (outcome.ok) onClose();

@@ -6,11 +6,9 @@ import { ActionSheet } from '@/components/shared/records/ActionSheet';
 import { FormText } from '@/components/shared/records/FormText';
 import { Notice } from '@/components/ui/Notice';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { reloadFromDirectory, showInDirectory } from '@/hooks/directory/useDirectory';
 import { useDraftForm } from '@/hooks/actions/useDraftForm';
-import { useVersionedAction } from '@/hooks/actions/useVersionedAction';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
-import { editInDirectory } from '@/services/api/directory';
+import { useDirectorySaving } from '@/hooks/directory/useDirectoryActions';
 
 import { RoleChoice } from './RoleChoice';
 
@@ -24,17 +22,7 @@ export function MemberSheet({ member, onClose }: { member: StaffMember; onClose:
   const [nameAtFirst] = useState(member.name);
   const form = useDraftForm('adminName', member.id, resolver, { name: nameAtFirst });
   const [access, setAccess] = useState<Changes>({});
-  const action = useVersionedAction({
-    latest: member,
-    refetch: () => reloadFromDirectory('staff', member.id),
-    ruleProblem: () => null,
-    send: (body: Changes, key) => editInDirectory('staff', member.id, body, key),
-    onSaved(saved) {
-      form.discard?.();
-      showInDirectory('staff', saved);
-    },
-    placeRefusal: form.placeRefusal,
-  });
+  const action = useDirectorySaving('staff', member, form);
   const { role, active } = { ...action.seen, ...access };
   const save = form.handleSubmit(({ name }) =>
     action.submit({ ...access, ...(name !== nameAtFirst && { name }) }, onClose),

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DraftReasonSheet } from '@/components/shared/records/DraftReasonSheet';
+import { ReasonSheet } from '@/components/shared/records/ReasonSheet';
 import { AppText } from '@/components/ui/AppText';
 import { useDraftHandle } from '@/hooks/actions/useDraft';
 import { useOrderAction } from '@/hooks/orders/useOrderAction';
@@ -12,7 +12,7 @@ export function CancellationSheet({ order, onClose }: OrderSheetProps): ReactEle
   const draft = useDraftHandle<string>('rejection', order.id);
   const action = useOrderAction(order, 'cancel', draft);
   return (
-    <DraftReasonSheet
+    <ReasonSheet
       title="Cancel the order?"
       action={action}
       draft={draft}
@@ -22,6 +22,6 @@ export function CancellationSheet({ order, onClose }: OrderSheetProps): ReactEle
     >
       <OrderStanding order={action.seen} />
       <AppText>Cancelling is final, and the quotation cannot be ordered again.</AppText>
-    </DraftReasonSheet>
+    </ReasonSheet>
   );
 }

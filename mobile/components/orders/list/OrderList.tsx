@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 
 import { RecordListScreen } from '@/components/shared/lists/RecordListScreen';
 import { useToday } from '@/hooks/device/useClock';
-import { useRecordList } from '@/hooks/lists/useRecordList';
-import { fetchOrderPage } from '@/services/api/orders';
+import { useOrderList } from '@/hooks/orders/useOrderList';
 
 import { ORDER_LIST } from './orderListKind';
 import { OrderRow } from './OrderRow';
 
 export function OrderList(): ReactElement {
-  const list = useRecordList('orders', fetchOrderPage);
+  const list = useOrderList();
   const today = useToday();
   return (
     <RecordListScreen

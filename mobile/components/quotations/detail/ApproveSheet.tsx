@@ -1,5 +1,6 @@
 import { showDate } from '@rqa/domain/calendar';
 import { showMoney } from '@rqa/domain/money';
+import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { counted } from '@rqa/domain/text';
 import type { ReactElement } from 'react';
 
@@ -8,26 +9,30 @@ import { AppText } from '@/components/ui/AppText';
 import { FactRow } from '@/components/ui/FactRow';
 import { Hairline } from '@/components/ui/Hairline';
 import { Notice } from '@/components/ui/Notice';
-import { useDecision } from '@/hooks/quotations/useQuotationReview';
+import { useApproval } from '@/hooks/quotations/useDecisions';
 import { useRevisionDraft } from '@/hooks/quotations/useRevisionDraft';
-import { approveQuotation } from '@/services/api/quotations';
 
-import { useDecisionSheet, type DecisionSheetProps } from './useDecisionSheet';
-
-export function ApproveSheet(props: DecisionSheetProps): ReactElement {
-  const { id, updatedAt, unreadCount } = props.quotation;
-  const draft = useRevisionDraft(props.quotation);
-  const approval = useDecision(id, approveQuotation, draft.discard);
-  const { seen, ...action } = useDecisionSheet(props, approval);
+export function ApproveSheet({
+  quotation,
+  onClose,
+}: {
+  quotation: QuotationDetail;
+  onClose: () => void;
+}): ReactElement {
+  const { unreadCount } = quotation;
+  const draft = useRevisionDraft(quotation);
+  const approval = useApproval(quotation);
+  const { seen } = approval;
 
   return (
     <ActionSheet
       title={`Approve ${seen.ref}?`}
-      onClose={props.onClose}
-      action={action}
+      onClose={onClose}
+      // Reload closes the sheet, so that the new version is read before it is approved.
+      action={{ ...approval, reload: onClose }}
       confirmLabel="Confirm approval"
       variant="approve"
-      onConfirm={() => void approval.run({ updatedAt })}
+      onConfirm={() => void approval.submit({})}
     >
       <AppText tone="secondary" numberOfLines={3}>
         {seen.customerLabel} · {seen.storeName}

@@ -1,12 +1,10 @@
+import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
 
-import { DraftReasonSheet } from '@/components/shared/records/DraftReasonSheet';
+import { ReasonSheet } from '@/components/shared/records/ReasonSheet';
 import { AppText } from '@/components/ui/AppText';
 import { useDraftHandle } from '@/hooks/actions/useDraft';
-import { useDecision } from '@/hooks/quotations/useQuotationReview';
-import { rejectQuotation } from '@/services/api/quotations';
-
-import { useDecisionSheet, type DecisionSheetProps } from './useDecisionSheet';
+import { useRejection } from '@/hooks/quotations/useDecisions';
 
 const COMMON_REASONS = [
   'Price is below cost',
@@ -17,27 +15,27 @@ const COMMON_REASONS = [
   'Customer withdrew',
 ];
 
-export function RejectSheet(props: DecisionSheetProps): ReactElement {
-  const { id, updatedAt } = props.quotation;
-  const draft = useDraftHandle<string>('rejection', id);
-  const edits = useDraftHandle('revision', id);
-  const rejection = useDecision(id, rejectQuotation, () => {
-    draft.discard();
-    edits.discard();
-  });
-  const { seen, ...action } = useDecisionSheet(props, rejection);
+export function RejectSheet({
+  quotation,
+  onClose,
+}: {
+  quotation: QuotationDetail;
+  onClose: () => void;
+}): ReactElement {
+  const draft = useDraftHandle<string>('rejection', quotation.id);
+  const rejection = useRejection(quotation, draft.discard);
 
   return (
-    <DraftReasonSheet
-      title={`Reject ${seen.ref}?`}
-      onClose={props.onClose}
+    <ReasonSheet
+      title={`Reject ${quotation.ref}?`}
+      onClose={onClose}
       suggestions={COMMON_REASONS}
-      action={action}
+      action={{ ...rejection, reload: onClose }}
       draft={draft}
       confirmLabel="Confirm rejection"
-      onConfirm={(reason) => void rejection.run({ updatedAt, reason })}
+      onConfirm={(reason) => void rejection.submit({ reason })}
     >
       <AppText tone="secondary">A rejection is final, and the store sees what you write.</AppText>
-    </DraftReasonSheet>
+    </ReasonSheet>
   );
 }

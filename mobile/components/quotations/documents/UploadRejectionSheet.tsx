@@ -2,7 +2,7 @@ import { DOCUMENT_KIND_LABELS } from '@rqa/domain/documents';
 import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import type { ReactElement } from 'react';
 
-import { DraftReasonSheet } from '@/components/shared/records/DraftReasonSheet';
+import { ReasonSheet } from '@/components/shared/records/ReasonSheet';
 import { AppText } from '@/components/ui/AppText';
 import { useDocumentRejection } from '@/hooks/quotations/useDocumentReview';
 import { useDraftHandle } from '@/hooks/actions/useDraft';
@@ -17,7 +17,7 @@ export function UploadRejectionSheet({
   const draft = useDraftHandle<string>('rejection', document.id);
   const action = useDocumentRejection(document, draft);
   return (
-    <DraftReasonSheet
+    <ReasonSheet
       title="Reject this document?"
       action={action}
       draft={draft}
@@ -29,6 +29,6 @@ export function UploadRejectionSheet({
         {DOCUMENT_KIND_LABELS[document.kind]} · {document.name}
       </AppText>
       <AppText>The store sees what you write, and can upload another.</AppText>
-    </DraftReasonSheet>
+    </ReasonSheet>
   );
 }

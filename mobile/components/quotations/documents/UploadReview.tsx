@@ -3,7 +3,7 @@ import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import { useState, type ReactElement } from 'react';
 
 import { FileTile } from '@/components/shared/files/FileTile';
-import { ActionProblem } from '@/components/shared/records/ActionProblem';
+import { ActionNotice } from '@/components/shared/records/ActionNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,7 +13,6 @@ import { Row } from '@/components/ui/Row';
 import { SideBySide } from '@/components/ui/SideBySide';
 import type { Hue } from '@/constants/theme';
 import { useVerification } from '@/hooks/quotations/useDocumentReview';
-import { useQuotation } from '@/hooks/quotations/useQuotationReview';
 import { dayAndTimeText } from '@/utils/instants';
 
 import { UploadRejectionSheet } from './UploadRejectionSheet';
@@ -32,14 +31,12 @@ export function UploadReview({
   document: QuoteDocument;
   reviewable: boolean;
 }): ReactElement {
-  const { id, fileUrl, name, mime, sizeBytes, state, rejectReason, updatedAt } = document;
-  const { refetch } = useQuotation(document.quotationId);
-  const verification = useVerification(id);
+  const { fileUrl, name, mime, sizeBytes, state, rejectReason } = document;
+  const verification = useVerification(document);
   const [rejecting, setRejecting] = useState(false);
-  const failure = state === 'verified' ? null : verification.failure;
-  const disabled = verification.unavailable || failure?.kind === 'conflict';
+  const disabled = state === 'verified' ? verification.offline : verification.disabled;
   const reject = { disabled: disabled || verification.busy, onPress: () => setRejecting(true) };
-  const verify = { disabled, busy: verification.busy, onPress: () => void verification.run({ updatedAt }) };
+  const verify = { disabled, busy: verification.busy, onPress: () => void verification.submit({}) };
 
   return (
     <Card testID="upload">
@@ -55,7 +52,7 @@ export function UploadReview({
           {rejectReason}
         </Note>
       )}
-      <ActionProblem failure={failure} onReload={() => void refetch().then(verification.clearFailure)} />
+      {state !== 'verified' && <ActionNotice action={{ ...verification, offline: false }} />}
       {reviewable && state === 'pending' && (
         <SideBySide>
           <Button {...reject} label="Reject" accessibleName={`Reject ${name}`} variant="outline" />

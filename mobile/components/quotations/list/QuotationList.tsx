@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 
 import { RecordListScreen } from '@/components/shared/lists/RecordListScreen';
 import { useNow, useToday } from '@/hooks/device/useClock';
-import { useRecordList } from '@/hooks/lists/useRecordList';
+import { useQuotationList } from '@/hooks/quotations/useQuotationList';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
-import { fetchQuotationPage } from '@/services/api/quotations';
 
 import { QUOTATION_LIST } from './quotationListKind';
 import { QuotationRow } from './QuotationRow';
 import { StatusChips } from './StatusChips';
 
 export function QuotationList(): ReactElement {
-  const list = useRecordList('quotations', fetchQuotationPage);
+  const list = useQuotationList();
   const adminId = useSignedInAdmin().id;
   const now = useNow();
   const today = useToday();

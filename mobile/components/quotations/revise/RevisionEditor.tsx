@@ -1,14 +1,14 @@
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useState, type ReactElement } from 'react';
 
-import { useSeenRevision } from '@/hooks/quotations/useSeenRevision';
+import { useRevisionRequest } from '@/hooks/quotations/useDecisions';
 
 import { RevisionScreen } from './RevisionScreen';
 
 /** The form stays on the revision that the admin saw. Reload makes a new form, which takes up the draft. */
 export function RevisionEditor({ quotation }: { quotation: QuotationDetail }): ReactElement {
-  const version = useSeenRevision(quotation);
+  const action = useRevisionRequest(quotation);
   const [enteredOn] = useState(quotation.currentRevision);
   const unread = quotation.status === 'submitted' || quotation.currentRevision !== enteredOn;
-  return <RevisionScreen unread={unread} key={version.seen.updatedAt} latest={quotation} version={version} />;
+  return <RevisionScreen unread={unread} key={action.seen.updatedAt} latest={quotation} action={action} />;
 }

@@ -5,7 +5,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { Screen } from '@/components/ui/Screen';
 import { usePastDoubleTap } from '@/hooks/actions/usePastDoubleTap';
-import type { SeenRevision } from '@/hooks/quotations/useSeenRevision';
+import type { RevisionRequest } from '@/hooks/quotations/useDecisions';
 
 import { DiscardEditsButton } from './DiscardEditsButton';
 import { EditorList, type EditorListHandle } from './EditorList';
@@ -17,18 +17,18 @@ import { useRevisionSending } from './useRevisionSending';
 
 interface RevisionScreenProps {
   latest: QuotationDetail;
-  version: SeenRevision;
+  action: RevisionRequest;
   /** The admin has not had this version's own screen in front of them. */
   unread: boolean;
 }
 
-export function RevisionScreen({ latest, version, unread }: RevisionScreenProps): ReactElement {
-  const { seen, outdated } = version;
+export function RevisionScreen({ latest, action, unread }: RevisionScreenProps): ReactElement {
+  const { seen } = action;
+  const outdated = action.missed !== null;
   const editor = useRevisionForm(seen);
   const list = useRef<EditorListHandle>(null);
   const reveal = (path: string): void => list.current?.reveal(path);
-  const sending = useRevisionSending(editor, latest, version, reveal);
-  const { action } = sending;
+  const sending = useRevisionSending(editor, latest, action, reveal);
   const [askingPercent, setAskingPercent] = useState(false);
   const armed = usePastDoubleTap(askingPercent);
   // An outdated form can still be sent, to be told why not.
@@ -46,13 +46,13 @@ export function RevisionScreen({ latest, version, unread }: RevisionScreenProps)
       }
       footer={
         <>
-          <SendingProblem action={action} latest={latest} version={version} unread={unread} />
+          <SendingProblem action={action} latest={latest} unread={unread} />
           <RevisionFooter
             editor={editor}
             sending={sending}
             currency={seen.currency}
             outdated={outdated}
-            disabled={!sendable || !armed || action.unavailable}
+            disabled={!sendable || !armed || action.offline}
             onProblemAt={reveal}
           />
         </>

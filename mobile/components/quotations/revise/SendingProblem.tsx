@@ -2,34 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
 
-import { ActionProblem } from '@/components/shared/records/ActionProblem';
-import { ConflictNotice } from '@/components/shared/records/ConflictNotice';
+import { ActionNotice } from '@/components/shared/records/ActionNotice';
 import { Notice } from '@/components/ui/Notice';
-import { useQuotation } from '@/hooks/quotations/useQuotationReview';
-import type { SeenRevision } from '@/hooks/quotations/useSeenRevision';
+import type { RevisionRequest } from '@/hooks/quotations/useDecisions';
 import { decisionOn } from '@/utils/quotationFacts';
 
-import type { RevisionSending } from './useRevisionSending';
-
 interface SendingProblemProps {
-  action: RevisionSending['action'];
+  action: RevisionRequest;
   latest: QuotationDetail;
-  version: SeenRevision;
   unread: boolean;
 }
 
 /** Why the revision cannot be sent, or was not. */
-export function SendingProblem({
-  action,
-  latest,
-  version,
-  unread,
-}: SendingProblemProps): ReactElement | null {
+export function SendingProblem({ action, latest, unread }: SendingProblemProps): ReactElement | null {
   const navigation = useNavigation();
-  const { refetch } = useQuotation(latest.id);
   const decision = decisionOn(latest);
   if (action.busy) return null;
-  if (version.outdated) return <ConflictNotice events={version.since} onReload={version.catchUp} />;
+  if (action.missed) return <ActionNotice action={action} />;
   if (decision) {
     return (
       <Notice
@@ -47,5 +36,5 @@ export function SendingProblem({
       />
     );
   }
-  return <ActionProblem failure={action.failure} onReload={() => void refetch()} />;
+  return <ActionNotice action={{ ...action, offline: false }} />;
 }

@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { RevisionValues } from '@rqa/domain/revision-edits';
 import { toFormPaths, type PreviewedRevision } from '@rqa/domain/revision-preview';
-import type { QuotationDetail, RevisionBody } from '@rqa/domain/schemas/quotations';
+import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useEffect } from 'react';
 import type { Path } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import type { Action } from '@/hooks/actions/useAction';
-import { useDraftHandle } from '@/hooks/actions/useDraft';
-import { useDecision } from '@/hooks/quotations/useQuotationReview';
-import type { SeenRevision } from '@/hooks/quotations/useSeenRevision';
+import type { RevisionRequest } from '@/hooks/quotations/useDecisions';
+import { eventsSince } from '@/hooks/actions/useVersionedAction';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
-import { reviseQuotation } from '@/services/api/quotations';
 import { playHaptic } from '@/services/device/haptics';
 
 import type { RevisionForm } from './useRevisionForm';
 
 export interface RevisionSending {
-  action: Action<RevisionBody, QuotationDetail>;
+  action: RevisionRequest;
   /** The revision as it would be sent, or null after showing what is wrong with it. */
   check(): Promise<PreviewedRevision | null>;
   send(revision: PreviewedRevision): Promise<void>;
@@ -26,16 +23,14 @@ export interface RevisionSending {
 export function useRevisionSending(
   { form, previewOf }: RevisionForm,
   latest: QuotationDetail,
-  version: SeenRevision,
+  action: RevisionRequest,
   onProblemAt: (path: string) => void,
 ): RevisionSending {
   const navigation = useNavigation();
   const admin = useSignedInAdmin();
-  const draft = useDraftHandle('revision', latest.id);
-  const action = useDecision(latest.id, reviseQuotation, draft.discard);
 
   // Read from the record, so that the form also closes when the reply was lost.
-  const sent = version.since.some(
+  const sent = eventsSince(action.seen, latest).some(
     (event) => event.action === 'quotation.revise' && event.actorId === admin.id,
   );
   useEffect(() => {
@@ -56,9 +51,7 @@ export function useRevisionSending(
     async send({ lines, requestedDate }) {
       Keyboard.dismiss();
       const values = form.getValues();
-      // An outdated form sends its own version, which the server refuses.
-      const { updatedAt } = version.outdated ? version.seen : latest;
-      const outcome = await action.run({ updatedAt, lines: [...lines], requestedDate, note: values.note });
+      const outcome = await action.submit({ lines: [...lines], requestedDate, note: values.note });
       if (outcome.ok) return;
       const problems = Object.entries(toFormPaths(outcome.failure.fields, values));
       for (const [path, message] of problems)

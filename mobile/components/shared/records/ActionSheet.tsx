@@ -7,7 +7,7 @@ import type { ActionState } from '@/hooks/actions/useVersionedAction';
 
 import { ActionNotice } from './ActionNotice';
 
-interface ActionSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
+export interface ActionSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
   action: ActionState;
   confirmLabel: string;
   variant?: ButtonVariant;

@@ -1,52 +1,41 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { reasonBody } from '@rqa/domain/schemas/common';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { usePastDoubleTap } from '@/hooks/actions/usePastDoubleTap';
+import type { DraftHandle } from '@/hooks/actions/useDraft';
 
-interface ReasonSheetProps extends Omit<SheetProps, 'footer'> {
-  confirmLabel: string;
+import { ActionSheet, type ActionSheetProps } from './ActionSheet';
+
+interface ReasonSheetProps extends Omit<ActionSheetProps, 'onConfirm'> {
   onConfirm: (reason: string) => void;
-  /** A saved draft to start from. What is typed stays for as long as this component is mounted. */
-  initialReason?: string;
-  onReasonChange?: (reason: string) => void;
+  /** Holds the reason until it is sent. */
+  draft: DraftHandle<string>;
   /** Common reasons, offered as chips. */
   suggestions?: readonly string[];
-  /** Shown beside the button: an ActionProblem, say. */
-  problem?: ReactNode;
-  busy?: boolean;
-  disabled?: boolean;
 }
 
 const resolver = zodResolver(reasonBody.pick({ reason: true }));
 
 /** Asks why something is being rejected or cancelled. */
 export function ReasonSheet({
-  confirmLabel,
   onConfirm,
-  initialReason = '',
-  onReasonChange,
+  draft,
   suggestions = [],
-  problem,
-  busy,
-  disabled,
   children,
   ...sheet
 }: ReasonSheetProps): ReactElement {
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { reason: initialReason } });
+  const { control, handleSubmit } = useForm({ resolver, defaultValues: { reason: draft.read() ?? '' } });
   const { field, fieldState } = useController({ control, name: 'reason' });
   const { value: reason } = field;
-  const armed = usePastDoubleTap(sheet.visible);
 
   const type = (text: string): void => {
     field.onChange(text);
-    onReasonChange?.(text);
+    if (text) draft.save(text);
+    else draft.discard();
   };
   // A chip replaces another chip's words, but never the admin's own.
   const suggest = (text: string): void => {
@@ -55,20 +44,10 @@ export function ReasonSheet({
   };
 
   return (
-    <Sheet
+    <ActionSheet
+      variant="reject"
       {...sheet}
-      footer={
-        <>
-          {problem}
-          <Button
-            label={confirmLabel}
-            variant="reject"
-            busy={busy}
-            disabled={disabled || !armed}
-            onPress={() => void handleSubmit((values) => onConfirm(values.reason))()}
-          />
-        </>
-      }
+      onConfirm={() => void handleSubmit((values) => onConfirm(values.reason))()}
     >
       {children}
       {suggestions.length > 0 && (
@@ -85,6 +64,6 @@ export function ReasonSheet({
         onChangeText={type}
         error={fieldState.error?.message}
       />
-    </Sheet>
+    </ActionSheet>
   );
 }

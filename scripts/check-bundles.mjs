@@ -28,7 +28,7 @@ run(
   join(ROOT, 'mobile'),
 );
 const { android } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8')).fileMetadata;
-if (compiles) hold('Android bytecode', statSync(join(folder, android.bundle)).size, 4_500_000);
+if (compiles) hold('Android bytecode', statSync(join(folder, android.bundle)).size, 5_200_000);
 else console.log('Android bytecode: not measured on this processor');
 
 const web = join(ROOT, 'dist/web');

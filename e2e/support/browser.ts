@@ -64,9 +64,9 @@ export async function openLive(page: Page, path: string): Promise<void> {
   page.on('request', (request) => inFlight.add(request));
   page.on('requestfinished', (request) => inFlight.delete(request));
   page.on('requestfailed', (request) => inFlight.delete(request));
-  const lateScreens = page.waitForResponse(/lateScreens/);
+  const lazyScreens = page.waitForResponse(/lazyScreens/);
   await page.goto(path);
-  await Promise.all([connected, lateScreens]);
+  await Promise.all([connected, lazyScreens]);
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   await expect.poll(() => inFlight.size).toBe(0);
 }

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useState, type ComponentType, type ReactElement } from 'react';
 
-import { FloatingTabBar, type TabEntry } from '@/components/ui/FloatingTabBar';
+import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import { MenuPanel, type MenuEntry } from '@/components/ui/MenuPanel';
 import { useUnreadTotal } from '@/hooks/notifications/useInbox';
 import { useIsSuperAdmin } from '@/hooks/auth/useSession';
@@ -9,16 +9,9 @@ import { useIsSuperAdmin } from '@/hooks/auth/useSession';
 import { DETACH_COVERED_TABS, HiddenWhenCovered } from './covering';
 import { CrashBoundary } from './CrashBoundary';
 import type { StackName, TabName, TabParams } from './routes';
-import { STACK_SCREENS, TAB_SCREENS } from './screens';
+import { TAB_NAMES, TAB_SCREENS } from './screens';
 
 const Tabs = createBottomTabNavigator<TabParams>();
-
-const TAB_ICONS: Record<TabName, Pick<TabEntry, 'icon' | 'activeIcon'>> = {
-  Dashboard: { icon: 'grid-outline', activeIcon: 'grid' },
-  Quotations: { icon: 'document-text-outline', activeIcon: 'document-text' },
-  Orders: { icon: 'cube-outline', activeIcon: 'cube' },
-  Notifications: { icon: 'notifications-outline', activeIcon: 'notifications' },
-};
 
 const MENU: MenuEntry<StackName>[] = [
   { key: 'Stores', label: 'Stores', icon: 'storefront-outline', hue: 'sky' },
@@ -27,9 +20,7 @@ const MENU: MenuEntry<StackName>[] = [
   { key: 'Settings', label: 'Settings', icon: 'settings-outline', hue: 'accent' },
 ];
 
-const TAB_ENTRIES = Object.entries(TAB_SCREENS) as [TabName, ComponentType][];
-
-function Dock({ state, navigation }: BottomTabBarProps): ReactElement {
+function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const [menuOpen, setMenuOpen] = useState(false);
   const isSuperAdmin = useIsSuperAdmin();
   const unread = useUnreadTotal();
@@ -37,7 +28,8 @@ function Dock({ state, navigation }: BottomTabBarProps): ReactElement {
     key,
     label: name,
     count: name === 'Notifications' ? unread : 0,
-    ...TAB_ICONS[name as TabName],
+    icon: TAB_SCREENS[name as TabName].icon,
+    activeIcon: TAB_SCREENS[name as TabName].activeIcon,
   }));
 
   const select = (key: string): void => {
@@ -56,7 +48,7 @@ function Dock({ state, navigation }: BottomTabBarProps): ReactElement {
       />
       <MenuPanel
         visible={menuOpen}
-        entries={MENU.filter(({ key }) => key in STACK_SCREENS && (key !== 'Staff' || isSuperAdmin))}
+        entries={MENU.filter(({ key }) => key !== 'Staff' || isSuperAdmin)}
         onSelect={(name) => navigation.navigate(name)}
         onClose={() => setMenuOpen(false)}
       />
@@ -74,10 +66,10 @@ export function MainTabs(): ReactElement {
           <CrashBoundary>{children}</CrashBoundary>
         </HiddenWhenCovered>
       )}
-      tabBar={(props) => <Dock {...props} />}
+      tabBar={(props) => <TabBar {...props} />}
     >
-      {TAB_ENTRIES.map(([name, component]) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name].component as ComponentType} />
       ))}
     </Tabs.Navigator>
   );

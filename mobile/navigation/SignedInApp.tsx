@@ -14,8 +14,8 @@ import { CrashBoundary } from './CrashBoundary';
 import { loadLazyScreens } from './lazy';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
-import { STACK_ROUTES, type StackName, type StackParams } from './routes';
-import { STACK_SCREENS } from './screens';
+import type { StackParams } from './routes';
+import { STACK_NAMES, STACK_SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -24,9 +24,7 @@ const THEME: Theme = {
   colors: { ...DefaultTheme.colors, primary: color.accent, background: color.page },
 };
 
-const STACK_ENTRIES = Object.entries(STACK_SCREENS) as [StackName, ComponentType][];
-
-/** Work that lasts as long as the sign-in. It is apart, so that it never re-renders the navigator. */
+/** Work that lasts as long as the sign-in. It is its own component, so that it never re-renders the navigator. */
 function BackgroundWork(): null {
   useLiveUpdates();
   useAlerts();
@@ -56,12 +54,12 @@ export function SignedInApp(): ReactElement {
         )}
       >
         <Stack.Screen name="Tabs" component={MainTabs} />
-        {STACK_ENTRIES.map(([name, component]) => (
+        {STACK_NAMES.map((name) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
-            options={{ title: STACK_ROUTES[name].title }}
+            component={STACK_SCREENS[name].component as ComponentType}
+            options={{ title: STACK_SCREENS[name].title }}
           />
         ))}
       </Stack.Navigator>

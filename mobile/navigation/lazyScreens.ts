@@ -1,5 +1,5 @@
 // Everything that the first screen does not need. It is one chunk on purpose: Expo moves whatever two
-// late chunks share, such as zod, into a script that loads before the first paint.
+// lazy chunks share, such as zod, into a script that loads before the first paint.
 export { SignInRoute } from '@/app/auth/SignInRoute';
 export { AssignUnitRoute } from '@/app/orders/AssignUnitRoute';
 export { OrderFiltersRoute } from '@/app/orders/OrderFiltersRoute';

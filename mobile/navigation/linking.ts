@@ -5,24 +5,20 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 
-import { STACK_ROUTES, TAB_PATHS, type StackName, type StackParams } from './routes';
-import { STACK_SCREENS, TAB_SCREENS } from './screens';
+import type { StackName, StackParams } from './routes';
+import { STACK_NAMES, STACK_SCREENS, TAB_NAMES, TAB_SCREENS } from './screens';
 import { startingLink } from './startingLink';
 
 type LinkedRoute = PartialState<NavigationState>['routes'][number];
 
 const WEB_BASE = 'app';
 
-function registered<Value>(table: Record<string, Value>, screens: object): [string, Value][] {
-  return Object.entries(table).filter(([name]) => name in screens);
-}
-
 /** The screens that would lie beneath this one had the admin walked to it. */
 function routesUnder(name: StackName, id: unknown): LinkedRoute[] {
-  const { under } = STACK_ROUTES[name];
-  if (under && under in TAB_SCREENS) return [{ name: 'Tabs', state: { routes: [{ name: under }] } }];
-  if (!under || !(under in STACK_SCREENS)) return [{ name: 'Tabs' }];
-  const params = STACK_ROUTES[under as StackName].path.includes(':id') ? { id } : undefined;
+  const { under } = STACK_SCREENS[name];
+  if (!under) return [{ name: 'Tabs' }];
+  if (under in TAB_SCREENS) return [{ name: 'Tabs', state: { routes: [{ name: under }] } }];
+  const params = STACK_SCREENS[under as StackName].path.includes(':id') ? { id } : undefined;
   return [...routesUnder(under as StackName, id), { name: under, params }];
 }
 
@@ -32,9 +28,12 @@ export const linking: LinkingOptions<StackParams> = {
   config: {
     path: WEB_BASE,
     screens: {
-      Tabs: { screens: Object.fromEntries(registered(TAB_PATHS, TAB_SCREENS)) },
+      Tabs: { screens: Object.fromEntries(TAB_NAMES.map((name) => [name, TAB_SCREENS[name].path])) },
       ...Object.fromEntries(
-        registered(STACK_ROUTES, STACK_SCREENS).map(([name, { path, parse }]) => [name, { path, parse }]),
+        STACK_NAMES.map((name) => [
+          name,
+          { path: STACK_SCREENS[name].path, parse: STACK_SCREENS[name].parse },
+        ]),
       ),
     },
   },

@@ -2,32 +2,108 @@ import type { ComponentType } from 'react';
 
 import { DashboardRoute } from '@/app/dashboard/DashboardRoute';
 import { QuotationsRoute } from '@/app/quotations/QuotationsRoute';
+import type { IconName } from '@/components/ui/Icon';
 
 import { lazyScreen } from './lazy';
 import type { StackName, StackProps, TabName, TabProps } from './routes';
 
-/** In the tab bar's order; the first is home. Only a screen on which the app starts is imported directly. */
-export const TAB_SCREENS: { [Name in TabName]?: ComponentType<TabProps<Name>> } = {
-  Dashboard: DashboardRoute,
-  Quotations: QuotationsRoute,
-  Orders: lazyScreen('OrdersRoute'),
-  Notifications: lazyScreen('NotificationsRoute'),
+interface TabScreen<Name extends TabName> {
+  component: ComponentType<TabProps<Name>>;
+  path: string;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+interface StackScreen<Name extends StackName> {
+  component: ComponentType<StackProps<Name>>;
+  path: string;
+  title: string;
+  /** Where Back leads when the screen was opened by a link. A stack screen named here gets the same id. */
+  under?: TabName | StackName;
+  parse?: Record<string, (text: string) => unknown>;
+}
+
+/** In the tab bar's order; the first is home. A name in `routes.ts` without a row here does not compile. */
+export const TAB_SCREENS: { [Name in TabName]: TabScreen<Name> } = {
+  Dashboard: { component: DashboardRoute, path: '', icon: 'grid-outline', activeIcon: 'grid' },
+  Quotations: {
+    component: QuotationsRoute,
+    path: 'quotations',
+    icon: 'document-text-outline',
+    activeIcon: 'document-text',
+  },
+  Orders: { component: lazyScreen('OrdersRoute'), path: 'orders', icon: 'cube-outline', activeIcon: 'cube' },
+  Notifications: {
+    component: lazyScreen('NotificationsRoute'),
+    path: 'notifications',
+    icon: 'notifications-outline',
+    activeIcon: 'notifications',
+  },
 };
 
-export const STACK_SCREENS: { [Name in StackName]?: ComponentType<StackProps<Name>> } = {
-  QuotationFilters: lazyScreen('QuotationFiltersRoute'),
-  Quotation: lazyScreen('QuotationRoute'),
-  Revise: lazyScreen('ReviseRoute'),
-  Compare: lazyScreen('CompareRoute'),
-  Documents: lazyScreen('DocumentsRoute'),
-  OrderFilters: lazyScreen('OrderFiltersRoute'),
-  Order: lazyScreen('OrderRoute'),
-  AssignUnit: lazyScreen('AssignUnitRoute'),
-  Chat: lazyScreen('ChatRoute'),
-  Stores: lazyScreen('StoresRoute'),
-  StoreForm: lazyScreen('StoreFormRoute'),
-  Units: lazyScreen('UnitsRoute'),
-  UnitForm: lazyScreen('UnitFormRoute'),
-  Staff: lazyScreen('StaffRoute'),
-  Settings: lazyScreen('SettingsRoute'),
+export const STACK_SCREENS: { [Name in StackName]: StackScreen<Name> } = {
+  QuotationFilters: {
+    component: lazyScreen('QuotationFiltersRoute'),
+    path: 'quotations/filters',
+    title: 'Filter quotations',
+    under: 'Quotations',
+  },
+  Quotation: {
+    component: lazyScreen('QuotationRoute'),
+    path: 'quotations/:id',
+    title: 'Quotation',
+    under: 'Quotations',
+  },
+  Revise: {
+    component: lazyScreen('ReviseRoute'),
+    path: 'quotations/:id/revise',
+    title: 'Revise',
+    under: 'Quotation',
+  },
+  Compare: {
+    component: lazyScreen('CompareRoute'),
+    path: 'quotations/:id/compare',
+    title: 'Compare',
+    under: 'Quotation',
+    parse: { from: Number, to: Number },
+  },
+  Documents: {
+    component: lazyScreen('DocumentsRoute'),
+    path: 'quotations/:id/documents',
+    title: 'Documents',
+    under: 'Quotation',
+  },
+  OrderFilters: {
+    component: lazyScreen('OrderFiltersRoute'),
+    path: 'orders/filters',
+    title: 'Filter orders',
+    under: 'Orders',
+  },
+  Order: { component: lazyScreen('OrderRoute'), path: 'orders/:id', title: 'Order', under: 'Orders' },
+  AssignUnit: {
+    component: lazyScreen('AssignUnitRoute'),
+    path: 'orders/:id/assign',
+    title: 'Assign unit',
+    under: 'Order',
+  },
+  Chat: { component: lazyScreen('ChatRoute'), path: 'threads/:id', title: 'Chat' },
+  Stores: { component: lazyScreen('StoresRoute'), path: 'stores', title: 'Stores' },
+  StoreForm: {
+    component: lazyScreen('StoreFormRoute'),
+    path: 'stores/form/:id?',
+    title: 'Store',
+    under: 'Stores',
+  },
+  Units: { component: lazyScreen('UnitsRoute'), path: 'units', title: 'Units' },
+  UnitForm: {
+    component: lazyScreen('UnitFormRoute'),
+    path: 'units/form/:id?',
+    title: 'Unit',
+    under: 'Units',
+  },
+  Staff: { component: lazyScreen('StaffRoute'), path: 'staff', title: 'Staff' },
+  Settings: { component: lazyScreen('SettingsRoute'), path: 'settings', title: 'Settings' },
 };
+
+export const TAB_NAMES = Object.keys(TAB_SCREENS) as TabName[];
+export const STACK_NAMES = Object.keys(STACK_SCREENS) as StackName[];

@@ -23,13 +23,7 @@
       #root {
         display: flex;
       }
-      button:enabled {
-        cursor: pointer;
-      }
-      button:enabled:active {
-        opacity: 0.7;
-      }
-      /* Seen until the app covers it. Drawing it also loads the fonts while the script is on its way. */
+      /* Seen until the app covers it. */
       body::before {
         content: 'Quotation Admin' / '';
         position: fixed;
@@ -47,7 +41,6 @@
           sans-serif;
       }
     </style>
-    <script src="/app/warm-up.js" async></script>
   </head>
   <body>
     <noscript>Quotation Admin needs JavaScript. Turn it on and reload this page.</noscript>

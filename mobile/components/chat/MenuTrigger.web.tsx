@@ -1,8 +1,7 @@
 import { useState, type MouseEvent, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { styledAs } from '@/components/ui/styledAs';
 import { size, space } from '@/constants/theme';
 import { timeText } from '@/utils/instants';
 
@@ -29,17 +28,17 @@ export function MenuTrigger({ entry, onMenu, children }: MenuTriggerProps): Reac
       <LongPressArea gestureId={`hold-${entry.clientId}`} onHold={onMenu}>
         {children}
       </LongPressArea>
-      <button
-        type="button"
+      <Pressable
+        role="button"
         aria-label={`Actions: ${entry.authorName}, ${timeText(entry.createdAt)}`}
         aria-haspopup="dialog"
-        onClick={onMenu}
+        onPress={onMenu}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        {...styledAs('button', styles.button)}
+        style={styles.button}
       >
         {(hovered || focused) && <Icon name="ellipsis-horizontal" />}
-      </button>
+      </Pressable>
       <View style={styles.filler} />
     </div>
   );

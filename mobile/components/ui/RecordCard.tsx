@@ -16,7 +16,7 @@ interface RecordCardProps {
   /** Such as "Due 31 Mar 2027". */
   date: string;
   /** Shows the date in red. Say why in words too. */
-  late?: boolean;
+  overdue?: boolean;
   amount: string;
   /** Pills and IconTexts under the customer: type, waiting time, unread messages. */
   children?: ReactNode;
@@ -31,7 +31,7 @@ export function RecordCard({
   customer,
   store,
   date,
-  late,
+  overdue,
   amount,
   children,
   onPress,
@@ -55,7 +55,7 @@ export function RecordCard({
       {children ? <Row>{children}</Row> : null}
       <Hairline />
       <Row spread>
-        <IconText icon="calendar-outline" tone={late ? 'reject' : 'muted'}>
+        <IconText icon="calendar-outline" tone={overdue ? 'reject' : 'muted'}>
           {date}
         </IconText>
         <AppText variant="cardTitle" tone="accent" figures>

@@ -36,7 +36,7 @@ export function Screen({ header, footer, background = 'page', children, testID }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  body: { flex: 1, position: 'relative' },
+  body: { flex: 1 },
   footer: { backgroundColor: color.card, borderTopWidth: 1, borderTopColor: color.hairline },
   footerContent: { paddingHorizontal: space.gutter, paddingVertical: space.sm + 2, gap: space.sm },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, type ViewProps } from 'react-native';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { size } from '@/constants/theme';
 
 export interface TouchableProps extends Pick<
@@ -7,7 +7,6 @@ export interface TouchableProps extends Pick<
   'style' | 'testID' | 'role' | `aria-${'label' | 'busy' | 'checked' | 'selected' | 'expanded'}`
 > {
   onPress?: () => void;
-  /** On a phone only. */
   onLongPress?: () => void;
   disabled?: boolean;
   children?: ReactNode;
@@ -15,10 +14,18 @@ export interface TouchableProps extends Pick<
 
 /** The base of every control: a role, a thumb-sized target, and a visible press. */
 export function Touchable({ role = 'button', style, onPress, ...rest }: TouchableProps): ReactElement {
+  // react-native-web answers the space bar only on buttons; radios, switches and tabs need it too.
+  const needsSpaceBar = Platform.OS === 'web' && role !== 'button' && !rest.disabled;
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress?.();
+  };
   return (
     <Pressable
       role={role}
       onPress={onPress && (() => onPress())}
+      {...(needsSpaceBar && { onKeyDown })}
       {...rest}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

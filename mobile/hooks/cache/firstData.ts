@@ -7,7 +7,7 @@ import { statusCountsQuery } from '@/hooks/quotations/quotationQueries';
 import { figuresQuery } from '@/hooks/dashboard/useOverview';
 import { pagesQuery } from './usePagedQuery';
 
-/** What the two screens that the app starts on show. A failure is left for the screen to meet. */
+/** Prefetches the dashboard and the quotations list. If a request fails, its screen shows the error. */
 export function fetchFirstData(): Promise<unknown> {
   const list = pagesQuery({
     queryKey: cacheKeys.quotations.list(),

@@ -32,11 +32,18 @@ export function refreshQueries(queryKey: QueryKey): void {
   }
 }
 
-/** Unlike `setQueryData`, this does not pass stale data off as fresh. */
+/** The query is refetched when a screen next shows it. */
+function markStale({ queryKey }: Query): void {
+  void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
+}
+
+/** Edits the data and leaves it as stale as it was; `setQueryData` alone would mark it fresh. */
 function editInPlace<Data>(query: Query, edit: (data: Data) => Data): void {
-  const { data } = query.state;
+  const { data, dataUpdatedAt, isInvalidated } = query.state;
   const edited = data === undefined ? data : edit(data as Data);
-  if (edited !== data) query.setState({ ...query.state, data: edited });
+  if (edited === data) return;
+  queryClient.setQueryData(query.queryKey, edited, { updatedAt: dataUpdatedAt });
+  if (isInvalidated) markStale(query);
 }
 
 /** Edits what is cached under this key. A request on its way may undo the edit, so it is then repeated. */
@@ -49,10 +56,10 @@ export function editQuery<Data>(queryKey: QueryKey, edit: (data: Data) => Data):
 
 function editRow(list: Query, id: string, edit: RowEdit): void {
   editInPlace<Pages>(list, (data) => {
-    const holder = data.pages.find((page) => page.items.some((row) => row.id === id));
-    if (!holder) return data;
-    const items = holder.items.map((row) => (row.id === id ? edit(row) : row));
-    return { ...data, pages: data.pages.map((page) => (page === holder ? { ...page, items } : page)) };
+    const pageWithRow = data.pages.find((page) => page.items.some((row) => row.id === id));
+    if (!pageWithRow) return data;
+    const items = pageWithRow.items.map((row) => (row.id === id ? edit(row) : row));
+    return { ...data, pages: data.pages.map((page) => (page === pageWithRow ? { ...page, items } : page)) };
   });
 }
 
@@ -71,12 +78,12 @@ export function showRowChange(type: SubjectType, changed: Pick<RecordRow, 'id' |
     editRow(list, changed.id, takeNewer);
     afterAnyFetch(list, () => {
       editRow(list, changed.id, takeNewer);
-      list.invalidate();
+      markStale(list);
     });
   }
 }
 
-/** Takes in the record with which an action answered: its detail, and its row in the lists. */
+/** Caches an action's answer as the record's detail, and updates its row in the lists. */
 export function showSavedRecord(type: SubjectType, detail: RecordRow): void {
   const queryKey = keysOfSubject[type].detail(detail.id);
   const takeNewer = (): void => {

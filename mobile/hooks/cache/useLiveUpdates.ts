@@ -29,7 +29,7 @@ function countUnread({ subjectType, subjectId }: ThreadActivity): void {
   if (subjectType === 'order') refreshQueries(cacheKeys.orders.detail(subjectId));
 }
 
-/** So that a copy of the whole thread, made offline, knows that the device lacks its end. */
+/** Lets an offline copy of the whole thread say that its newest messages are missing. */
 function noteThreadLength({ threadId, seq }: ThreadActivity): void {
   editQuery<Thread>(cacheKeys.threads.detail(threadId), (thread) => ({
     ...thread,

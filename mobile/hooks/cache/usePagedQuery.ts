@@ -20,7 +20,7 @@ const APP_STARTED_AT = Date.now();
 interface PagedOptions<Item> {
   queryKey: QueryKey;
   fetchPage(page: PageRequest): Promise<Page<Item>>;
-  /** For searches: not kept on disk, and soon dropped from memory. */
+  /** For searches: not persisted, and soon dropped from memory. */
   transient?: boolean;
   /** While false, as behind another screen, it neither refetches nor re-renders; it catches up when true again. */
   watched?: boolean;
@@ -40,7 +40,7 @@ export interface Paged<Item> extends Required<PageSource> {
   refetch(): Promise<boolean>;
 }
 
-/** A row whose sort value changes between two pages comes twice; the first is kept. */
+/** A row whose sort value changes between two pages comes twice; the second is dropped. */
 function distinctItems<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
   const seen = new Set<string>();
   return pages.flatMap((page) => page.items).filter(({ id }) => !seen.has(id) && seen.add(id));
@@ -73,7 +73,7 @@ export function usePagedQuery<Item extends { id: string }>(options: PagedOptions
   const pages = query.data?.pages;
   const items = useMemo(() => distinctItems(pages ?? []), [pages]);
 
-  const cutOff = query.error?.kind === 'offline';
+  const failedOffline = query.error?.kind === 'offline';
 
   return {
     items,
@@ -82,9 +82,9 @@ export function usePagedQuery<Item extends { id: string }>(options: PagedOptions
     isPending: pages === undefined,
     isFetching: query.isFetching,
     isPaused: !online,
-    error: cutOff ? null : query.error,
+    error: failedOffline ? null : query.error,
     hasNextPage: query.hasNextPage && !query.isPlaceholderData,
-    isFetchNextPageError: query.isFetchNextPageError && !cutOff,
+    isFetchNextPageError: query.isFetchNextPageError && !failedOffline,
     fetchNextPage: () => online && query.fetchNextPage({ cancelRefetch: false }),
     async refetch() {
       await queryClient.cancelQueries({ queryKey, exact: true });

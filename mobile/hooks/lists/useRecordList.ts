@@ -23,15 +23,15 @@ export interface RecordList<Row> extends Paged<Row>, ChoicesHandle {
   params: ListParams;
   /** Whether a search or a filter narrows the list. */
   narrowed: boolean;
-  /** Records that have come to belong here and are held back until `refetch`, so that no row moves. */
+  /** How many new records are held back until `refetch`, so that no row moves under a finger. */
   arrivals: number;
 }
 
 const SUBJECTS: Record<RecordListName, SubjectType> = { quotations: 'quotation', orders: 'order' };
-const NOBODY: readonly string[] = [];
+const NO_IDS: readonly string[] = [];
 
-/** The rows that the catch-up after an outage has put above or among those that were there. */
-function slippedIn(rows: readonly { id: string }[], beforeOutage: readonly string[]): string[] {
+/** The new rows that the refetch after an outage put above or among the old ones. */
+function arrivedDuringOutage(rows: readonly { id: string }[], beforeOutage: readonly string[]): string[] {
   if (beforeOutage.length === 0) return [];
   const known = new Set(beforeOutage);
   const ids = rows.map(({ id }) => id);
@@ -58,14 +58,14 @@ export function useRecordList<Row extends { id: string }>(
     watched: focused,
   });
 
-  // Arrivals are held for one look at one list: other choices, or a return to the screen, load afresh.
-  const look = JSON.stringify([params, focused]);
-  const [held, setHeld] = useState({ look, ids: NOBODY, beforeOutage: NOBODY });
-  if (held.look !== look) setHeld({ look, ids: NOBODY, beforeOutage: NOBODY });
-  else if (paged.isPaused && !paged.fromDisk && held.beforeOutage === NOBODY)
+  // Held rows are released when the filters change or the admin comes back to the screen.
+  const view = JSON.stringify([params, focused]);
+  const [held, setHeld] = useState({ view, ids: NO_IDS, beforeOutage: NO_IDS });
+  if (held.view !== view) setHeld({ view, ids: NO_IDS, beforeOutage: NO_IDS });
+  else if (paged.isPaused && !paged.fromDisk && held.beforeOutage === NO_IDS)
     setHeld({ ...held, beforeOutage: paged.items.map(({ id }) => id) });
   const heldIds = useMemo(
-    () => [...new Set([...held.ids, ...slippedIn(paged.items, held.beforeOutage)])],
+    () => [...new Set([...held.ids, ...arrivedDuringOutage(paged.items, held.beforeOutage)])],
     [held, paged.items],
   );
 
@@ -110,7 +110,7 @@ export function useRecordList<Row extends { id: string }>(
         setHeld((now) => ({
           ...now,
           ids: now.ids.filter((id) => !expected.includes(id)),
-          beforeOutage: NOBODY,
+          beforeOutage: NO_IDS,
         }));
       return loaded;
     },

@@ -39,32 +39,32 @@ export async function askSocket<Name extends keyof ClientEvents>(
   return ((await link?.ask(name, payload).catch(() => null)) ?? null) as Reply<Name> | null;
 }
 
-interface SocketNeeds {
+interface SocketOptions {
   token(): Promise<string>;
   /** A drop or a refusal, which may mean an outage, a deactivation or a new role. */
   onTrouble(): void;
 }
 
 /** Keeps one connection up while the server is in reach, until the returned function is called. */
-export function keepSocketOpen({ token, onTrouble }: SocketNeeds): Unsubscribe {
+export function keepSocketOpen({ token, onTrouble }: SocketOptions): Unsubscribe {
   let failures = 0;
-  let round = 0;
+  let attempt = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  const hangUp = (): void => {
-    round += 1;
+  const disconnect = (): void => {
+    attempt += 1;
     clearTimeout(retry);
     link?.close();
     link = null;
   };
 
-  const dial = async (): Promise<void> => {
-    hangUp();
-    const thisRound = round;
+  const connect = async (): Promise<void> => {
+    disconnect();
+    const thisAttempt = attempt;
     const onDrop = (): void => {
-      if (round !== thisRound) return;
-      hangUp();
-      retry = setTimeout(dial, backoffMs(failures++));
+      if (attempt !== thisAttempt) return;
+      disconnect();
+      retry = setTimeout(connect, backoffMs(failures++));
       onTrouble();
     };
     const opened = await token()
@@ -73,17 +73,17 @@ export function keepSocketOpen({ token, onTrouble }: SocketNeeds): Unsubscribe {
       )
       .catch(onDrop);
     if (!opened) return;
-    if (round !== thisRound) return opened.close();
+    if (attempt !== thisAttempt) return opened.close();
     link = opened;
     failures = 0;
     connections.send();
   };
 
   // A connection that lived through an outage may be dead without knowing it, so it is replaced.
-  const stopWatching = onReachabilityChange((reachable) => (reachable ? void dial() : hangUp()));
-  if (isServerReachable()) void dial();
+  const stopWatching = onReachabilityChange((reachable) => (reachable ? void connect() : disconnect()));
+  if (isServerReachable()) void connect();
   return () => {
     stopWatching();
-    hangUp();
+    disconnect();
   };
 }

@@ -16,7 +16,7 @@ const CHARACTERS_FOR_CHATS = 170_000;
 const CHARACTERS_FOR_THE_REST = 160_000;
 const MESSAGES_PER_CHAT = 30;
 /** With less left, the older queries are not even measured. */
-const ROOM_FOR_NOTHING = 20_000;
+const MIN_USEFUL_ROOM = 20_000;
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
@@ -28,16 +28,16 @@ function shareOf({ queryKey }: SavedQuery): 'details' | 'chats' | 'rest' {
 }
 
 /** A list's first page, or a chat's last messages. */
-function worthKeeping({ queryKey, state: { data } }: SavedQuery): unknown {
+function partToPersist({ queryKey, state: { data } }: SavedQuery): unknown {
   if (isPaged(data)) return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
   return queryKey[1] === 'messages' && Array.isArray(data) ? data.slice(-MESSAGES_PER_CHAT) : data;
 }
 
 /** Saved as a success even if its last refetch failed. */
 function trimmed(query: SavedQuery): SavedQuery {
-  const kept = worthKeeping(query);
+  const data = partToPersist(query);
   const settled = { status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null } as const;
-  return { ...query, state: { ...query.state, ...settled, data: kept, isInvalidated: true } };
+  return { ...query, state: { ...query.state, ...settled, data, isInvalidated: true } };
 }
 
 /** The most recently loaded queries that fit. */
@@ -50,17 +50,17 @@ function cacheText(): string {
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.transient,
   });
-  const kept = queries
+  const entries = queries
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .flatMap((query) => {
       const share = shareOf(query);
-      if (room[share] < ROOM_FOR_NOTHING) return [];
+      if (room[share] < MIN_USEFUL_ROOM) return [];
       const text = JSON.stringify(trimmed(query));
       if (text.length > room[share]) return [];
       room[share] -= text.length;
       return text;
     });
-  return `{"format":${CACHE_FORMAT},"queries":[${kept.join(',')}]}`;
+  return `{"format":${CACHE_FORMAT},"queries":[${entries.join(',')}]}`;
 }
 
 async function restore(entry: string): Promise<void> {

@@ -4,7 +4,7 @@ import { openShelf, type Shelf } from './storedEntries';
 
 const profileShelf = (adminId: string): Shelf => openShelf(adminId, 'session', 1);
 
-/** Kept so that the app can start with no connection. */
+/** Stored so that the app can start with no connection. */
 export async function readSavedProfile(adminId: string): Promise<Profile | null> {
   const { profile = null } = await profileShelf(adminId).read();
   return profile as Profile | null;

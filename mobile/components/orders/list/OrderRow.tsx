@@ -34,7 +34,7 @@ export const OrderRow = memo(function OrderRow({
       date={
         missedDate ? `Production was due ${showDate(missedDate)}` : `Promised ${showDate(order.promisedDate)}`
       }
-      late={missedDate !== null}
+      overdue={missedDate !== null}
       amount={showMoney(order.total, order.currency)}
       onPress={() => navigation.navigate('Order', { id })}
     >

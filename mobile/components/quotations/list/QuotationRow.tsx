@@ -49,7 +49,7 @@ export const QuotationRow = memo(function QuotationRow({
       customer={quotation.customerLabel}
       store={quotation.storeName}
       date={`${pastDue ? 'Was due' : 'Due'} ${showDate(requestedDate)}`}
-      late={pastDue}
+      overdue={pastDue}
       amount={showMoney(quotation.total, quotation.currency)}
       onPress={() => {
         prefetchQuotation(id);

@@ -100,7 +100,19 @@ export default defineConfig(
   ),
   banImports(
     ['server/**'],
-    [{ regex: '^@rqa/mobile|/mobile/', message: 'The server never imports the app.' }],
+    [
+      { regex: '^@rqa/mobile|/mobile/', message: 'The server never imports the app.' },
+      { regex: 'migrations/(?!index)', message: 'Only migrations use their code, which never changes.' },
+    ],
+  ),
+  banImports(
+    ['server/src/db/migrations/**'],
+    [
+      {
+        regex: '^(?!\\./[^.]|kysely$)',
+        message: 'A migration stands alone: it uses only Kysely and this folder.',
+      },
+    ],
   ),
   banImports(['mobile/*.{ts,tsx}'], APP_BANS),
   APP_LAYERS.map(({ files }, depth) =>

@@ -1,33 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Unmigrated } from './columns.ts';
 import { isPostgres, type Db } from './connection.ts';
-import { holdsText, TRIGRAMS, type SearchTerm } from './search-index.ts';
-import { createTrigger } from './triggers.ts';
+import { holdsText, type SearchTerm } from './search-index.ts';
 
-/** Most threads are short enough to read whole, so only the messages after these are indexed. Stored data relies on it. */
+/** Most threads are short enough to read whole, so migration 007 indexes only the messages after these. */
 export const UNINDEXED_MESSAGES = 100;
 
 const LAST_UNINDEXED = sql.lit(UNINDEXED_MESSAGES);
-
-export async function createMessageIndex(db: Unmigrated): Promise<void> {
-  if (isPostgres(db)) {
-    await sql`create index "messagesSearch" on "messages" using gin ("searchText" gin_trgm_ops)
-      with (fastupdate = off) where "seq" > ${LAST_UNINDEXED}`.execute(db);
-    return;
-  }
-
-  await sql`create virtual table "messagesSearch"
-    using fts5("searchText", "threadId" unindexed, "seq" unindexed, ${TRIGRAMS})`.execute(db);
-  await sql`insert into "messagesSearch"
-    select "searchText", "threadId", "seq" from "messages" where "seq" > ${LAST_UNINDEXED}`.execute(db);
-  await createTrigger(db, {
-    name: 'messagesSearch_insert',
-    table: 'messages',
-    timing: 'after insert',
-    when: `new."seq" > ${UNINDEXED_MESSAGES}`,
-    statements: ['insert into "messagesSearch" values (new."searchText", new."threadId", new."seq")'],
-  });
-}
 
 /** Whether the index can find this term. PostgreSQL's holds only words and numbers. */
 export function isIndexable(db: Db, needle: string): boolean {

@@ -4,8 +4,7 @@ import { readerOf } from '../chat/unread.ts';
 import type { Call } from '../core/context.ts';
 import { RawJson } from '../core/raw-json.ts';
 import type { Db } from '../db/connection.ts';
-import { selectDueSpan } from '../db/due-spans.ts';
-import { allOf, asList } from '../db/expressions.ts';
+import { asList } from '../db/expressions.ts';
 import { jsonToSend } from '../db/json.ts';
 import { mergeInOrder } from '../db/listed-table.ts';
 import { perShape, prepared } from '../db/prepared.ts';
@@ -20,7 +19,6 @@ import {
 import {
   byShortlist,
   bySortIndex,
-  dateRangeOf,
   selectionOf,
   stretchesOf,
   type Kinds,
@@ -32,19 +30,12 @@ import { dateShortlist, searchShortlist } from './shortlists.ts';
 
 export interface ListOrdering extends Ordering {
   column: string;
-  /** The column is the one whose spans `keepDueSpans` keeps. */
-  byDue?: true;
 }
 
 /** `column` must be one of the table's `sortColumns`. */
 export function sortedBy(column: string, type: 'integer' | 'text', direction: 'asc' | 'desc'): ListOrdering {
   return { column, keys: { [column]: type, serial: 'integer' }, direction };
 }
-
-export const sortedByDue = (column: string): ListOrdering => ({
-  ...sortedBy(column, 'text', 'asc'),
-  byDue: true,
-});
 
 interface PageShape {
   kinds: Kinds;
@@ -60,19 +51,13 @@ const orderOf = ({ direction }: Ordering): RawBuilder<unknown> =>
 /** Without a shortlist the sort's index is walked, one stretch for each status and type, and the stretches merged. */
 function keysOnPage(db: Db, { kinds, ordering, limit }: PageShape, args: PageArgs): RawBuilder<unknown> {
   const key = sql.ref(ordering.column);
-  const spanned = ordering.byDue && !args.shortlist && dateRangeOf(args);
-  const inReach = allOf(
-    pastPosition(args, ordering),
-    spanned && args.firstKey === undefined && sql`${key} >= (select "earliest" from "span")`,
-    spanned && sql`${key} <= (select "latest" from "span")`,
-  );
+  const inReach = pastPosition(args, ordering);
   const stretches = args.shortlist
     ? [sql`${byShortlist(db, { kinds, tests: args }, args.shortlist)} and ${inReach}`]
     : stretchesOf(kinds).map((one) => bySortIndex(db, { kinds: one, tests: args }, ordering.column, inReach));
   const selects = stretches.map((stretch) => sql`select ${key} as "key", "serial" ${stretch}`);
   // The extra row shows that there is another page.
-  const keys = mergeInOrder(db, selects, orderOf(ordering), limit + 1);
-  return spanned ? sql`with "span" as materialized (${selectDueSpan(kinds.table, args)}) ${keys}` : keys;
+  return mergeInOrder(db, selects, orderOf(ordering), limit + 1);
 }
 
 function rawPage<Row>(items: string | Buffer, nextCursor: string | null): RawJson<Page<Row>> {

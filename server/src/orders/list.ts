@@ -4,12 +4,12 @@ import type { Page } from '@rqa/domain/schemas/common';
 import type { OrderListQuery, OrderSummary } from '@rqa/domain/schemas/orders';
 import type { Call } from '../core/context.ts';
 import type { RawJson } from '../core/raw-json.ts';
-import { recordList, sortedBy, sortedByDue } from '../lists/record-list.ts';
+import { recordList, sortedBy } from '../lists/record-list.ts';
 import { selectOrders } from './summaries.ts';
 
 const ORDERINGS = {
   newest: sortedBy('createdAt', 'integer', 'desc'),
-  due: sortedByDue('promisedDate'),
+  due: sortedBy('promisedDate', 'text', 'asc'),
   total: sortedBy('totalHundredths', 'integer', 'desc'),
 } satisfies Record<OrderSort, unknown>;
 

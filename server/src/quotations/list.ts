@@ -13,7 +13,7 @@ import type { RawJson } from '../core/raw-json.ts';
 import { allOf } from '../db/expressions.ts';
 import { prepared } from '../db/prepared.ts';
 import { countRecords } from '../lists/record-counts.ts';
-import { recordList, sortedBy, sortedByDue, type ListOrdering } from '../lists/record-list.ts';
+import { recordList, sortedBy, type ListOrdering } from '../lists/record-list.ts';
 import { needleFor } from '../lists/search-text.ts';
 import { selectionOf } from '../lists/selection.ts';
 import { selectSummaries } from './summaries.ts';
@@ -21,7 +21,7 @@ import { selectSummaries } from './summaries.ts';
 const ORDERINGS: Record<QuoteSort, ListOrdering> = {
   newest: sortedBy('createdAt', 'integer', 'desc'),
   waiting: sortedBy('queuePosition', 'integer', 'asc'),
-  due: sortedByDue('requestedDate'),
+  due: sortedBy('requestedDate', 'text', 'asc'),
   total: sortedBy('totalHundredths', 'integer', 'desc'),
 };
 

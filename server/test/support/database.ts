@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { Migrator } from 'kysely';
 import pg from 'pg';
+import { onTestFinished } from 'vitest';
+import { connect, IN_MEMORY, type Db } from '../../src/db/connection.ts';
+import { migrations } from '../../src/db/migrations/index.ts';
 
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
@@ -16,4 +20,15 @@ export async function freshDatabase(): Promise<{ url: string | undefined; drop: 
   await administer(`create database ${name}`);
   const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href;
   return { url, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+/** A database for one test, migrated no further than `migration`. */
+export async function databaseAt(migration: string): Promise<Db> {
+  const { url, drop } = await freshDatabase();
+  const { db } = connect(url ? { postgresUrl: url } : IN_MEMORY);
+  onTestFinished(() => db.destroy().then(drop));
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateTo(migration);
+  if (error) throw error;
+  return db;
 }

@@ -1,4 +1,4 @@
-import { createIndex, createTable, ID, idOf, UNIQUE_TEXT, type Unmigrated } from '../columns.ts';
+import { createIndex, createTable, ID, idOf, UNIQUE_TEXT, type Unmigrated } from './frozen/tables.ts';
 
 export async function up(db: Unmigrated): Promise<void> {
   const entry = {

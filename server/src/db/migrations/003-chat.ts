@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { createIndex, createTable, ID, idOf, type Unmigrated } from '../columns.ts';
-import { makeAppendOnly } from '../triggers.ts';
+import { createIndex, createTable, ID, idOf, type Unmigrated } from './frozen/tables.ts';
+import { makeAppendOnly } from './frozen/triggers.ts';
 
 export async function up(db: Unmigrated): Promise<void> {
   await createTable(db, 'files', {

@@ -1,6 +1,6 @@
-import { createIndex, createTable, ID, idOf, type Unmigrated } from '../columns.ts';
-import { createListedTable } from '../listed-table.ts';
-import { keepCounts, makeAppendOnly } from '../triggers.ts';
+import { createIndex, createTable, ID, idOf, type Unmigrated } from './frozen/tables.ts';
+import { createListedTable } from './frozen/listed-table.ts';
+import { keepCounts, makeAppendOnly } from './frozen/triggers.ts';
 
 export async function up(db: Unmigrated): Promise<void> {
   await createTable(db, 'documents', {

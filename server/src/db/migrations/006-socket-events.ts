@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import type { Unmigrated } from '../columns.ts';
-import { isPostgres } from '../connection.ts';
+import { isPostgres, type Unmigrated } from './frozen/tables.ts';
 
 /** Socket.IO's PostgreSQL adapter passes large events through this table. */
 export async function up(db: Unmigrated): Promise<void> {

@@ -1,7 +1,7 @@
-import { createIndex, type Unmigrated } from '../columns.ts';
-import { keepDueSpans } from '../due-spans.ts';
-import { createSortIndex, dropSortIndex } from '../listed-table.ts';
-import { createMessageIndex } from '../message-index.ts';
+import { createIndex, type Unmigrated } from './frozen/tables.ts';
+import { keepDueSpans } from './frozen/due-spans.ts';
+import { createSortIndex, dropSortIndex } from './frozen/listed-table.ts';
+import { createMessageIndex } from './frozen/search-indexes.ts';
 
 /** Changes how records are found, and no record. */
 export async function up(db: Unmigrated): Promise<void> {

@@ -6,6 +6,7 @@ import * as orders from './004-orders.ts';
 import * as activity from './005-activity.ts';
 import * as socketEvents from './006-socket-events.ts';
 import * as quickReads from './007-quick-reads.ts';
+import * as noDueSpans from './008-no-due-spans.ts';
 
 /** Run in name order. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '005-activity': activity,
   '006-socket-events': socketEvents,
   '007-quick-reads': quickReads,
+  '008-no-due-spans': noDueSpans,
 };

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import { createTable, type Column, type Unmigrated } from './columns.ts';
-import { isPostgres } from './connection.ts';
+import { createTable, isPostgres, type Column, type Unmigrated } from './tables.ts';
 
 /** `timing` is, for example, `after update of "status"`. `statements` may read `old` and `new`. */
 export async function createTrigger(
@@ -18,6 +17,11 @@ export async function createTrigger(
   } else {
     await sql.raw(`${head} ${body} end`).execute(db);
   }
+}
+
+export async function dropTrigger(db: Unmigrated, name: string): Promise<void> {
+  const statement = isPostgres(db) ? `drop function "${name}" cascade` : `drop trigger "${name}"`;
+  await sql.raw(statement).execute(db);
 }
 
 /** Makes the database itself refuse to change or remove the table's rows. */

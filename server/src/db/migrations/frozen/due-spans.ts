@@ -1,19 +1,14 @@
-import { sql, type RawBuilder } from 'kysely';
-import { createTable, type Unmigrated } from './columns.ts';
-import { allOf } from './expressions.ts';
+import { sql } from 'kysely';
+import { createTable, type Unmigrated } from './tables.ts';
 import { createTrigger } from './triggers.ts';
 
-// Old records are due first, so a walk by due date would pass all of history before it reached a recent date range.
-// Triggers therefore note, for each week of creation, the earliest and latest date that its records were ever due.
-
-/** Stored data relies on it. */
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-const spansOf = (table: string): string => `${table}DueSpans`;
 const endOfWeek = (time: string): string => `${time} - ${time} % ${WEEK_MS} + ${WEEK_MS}`;
 
+/** Keeps the earliest and latest due date of the records created in each week. Migration 008 removes them. */
 export async function keepDueSpans(db: Unmigrated, table: string, dueColumn: string): Promise<void> {
-  const spans = spansOf(table);
+  const spans = `${table}DueSpans`;
   await createTable(db, spans, { weekEnd: 'integer', earliest: 'text', latest: 'text' }, ['weekEnd']);
   await sql
     .raw(
@@ -37,17 +32,4 @@ export async function keepDueSpans(db: Unmigrated, table: string, dueColumn: str
     when: `old."${dueColumn}" <> ${due}`,
     statements: [widen],
   });
-}
-
-/** Selects one row, `earliest` and `latest`, between which every record created in this time is due. */
-export function selectDueSpan(
-  table: string,
-  { createdFrom, createdBefore }: Record<'createdFrom' | 'createdBefore', number | undefined>,
-): RawBuilder<unknown> {
-  const overlaps = allOf(
-    createdFrom !== undefined && sql`"weekEnd" > ${createdFrom}`,
-    createdBefore !== undefined && sql`"weekEnd" - ${sql.lit(WEEK_MS)} < ${createdBefore}`,
-  );
-  return sql`select min("earliest") as "earliest", max("latest") as "latest"
-    from ${sql.id(spansOf(table))} where ${overlaps}`;
 }

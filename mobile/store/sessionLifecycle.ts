@@ -11,7 +11,7 @@ import {
 } from '@/services/api/renewal';
 import { onReachabilityChange, watchConnectivity } from '@/services/realtime/connectivity';
 import { afterFirstScreen } from '@/services/device/firstScreen';
-import { keepCacheOnDisk } from '@/services/storage/offlineCache';
+import { persistQueryCache } from '@/services/storage/offlineCache';
 import { readSavedProfile, writeSavedProfile } from '@/services/storage/savedProfile';
 import { loadServerAddress } from '@/services/storage/serverAddress';
 import type { Unsubscribe } from '@/utils/signal';
@@ -53,7 +53,7 @@ async function begin({ adminId, role }: Claims): Promise<void> {
   const profile = (await readSavedProfile(adminId)) ?? (await fetchProfileAndFirstData());
   const [stopPersisting, eraseCache] = await Promise.all([
     persistSlices(adminId),
-    keepCacheOnDisk(adminId),
+    persistQueryCache(adminId),
     writeSavedProfile(adminId, profile),
   ]);
   appStore.dispatch(adminKnown({ ...profile, role }));

@@ -64,7 +64,7 @@ export function WaitingHero({ count, storeId }: { count: number; storeId: string
 }
 
 const styles = StyleSheet.create({
-  card: { position: 'relative', overflow: 'hidden' },
+  card: { overflow: 'hidden' },
   ring: {
     position: 'absolute',
     top: -56,

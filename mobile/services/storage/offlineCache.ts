@@ -72,7 +72,7 @@ async function restore(entry: string): Promise<void> {
 }
 
 /** Loads the admin's saved queries, each marked stale, and saves changes. The function it gives erases them. */
-export async function keepCacheOnDisk(adminId: string): Promise<() => Promise<void>> {
+export async function persistQueryCache(adminId: string): Promise<() => Promise<void>> {
   const entry = `rqa/${adminId}/cache`;
   // The server has all of this, so a cache that cannot be read or written only costs the offline view.
   const ignore = (): void => undefined;

@@ -20,6 +20,28 @@ test('a prepared query is built once for each set of arguments, and bound anew e
   expect(build).toHaveBeenCalledTimes(2);
 });
 
+test('a condition on an argument takes the branch of its value, whichever value came first', async () => {
+  const query = prepared(
+    (_db, { only }: { only: any }) =>
+      sql<{ branch: string }>`select ${sql.lit(only ? 'yes' : 'no')} as "branch"`,
+  );
+  for (const only of [true, false, 'text', '', 1, 0, null, undefined, true]) {
+    expect((await query(company.server.context.db, { only })).rows).toEqual([
+      { branch: only ? 'yes' : 'no' },
+    ]);
+  }
+});
+
+test.each([
+  ['in a template string', (term: any) => `%${term}%`],
+  ['in a sum', (term: any) => term + 1],
+  ['in a comparison', (term: any) => (term > 5 ? 'more' : 'less')],
+  ['as JSON', (term: any) => JSON.stringify([term])],
+])('a placeholder used %s throws', async (_, misuse) => {
+  const query = prepared((_db, { term }: { term: any }) => sql`select ${misuse(term)}`);
+  await expect(query(company.server.context.db, { term: 7 })).rejects.toThrow('"term" is a placeholder');
+});
+
 test('callers whose requests arrive together are each taken for themselves', async () => {
   const { admin, server } = company;
   const [colleague, leaver] = [await server.addAdmin(), await server.addAdmin()];

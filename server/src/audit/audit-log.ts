@@ -6,7 +6,8 @@ import type { Writing } from '../core/write.ts';
 import type { Db } from '../db/connection.ts';
 import { insertRows } from '../db/inserts.ts';
 import type { Select } from '../db/json.ts';
-import { paged, type PageRequest } from '../lists/paging.ts';
+import type { Bindable } from '../db/prepared.ts';
+import { readPage, type PageRequest } from '../lists/paging.ts';
 
 export const AUDIT_COLUMNS = auditEvent.keyof().options;
 
@@ -35,7 +36,7 @@ export async function audit({ db, caller, now }: Writing, entry: AuditEntry): Pr
 }
 
 /** Oldest first. */
-export function selectTimeline(db: Db, subjectId: string): Select<AuditEvent> {
+export function selectTimeline(db: Db, subjectId: Bindable<string>): Select<AuditEvent> {
   return db
     .selectFrom('auditEvents')
     .select(AUDIT_COLUMNS)
@@ -43,17 +44,11 @@ export function selectTimeline(db: Db, subjectId: string): Select<AuditEvent> {
     .orderBy('serial');
 }
 
-const findEvents = paged(
-  { keys: { serial: 'integer' }, direction: 'desc' },
-  (db, { subjectId }: { subjectId: string | undefined }) => {
-    const events = db.selectFrom('auditEvents').select([...AUDIT_COLUMNS, 'serial']);
-    return subjectId ? events.where('subjectId', '=', subjectId) : events;
-  },
-);
-
 export function listAuditEvents(
   { db }: Context,
   query: PageRequest & { subjectId?: string },
 ): Promise<Page<AuditEvent>> {
-  return findEvents(db, query, { subjectId: query.subjectId });
+  let events = db.selectFrom('auditEvents').select([...AUDIT_COLUMNS, 'serial']);
+  if (query.subjectId) events = events.where('subjectId', '=', query.subjectId);
+  return readPage(events, { keys: { serial: 'integer' }, direction: 'desc' }, query);
 }

@@ -6,12 +6,12 @@ import { accessDisabled, Refusal, signInRequired } from '../core/errors.ts';
 import { sha256 } from '../core/ids.ts';
 import type { Db } from '../db/connection.ts';
 import { asList, isInList } from '../db/expressions.ts';
-import { prepared } from '../db/prepared.ts';
+import { prepared, type Placeholders } from '../db/prepared.ts';
 import { signInIdOf } from './access-tokens.ts';
 
 export const KEY_PREFIX = 'rqa_';
 
-const findSignIns = prepared((db, { ids }: { ids: unknown }) =>
+const findSignIns = prepared((db, { ids }: Placeholders<{ ids: unknown }>) =>
   db
     .selectFrom('signIns')
     .innerJoin('admins', 'admins.id', 'signIns.adminId')
@@ -34,7 +34,7 @@ async function adminOfSignIn({ db }: Context, signInId: string): Promise<AdminCa
   return { kind: 'admin', id, name, email, role, signInId };
 }
 
-const findKey = prepared((db, { id, hash }: { id?: string; hash?: string }) =>
+const findKey = prepared((db, { id, hash }: Placeholders<{ id?: string; hash?: string }>) =>
   db
     .selectFrom('partnerKeys')
     .select(['partyKind as kind', 'id', 'label as name', 'partyId'])

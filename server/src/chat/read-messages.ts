@@ -6,11 +6,11 @@ import type { Call, Context } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
 import { allOf, asList, listAsTable } from '../db/expressions.ts';
 import { isIndexable, matchingMessages } from '../db/message-index.ts';
-import { perShape, prepared } from '../db/prepared.ts';
+import { perShape, prepared, type Placeholders } from '../db/prepared.ts';
 import { holdsText, searchTerm, type SearchTerm } from '../db/search-index.ts';
 import { isCommonIn, shortlist } from '../db/shortlist.ts';
 import { urlOfFile } from '../files/access.ts';
-import { mapPage, paged } from '../lists/paging.ts';
+import { mapPage, readCursor, selectPage, toPage, type Ordering, type Position } from '../lists/paging.ts';
 import { visibleThread } from './threads.ts';
 
 /** Up to this many messages, reading them costs no more than asking the index. */
@@ -51,8 +51,8 @@ interface WantedMessages {
   seqs: unknown;
 }
 
-const findMessages = perShape((direction: 'asc' | 'desc') =>
-  paged({ keys: { seq: 'integer' }, direction }, (db, wanted: WantedMessages) => {
+const findMessages = perShape(({ ordering, limit }: { ordering: Ordering; limit: number }) =>
+  prepared((db, wanted: Placeholders<WantedMessages & Position>) => {
     const { threadId, afterSeq, beforeSeq, needle, seqs } = wanted;
     // PostgreSQL takes every thread for a short one, and would read all of it rather than seek each number.
     const scope = seqs
@@ -60,7 +60,7 @@ const findMessages = perShape((direction: 'asc' | 'desc') =>
           select "one"."id" from "messages" as "one" where "one"."threadId" = ${threadId} and "one"."seq" = "value"
         ) from ${listAsTable(db, seqs)})`
       : sql`"threadId" = ${threadId}`;
-    return selectMessages(db).where(
+    const messages = selectMessages(db).where(
       allOf(
         scope,
         afterSeq !== undefined && sql`"seq" > ${afterSeq}`,
@@ -68,14 +68,17 @@ const findMessages = perShape((direction: 'asc' | 'desc') =>
         needle && holdsText(db, 'searchText', needle),
       ),
     );
+    return selectPage(messages, ordering, wanted, limit);
   }),
 );
 
-const findMatches = shortlist((db, { threadId, ...term }: SearchTerm & { threadId: string }) => ({
-  keys: matchingMessages(db, threadId, term),
-  most: MOST_SHORTLISTED,
-  unless: isCommonIn(db, sql`from "messages" where "threadId" = ${threadId}`, 'seq', term.needle),
-}));
+const findMatches = shortlist(
+  (db, { threadId, ...term }: Placeholders<SearchTerm & { threadId: string }>) => ({
+    keys: matchingMessages(db, threadId, term),
+    most: MOST_SHORTLISTED,
+    unless: isCommonIn(db, sql`from "messages" where "threadId" = ${threadId}`, 'seq', term.needle),
+  }),
+);
 
 /** Newest first; with `afterSeq`, oldest first. `q` finds a part of the body or of the attachment's name. */
 export async function listMessages(
@@ -84,24 +87,27 @@ export async function listMessages(
   query: MessageQuery,
 ): Promise<Page<Message>> {
   const { db } = call;
-  const { afterSeq, beforeSeq, q = '' } = query;
+  const { afterSeq, beforeSeq, cursor, limit, q = '' } = query;
   const { lastSeq } = await visibleThread(call, threadId);
   const needle = foldText(q);
   const indexHelps = lastSeq > MOST_READ_WHOLE && isIndexable(db, needle);
   const matches = indexHelps ? await findMatches(db, { threadId, ...searchTerm(db, needle) }) : null;
 
-  const page = await findMessages(afterSeq === undefined ? 'desc' : 'asc')(db, query, {
+  const ordering: Ordering = { keys: { seq: 'integer' }, direction: afterSeq === undefined ? 'desc' : 'asc' };
+  const { rows } = await findMessages({ ordering, limit })(db, {
+    ...readCursor(cursor, ordering),
     threadId,
     afterSeq,
     beforeSeq,
     needle: needle || undefined,
     seqs: matches ? asList(db, matches) : undefined,
   });
-  return mapPage(page, (row) => toMessage(row, threadId));
+  return mapPage(toPage(rows, ordering, limit), (row) => toMessage(row, threadId));
 }
 
-const findByClientId = prepared((db, { threadId, clientId }: { threadId: string; clientId: string }) =>
-  selectMessages(db).where('threadId', '=', threadId).where('clientId', '=', clientId),
+const findByClientId = prepared(
+  (db, { threadId, clientId }: Placeholders<{ threadId: string; clientId: string }>) =>
+    selectMessages(db).where('threadId', '=', threadId).where('clientId', '=', clientId),
 );
 
 export async function messageWithClientId(

@@ -7,10 +7,10 @@ import { notFound } from '../core/errors.ts';
 import { write } from '../core/write.ts';
 import type { Db } from '../db/connection.ts';
 import { lockRows } from '../db/expressions.ts';
-import { perShape, prepared } from '../db/prepared.ts';
+import { perShape, prepared, type Bindable, type Placeholders } from '../db/prepared.ts';
 import type { ThreadRow } from '../db/tables/chat.ts';
 import type { Select } from '../db/json.ts';
-import { NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
+import { NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
 import { lastReadIn, readerOf, unreadCountIn } from './unread.ts';
 
 const PARTY_NAME = sql<string>`coalesce(
@@ -19,7 +19,7 @@ const PARTY_NAME = sql<string>`coalesce(
 )`.as('partyName');
 
 const findThread = perShape((hold: boolean) =>
-  prepared((db, { id }: { id: string }) => {
+  prepared((db, { id }: Placeholders<{ id: string }>) => {
     const query = db.selectFrom('threads').selectAll().where('id', '=', id);
     return hold ? query.$call(lockRows(db)) : query;
   }),
@@ -36,38 +36,40 @@ export async function visibleThread({ db, caller }: Call, id: string, hold?: 'ho
   return ifVisible(caller, (await findThread(hold === 'hold')(db, { id })).rows);
 }
 
-const findWithMark = prepared((db, { id, readerId }: { id: string; readerId: string | undefined }) =>
-  db
-    .selectFrom('threads')
-    .selectAll()
-    .select([
-      PARTY_NAME,
-      lastReadIn('threads.id', readerId).as('lastReadSeq'),
-      unreadCountIn('threads.id', readerId).as('unreadCount'),
-    ])
-    .where('id', '=', id),
+const findWithMark = prepared(
+  (db, { id, readerId }: Placeholders<{ id: string; readerId: string | undefined }>) =>
+    db
+      .selectFrom('threads')
+      .selectAll()
+      .select([
+        PARTY_NAME,
+        lastReadIn('threads.id', readerId).as('lastReadSeq'),
+        unreadCountIn('threads.id', readerId).as('unreadCount'),
+      ])
+      .where('id', '=', id),
 );
 
 export async function readThread({ db, caller }: Call, id: string): Promise<Thread> {
   return ifVisible(caller, (await findWithMark(db, { id, readerId: readerOf(caller) })).rows);
 }
 
-const findOwnThreads = paged(NEWEST_FIRST, (db, { partyId }: { partyId: string }) =>
-  db.selectFrom('threads').selectAll().select(PARTY_NAME).where('partyId', '=', partyId),
-);
-
 export function listOwnThreads(
   { db, caller }: Call<PartnerCaller>,
   page: PageRequest,
 ): Promise<Page<ThreadRow & { partyName: string }>> {
-  return findOwnThreads(db, page, { partyId: caller.partyId });
+  const threads = db
+    .selectFrom('threads')
+    .selectAll()
+    .select(PARTY_NAME)
+    .where('partyId', '=', caller.partyId);
+  return readPage(threads, NEWEST_FIRST, page);
 }
 
 /** The threads about one record, oldest first. It checks no access. */
 export function selectThreadsAbout(
   db: Db,
-  subjectId: string,
-  readerId: string | undefined,
+  subjectId: Bindable<string>,
+  readerId: Bindable<string> | undefined,
 ): Select<Pick<Thread, 'id' | 'audience' | 'partyName' | 'unreadCount'>> {
   return db
     .selectFrom('threads')

@@ -1,8 +1,8 @@
 import DataLoader from 'dataloader';
 
 /**
- * Gathers the calls made on one connection in one turn of the event loop into one call of `run`, which answers each
- * item in its place. Nothing is remembered, so every answer comes from work that began after its call.
+ * Batches the calls made on one connection in one turn of the event loop into one call of `run`, which returns an
+ * answer for each item, in order. Nothing is cached, so no answer is older than its call.
  */
 export function batchedPer<Connection extends object, Item, Answer>(
   run: (connection: Connection, items: readonly Item[]) => Promise<Answer[]>,

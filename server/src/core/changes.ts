@@ -69,7 +69,7 @@ export async function reportChange(tx: Writing, change: Change): Promise<AuditEv
   );
   tx.afterCommit(() => {
     tx.hub.to(ROOMS.admins).emit(event, { row, ...news } as RecordChange);
-    // To no room at all would mean to everyone.
+    // Socket.IO treats an empty list of rooms as everyone.
     if (partners.length > 0) tx.hub.to(partners).emit(event, news);
   });
   return audited;

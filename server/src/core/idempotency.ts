@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
-import { preparedWrite } from '../db/prepared.ts';
+import { prepared, type Placeholders } from '../db/prepared.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { Context } from './context.ts';
 import { DAY } from './durations.ts';
 
 const KEY_LIFETIME = DAY;
 
-const insertAnswer = preparedWrite(
-  (db, { expiredAt, ...stored }: Tables['keptAnswers'] & { expiredAt: number }) =>
+const insertAnswer = prepared(
+  (db, { expiredAt, ...stored }: Placeholders<Tables['keptAnswers'] & { expiredAt: number }>) =>
     db
       .insertInto('keptAnswers')
       .values(stored)

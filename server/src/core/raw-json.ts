@@ -1,6 +1,6 @@
 /**
- * An answer that the database has already written as JSON. Parsing a page only to write it again takes a third of
- * the request, so it is sent as it is. No schema trims it, which is why it fits only a route with exactly its type.
+ * An answer that is already JSON, and is sent without being parsed. That saves a third of a list request. No response
+ * schema removes fields from it, so a route may return it only if the route's answer has exactly this type.
  */
 export class RawJson<in out Answer> {
   constructor(readonly bytes: Buffer) {}

@@ -1,7 +1,7 @@
 import type { Kysely, Selectable, Updateable } from 'kysely';
 import type { Db } from '../db/connection.ts';
 import { lockRows } from '../db/expressions.ts';
-import { prepared, preparedWrite } from '../db/prepared.ts';
+import { prepared, type Placeholders } from '../db/prepared.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { Context } from './context.ts';
 import { notFound, staleWrite } from './errors.ts';
@@ -28,10 +28,10 @@ function queriesOn(table: Editable) {
   // Kysely cannot type a query whose table is not known, so these use the columns that all share.
   const versioned = (db: Db) => db as unknown as Kysely<Record<Editable, Versioned>>;
   return {
-    hold: prepared((db, { id }: { id: string }) =>
+    lock: prepared((db, { id }: Placeholders<{ id: string }>) =>
       versioned(db).selectFrom(table).selectAll().where('id', '=', id).$call(lockRows(db)),
     ),
-    save: preparedWrite((db, { id, ...changed }: Versioned) =>
+    save: prepared((db, { id, ...changed }: Placeholders<Versioned>) =>
       versioned(db).updateTable(table).set(changed).where('id', '=', id),
     ),
   };
@@ -42,7 +42,7 @@ const QUERIES = Object.fromEntries(
 ) as Record<Editable, ReturnType<typeof queriesOn>>;
 
 /**
- * Reads a record and holds it until the commit, so that checks made on it stay true.
+ * Reads a record and locks it until the commit, so that checks made on it stay true.
  * Answers 404 if it is missing or not `visible`, then 409 if `updatedAt` is given and no longer the record's.
  */
 export async function lockRecord<Table extends Editable>(
@@ -51,27 +51,24 @@ export async function lockRecord<Table extends Editable>(
   id: string,
   expected: { updatedAt?: number; visible?: (row: RowOf<Table>) => boolean } = {},
 ): Promise<RowOf<Table>> {
-  const [row] = (await QUERIES[table].hold(tx.db, { id })).rows as (RowOf<Table> & Versioned)[];
+  const [row] = (await QUERIES[table].lock(tx.db, { id })).rows as (RowOf<Table> & Versioned)[];
   if (!row || expected.visible?.(row) === false) throw notFound(NOUNS[table]);
   if (expected.updatedAt !== undefined && expected.updatedAt !== row.updatedAt) throw staleWrite();
   return row;
 }
 
-/**
- * Changes a locked record and raises its `updatedAt`, even if the clock has not. Undefined values are skipped.
- * A constraint that it breaks may be reported later in the transaction.
- */
+/** Changes a locked record and raises its `updatedAt`, even if the clock has not. Undefined values are skipped. */
 export async function saveRecord<Table extends Editable>(
   tx: Writing<Context>,
   table: Table,
   locked: RowOf<Table> & Versioned,
   changes: Updateable<Tables[Table]>,
 ): Promise<RowOf<Table>> {
-  const changed: Versioned = { id: locked.id, updatedAt: Math.max(tx.now(), locked.updatedAt + 1) };
-  Object.assign(
-    changed,
-    Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
-  );
+  const changed = {
+    id: locked.id,
+    updatedAt: Math.max(tx.now(), locked.updatedAt + 1),
+    ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
+  };
   await QUERIES[table].save(tx.db, changed);
   return { ...locked, ...changed };
 }

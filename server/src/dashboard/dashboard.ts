@@ -10,6 +10,7 @@ import type { Db } from '../db/connection.ts';
 import { allOf, isOneOf } from '../db/expressions.ts';
 import { mergeInOrder, throughIndex } from '../db/listed-table.ts';
 import { preparedSelects } from '../db/prepared-selects.ts';
+import type { Placeholders } from '../db/prepared.ts';
 import { keptCount } from '../lists/kept-counts.ts';
 import { passes } from '../lists/selection.ts';
 import { selectOrders } from '../orders/summaries.ts';
@@ -19,13 +20,17 @@ const ACTIVITY_SHOWN = 10;
 
 type Filters = DashboardQuery & { dueBefore: string };
 
-function overdueRows(db: Db, statuses: readonly string[], filters: Filters): RawBuilder<unknown> {
+function overdueRows(
+  db: Db,
+  statuses: readonly string[],
+  filters: Placeholders<Filters>,
+): RawBuilder<unknown> {
   return sql`from ${throughIndex(db, 'orders', ['status', 'productionDue'])}
     where ${allOf(isOneOf('status', statuses), passes(db, filters))}`;
 }
 
 /** Triggers maintain the counts by status. The overdue count depends on the day, so it is read from an index. */
-const selectCounts = (db: Db, filters: Filters) => {
+const selectCounts = (db: Db, filters: Placeholders<Filters>) => {
   const { storeId, unitId } = filters;
   // Quotations have no unit, so their counts ignore that filter.
   const quotations = (status: QuoteStatus) => keptCount('quotationCounts', [status], passes(db, { storeId }));
@@ -41,30 +46,32 @@ const selectCounts = (db: Db, filters: Filters) => {
   ]);
 };
 
-const findFigures = preparedSelects((db, { readerId, ...filters }: Filters & { readerId: string }) => {
-  const longestOverdue = mergeInOrder(
-    db,
-    BEFORE_READY_STAGES.map(
-      (status) => sql`select "productionDue", "serial" ${overdueRows(db, [status], filters)}`,
-    ),
-    sql`"productionDue", "serial"`,
-    OVERDUE_SHOWN,
-  );
-  return {
-    counts: selectCounts(db, filters),
-    overdue: selectOrders(db, readerId)
-      .where(sql<boolean>`"serial" in (select "serial" from (${longestOverdue}) as "longest")`)
-      .orderBy('productionDue')
-      .orderBy('serial'),
-    activity: db
-      .selectFrom('auditEvents')
-      .select(AUDIT_COLUMNS)
-      .where(isOneOf('subjectType', ['quotation', 'order']))
-      .where(passes(db, { storeId: filters.storeId, unitId: filters.unitId }))
-      .orderBy('serial', 'desc')
-      .limit(sql.lit(ACTIVITY_SHOWN)),
-  };
-});
+const findFigures = preparedSelects(
+  (db, { readerId, ...filters }: Placeholders<Filters & { readerId: string }>) => {
+    const longestOverdue = mergeInOrder(
+      db,
+      BEFORE_READY_STAGES.map(
+        (status) => sql`select "productionDue", "serial" ${overdueRows(db, [status], filters)}`,
+      ),
+      sql`"productionDue", "serial"`,
+      OVERDUE_SHOWN,
+    );
+    return {
+      counts: selectCounts(db, filters),
+      overdue: selectOrders(db, readerId)
+        .where(sql<boolean>`"serial" in (select "serial" from (${longestOverdue}) as "longest")`)
+        .orderBy('productionDue')
+        .orderBy('serial'),
+      activity: db
+        .selectFrom('auditEvents')
+        .select(AUDIT_COLUMNS)
+        .where(isOneOf('subjectType', ['quotation', 'order']))
+        .where(passes(db, { storeId: filters.storeId, unitId: filters.unitId }))
+        .orderBy('serial', 'desc')
+        .limit(sql.lit(ACTIVITY_SHOWN)),
+    };
+  },
+);
 
 export async function readDashboard(call: Call<AdminCaller>, query: DashboardQuery): Promise<Dashboard> {
   const dueBefore = dateIn(call.timeZone, call.now());

@@ -1,4 +1,4 @@
-import { Kysely, PostgresAdapter, type QueryExecutorProvider } from 'kysely';
+import { Kysely, PostgresIntrospector } from 'kysely';
 import type { Pool } from 'pg';
 import { postgresDialect, postgresPool } from './postgres.ts';
 import { sqliteDialect } from './sqlite.ts';
@@ -25,6 +25,6 @@ export function connect(location: DatabaseLocation): Connection {
   return { db: new Kysely({ dialect: postgresDialect(pool) }), pool };
 }
 
-export function isPostgres(db: QueryExecutorProvider): boolean {
-  return db.getExecutor().adapter instanceof PostgresAdapter;
+export function isPostgres(db: Pick<Db, 'introspection'>): boolean {
+  return db.introspection instanceof PostgresIntrospector;
 }

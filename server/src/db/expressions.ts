@@ -38,7 +38,7 @@ export function asList(db: Db, values: readonly (string | number)[]): unknown {
   return isPostgres(db) ? values : JSON.stringify(values);
 }
 
-/** Keeps the planner from seeking by these tests, or planning anew for their values. They are made row by row. */
+/** Hides conditions from the planner, so that it tests them on each row and chooses no index for them. */
 export function rowByRow(tests: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
   return sql`coalesce(${tests}, false)`;
 }
@@ -48,8 +48,8 @@ export function atMost(db: Db, value: Expression<number>, most: number): RawBuil
 }
 
 /**
- * For `$call`: holds the selected rows until the transaction ends, against all writers (`update`) or only
- * against those that would change them (`share`). A SQLite transaction already holds the whole database.
+ * For `$call`: locks the selected rows until the transaction ends, against all writers (`update`) or only
+ * against those that would change them (`share`). A SQLite transaction already locks the whole database.
  */
 export function lockRows(
   db: Db,

@@ -1,10 +1,10 @@
 import { sql, type Insertable } from 'kysely';
 import { isPostgres, type Db } from './connection.ts';
-import { perShape, preparedWrite } from './prepared.ts';
+import { perShape, prepared, type Placeholders } from './prepared.ts';
 import type { Tables } from './tables/index.ts';
 
 const insertInto = perShape(({ table, columns }: { table: string; columns: string[] }) =>
-  preparedWrite((db, { json }: { json: string }) => {
+  prepared((db, { json }: Placeholders<{ json: string }>) => {
     const names = sql.join(columns.map((column) => sql.id(column)));
     const rows = isPostgres(db)
       ? sql`select ${names} from json_populate_recordset(null::${sql.id(table)}, ${json})`
@@ -13,10 +13,7 @@ const insertInto = perShape(({ table, columns }: { table: string; columns: strin
   }),
 );
 
-/**
- * Inserts rows that all have the first one's columns. They travel as JSON, so any number share one statement. In a
- * transaction, a failure may be reported by a later statement or by the commit.
- */
+/** Inserts rows that all have the first one's columns. They are sent as JSON, so any number share one statement. */
 export async function insertRows<Table extends keyof Tables>(
   db: Db,
   table: Table,

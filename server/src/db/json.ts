@@ -12,12 +12,12 @@ export function jsonText(db: Db, select: Select): RawBuilder<string> {
   return sql`cast(${(isPostgres(db) ? postgres : sqlite).jsonArrayFrom(select)} as text)`;
 }
 
-/** The same for sending on unread, so as bytes where the database can hand them over. */
+/** The same, for an answer that is sent as raw JSON. SQLite returns bytes, which saves decoding and encoding them. */
 export function jsonToSend(db: Db, select: Select): RawBuilder<string | Buffer> {
   return isPostgres(db) ? jsonText(db, select) : sql`cast(${sqlite.jsonArrayFrom(select)} as blob)`;
 }
 
-// These two make columns for such a select. SQLite would quote JSON text from a subquery, but not its binary JSON.
+// The next two make columns for such a select. They use SQLite's binary JSON, since JSON text would be quoted again.
 
 export function jsonBoolean(db: Db, flag: Expression<Flag>): RawBuilder<boolean> {
   return isPostgres(db) ? sql`(${flag} = 1)` : sql`jsonb(iif(${flag}, 'true', 'false'))`;

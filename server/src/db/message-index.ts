@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { isPostgres, type Db } from './connection.ts';
+import type { Bindable, Placeholders } from './prepared.ts';
 import { holdsText, type SearchTerm } from './search-index.ts';
 
 /** Most threads are short enough to read whole, so migration 007 indexes only the messages after these. */
@@ -18,8 +19,8 @@ export function isIndexable(db: Db, needle: string): boolean {
  */
 export function matchingMessages(
   db: Db,
-  threadId: string,
-  { needle, pattern }: SearchTerm,
+  threadId: Bindable<string>,
+  { needle, pattern }: Placeholders<SearchTerm>,
 ): RawBuilder<unknown> {
   const indexed = isPostgres(db)
     ? sql`"messages" where "seq" > ${LAST_UNINDEXED} and "searchText" like ${pattern}`

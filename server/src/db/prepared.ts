@@ -1,54 +1,60 @@
-import type { CompiledQuery, QueryResult } from 'kysely';
+import { sql, type CompiledQuery, type Expression, type OperationNode, type QueryResult } from 'kysely';
 import { LruMap } from 'toad-cache';
 import { isPostgres, type Db } from './connection.ts';
-import { withoutAnswer } from './postgres-driver.ts';
 
 const MOST_SHAPES = 100;
 
-/** Stands for an argument while a query is being built. */
-class Slot {
+/** Stands for an argument while a prepared query is built. It can be bound, and throws if read as text or a number. */
+export class Placeholder<Value> implements Expression<Value> {
+  declare readonly expressionType: Value | undefined;
+
   constructor(readonly name: string) {}
+
+  toOperationNode(): OperationNode {
+    return sql.val(this).toOperationNode();
+  }
+
+  [Symbol.toPrimitive](): never {
+    return this.toJSON();
+  }
+
+  toJSON(): never {
+    throw new TypeError(`"${this.name}" is a placeholder: bind it, or pass its value through perShape`);
+  }
 }
 
-type Build<Args, Row> = (db: Db, args: Args) => { compile: (db: Db) => CompiledQuery<Row> };
+/** A parameter of a helper that serves both prepared and plain queries. */
+export type Bindable<Value> = Value | Placeholder<NonNullable<Value>>;
 
-function binder<Args extends object, Row>(
-  build: Build<Args, Row>,
-): (db: Db, args: Args) => CompiledQuery<Row> {
-  const built = new Map<string, CompiledQuery<Row>>();
-  return (db, args) => {
-    const values = args as Record<string, unknown>;
-    const names = Object.keys(values).filter((name) => values[name] !== undefined);
-    const given = `${isPostgres(db)} ${names.join()}`;
-    let compiled = built.get(given);
-    if (!compiled) {
-      const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
-      built.set(given, (compiled = build(db, slots as Args).compile(db)));
-    }
-    const { query, queryId, sql } = compiled;
-    const parameters = compiled.parameters.map((each) => (each instanceof Slot ? values[each.name] : each));
-    return { query, queryId, sql, parameters };
-  };
-}
+type FalsyIn<Value> = Extract<false | 0 | '' | null | undefined, Value>;
+
+/** A falsy argument is passed as itself, so that `only ? a : b` takes the right branch. */
+export type Placeholders<Args> = {
+  [Name in keyof Args]: Placeholder<NonNullable<Args[Name]>> | FalsyIn<Args[Name]>;
+};
 
 /**
- * For the queries that most requests run. Kysely takes longer to build one than the database takes to answer it, so
- * it is built once for each set of arguments given, undefined counting as not given. `build` gets stand-ins: it may
- * bind an argument or ask whether it is there, but cannot look at its value.
+ * A query that is compiled once and bound on each call. Use it only on hot routes, where Kysely takes longer to build
+ * a query than the database takes to answer it. `build` runs once for each combination of truthy and falsy arguments.
  */
 export function prepared<Args extends object, Row>(
-  build: Build<Args, Row>,
+  build: (db: Db, args: Placeholders<Args>) => { compile: (db: Db) => CompiledQuery<Row> },
 ): (db: Db, args: Args) => Promise<QueryResult<Row>> {
-  const bind = binder(build);
-  return (db, args) => db.executeQuery(bind(db, args));
-}
-
-/** A prepared write that is not waited for inside a transaction: a later statement, or the commit, may report its failure. */
-export function preparedWrite<Args extends object>(
-  build: Build<Args, unknown>,
-): (db: Db, args: Args) => Promise<unknown> {
-  const bind = binder(build);
-  return (db, args) => db.executeQuery(withoutAnswer(bind(db, args)));
+  const variants = new Map<string, CompiledQuery<Row>>();
+  return async (db, args) => {
+    const given = Object.entries(args).filter(([, value]) => value !== undefined);
+    const variant = `${isPostgres(db)} ${given.map(([name, value]) => (value ? name : `${name}=${value}`))}`;
+    let compiled = variants.get(variant);
+    if (!compiled) {
+      const placeholders = given.map(([name, value]) => [name, value && new Placeholder(name)]);
+      compiled = build(db, Object.fromEntries(placeholders)).compile(db);
+      variants.set(variant, compiled);
+    }
+    const parameters = compiled.parameters.map((each) =>
+      each instanceof Placeholder ? args[each.name as keyof Args] : each,
+    );
+    return db.executeQuery({ ...compiled, parameters });
+  };
 }
 
 /** For a prepared query whose text depends on some values, such as a sort or a limit. `Shape` must be plain JSON. */

@@ -1,8 +1,9 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { isPostgres, type Db } from './connection.ts';
+import type { Bindable } from './prepared.ts';
 
 /** Tests one row, with no index. */
-export function holdsText(db: Db, column: string, needle: string): RawBuilder<SqlBool> {
+export function holdsText(db: Db, column: string, needle: Bindable<string>): RawBuilder<SqlBool> {
   return sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${needle}) > 0`;
 }
 
@@ -20,7 +21,7 @@ export function searchTerm(db: Db, needle: string): SearchTerm {
 }
 
 /** Selects, as `key`, the serials of the rows whose `searchText` holds a term of three characters or more. */
-export function indexedMatches(db: Db, table: string, pattern: string): RawBuilder<unknown> {
+export function indexedMatches(db: Db, table: string, pattern: Bindable<string>): RawBuilder<unknown> {
   if (isPostgres(db))
     return sql`select "serial" as "key" from ${sql.id(table)} where "searchText" like ${pattern}`;
   const index = sql.id(`${table}Search`);

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Db } from './connection.ts';
-import { prepared } from './prepared.ts';
+import { prepared, type Bindable, type Placeholders } from './prepared.ts';
 import { holdsText } from './search-index.ts';
 
 // A rare search term or a narrow date range would make a walk in the page's order long. So their own index is
@@ -19,9 +19,9 @@ interface Candidates {
 
 /** A prepared query for the keys of the candidates, which answers null if there are too many. */
 export function shortlist<Args extends object>(
-  build: (db: Db, args: Args) => Candidates,
+  build: (db: Db, args: Placeholders<Args>) => Candidates,
 ): (db: Db, args: Args) => Promise<number[] | null> {
-  const query = prepared((db, args: Args) => {
+  const query = prepared((db, args: Placeholders<Args>) => {
     const { keys, most, unless } = build(db, args);
     // As one string, which is far cheaper to hand over than a row for each.
     return sql<{ keys: string | null }>`select case when not (${unless}) then (
@@ -40,7 +40,7 @@ export function isCommonIn(
   db: Db,
   rows: RawBuilder<unknown>,
   column: string,
-  needle: string,
+  needle: Bindable<string>,
 ): RawBuilder<SqlBool> {
   const atOneEnd = (direction: 'asc' | 'desc'): RawBuilder<SqlBool> => sql`(
     select count(*) from (

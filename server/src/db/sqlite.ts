@@ -6,6 +6,8 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type SqliteDatabase,
+  type SqliteDialectConfig,
 } from 'kysely';
 import { LruMap } from 'toad-cache';
 
@@ -25,30 +27,34 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-/** Has `all` build its rows from arrays, which takes half the time of better-sqlite3's own objects. */
-function withQuickRows(statement: Sqlite.Statement): Sqlite.Statement {
-  if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
-  const arrays = statement.raw().all.bind(statement) as (...values: unknown[]) => unknown[][];
-  statement.all = (...values) =>
-    arrays(...values).map((cells) => {
-      const row = { ...blank };
-      for (let index = 0; index < names.length; index++) row[names[index] as string] = cells[index];
-      return row;
-    });
-  return statement;
+class ImmediateDialect extends SqliteDialect {
+  constructor(private readonly config: SqliteDialectConfig) {
+    super(config);
+  }
+
+  override createDriver(): ImmediateDriver {
+    return new ImmediateDriver(this.config);
+  }
+
+  override createAdapter(): TransactionalAdapter {
+    return new TransactionalAdapter();
+  }
 }
 
 /** Kysely prepares every statement anew, which costs more than running most of them. */
-function cacheStatements(file: Sqlite.Database): void {
-  const prepare = file.prepare.bind(file);
+function withStatementCache(file: Sqlite.Database): SqliteDatabase {
   const statements = new LruMap<Sqlite.Statement>(CACHED_STATEMENTS);
-  file.prepare = ((text: string) => {
-    let statement = statements.get(text);
-    if (!statement) statements.set(text, (statement = withQuickRows(prepare(text))));
-    return statement;
-  }) as typeof file.prepare;
+  return {
+    prepare(text) {
+      let statement = statements.get(text);
+      if (!statement) statements.set(text, (statement = file.prepare(text)));
+      return statement;
+    },
+    get inTransaction() {
+      return file.inTransaction;
+    },
+    close: () => file.close(),
+  };
 }
 
 export function sqliteDialect(path: string): Dialect {
@@ -60,10 +66,5 @@ export function sqliteDialect(path: string): Dialect {
   database.pragma('temp_store = MEMORY');
   // Decisions keep changing the same index pages, and a longer log copies each back fewer times.
   database.pragma('wal_autocheckpoint = 8000');
-  cacheStatements(database);
-
-  return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new ImmediateDriver({ database }),
-    createAdapter: () => new TransactionalAdapter(),
-  });
+  return new ImmediateDialect({ database: withStatementCache(database) });
 }

@@ -16,11 +16,11 @@ interface QueuedWrite {
 /** A connection has a queue for as long as it is being drained. */
 const queues = new WeakMap<Db, QueuedWrite[]>();
 
-/** Runs one write so that its failure undoes only itself. Returns the function that tells its caller. */
+/** Runs one write so that its failure undoes only itself. Returns a function that settles its promise. */
 async function attempt(trx: Db, { work, resolve, reject }: QueuedWrite): Promise<() => void> {
   const run = (statement: CompiledQuery): Promise<unknown> => trx.executeQuery(statement);
   await run(SAVEPOINT);
-  const tell = await work(trx).then(
+  const settle = await work(trx).then(
     (result) => () => resolve(result),
     async (error: unknown) => {
       // After a full disk or an I/O error SQLite has dropped the whole transaction, so all its writes fail.
@@ -29,14 +29,14 @@ async function attempt(trx: Db, { work, resolve, reject }: QueuedWrite): Promise
     },
   );
   await run(RELEASE);
-  return tell;
+  return settle;
 }
 
-/** Lets requests join this commit for as long as they keep coming. A lone one waits for no timer. */
+/** Waits while more writes keep arriving, so that they share the commit. A single write does not wait for a timer. */
 async function gather(queue: QueuedWrite[]): Promise<void> {
   for (let waiting = 0; waiting < queue.length && queue.length < MOST_PER_COMMIT;) {
     waiting = queue.length;
-    // A request is read in one turn, and its caller is known in the next.
+    // A request takes two turns of the event loop to get here: one to be read, one to check its caller.
     await nextTurn();
     await nextTurn();
   }
@@ -51,7 +51,7 @@ async function drain(db: Db, queue: QueuedWrite[]): Promise<void> {
       await db.transaction().execute(async (trx) => {
         for (const queued of batch) outcomes.push(await attempt(trx, queued));
       });
-      for (const tell of outcomes) tell();
+      for (const settle of outcomes) settle();
     } catch (error) {
       for (const { reject } of batch) reject(error);
     }

@@ -1,6 +1,7 @@
 import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../db/connection.ts';
+import type { Bindable } from '../db/prepared.ts';
 import type { Tables } from '../db/tables/index.ts';
 import { urlOfFile } from '../files/access.ts';
 
@@ -9,7 +10,7 @@ type StoredDocument = Omit<QuoteDocument, 'fileUrl'> & { fileId: string };
 /** Oldest first. */
 export function selectDocuments(
   db: Db,
-  quotationId: string,
+  quotationId: Bindable<string>,
 ): SelectQueryBuilder<Tables, 'documents' | 'files', StoredDocument> {
   return db
     .selectFrom('documents')

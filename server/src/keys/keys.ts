@@ -9,7 +9,7 @@ import { newId, randomToken, sha256 } from '../core/ids.ts';
 import { write } from '../core/write.ts';
 import { lockRows } from '../db/expressions.ts';
 import type { PartyKind } from '../db/tables/people.ts';
-import { NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
+import { NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
 import { cutSockets, ROOMS } from '../realtime/hub.ts';
 
 export interface Party {
@@ -26,13 +26,10 @@ async function findParty({ db }: Context, { kind, id }: Party): Promise<Omit<Aud
   return { subjectType: kind, subjectId: id, subjectRef: party.code };
 }
 
-const findKeys = paged(NEWEST_FIRST, (db, { partyId }: { partyId: string }) =>
-  db.selectFrom('partnerKeys').select(SHOWN_COLUMNS).where('partyId', '=', partyId),
-);
-
 export async function listKeys(context: Context, party: Party, page: PageRequest): Promise<Page<PartnerKey>> {
   await findParty(context, party);
-  return findKeys(context.db, page, { partyId: party.id });
+  const keys = context.db.selectFrom('partnerKeys').select(SHOWN_COLUMNS).where('partyId', '=', party.id);
+  return readPage(keys, NEWEST_FIRST, page);
 }
 
 export function issueKey(call: Call<AdminCaller>, party: Party, label: string): Promise<IssuedKey> {

@@ -1,8 +1,7 @@
 import type { Page } from '@rqa/domain/schemas/common';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { invalidFields } from '../core/errors.ts';
-import type { Db } from '../db/connection.ts';
-import { perShape, prepared } from '../db/prepared.ts';
+import type { Bindable } from '../db/prepared.ts';
 
 export interface PageRequest {
   cursor?: string | undefined;
@@ -18,9 +17,9 @@ export interface Ordering {
 export const NEWEST_FIRST: Ordering = { keys: { createdAt: 'integer', id: 'text' }, direction: 'desc' };
 
 /** The keys of the last row of the page before. */
-export interface Position {
-  firstKey?: string | number | undefined;
-  secondKey?: string | number | undefined;
+export interface Position<Key = string | number> {
+  firstKey?: Key | undefined;
+  secondKey?: Key | undefined;
 }
 
 /** A cursor names its ordering, so that one from another list or sort is refused rather than misread. */
@@ -42,7 +41,10 @@ export function readCursor(cursor: string | undefined, ordering: Ordering): Posi
 }
 
 /** True for the rows that come after the position. */
-export function pastPosition({ firstKey, secondKey }: Position, ordering: Ordering): RawBuilder<SqlBool> {
+export function pastPosition(
+  { firstKey, secondKey }: Position<Bindable<string | number>>,
+  ordering: Ordering,
+): RawBuilder<SqlBool> {
   if (firstKey === undefined) return sql`true`;
   const columns = Object.keys(ordering.keys).map((key) => sql.ref(key));
   const comparison = sql.raw(ordering.direction === 'asc' ? '>' : '<');
@@ -53,30 +55,34 @@ export function cursorAfter(keys: unknown[], ordering: Ordering): string {
   return Buffer.from([nameOf(ordering), ...keys].join('|')).toString('base64url');
 }
 
-/** A prepared query that is read a page at a time, by key, so that a deep page costs the same as the first. */
-export function paged<Args extends object, Schema, Table extends keyof Schema, Row>(
+/** Narrows a query to the page after a position, with one extra row to show whether another page follows. */
+export function selectPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
   ordering: Ordering,
-  build: (db: Db, args: Args) => SelectQueryBuilder<Schema, Table, Row>,
-): (db: Db, page: PageRequest, args: Args) => Promise<Page<Row>> {
-  const queryFor = perShape((limit: number) =>
-    prepared((db, args: Args & Position) => {
-      let query = build(db, args).where(pastPosition(args, ordering));
-      for (const key of Object.keys(ordering.keys)) query = query.orderBy(sql.ref(key), ordering.direction);
-      return query.limit(sql.lit(limit + 1));
-    }),
-  );
-  return async (db, { cursor, limit }, args) => {
-    const { rows } = await queryFor(limit)(db, Object.assign(readCursor(cursor, ordering), args));
-    // The extra row shows that there is another page.
-    const last = rows.length > limit && (rows[limit - 1] as Record<string, unknown>);
-    const nextCursor = last
-      ? cursorAfter(
-          Object.keys(ordering.keys).map((key) => last[key]),
-          ordering,
-        )
-      : null;
-    return { items: rows.slice(0, limit) as Row[], nextCursor };
-  };
+  position: Position<Bindable<string | number>>,
+  limit: number,
+): SelectQueryBuilder<Schema, Table, Row> {
+  return Object.keys(ordering.keys)
+    .reduce((sorted, key) => sorted.orderBy(sql.ref(key), ordering.direction), query)
+    .where(pastPosition(position, ordering))
+    .limit(sql.lit(limit + 1));
+}
+
+/** Makes a page of the rows that `selectPage` found. */
+export function toPage<Row>(rows: Row[], ordering: Ordering, limit: number): Page<Row> {
+  const last = rows[limit - 1] as Record<string, unknown>;
+  const keys = rows.length > limit && Object.keys(ordering.keys).map((key) => last[key]);
+  return { items: rows.slice(0, limit), nextCursor: keys ? cursorAfter(keys, ordering) : null };
+}
+
+/** Reads one page by key, so that a deep page costs the same as the first. */
+export async function readPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  ordering: Ordering,
+  { cursor, limit }: PageRequest,
+): Promise<Page<Row>> {
+  const rows = await selectPage(query, ordering, readCursor(cursor, ordering), limit).execute();
+  return toPage(rows as Row[], ordering, limit);
 }
 
 export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/connection.ts';
 import { asList } from '../db/expressions.ts';
-import { perShape, prepared } from '../db/prepared.ts';
+import { perShape, prepared, type Placeholders } from '../db/prepared.ts';
 import {
   byShortlist,
   bySortIndex,
@@ -21,7 +21,7 @@ interface StatusCount {
 }
 
 const queryFor = perShape(({ kinds, cap }: { kinds: Kinds; cap: number }) =>
-  prepared((db, tests: Tests & { shortlist?: unknown }) => {
+  prepared((db, tests: Placeholders<Tests & { shortlist?: unknown }>) => {
     if (tests.shortlist) {
       return sql<StatusCount>`select "status", count(*) as "count"
         ${byShortlist(db, { kinds, tests }, tests.shortlist)} group by "status"`;

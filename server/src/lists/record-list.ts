@@ -7,7 +7,7 @@ import type { Db } from '../db/connection.ts';
 import { asList } from '../db/expressions.ts';
 import { jsonToSend } from '../db/json.ts';
 import { mergeInOrder } from '../db/listed-table.ts';
-import { perShape, prepared } from '../db/prepared.ts';
+import { perShape, prepared, type Bindable, type Placeholders } from '../db/prepared.ts';
 import {
   pastPosition,
   readCursor,
@@ -49,7 +49,11 @@ const orderOf = ({ direction }: Ordering): RawBuilder<unknown> =>
   sql.raw(`"key" ${direction}, "serial" ${direction}`);
 
 /** Without a shortlist the sort's index is walked, one stretch for each status and type, and the stretches merged. */
-function keysOnPage(db: Db, { kinds, ordering, limit }: PageShape, args: PageArgs): RawBuilder<unknown> {
+function keysOnPage(
+  db: Db,
+  { kinds, ordering, limit }: PageShape,
+  args: Placeholders<PageArgs>,
+): RawBuilder<unknown> {
   const key = sql.ref(ordering.column);
   const inReach = pastPosition(args, ordering);
   const stretches = args.shortlist
@@ -69,7 +73,7 @@ function rawPage<Row>(items: string | Buffer, nextCursor: string | null): RawJso
 /** The list of a table made by `createListedTable`. `selectRows` selects exactly a row's fields, from all of it. */
 export function recordList<Schema, Table extends keyof Schema, Row extends object>(
   table: ListedTable,
-  selectRows: (db: Db, readerId: string | undefined) => SelectQueryBuilder<Schema, Table, Row>,
+  selectRows: (db: Db, readerId: Bindable<string> | undefined) => SelectQueryBuilder<Schema, Table, Row>,
 ): (
   call: Call,
   wanted: WantedRecords,
@@ -77,7 +81,7 @@ export function recordList<Schema, Table extends keyof Schema, Row extends objec
   page: PageRequest,
 ) => Promise<RawJson<Page<Row>>> {
   const queryFor = perShape((shape: PageShape) =>
-    prepared((db, args: PageArgs) => {
+    prepared((db, args: Placeholders<PageArgs>) => {
       const { ordering, limit } = shape;
       const inOrder = sql`from "page" order by ${orderOf(ordering)}`;
       const serial = sql.ref(`${table}.serial`);

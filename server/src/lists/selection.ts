@@ -8,6 +8,7 @@ import type { Context } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
 import { allOf, isInList, isOneOf, rowByRow, type Condition } from '../db/expressions.ts';
 import { throughSerials, throughSortIndex } from '../db/listed-table.ts';
+import type { Placeholders } from '../db/prepared.ts';
 import { holdsText } from '../db/search-index.ts';
 import { needleFor } from './search-text.ts';
 
@@ -36,6 +37,9 @@ export interface Tests {
   dueBefore: string | undefined;
   needle: string | undefined;
 }
+
+/** The same values, as a prepared query gets them. */
+export type BoundTests = Placeholders<Partial<Tests>>;
 
 export interface Selection {
   kinds: Kinds;
@@ -69,7 +73,7 @@ export function selectionOf({ timeZone }: Context, table: ListedTable, wanted: W
   };
 }
 
-export function passes(db: Db, tests: Partial<Tests>): RawBuilder<SqlBool> {
+export function passes(db: Db, tests: Partial<Tests> | BoundTests): RawBuilder<SqlBool> {
   const { storeId, unitId, createdFrom, createdBefore, dueBefore, needle } = tests;
   return allOf(
     storeId && sql`"storeId" = ${storeId}`,
@@ -82,7 +86,9 @@ export function passes(db: Db, tests: Partial<Tests>): RawBuilder<SqlBool> {
 }
 
 /** The date range with the owner, which an index by creation time can seek. Null when no date is given. */
-export function dateRangeOf(tests: Partial<Tests>): Partial<Tests> | null {
+export function dateRangeOf<Given extends Partial<Tests> | BoundTests>(
+  tests: Given,
+): Pick<Given, 'storeId' | 'unitId' | 'createdFrom' | 'createdBefore'> | null {
   const { storeId, unitId, createdFrom, createdBefore } = tests;
   return (createdFrom ?? createdBefore) === undefined
     ? null
@@ -98,7 +104,7 @@ export function stretchesOf({ table, statuses, types }: Kinds): Kinds[] {
 }
 
 /** Finds one stretch, or nothing if none of its rows passes these tests, which saves walking it to its end. */
-function isStretchWithAny(db: Db, kinds: Kinds, tests: Partial<Tests>): Condition {
+function isStretchWithAny(db: Db, kinds: Kinds, tests: BoundTests): Condition {
   const first = sql`${bySortIndex(db, { kinds, tests }, 'createdAt')} order by "createdAt" limit 1`;
   return allOf(sql`"status" = (select "status" ${first})`, isOneOf('type', kinds.types));
 }
@@ -106,7 +112,7 @@ function isStretchWithAny(db: Db, kinds: Kinds, tests: Partial<Tests>): Conditio
 /** The `from … where` of the selected rows, read through the index of a sort column. `seek` narrows them further. */
 export function bySortIndex(
   db: Db,
-  { kinds, tests }: { kinds: Kinds; tests: Partial<Tests> },
+  { kinds, tests }: { kinds: Kinds; tests: BoundTests },
   sortColumn: string,
   seek?: Condition,
 ): RawBuilder<unknown> {
@@ -125,7 +131,11 @@ export function bySortIndex(
 }
 
 /** The `from … where` of the selected rows that are on a shortlist, which is bound as a list. */
-export function byShortlist(db: Db, { kinds, tests }: Selection, serials: unknown): RawBuilder<unknown> {
+export function byShortlist(
+  db: Db,
+  { kinds, tests }: { kinds: Kinds; tests: BoundTests },
+  serials: unknown,
+): RawBuilder<unknown> {
   return sql`from ${throughSerials(db, kinds.table)}
     where ${allOf(isInList(db, 'serial', serials), rowByRow(allOf(isOfKinds(kinds), passes(db, tests))))}`;
 }

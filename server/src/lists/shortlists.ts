@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/connection.ts';
-import { perShape } from '../db/prepared.ts';
+import { perShape, type Placeholders } from '../db/prepared.ts';
 import { indexedMatches, searchTerm, type SearchTerm } from '../db/search-index.ts';
 import { isCommonIn, shortlist } from '../db/shortlist.ts';
 import { tellingPartOf } from './search-text.ts';
@@ -17,7 +17,7 @@ import {
 export const SHORTLIST = 1000;
 
 const findMatches = perShape(({ table, most }: { table: ListedTable; most: number }) =>
-  shortlist((db, { needle, pattern }: SearchTerm) => ({
+  shortlist((db, { needle, pattern }: Placeholders<SearchTerm>) => ({
     keys: indexedMatches(db, table, pattern),
     most,
     unless: isCommonIn(db, sql`from ${sql.id(table)}`, 'serial', needle),
@@ -25,7 +25,7 @@ const findMatches = perShape(({ table, most }: { table: ListedTable; most: numbe
 );
 
 const findByCreation = perShape((kinds: Kinds) =>
-  shortlist((db, tests: Partial<Tests>) => {
+  shortlist((db, tests: Placeholders<Partial<Tests>>) => {
     const keys = sql`select "serial" as "key" ${bySortIndex(db, { kinds, tests }, 'createdAt')}`;
     return { keys, most: SHORTLIST, unless: sql`exists (${keys} limit 1 offset ${sql.lit(SHORTLIST)})` };
   }),

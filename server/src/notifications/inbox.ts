@@ -6,35 +6,27 @@ import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { write } from '../core/write.ts';
-import { prepared } from '../db/prepared.ts';
-import { mapPage, NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
+import { mapPage, NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
 
 type AdminCall = Call<AdminCaller>;
 
-const findEntries = paged(NEWEST_FIRST, (db, { adminId }: { adminId: string }) =>
-  db.selectFrom('notifications').selectAll().where('adminId', '=', adminId),
-);
-
 export async function listInbox({ db, caller }: AdminCall, page: PageRequest): Promise<Page<InboxEntry>> {
-  return mapPage(await findEntries(db, page, { adminId: caller.id }), (row) => ({
-    ...row,
-    read: row.read === 1,
-  }));
+  const entries = db.selectFrom('notifications').selectAll().where('adminId', '=', caller.id);
+  return mapPage(await readPage(entries, NEWEST_FIRST, page), (row) => ({ ...row, read: row.read === 1 }));
 }
 
-const findUnreadTotal = prepared((db, { adminId }: { adminId: string }) => {
+export function countUnread({ db, caller }: AdminCall): Promise<UnreadTotal> {
   const unread = db
     .selectFrom('notifications')
     .select('read')
-    .where('adminId', '=', adminId)
+    .where('adminId', '=', caller.id)
     .where('read', '=', sql.lit(0))
     .orderBy('read')
     .limit(sql.lit(LIMITS.countCap));
-  return db.selectFrom(unread.as('unread')).select(({ fn }) => fn.countAll<number>().as('count'));
-});
-
-export async function countUnread({ db, caller }: AdminCall): Promise<UnreadTotal> {
-  return (await findUnreadTotal(db, { adminId: caller.id })).rows[0] as UnreadTotal;
+  return db
+    .selectFrom(unread.as('unread'))
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
 }
 
 export function markEntryRead(call: AdminCall, id: string): Promise<UnreadTotal> {

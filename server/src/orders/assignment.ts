@@ -12,29 +12,24 @@ import { invalidFields, notFound } from '../core/errors.ts';
 import { write, type Writing } from '../core/write.ts';
 import { lockRows } from '../db/expressions.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
-import { preparedSelects } from '../db/prepared-selects.ts';
 import { keptCount } from '../lists/kept-counts.ts';
 import { toUnit } from '../units/units.ts';
 import { changeOrder, lockOrder, type OrderEvent } from './moves.ts';
 import { lateAcceptance, storeInstruction } from './planning.ts';
 
-const findUnitsFor = preparedSelects((db, { orderId }: { orderId: string }) => ({
-  orders: db.selectFrom('orders').select('type').where('id', '=', orderId),
-  units: db
+/** The active units that can make this order, least loaded first. */
+export async function eligibleUnitsFor({ db }: Call<AdminCaller>, orderId: string): Promise<EligibleUnit[]> {
+  const order = await db.selectFrom('orders').select('type').where('id', '=', orderId).executeTakeFirst();
+  if (!order) throw notFound('order');
+  const units = await db
     .selectFrom('units')
     .select(unitShape.keyof().options)
     .select(keptCount('orderCounts', WITH_UNIT_STAGES, sql`"unitId" = "units"."id"`).as('openLoad'))
-    .orderBy('code'),
-}));
-
-/** The active units that can make this order, least loaded first. */
-export async function eligibleUnitsFor({ db }: Call<AdminCaller>, orderId: string): Promise<EligibleUnit[]> {
-  const { orders, units } = await findUnitsFor(db, { orderId });
-  const type = orders[0]?.type;
-  if (!type) throw notFound('order');
+    .orderBy('code')
+    .execute();
   return units
     .map((row) => Object.assign(toUnit(row), { openLoad: row.openLoad }))
-    .filter((unit) => canTakeOrder(unit, type))
+    .filter((unit) => canTakeOrder(unit, order.type))
     .sort((first, second) => first.openLoad - second.openLoad);
 }
 

@@ -5,6 +5,7 @@ import { readerOf } from '../chat/unread.ts';
 import type { Caller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
+import type { Placeholders } from '../db/prepared.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
 import { preparedSelects } from '../db/prepared-selects.ts';
 import { latestOf, selectRevisions, toRevisions } from '../quotations/revisions.ts';
@@ -22,7 +23,7 @@ interface OrderArgs {
   readingUnitId: string | undefined;
 }
 
-const findOrder = preparedSelects((db, { id, readerId, readingUnitId }: OrderArgs) => {
+const findOrder = preparedSelects((db, { id, readerId, readingUnitId }: Placeholders<OrderArgs>) => {
   const quotation = db
     .selectFrom('orders')
     .innerJoin('quotations', 'quotations.id', 'orders.quotationId')

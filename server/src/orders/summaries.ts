@@ -4,6 +4,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { unreadCountIn } from '../chat/unread.ts';
 import type { Db } from '../db/connection.ts';
 import { atMost } from '../db/expressions.ts';
+import type { Bindable } from '../db/prepared.ts';
 import type { Tables } from '../db/tables/index.ts';
 
 const OWN_COLUMNS = [
@@ -30,7 +31,7 @@ const OWN_COLUMNS = [
 
 export function selectOrders(
   db: Db,
-  readerId: string | undefined,
+  readerId: Bindable<string> | undefined,
 ): SelectQueryBuilder<Tables, 'orders' | 'stores', OrderSummary> {
   const inAllThreads = sql<number>`cast(coalesce(sum(${unreadCountIn('threads.id', readerId)}), 0) as bigint)`;
   const unread = sql<number>`(

@@ -5,6 +5,7 @@ import type { Caller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { preparedSelects } from '../db/prepared-selects.ts';
+import type { Placeholders } from '../db/prepared.ts';
 import { selectDocuments, toDocument } from '../documents/read.ts';
 import { requiredDocumentsOf } from '../stores/stores.ts';
 import { latestOf, selectRevisions, toRevisions } from './revisions.ts';
@@ -15,7 +16,7 @@ export function maySeeQuotation(caller: Caller, quotation: { storeId: string }):
 }
 
 const findQuotation = preparedSelects(
-  (db, { id, readerId }: { id: string; readerId: string | undefined }) => ({
+  (db, { id, readerId }: Placeholders<{ id: string; readerId: string | undefined }>) => ({
     summaries: selectSummaries(db, readerId)
       .select(['rejectReason', 'orderId', 'requiredDocuments'])
       .where('quotations.id', '=', id),

@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import type { Call, Context } from '../core/context.ts';
 import type { RawJson } from '../core/raw-json.ts';
 import { allOf } from '../db/expressions.ts';
-import { prepared } from '../db/prepared.ts';
+import { prepared, type Placeholders } from '../db/prepared.ts';
 import { countRecords } from '../lists/record-counts.ts';
 import { recordList, sortedBy, type ListOrdering } from '../lists/record-list.ts';
 import { needleFor } from '../lists/search-text.ts';
@@ -37,12 +37,13 @@ export function listQuotations(
   return findPage(call, { ...query, statuses, storeId }, ORDERINGS[query.sort], query);
 }
 
-const findStoredCounts = prepared((db, { storeId, type }: Pick<ListFilters, 'storeId' | 'type'>) =>
-  db
-    .selectFrom('quotationCounts')
-    .select(({ fn, cast }) => ['status', cast<number>(fn.sum('count'), 'bigint').as('count')])
-    .where(allOf(storeId && sql`"storeId" = ${storeId}`, type && sql`"type" = ${type}`))
-    .groupBy('status'),
+const findStoredCounts = prepared(
+  (db, { storeId, type }: Placeholders<Pick<ListFilters, 'storeId' | 'type'>>) =>
+    db
+      .selectFrom('quotationCounts')
+      .select(({ fn, cast }) => ['status', cast<number>(fn.sum('count'), 'bigint').as('count')])
+      .where(allOf(storeId && sql`"storeId" = ${storeId}`, type && sql`"type" = ${type}`))
+      .groupBy('status'),
 );
 
 /** Exact by store and type. A search or a date range needs rows to be read, so those counts are capped. */

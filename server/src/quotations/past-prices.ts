@@ -6,7 +6,6 @@ import { notFound } from '../core/errors.ts';
 import { sha256 } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
 import { insertRows } from '../db/inserts.ts';
-import { prepared } from '../db/prepared.ts';
 
 const PRICES_SHOWN = 5;
 
@@ -25,21 +24,26 @@ export async function rememberPrices({ db, now }: Writing, approved: QuotationDe
   await insertRows(db, 'approvedLines', rows);
 }
 
-const findLine = prepared((db, { quotationId, lineKey }: { quotationId: string; lineKey: string }) =>
-  db
+/** The latest approved lines of other quotations that are like this one, in any of its revisions. */
+export async function pastPricesFor(
+  { db }: Context,
+  quotationId: string,
+  lineKey: string,
+): Promise<PastPrice[]> {
+  const line = await db
     .selectFrom('quotations')
     .innerJoin('lineItems', 'lineItems.quotationId', 'quotations.id')
     .select(['type', 'currency', 'description', 'stoneType'])
     .where('quotations.id', '=', quotationId)
     .where('key', '=', lineKey)
-    .orderBy('revision', 'desc'),
-);
+    .orderBy('revision', 'desc')
+    .executeTakeFirst();
+  if (!line) throw notFound('quotation line');
 
-const findAlike = prepared((db, { quotationId, likeness }: { quotationId: string; likeness: string }) => {
   const latest = db
     .selectFrom('approvedLines')
     .selectAll()
-    .where('likeness', '=', likeness)
+    .where('likeness', '=', likenessKey(line, line))
     .where('quotationId', '<>', quotationId)
     .orderBy('approvedAt', 'desc')
     .orderBy('quotationId', 'desc')
@@ -59,16 +63,6 @@ const findAlike = prepared((db, { quotationId, likeness }: { quotationId: string
     .select(['latest.quotationId', 'ref', 'stores.name as storeName', 'approvedAt'])
     .orderBy('approvedAt', 'desc')
     .orderBy('latest.quotationId', 'desc')
-    .orderBy('latest.position');
-});
-
-/** The latest approved lines of other quotations that are like this one, in any of its revisions. */
-export async function pastPricesFor(
-  { db }: Context,
-  quotationId: string,
-  lineKey: string,
-): Promise<PastPrice[]> {
-  const [line] = (await findLine(db, { quotationId, lineKey })).rows;
-  if (!line) throw notFound('quotation line');
-  return (await findAlike(db, { quotationId, likeness: likenessKey(line, line) })).rows;
+    .orderBy('latest.position')
+    .execute();
 }

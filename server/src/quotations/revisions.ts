@@ -11,6 +11,7 @@ import type { Db } from '../db/connection.ts';
 import { allOf } from '../db/expressions.ts';
 import { insertRows } from '../db/inserts.ts';
 import type { Select } from '../db/json.ts';
+import type { Placeholders } from '../db/prepared.ts';
 import type { QuotationRow } from '../db/tables/quotations.ts';
 import { preparedSelects, type RowsOf } from '../db/prepared-selects.ts';
 
@@ -57,7 +58,7 @@ export function latestOf(revisions: QuoteRevision[]): QuoteRevision {
   return latest;
 }
 
-const findRevision = preparedSelects((db, { id, number }: { id: string; number: number }) =>
+const findRevision = preparedSelects((db, { id, number }: Placeholders<{ id: string; number: number }>) =>
   selectRevisions(db, id, number),
 );
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { unreadCountIn } from '../chat/unread.ts';
 import type { Db } from '../db/connection.ts';
 import { jsonBoolean, jsonObject } from '../db/json.ts';
+import type { Bindable } from '../db/prepared.ts';
 import type { Tables } from '../db/tables/index.ts';
 
 const OWN_COLUMNS = [
@@ -26,7 +27,7 @@ const OWN_COLUMNS = [
 /** Selects list rows. `reviewer` and `resubmitted` are JSON values, so the rows must be read as JSON. */
 export function selectSummaries(
   db: Db,
-  readerId: string | undefined,
+  readerId: Bindable<string> | undefined,
 ): SelectQueryBuilder<Tables, 'quotations' | 'stores', QuotationSummary> {
   return db
     .selectFrom('quotations')

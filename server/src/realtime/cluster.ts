@@ -1,21 +1,12 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
-import { batchedPer } from '../core/batches.ts';
 import type { Hub } from './hub.ts';
 
 const CHANNEL = 'socket.io#/';
 const WATCH_MS = 1000;
 // PostgreSQL refuses a notification of 8,000 bytes, which the adapter's own threshold lets through.
 const LARGEST_NOTIFICATION = 7500;
-/** How the adapter sends each event. */
-const NOTIFY = 'SELECT pg_notify($1, $2)';
-
-/** Sends a change's events in one round trip. PostgreSQL merges identical ones. */
-const notify = batchedPer(async (pool: pg.Pool, events: readonly string[]) => {
-  await pool.query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, events]);
-  return events.map(() => undefined);
-});
 
 /**
  * Passes socket events between the servers on one PostgreSQL database. The adapter never repeats an event, so
@@ -46,9 +37,7 @@ export async function joinOtherServers(hub: Hub, pool: pg.Pool, log: FastifyBase
       });
       return Object.assign(listener, { release: () => void listener.end() });
     };
-    const query = (text: string, values?: string[]): Promise<unknown> =>
-      text === NOTIFY && values?.[1] ? notify(pool, values[1]) : pool.query(text, values);
-    const connections = { connect, query } as unknown as pg.Pool;
+    const connections = { connect, query: pool.query.bind(pool) } as unknown as pg.Pool;
     const errorHandler = (): void => void (eventLost = true);
     hub.adapter(createAdapter(connections, { payloadThreshold: LARGEST_NOTIFICATION, errorHandler }));
   });

@@ -12,7 +12,7 @@ import { write, type Writing } from '../core/write.ts';
 import { toFlag } from '../db/columns.ts';
 import { lockRows } from '../db/expressions.ts';
 import type { AdminRow } from '../db/tables/people.ts';
-import { mapPage, NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
+import { mapPage, NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
 import type { Letter } from '../mail/mailer.ts';
 import { cutSockets, ROOMS } from '../realtime/hub.ts';
 
@@ -21,10 +21,8 @@ const toMember = (row: AdminRow): StaffMember => ({ ...row, active: row.active =
 const subjectOf = ({ id, email }: AdminRow) =>
   ({ subjectType: 'admin', subjectId: id, subjectRef: email }) as const;
 
-const findStaff = paged(NEWEST_FIRST, (db) => db.selectFrom('admins').selectAll());
-
 export async function listStaff({ db }: Context, page: PageRequest): Promise<Page<StaffMember>> {
-  return mapPage(await findStaff(db, page, {}), toMember);
+  return mapPage(await readPage(db.selectFrom('admins').selectAll(), NEWEST_FIRST, page), toMember);
 }
 
 function invitation(from: AdminCaller, { email, name, role }: InviteBody): Letter {

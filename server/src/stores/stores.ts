@@ -15,7 +15,7 @@ import { write, type Writing } from '../core/write.ts';
 import { toFlag } from '../db/columns.ts';
 import { lockRows } from '../db/expressions.ts';
 import type { StoreRow } from '../db/tables/people.ts';
-import { mapPage, NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
+import { mapPage, NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
 import { renameStoreInSearch } from '../lists/search-text.ts';
 
 const CODE_TAKEN = { code: 'Another store has this code' };
@@ -38,10 +38,8 @@ export function lockStoreShared({ db }: Writing<Context>, id: string): Promise<S
     .executeTakeFirstOrThrow();
 }
 
-const findStores = paged(NEWEST_FIRST, (db) => db.selectFrom('stores').selectAll());
-
 export async function listStores({ db }: Context, page: PageRequest): Promise<Page<Store>> {
-  return mapPage(await findStores(db, page, {}), toStore);
+  return mapPage(await readPage(db.selectFrom('stores').selectAll(), NEWEST_FIRST, page), toStore);
 }
 
 export function addStore(call: Call<AdminCaller>, body: NewStoreBody): Promise<Store> {

@@ -9,7 +9,7 @@ import { lockRecord, saveRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
 import { toFlag } from '../db/columns.ts';
 import type { UnitRow } from '../db/tables/people.ts';
-import { mapPage, NEWEST_FIRST, paged, type PageRequest } from '../lists/paging.ts';
+import { mapPage, NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
 
 const CODE_TAKEN = { code: 'Another unit has this code' };
 
@@ -21,10 +21,8 @@ export function toUnit(row: UnitRow): Unit {
   return { ...row, active: row.active === 1, capabilities };
 }
 
-const findUnits = paged(NEWEST_FIRST, (db) => db.selectFrom('units').selectAll());
-
 export async function listUnits({ db }: Context, page: PageRequest): Promise<Page<Unit>> {
-  return mapPage(await findUnits(db, page, {}), toUnit);
+  return mapPage(await readPage(db.selectFrom('units').selectAll(), NEWEST_FIRST, page), toUnit);
 }
 
 export function addUnit(call: Call<AdminCaller>, body: NewUnitBody): Promise<Unit> {

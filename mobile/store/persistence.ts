@@ -1,4 +1,4 @@
-import { openShelf, type Entries } from '@/services/storage/storedEntries';
+import { openEntryStore, type Entries } from '@/services/storage/storedEntries';
 import type { Unsubscribe } from '@/utils/signal';
 import { showToast } from '@/services/device/toasts';
 
@@ -23,7 +23,7 @@ function reportUnsaved(): void {
 }
 
 async function persistSlice(adminId: string, slice: PersistedSlice): Promise<Unsubscribe> {
-  const shelf = openShelf(adminId, slice, PERSISTED_SLICES[slice]);
+  const entryStore = openEntryStore(adminId, slice, PERSISTED_SLICES[slice]);
   const current = (): Entries => appStore.getState()[slice];
   let onDisk = current();
   let loading = false;
@@ -34,15 +34,15 @@ async function persistSlice(adminId: string, slice: PersistedSlice): Promise<Uns
     loading = false;
     onDisk = current();
   };
-  load(await shelf.read());
+  load(await entryStore.read());
 
-  const stopLoading = shelf.onChangeElsewhere(load);
+  const stopLoading = entryStore.onChangeElsewhere(load);
   // There is no debounce: a killed app gives no warning, and one entry is small.
   const stopSaving = appStore.subscribe(() => {
     if (loading || current() === onDisk) return;
     const changes = changedEntries(onDisk, current());
     onDisk = current();
-    writing = Promise.all([writing, shelf.write(changes).catch(reportUnsaved)]);
+    writing = Promise.all([writing, entryStore.write(changes).catch(reportUnsaved)]);
   });
   return () => {
     stopSaving();

@@ -1,8 +1,8 @@
 import type { Profile } from '@rqa/domain/schemas/auth';
 
-import { openShelf, type Shelf } from './storedEntries';
+import { openEntryStore, type EntryStore } from './storedEntries';
 
-const profileShelf = (adminId: string): Shelf => openShelf(adminId, 'session', 1);
+const profileShelf = (adminId: string): EntryStore => openEntryStore(adminId, 'session', 1);
 
 /** Stored so that the app can start with no connection. */
 export async function readSavedProfile(adminId: string): Promise<Profile | null> {

@@ -11,7 +11,7 @@ export type Entries = Record<string, unknown>;
  * tabs never overwrite each other's, and the version is part of that key, so another release's data is
  * neither misread nor replaced.
  */
-export interface Shelf {
+export interface EntryStore {
   read(): Promise<Entries>;
   write(changes: Entries): Promise<void>;
   onChangeElsewhere(listener: (changes: Entries) => void): Unsubscribe;
@@ -26,7 +26,7 @@ function parseEntry(text: string | null): unknown {
   }
 }
 
-export function openShelf(adminId: string, kind: string, version: number): Shelf {
+export function openEntryStore(adminId: string, kind: string, version: number): EntryStore {
   const prefix = `rqa/${adminId}/${kind}/v${version}/`;
   return {
     async read() {

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '../src/core/durations.ts';
 import { newId } from '../src/core/ids.ts';
-import { SHORTLIST } from '../src/lists/shortlists.ts';
+import { MAX_CANDIDATES } from '../src/lists/record-list.ts';
 import { listedSearchText } from '../src/lists/search-text.ts';
 import { orderAt, withWorkshop } from './support/orders.ts';
 import { approved, submitted, underReview } from './support/quotations.ts';
@@ -101,7 +101,7 @@ describe('the queue', () => {
   });
 });
 
-describe('with more rows than a shortlist holds', () => {
+describe('with too many rows to read them all as candidates', () => {
   const company = withCompany();
   const KOLKATA_NEW_YEAR = Date.parse('2026-01-01T00:00:00+05:30');
   const dateOf = (day: number) => new Date(Date.parse('2026-01-01') + day * DAY).toISOString().slice(0, 10);
@@ -119,7 +119,7 @@ describe('with more rows than a shortlist holds', () => {
         moved: fc.constantFrom(...Array<number>(98).fill(0), -90, 90),
       }),
     ),
-    { seed: 1, numRuns: SHORTLIST * 1.5 },
+    { seed: 1, numRuns: MAX_CANDIDATES * 1.5 },
   );
   // Two rows at each time, on the hour, so there are ties and rows at midnight exactly.
   const rows = shapes.map((shape, index) => ({

@@ -5,17 +5,17 @@ import { sql, type InferResult } from 'kysely';
 import type { Call, Context } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
 import { allOf, asList, listAsTable } from '../db/expressions.ts';
+import { keysIfFew } from '../db/index-scans.ts';
 import { isIndexable, matchingMessages } from '../db/message-index.ts';
 import { perShape, prepared, type Placeholders } from '../db/prepared.ts';
-import { holdsText, searchTerm, type SearchTerm } from '../db/search-index.ts';
-import { isCommonIn, shortlist } from '../db/shortlist.ts';
+import { containsText } from '../db/search-index.ts';
 import { urlOfFile } from '../files/access.ts';
 import { mapPage, readCursor, selectPage, toPage, type Ordering, type Position } from '../lists/paging.ts';
 import { visibleThread } from './threads.ts';
 
 /** Up to this many messages, reading them costs no more than asking the index. */
 export const MOST_READ_WHOLE = 1000;
-const MOST_SHORTLISTED = 500;
+const MAX_CANDIDATES = 500;
 
 const selectMessages = (db: Db) =>
   db
@@ -65,18 +65,10 @@ const findMessages = perShape(({ ordering, limit }: { ordering: Ordering; limit:
         scope,
         afterSeq !== undefined && sql`"seq" > ${afterSeq}`,
         beforeSeq !== undefined && sql`"seq" < ${beforeSeq}`,
-        needle && holdsText(db, 'searchText', needle),
+        needle && containsText(db, needle),
       ),
     );
     return selectPage(messages, ordering, wanted, limit);
-  }),
-);
-
-const findMatches = shortlist(
-  (db, { threadId, ...term }: Placeholders<SearchTerm & { threadId: string }>) => ({
-    keys: matchingMessages(db, threadId, term),
-    most: MOST_SHORTLISTED,
-    unless: isCommonIn(db, sql`from "messages" where "threadId" = ${threadId}`, 'seq', term.needle),
   }),
 );
 
@@ -91,7 +83,9 @@ export async function listMessages(
   const { lastSeq } = await visibleThread(call, threadId);
   const needle = foldText(q);
   const indexHelps = lastSeq > MOST_READ_WHOLE && isIndexable(db, needle);
-  const matches = indexHelps ? await findMatches(db, { threadId, ...searchTerm(db, needle) }) : null;
+  const matches = indexHelps
+    ? await keysIfFew(db, matchingMessages(db, threadId, needle), MAX_CANDIDATES)
+    : null;
 
   const ordering: Ordering = { keys: { seq: 'integer' }, direction: afterSeq === undefined ? 'desc' : 'asc' };
   const { rows } = await findMessages({ ordering, limit })(db, {

@@ -8,11 +8,11 @@ import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
 import { allOf, isOneOf } from '../db/expressions.ts';
-import { mergeInOrder, throughIndex } from '../db/listed-table.ts';
+import { mergeInOrder, withIndex } from '../db/index-scans.ts';
 import { preparedSelects } from '../db/prepared-selects.ts';
 import type { Placeholders } from '../db/prepared.ts';
-import { keptCount } from '../lists/kept-counts.ts';
-import { passes } from '../lists/selection.ts';
+import { matchesFilters } from '../lists/filters.ts';
+import { storedCount } from '../lists/record-counts.ts';
 import { selectOrders } from '../orders/summaries.ts';
 
 const OVERDUE_SHOWN = 5;
@@ -25,17 +25,18 @@ function overdueRows(
   statuses: readonly string[],
   filters: Placeholders<Filters>,
 ): RawBuilder<unknown> {
-  return sql`from ${throughIndex(db, 'orders', ['status', 'productionDue'])}
-    where ${allOf(isOneOf('status', statuses), passes(db, filters))}`;
+  return sql`from ${withIndex(db, 'orders', ['status', 'productionDue'])}
+    where ${allOf(isOneOf('status', statuses), matchesFilters(filters))}`;
 }
 
 /** Triggers maintain the counts by status. The overdue count depends on the day, so it is read from an index. */
 const selectCounts = (db: Db, filters: Placeholders<Filters>) => {
   const { storeId, unitId } = filters;
   // Quotations have no unit, so their counts ignore that filter.
-  const quotations = (status: QuoteStatus) => keptCount('quotationCounts', [status], passes(db, { storeId }));
+  const quotations = (status: QuoteStatus) =>
+    storedCount('quotationCounts', [status], matchesFilters({ storeId }));
   const orders = (stages: readonly string[]) =>
-    keptCount('orderCounts', stages, passes(db, { storeId, unitId }));
+    storedCount('orderCounts', stages, matchesFilters({ storeId, unitId }));
   return db.selectNoFrom([
     quotations('submitted').as('submitted'),
     quotations('under_review').as('underReview'),
@@ -66,7 +67,7 @@ const findFigures = preparedSelects(
         .selectFrom('auditEvents')
         .select(AUDIT_COLUMNS)
         .where(isOneOf('subjectType', ['quotation', 'order']))
-        .where(passes(db, { storeId: filters.storeId, unitId: filters.unitId }))
+        .where(matchesFilters({ storeId: filters.storeId, unitId: filters.unitId }))
         .orderBy('serial', 'desc')
         .limit(sql.lit(ACTIVITY_SHOWN)),
     };

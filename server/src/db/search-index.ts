@@ -1,29 +1,22 @@
+// `searchText` columns have a trigram index: an FTS5 table named `<table>Search` on SQLite, pg_trgm on PostgreSQL.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { isPostgres, type Db } from './connection.ts';
 import type { Bindable } from './prepared.ts';
 
-/** Tests one row, with no index. */
-export function holdsText(db: Db, column: string, needle: Bindable<string>): RawBuilder<SqlBool> {
-  return sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${needle}) > 0`;
+/** Tests one row's `searchText`, without the index. */
+export function containsText(db: Db, needle: Bindable<string>): RawBuilder<SqlBool> {
+  return sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}("searchText", ${needle}) > 0`;
 }
 
-export interface SearchTerm {
-  needle: string;
-  /** The needle as the trigram index takes it. */
-  pattern: string;
+/** The needle as an argument of `like` on PostgreSQL, or of `match` on SQLite. */
+export function indexPattern(db: Db, needle: string): string {
+  return isPostgres(db) ? `%${needle.replace(/[\\%_]/g, '\\$&')}%` : `"${needle.replaceAll('"', '""')}"`;
 }
 
-export function searchTerm(db: Db, needle: string): SearchTerm {
-  const pattern = isPostgres(db)
-    ? `%${needle.replace(/[\\%_]/g, '\\$&')}%`
-    : `"${needle.replaceAll('"', '""')}"`;
-  return { needle, pattern };
-}
-
-/** Selects, as `key`, the serials of the rows whose `searchText` holds a term of three characters or more. */
-export function indexedMatches(db: Db, table: string, pattern: Bindable<string>): RawBuilder<unknown> {
-  if (isPostgres(db))
-    return sql`select "serial" as "key" from ${sql.id(table)} where "searchText" like ${pattern}`;
-  const index = sql.id(`${table}Search`);
-  return sql`select rowid as "key" from ${index} where ${index} match ${pattern}`;
+/** Selects, as `key`, the serials of the rows whose `searchText` contains a needle of three characters or more. */
+export function indexedMatches(db: Db, table: string, needle: string): RawBuilder<unknown> {
+  const [index, pattern] = [sql.id(`${table}Search`), indexPattern(db, needle)];
+  return isPostgres(db)
+    ? sql`select "serial" as "key" from ${sql.id(table)} where "searchText" like ${pattern}`
+    : sql`select rowid as "key" from ${index} where ${index} match ${pattern}`;
 }

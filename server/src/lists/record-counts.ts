@@ -1,51 +1,45 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/connection.ts';
-import { asList } from '../db/expressions.ts';
-import { perShape, prepared, type Placeholders } from '../db/prepared.ts';
-import {
-  byShortlist,
-  bySortIndex,
-  stretchesOf,
-  type Kinds,
-  type Selection,
-  type Tests,
-} from './selection.ts';
-import { searchShortlist } from './shortlists.ts';
+import { allOf, isOneOf, type Condition } from '../db/expressions.ts';
+import { keysIfFew } from '../db/index-scans.ts';
+import { partitionsOf, scanCandidates, scanSortIndex } from './scans.ts';
+import type { Selection } from './selection.ts';
 
-/** Counting walks much further than a page does, so a longer shortlist pays. */
-const SHORTLIST_FOR_COUNTS = 2000;
+/** Counting scans much further than a page does, so more candidates are worth reading. */
+const MAX_CANDIDATES = 2000;
 
 interface StatusCount {
   status: string;
   count: number;
 }
 
-const queryFor = perShape(({ kinds, cap }: { kinds: Kinds; cap: number }) =>
-  prepared((db, tests: Placeholders<Tests & { shortlist?: unknown }>) => {
-    if (tests.shortlist) {
-      return sql<StatusCount>`select "status", count(*) as "count"
-        ${byShortlist(db, { kinds, tests }, tests.shortlist)} group by "status"`;
-    }
-    const countUpToCap = (status: string): RawBuilder<unknown> => {
-      // Asking for the index's own order keeps PostgreSQL from scanning the table for a rare status.
-      const stretches = stretchesOf({ ...kinds, statuses: [status] }).map(
-        (one) => sql`select 1 from (
-          select 1 ${bySortIndex(db, { kinds: one, tests }, 'createdAt')} order by "createdAt" limit ${sql.lit(cap)}
-        ) as "stretch"`,
-      );
-      return sql`select ${sql.lit(status)} as "status", count(*) as "count"
-        from (${sql.join(stretches, sql` union all `)} limit ${sql.lit(cap)}) as "capped"`;
-    };
-    return sql<StatusCount>`${sql.join(kinds.statuses.map(countUpToCap), sql` union all `)}`;
-  }),
-);
+/** How many records have one of these statuses, from the counters that triggers maintain. */
+export function storedCount(
+  table: 'quotationCounts' | 'orderCounts',
+  statuses: readonly string[],
+  condition: Condition,
+): RawBuilder<number> {
+  return sql`(select cast(coalesce(sum("count"), 0) as bigint) from ${sql.id(table)}
+    where ${allOf(isOneOf('status', statuses), condition)})`;
+}
+
+function countUpToCap(db: Db, selection: Selection, status: string, cap: number): RawBuilder<unknown> {
+  // Asking for the index's own order keeps PostgreSQL from scanning the table for a rare status.
+  const partitions = partitionsOf({ ...selection, statuses: [status] }).map(
+    (partition) => sql`select 1 from (
+      select 1 ${scanSortIndex(db, partition, ['createdAt'])} order by "createdAt" limit ${sql.lit(cap)}
+    ) as "partition"`,
+  );
+  return sql`select ${sql.lit(status)} as "status", count(*) as "count"
+    from (${sql.join(partitions, sql` union all `)} limit ${sql.lit(cap)}) as "capped"`;
+}
 
 /** The number of selected rows in each status, counting no further than `cap`. A status with none may be left out. */
 export async function countRecords(db: Db, selection: Selection, cap: number): Promise<StatusCount[]> {
-  const serials = await searchShortlist(db, selection, SHORTLIST_FOR_COUNTS);
-  if (serials?.length === 0) return [];
-  const { kinds, tests } = selection;
-  const shortlist = serials ? asList(db, serials) : undefined;
-  const { rows } = await queryFor({ kinds, cap })(db, { shortlist, ...tests });
+  const serials = selection.search && (await keysIfFew(db, selection.search.candidates, MAX_CANDIDATES));
+  const selects = serials
+    ? [sql`select "status", count(*) as "count" ${scanCandidates(db, selection, serials)} group by "status"`]
+    : selection.statuses.map((status) => countUpToCap(db, selection, status, cap));
+  const { rows } = await sql<StatusCount>`${sql.join(selects, sql` union all `)}`.execute(db);
   return rows.map(({ status, count }) => ({ status, count: Math.min(count, cap) }));
 }

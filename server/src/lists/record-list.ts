@@ -1,66 +1,79 @@
+// Reads a page of quotations or orders. README.md has an overview and a sample query.
 import type { Page } from '@rqa/domain/schemas/common';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { readerOf } from '../chat/unread.ts';
 import type { Call } from '../core/context.ts';
 import { RawJson } from '../core/raw-json.ts';
 import type { Db } from '../db/connection.ts';
-import { asList } from '../db/expressions.ts';
+import { keysIfFew, mergeInOrder } from '../db/index-scans.ts';
 import { jsonToSend } from '../db/json.ts';
-import { mergeInOrder } from '../db/listed-table.ts';
 import { perShape, prepared, type Bindable, type Placeholders } from '../db/prepared.ts';
+import type { Filters } from './filters.ts';
 import {
+  cursorAfter,
   pastPosition,
   readCursor,
-  cursorAfter,
   type Ordering,
   type PageRequest,
   type Position,
 } from './paging.ts';
-import {
-  byShortlist,
-  bySortIndex,
-  selectionOf,
-  stretchesOf,
-  type Kinds,
-  type ListedTable,
-  type Tests,
-  type WantedRecords,
-} from './selection.ts';
-import { dateShortlist, searchShortlist } from './shortlists.ts';
+import { partitionsOf, scanCandidates, scanSortIndex } from './scans.ts';
+import { selectionOf, type ListedTable, type Selection, type SelectionRequest } from './selection.ts';
 
-export interface ListOrdering extends Ordering {
-  column: string;
+/** Sorting this many rows costs about as much as scanning for something that is slightly more common. */
+export const MAX_CANDIDATES = 1000;
+
+/** The table needs a sort index on these columns. Ties go by serial. */
+export function sortedBy(columns: Ordering['keys'], direction: Ordering['direction']): Ordering {
+  return { keys: { ...columns, serial: 'integer' }, direction };
 }
 
-/** `column` must be one of the table's `sortColumns`. */
-export function sortedBy(column: string, type: 'integer' | 'text', direction: 'asc' | 'desc'): ListOrdering {
-  return { column, keys: { [column]: type, serial: 'integer' }, direction };
-}
-
-interface PageShape {
-  kinds: Kinds;
-  ordering: ListOrdering;
+interface PageQuery {
+  selection: Selection;
+  ordering: Ordering;
   limit: number;
+  position: Position<Bindable<string | number>>;
+  readerId: Bindable<string> | undefined;
+  candidates?: number[] | null;
 }
 
-type PageArgs = Tests & Position & { shortlist?: unknown; readerId?: string | undefined };
+type PageShape = Pick<PageQuery, 'ordering' | 'limit'> & Pick<Selection, 'statuses' | 'types'>;
 
-const orderOf = ({ direction }: Ordering): RawBuilder<unknown> =>
-  sql.raw(`"key" ${direction}, "serial" ${direction}`);
+interface PageRow {
+  items: string | Buffer;
+  found: number;
+  /** The sort keys of the page's last row, joined as in a cursor. */
+  lastKeys: string;
+}
 
-/** Without a shortlist the sort's index is walked, one stretch for each status and type, and the stretches merged. */
-function keysOnPage(
+/** The serials of the few rows that the search or the date range allows, or null if neither narrows it enough. */
+async function findCandidates(db: Db, selection: Selection, ordering: Ordering): Promise<number[] | null> {
+  const matches = selection.search && (await keysIfFew(db, selection.search.candidates, MAX_CANDIDATES));
+  const { storeId, unitId, createdFrom, createdBefore } = selection.filters;
+  if (matches || 'createdAt' in ordering.keys || (createdFrom ?? createdBefore) === undefined)
+    return matches ?? null;
+  const range = { ...selection, filters: { storeId, unitId, createdFrom, createdBefore }, search: undefined };
+  return keysIfFew(
+    db,
+    sql`select "serial" as "key" ${scanSortIndex(db, range, ['createdAt'])}`,
+    MAX_CANDIDATES,
+  );
+}
+
+const orderOf = ({ keys, direction }: Ordering): RawBuilder<unknown> =>
+  sql.join(Object.keys(keys).map((key) => sql`${sql.ref(key)} ${sql.raw(direction)}`));
+
+/** Selects the sort keys of the page's rows, and of one more row, which shows that another page follows. */
+function selectKeys(
   db: Db,
-  { kinds, ordering, limit }: PageShape,
-  args: Placeholders<PageArgs>,
+  { selection, ordering, limit, position, candidates }: PageQuery,
 ): RawBuilder<unknown> {
-  const key = sql.ref(ordering.column);
-  const inReach = pastPosition(args, ordering);
-  const stretches = args.shortlist
-    ? [sql`${byShortlist(db, { kinds, tests: args }, args.shortlist)} and ${inReach}`]
-    : stretchesOf(kinds).map((one) => bySortIndex(db, { kinds: one, tests: args }, ordering.column, inReach));
-  const selects = stretches.map((stretch) => sql`select ${key} as "key", "serial" ${stretch}`);
-  // The extra row shows that there is another page.
+  const keys = Object.keys(ordering.keys);
+  const start = pastPosition(position, ordering);
+  const scans = candidates
+    ? [sql`${scanCandidates(db, selection, candidates)} and ${start}`]
+    : partitionsOf(selection).map((partition) => scanSortIndex(db, partition, keys, start));
+  const selects = scans.map((scan) => sql`select ${sql.join(keys.map((key) => sql.ref(key)))} ${scan}`);
   return mergeInOrder(db, selects, orderOf(ordering), limit + 1);
 }
 
@@ -70,49 +83,55 @@ function rawPage<Row>(items: string | Buffer, nextCursor: string | null): RawJso
   return new RawJson(Buffer.concat([Buffer.from(head), items, Buffer.from(tail)]));
 }
 
-/** The list of a table made by `createListedTable`. `selectRows` selects exactly a row's fields, from all of it. */
+/** Makes the function that reads a table's pages. `selectRows` selects exactly a list row's fields, with no `where`. */
 export function recordList<Schema, Table extends keyof Schema, Row extends object>(
   table: ListedTable,
   selectRows: (db: Db, readerId: Bindable<string> | undefined) => SelectQueryBuilder<Schema, Table, Row>,
 ): (
   call: Call,
-  wanted: WantedRecords,
-  ordering: ListOrdering,
+  request: SelectionRequest,
+  ordering: Ordering,
   page: PageRequest,
 ) => Promise<RawJson<Page<Row>>> {
-  const queryFor = perShape((shape: PageShape) =>
-    prepared((db, args: Placeholders<PageArgs>) => {
-      const { ordering, limit } = shape;
-      const inOrder = sql`from "page" order by ${orderOf(ordering)}`;
-      const serial = sql.ref(`${table}.serial`);
-      const rows = selectRows(db, args.readerId)
-        .where(sql<boolean>`${serial} in (select "serial" ${inOrder} limit ${sql.lit(limit)})`)
-        .orderBy(sql.ref(`${table}.${ordering.column}`), ordering.direction)
-        .orderBy(serial, ordering.direction);
-      const ofLastRow = (column: string): RawBuilder<unknown> =>
-        sql`(select ${sql.ref(column)} ${inOrder} limit 1 offset ${sql.lit(limit - 1)})`;
-      return sql<{ items: string | Buffer; found: number; key: unknown; serial: unknown }>`
-        with "page" as materialized (${keysOnPage(db, shape, args)})
-        select ${jsonToSend(db, rows)} as "items", (select count(*) from "page") as "found",
-          ${ofLastRow('key')} as "key", ${ofLastRow('serial')} as "serial"`;
+  function selectPage(db: Db, query: PageQuery): RawBuilder<PageRow> {
+    const { ordering, limit, readerId } = query;
+    const keys = Object.keys(ordering.keys);
+    const inOrder = sql`from "page" order by ${orderOf(ordering)}`;
+    const rows = keys
+      .reduce(
+        (sorted, key) => sorted.orderBy(sql.ref(`${table}.${key}`), ordering.direction),
+        selectRows(db, readerId),
+      )
+      .where(
+        sql<boolean>`${sql.ref(`${table}.serial`)} in (select "serial" ${inOrder} limit ${sql.lit(limit)})`,
+      );
+    const lastKeys = sql`concat_ws('|', ${sql.join(keys.map((key) => sql.ref(key)))})`;
+    return sql`with "page" as materialized (${selectKeys(db, query)})
+      select ${jsonToSend(db, rows)} as "items", (select count(*) from "page") as "found",
+        (select ${lastKeys} ${inOrder} limit 1 offset ${sql.lit(limit - 1)}) as "lastKeys"`;
+  }
+
+  const preparedPage = perShape(({ statuses, types, ordering, limit }: PageShape) =>
+    prepared((db, args: Placeholders<Filters & Position & { readerId: string | undefined }>) => {
+      const selection = { table, statuses, types, filters: args };
+      return selectPage(db, { selection, ordering, limit, position: args, readerId: args.readerId });
     }),
   );
 
-  return async (call, wanted, ordering, { cursor, limit }) => {
+  return async (call, request, ordering, { cursor, limit }) => {
     const { db } = call;
     const position = readCursor(cursor, ordering);
-    const selection = selectionOf(call, table, wanted);
-    const { kinds, tests } = selection;
-    if (kinds.statuses.length === 0) return rawPage('[]', null);
-    const serials =
-      (await searchShortlist(db, selection)) ??
-      (ordering.column === 'createdAt' ? null : await dateShortlist(db, selection));
-    if (serials?.length === 0) return rawPage('[]', null);
+    const selection = await selectionOf(call, table, request);
+    const { statuses, types, filters, search } = selection;
+    const candidates = statuses.length === 0 ? [] : await findCandidates(db, selection, ordering);
+    if (candidates?.length === 0) return rawPage('[]', null);
 
-    const shortlist = serials ? asList(db, serials) : undefined;
-    const args = Object.assign(position, tests, { shortlist, readerId: readerOf(call.caller) });
-    const [page] = (await queryFor({ kinds, ordering, limit })(db, args)).rows;
-    const nextCursor = page && page.found > limit ? cursorAfter([page.key, page.serial], ordering) : null;
-    return rawPage(page?.items ?? '[]', nextCursor);
+    const readerId = readerOf(call.caller);
+    const { rows } =
+      search || candidates
+        ? await selectPage(db, { selection, ordering, limit, position, readerId, candidates }).execute(db)
+        : await preparedPage({ statuses, types, ordering, limit })(db, { ...filters, ...position, readerId });
+    const { items, found, lastKeys } = rows[0] as PageRow;
+    return rawPage(items, found > limit ? cursorAfter([lastKeys], ordering) : null);
   };
 }

@@ -27,8 +27,8 @@ export function needleFor(typed: string | undefined): string | null {
 /** A number that could be a year is left out, since every reference of that year holds it. */
 const REFERENCE_NUMBER = /(?<=^[qo]-\d{4}-)(?!20\d\d$)\d{4,}$/;
 
-/** The part of a needle to ask the index for. The start of a reference is in every row, and only slows that down. */
-export function tellingPartOf(needle: string): string {
+/** What to look up in the index. A reference's prefix is in most rows and slows the lookup, so its number is used. */
+export function rarestPartOf(needle: string): string {
   return REFERENCE_NUMBER.exec(needle)?.[0] ?? needle;
 }
 

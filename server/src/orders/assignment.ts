@@ -12,7 +12,7 @@ import { invalidFields, notFound } from '../core/errors.ts';
 import { write, type Writing } from '../core/write.ts';
 import { lockRows } from '../db/expressions.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
-import { keptCount } from '../lists/kept-counts.ts';
+import { storedCount } from '../lists/record-counts.ts';
 import { toUnit } from '../units/units.ts';
 import { changeOrder, lockOrder, type OrderEvent } from './moves.ts';
 import { lateAcceptance, storeInstruction } from './planning.ts';
@@ -24,7 +24,7 @@ export async function eligibleUnitsFor({ db }: Call<AdminCaller>, orderId: strin
   const units = await db
     .selectFrom('units')
     .select(unitShape.keyof().options)
-    .select(keptCount('orderCounts', WITH_UNIT_STAGES, sql`"unitId" = "units"."id"`).as('openLoad'))
+    .select(storedCount('orderCounts', WITH_UNIT_STAGES, sql`"unitId" = "units"."id"`).as('openLoad'))
     .orderBy('code')
     .execute();
   return units

@@ -8,9 +8,9 @@ import { recordList, sortedBy } from '../lists/record-list.ts';
 import { selectOrders } from './summaries.ts';
 
 const ORDERINGS = {
-  newest: sortedBy('createdAt', 'integer', 'desc'),
-  due: sortedBy('promisedDate', 'text', 'asc'),
-  total: sortedBy('totalHundredths', 'integer', 'desc'),
+  newest: sortedBy({ createdAt: 'integer' }, 'desc'),
+  due: sortedBy({ promisedDate: 'text' }, 'asc'),
+  total: sortedBy({ totalHundredths: 'integer' }, 'desc'),
 } satisfies Record<OrderSort, unknown>;
 
 const findPage = recordList('orders', selectOrders);
@@ -19,12 +19,11 @@ const findPage = recordList('orders', selectOrders);
 export function listOrders(call: Call, query: OrderListQuery): Promise<RawJson<Page<OrderSummary>>> {
   const { caller } = call;
   const asked = query.status?.length ? query.status : ORDER_STAGES;
-  const selection = query.overdue
-    ? {
-        statuses: asked.filter((status) => BEFORE_READY_STAGES.includes(status)),
-        dueBefore: dateIn(call.timeZone, call.now()),
-      }
-    : { statuses: asked };
-  const owner = caller.kind === 'admin' ? {} : { [`${caller.kind}Id`]: caller.partyId };
-  return findPage(call, { ...query, ...selection, ...owner }, ORDERINGS[query.sort], query);
+  const statuses = query.overdue ? asked.filter((status) => BEFORE_READY_STAGES.includes(status)) : asked;
+  const filters = {
+    unitId: query.unitId,
+    dueBefore: query.overdue ? dateIn(call.timeZone, call.now()) : undefined,
+    ...(caller.kind !== 'admin' && { [`${caller.kind}Id`]: caller.partyId }),
+  };
+  return findPage(call, { ...query, statuses, filters }, ORDERINGS[query.sort], query);
 }

@@ -64,7 +64,10 @@ async function bundleServer(folder) {
   const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
   const { build } = await import('esbuild');
   await build({
-    entryPoints: [join(ROOT, 'server/src/main.ts')],
+    entryPoints: {
+      main: join(ROOT, 'server/src/main.ts'),
+      'render-preview': join(ROOT, 'server/src/files/render-preview.js'),
+    },
     outdir: folder,
     bundle: true,
     splitting: true,

@@ -13,6 +13,7 @@ export const LIMITS = {
   /** The longest message, with every character escaped, takes 48,000. */
   socketEventBytes: 131_072,
   fileBytes: 15 * 1_048_576,
+  imagePixels: 120_000_000,
   pageSize: 100,
   /** Counts that need a scan (unread messages, search matches) stop here and show as "99+". */
   countCap: 100,

@@ -9,6 +9,7 @@ import { expireIdempotencyKeys } from './core/idempotency.ts';
 import { dashboardRoutes } from './dashboard/routes.ts';
 import { documentRoutes } from './documents/routes.ts';
 import { forgetPartialUploads } from './files/disk.ts';
+import { addMissingChecksums } from './files/integrity.ts';
 import { fileRoutes } from './files/routes.ts';
 import type { Router } from './http/router.ts';
 import { keyRoutes } from './keys/routes.ts';
@@ -49,4 +50,5 @@ export const CHORES: Chore[] = [
   forgetOldCodes,
   forgetOldSignIns,
   forgetPartialUploads,
+  addMissingChecksums,
 ];

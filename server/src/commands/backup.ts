@@ -16,7 +16,7 @@ function sqliteDataFolder(): string {
 async function copyAndReport(from: string, to: string, success: string): Promise<void> {
   const damaged = await copyData(from, to, printedProgress());
   if (damaged.length > 0) {
-    throw new Error(`All else is in ${to}, but these files are missing or cut short:\n${damaged.join('\n')}`);
+    throw new Error(`All else is in ${to}, but these files are missing or damaged:\n${damaged.join('\n')}`);
   }
   console.log(success);
 }

@@ -2,7 +2,7 @@ import type { FileFacts } from '@rqa/domain/schemas/files';
 import type { Call, Context } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 
-export type FileRecord = FileFacts & { id: string; partyId: string | null };
+export type FileRecord = FileFacts & { id: string; partyId: string | null; checksum: string | null };
 
 export const urlOfFile = (id: string): string => `/files/${id}`;
 
@@ -10,7 +10,7 @@ export const urlOfFile = (id: string): string => `/files/${id}`;
 export async function readFileRecord({ db }: Context, id: string): Promise<FileRecord> {
   const file = await db
     .selectFrom('files')
-    .select(['id', 'name', 'mime', 'sizeBytes', 'partyId'])
+    .select(['id', 'name', 'mime', 'sizeBytes', 'partyId', 'checksum'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!file) throw notFound('file');

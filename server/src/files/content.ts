@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refusal } from '../core/errors.ts';
 
@@ -9,22 +10,52 @@ const EXTENSIONS: Record<string, string[]> = {
   'image/apng': ['png'],
   'image/webp': ['webp'],
   'image/gif': ['gif'],
+  'image/avif': ['avif'],
+  'image/heic': ['heic', 'heif'],
+  'image/heif': ['heif', 'heic'],
+  'image/heic-sequence': ['heic', 'heics'],
+  'image/heif-sequence': ['heif', 'heifs', 'heic'],
 };
 
 /** How much of a file's start decides its type. */
-export const HEAD_BYTES = 4100;
+const HEAD_BYTES = 4100;
 
-// Some producers write a byte order mark or blank lines before the header, and PDF readers accept that.
-const PDF_START = /^(\xef\xbb\xbf)?\s{0,1000}%PDF-/;
+// PDF readers look for the header in the first 1,024 bytes. After anything but blank space, an object must follow
+// it, so that a text which only mentions the header is not taken for a PDF.
+const PDF_START = /^(\xef\xbb\xbf)?\s{0,1023}%PDF-|^[^]{0,1023}%PDF-[^]*\d\s+obj/;
 
-/** The type that the content shows, whatever the name or the sender claim. Answers 415 for any other. */
-export async function acceptedType(head: Buffer): Promise<string> {
-  if (PDF_START.test(head.toString('latin1'))) return 'application/pdf';
+export type Content = AsyncIterable<Buffer> | Iterable<Buffer>;
+
+export interface ContentFacts {
+  /** The type that the content shows, whatever the name or the sender claim. Null if it is unknown. */
+  mime: string | null;
+  extension?: string;
+  sizeBytes: number;
+  /** SHA-256, in base64url. */
+  checksum: string;
+}
+
+export async function describeContent(content: Content): Promise<ContentFacts> {
+  const hash = createHash('sha256');
+  const start = Buffer.alloc(HEAD_BYTES);
+  let sizeBytes = 0;
+  for await (const chunk of content) {
+    if (sizeBytes < HEAD_BYTES) chunk.copy(start, sizeBytes);
+    sizeBytes += chunk.length;
+    hash.update(chunk);
+  }
+  const head = start.subarray(0, sizeBytes);
   const found = await fileTypeFromBuffer(head).catch(() => undefined);
-  if (found && found.mime in EXTENSIONS) return found.mime;
-  const what =
-    head.length === 0 ? 'is empty' : found ? `is ${found.ext.toUpperCase()}` : 'is of another type';
-  throw new Refusal(415, 'wrong_type', `Send a PDF, or a JPEG, PNG, WebP or GIF image. This file ${what}.`);
+  const mime = found?.mime ?? (PDF_START.test(head.toString('latin1')) ? 'application/pdf' : null);
+  return { mime, extension: found?.ext, sizeBytes, checksum: hash.digest('base64url') };
+}
+
+/** Answers 415 for any other type. */
+export function acceptedType({ mime, extension, sizeBytes }: ContentFacts): string {
+  if (mime && mime in EXTENSIONS) return mime;
+  const what = sizeBytes === 0 ? 'empty' : (extension?.toUpperCase() ?? 'of another type');
+  const accepted = 'Send a PDF, or a JPEG, PNG, HEIC, AVIF, WebP or GIF image.';
+  throw new Refusal(415, 'wrong_type', `${accepted} This file is ${what}.`);
 }
 
 /** The name to save a file under, which must not make a computer open it as something else. */

@@ -1,29 +1,21 @@
-import { createHash } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, stat, type FileHandle } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
+import { isImage } from '@rqa/domain/images';
 import { LIMITS } from '@rqa/domain/limits';
 import type { Context } from '../core/context.ts';
 import { DAY } from '../core/durations.ts';
 import { Refusal } from '../core/errors.ts';
-import { acceptedType, HEAD_BYTES } from './content.ts';
+import { newId } from '../core/ids.ts';
+import { acceptedType, describeContent, type Content } from './content.ts';
+import { checkPixelLimit } from './image-header.ts';
 
-/** Uploads in progress. Any other entry of the files folder is a whole file, named by its id, and never changes. */
+/** Files being written. Any file directly in the files folder is whole, is named by its id, and never changes. */
 export const INCOMING_FOLDER = 'incoming';
-
-export type Content = AsyncIterable<Buffer> | Iterable<Buffer>;
 
 export const pathOfFile = ({ filesDir }: Context, id: string): string => join(filesDir, id);
 
 export const fileTooLarge = (): Refusal =>
   new Refusal(413, 'too_large', `A file is at most ${LIMITS.fileBytes / 1_048_576} MB`);
-
-export function openFile(context: Context, id: string): Promise<FileHandle> {
-  return open(pathOfFile(context, id)).catch((cause: NodeJS.ErrnoException) => {
-    if (cause.code !== 'ENOENT') throw cause;
-    const problem = "This file is missing from the server's disk. Restore it from a backup.";
-    throw new Refusal(500, 'file_missing', problem, undefined, { cause });
-  });
-}
 
 async function incomingFolder({ filesDir }: Context): Promise<string> {
   const folder = join(filesDir, INCOMING_FOLDER);
@@ -39,34 +31,53 @@ export async function syncToDisk(path: string): Promise<void> {
   await entry.sync().finally(() => entry.close());
 }
 
-/** Resolves once the file and its name would survive a power cut. If it fails, nothing is left behind. */
+/**
+ * Has `fill` write a private file aside, and gives it its name once it is whole and on disk. If either step
+ * fails, nothing is left behind.
+ */
+export async function writeWhole<Result>(
+  context: Context,
+  path: string,
+  fill: (partial: FileHandle, partialPath: string) => Promise<Result>,
+): Promise<Result> {
+  const partialPath = join(await incomingFolder(context), newId());
+  const partial = await open(partialPath, 'wx', 0o600);
+  try {
+    const result = await fill(partial, partialPath);
+    await partial.sync();
+    await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    await rename(partialPath, path);
+    return result;
+  } finally {
+    await partial.close();
+    await rm(partialPath, { force: true });
+  }
+}
+
+async function* appendedTo(file: FileHandle, content: Content): AsyncIterable<Buffer> {
+  let sizeBytes = 0;
+  for await (const chunk of content) {
+    sizeBytes += chunk.length;
+    if (sizeBytes > LIMITS.fileBytes) throw fileTooLarge();
+    await file.appendFile(chunk);
+    yield chunk;
+  }
+}
+
+/** Checks an upload's size, type and pixels. Resolves once the file and its name would survive a power cut. */
 export async function writeToDisk(
   context: Context,
   id: string,
   content: Content,
-): Promise<{ mime: string; sizeBytes: number; digest: string }> {
-  const partial = join(await incomingFolder(context), id);
-  const file = await open(partial, 'wx', 0o600);
-  try {
-    const hash = createHash('sha256');
-    const head = Buffer.alloc(HEAD_BYTES);
-    let sizeBytes = 0;
-    for await (const chunk of content) {
-      if (sizeBytes < HEAD_BYTES) chunk.copy(head, sizeBytes);
-      sizeBytes += chunk.length;
-      if (sizeBytes > LIMITS.fileBytes) throw fileTooLarge();
-      hash.update(chunk);
-      await file.appendFile(chunk);
-    }
-    const mime = await acceptedType(head.subarray(0, sizeBytes));
-    await file.sync();
-    await rename(partial, pathOfFile(context, id));
-    await syncToDisk(context.filesDir);
-    return { mime, sizeBytes, digest: hash.digest('base64url') };
-  } finally {
-    await file.close();
-    await rm(partial, { force: true });
-  }
+): Promise<{ mime: string; sizeBytes: number; checksum: string }> {
+  const written = await writeWhole(context, pathOfFile(context, id), async (partial, partialPath) => {
+    const facts = await describeContent(appendedTo(partial, content));
+    const mime = acceptedType(facts);
+    if (isImage({ mime })) await checkPixelLimit(partialPath);
+    return { mime, sizeBytes: facts.sizeBytes, checksum: facts.checksum };
+  });
+  await syncToDisk(context.filesDir);
+  return written;
 }
 
 /** Clears what a killed server left half written. */

@@ -1,6 +1,8 @@
+import { createReadStream } from 'node:fs';
 import multipart from '@fastify/multipart';
+import { PREVIEW_SIZES, type PreviewSize } from '@rqa/domain/images';
 import { idParams } from '@rqa/domain/schemas/common';
-import { signedLink, storedFile } from '@rqa/domain/schemas/files';
+import { signedLink, storedFile, type FileFacts } from '@rqa/domain/schemas/files';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
@@ -8,27 +10,43 @@ import type { Context } from '../core/context.ts';
 import type { Router } from '../http/router.ts';
 import { usableFile, type FileRecord } from './access.ts';
 import { downloadName } from './content.ts';
-import { openFile } from './disk.ts';
+import { pathOfFile } from './disk.ts';
+import { checkIntact } from './integrity.ts';
 import { fileOfLink, signLink } from './links.ts';
 import { FORM_LIMITS, receiveUpload } from './multipart.ts';
+import { previewOf } from './previews.ts';
 
 /** Nothing in a file may run. `sandbox`, or no `object-src`, would also stop browsers' own PDF viewers. */
 const FILE_POLICY =
   "default-src 'none'; img-src 'self'; object-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'self'";
 
-async function sendContent(context: Context, file: FileRecord, reply: FastifyReply): Promise<FastifyReply> {
-  const content = await openFile(context, file.id);
+const sizeQuery = z.object({ size: z.enum(PREVIEW_SIZES, 'Use size=thumb or size=view').optional() });
+
+function describeDownload(reply: FastifyReply, file: FileFacts): FastifyReply {
   const name = downloadName(file);
   // Left to itself, the library sends Latin-1 letters as raw bytes, which clients read in different ways.
   const fallback = name.replace(/[^ -~]/g, '_');
-  return reply
-    .headers({
-      'content-type': file.mime,
-      'content-length': file.sizeBytes,
-      'content-disposition': contentDisposition(name, { type: 'inline', fallback }),
-      'content-security-policy': FILE_POLICY,
-    })
-    .send(content.createReadStream());
+  return reply.headers({
+    'content-type': file.mime,
+    'content-length': file.sizeBytes,
+    'content-disposition': contentDisposition(name, { type: 'inline', fallback }),
+    'content-security-policy': FILE_POLICY,
+  });
+}
+
+async function sendContent(
+  context: Context,
+  file: FileRecord,
+  size: PreviewSize | undefined,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  if (size) {
+    const preview = await previewOf(context, file, size);
+    return describeDownload(reply, { ...file, mime: 'image/webp', sizeBytes: preview.length }).send(preview);
+  }
+  // Checked first, since nothing can be said once the download has begun.
+  await checkIntact(context, file);
+  return describeDownload(reply, file).send(createReadStream(pathOfFile(context, file.id)));
 }
 
 export async function fileRoutes(router: Router): Promise<void> {
@@ -42,10 +60,12 @@ export async function fileRoutes(router: Router): Promise<void> {
   });
 
   router.get('/files/:id', {
-    summary: 'Download a file',
+    summary: 'Download a file, or a preview of an image',
     access: 'admin_or_partner',
     params: idParams,
-    handle: async (call, { params, reply }) => sendContent(call, await usableFile(call, params.id), reply),
+    query: sizeQuery,
+    handle: async (call, { params, query, reply }) =>
+      sendContent(call, await usableFile(call, params.id), query.size, reply),
   });
 
   router.get('/files/:id/link', {
@@ -60,8 +80,8 @@ export async function fileRoutes(router: Router): Promise<void> {
     summary: 'Open a file by its signed link',
     access: 'public',
     params: idParams,
-    query: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+    query: sizeQuery.extend({ expires: z.string().optional(), signature: z.string().optional() }),
     handle: async (call, { params, query, reply }) =>
-      sendContent(call, await fileOfLink(call, params.id, query), reply),
+      sendContent(call, await fileOfLink(call, params.id, query), query.size, reply),
   });
 }

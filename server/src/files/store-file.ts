@@ -5,22 +5,23 @@ import { newId, sha256 } from '../core/ids.ts';
 import { write } from '../core/write.ts';
 import { isDiskFull } from '../db/faults.ts';
 import { urlOfFile } from './access.ts';
-import { pathOfFile, writeToDisk, type Content } from './disk.ts';
+import type { Content } from './content.ts';
+import { pathOfFile, writeToDisk } from './disk.ts';
 
 /** The content is on disk before its record is committed, so no record ever names a missing file. */
 export async function storeFile(call: Call, name: string, content: Content): Promise<StoredFile> {
   const { caller } = call;
   const id = newId();
-  const { digest, ...facts } = await writeToDisk(call, id, content);
+  const { checksum, ...facts } = await writeToDisk(call, id, content);
   const discard = (): Promise<void> => rm(pathOfFile(call, id), { force: true });
 
   // An Idempotency-Key counts only for the same body, which here is the file.
-  const idempotencyKey = call.idempotencyKey && sha256(JSON.stringify([call.idempotencyKey, name, digest]));
+  const idempotencyKey = call.idempotencyKey && sha256(JSON.stringify([call.idempotencyKey, name, checksum]));
   const stored = await write({ ...call, idempotencyKey }, async ({ db, now }) => {
     const partyId = caller.kind === 'admin' ? null : caller.partyId;
     await db
       .insertInto('files')
-      .values({ id, name, ...facts, uploaderId: caller.id, partyId, createdAt: now() })
+      .values({ id, name, ...facts, checksum, uploaderId: caller.id, partyId, createdAt: now() })
       .execute();
     return { url: urlOfFile(id), name, ...facts };
   }).catch(async (error: unknown) => {

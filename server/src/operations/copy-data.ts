@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { dataFolder } from '../data-folder.ts';
 import { copySqlite, openExisting } from '../db/sqlite-copy.ts';
 import { syncToDisk } from '../files/disk.ts';
+import { damageOf, type ExpectedFile } from '../files/integrity.ts';
 import type { Progress } from './progress.ts';
 
 /**
@@ -11,7 +12,7 @@ import type { Progress } from './progress.ts';
  * that has one is whole. Files never change and are on disk before their records, so each one that the
  * copied database names is there to be copied.
  *
- * Resolves to the files that were missing or cut short in the source. They do not stop the rest being saved.
+ * Resolves to the files that were missing or damaged in the source. They do not stop the rest being saved.
  */
 export async function copyData(fromFolder: string, toFolder: string, progress: Progress): Promise<string[]> {
   const from = dataFolder(fromFolder);
@@ -28,14 +29,13 @@ export async function copyData(fromFolder: string, toFolder: string, progress: P
   const copy = await copySqlite(source, partial, (done, all) => progress('Database', done, all));
   source.close();
 
-  const files = copy
-    .prepare<[], { id: string; sizeBytes: number }>('select "id", "sizeBytes" from "files"')
-    .all();
+  const files = copy.prepare<[], ExpectedFile>('select * from "files"').all();
   copy.close();
   const damaged: string[] = [];
-  for (const [index, { id, sizeBytes }] of files.entries()) {
+  for (const [index, file] of files.entries()) {
+    const { id } = file;
     const path = join(from.files, id);
-    if (existsSync(path) && (await stat(path)).size === sizeBytes) {
+    if (!(await damageOf(path, file))) {
       await copyFile(path, join(to.files, id));
       await syncToDisk(join(to.files, id));
     } else {

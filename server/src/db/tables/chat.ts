@@ -36,6 +36,8 @@ export interface ChatTables {
     name: string;
     mime: string;
     sizeBytes: number;
+    /** SHA-256, in base64url. Null for a file from before migration 014, until the server has read it. */
+    checksum: string | null;
     uploaderId: string;
     /** The store or unit that uploaded it; null for an admin. */
     partyId: string | null;

@@ -5,6 +5,7 @@ import type { Client } from '../../server/test/support/client.ts';
 import { plantTokens } from './browser.ts';
 import { Company } from './company.ts';
 import { OWNER_EMAIL, TestServer } from './server.ts';
+import { paceTaps } from './taps.ts';
 
 interface Fixtures {
   server: TestServer;
@@ -37,6 +38,7 @@ export const test = base.extend<Fixtures>({
   company: async ({ server }, provide) => provide(await Company.on(server)),
   async context({ context }, provide) {
     const errors = collectErrors(context);
+    await paceTaps(context);
     await provide(context);
     expect(errors).toEqual([]);
   },
@@ -48,6 +50,7 @@ export const test = base.extend<Fixtures>({
     const member = await company.addAdmin();
     const context = await browser.newContext({ baseURL });
     const errors = collectErrors(context);
+    await paceTaps(context);
     const page = await context.newPage();
     await plantTokens(page, await company.tokensFor(member.email));
     await provide({ ...member, page, api: await company.apiFor(member.email) });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { usePastDoubleTap } from '@/hooks/actions/usePastDoubleTap';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { Notice } from './Notice';
@@ -31,7 +30,6 @@ export function ConfirmSheet({
   children,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
-  const armed = usePastDoubleTap(sheet.visible);
   return (
     <Sheet
       {...sheet}
@@ -45,7 +43,7 @@ export function ConfirmSheet({
               variant={variant}
               onPress={onConfirm}
               busy={busy}
-              disabled={disabled || !armed}
+              disabled={disabled}
             />
           </SideBySide>
         </>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { color } from '@/constants/theme';
 import { KeyboardSafe } from './KeyboardSafe';
+import { ignoringSecondTap } from './secondTap';
 
 export interface OverlayProps {
   visible: boolean;
@@ -17,7 +18,7 @@ export function Overlay({ visible, onClose, onHidden, children }: OverlayProps):
   return (
     <Modal
       isVisible={visible}
-      onBackdropPress={onClose}
+      onBackdropPress={ignoringSecondTap(onClose)}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       backdropColor={color.backdrop}

@@ -2,13 +2,14 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { Modal, StyleSheet, View, type ViewStyle } from 'react-native';
 import { color } from '@/constants/theme';
 import type { OverlayProps } from './Overlay';
+import { ignoringSecondTap } from './secondTap';
 
 /** react-native-web's Modal traps the focus, gives it back on closing, and closes on Escape. */
 export function Overlay({ visible, label, onClose, onHidden, children }: OverlayProps): ReactElement {
   useLayoutEffect(() => (visible ? ignorePressInProgress() : undefined), [visible]);
   return (
     <Modal transparent visible={visible} aria-label={label} onRequestClose={onClose} onDismiss={onHidden}>
-      <div aria-hidden onClick={onClose} style={backdrop} />
+      <div aria-hidden onClick={ignoringSecondTap(onClose)} style={backdrop} />
       <View style={styles.stage}>{children}</View>
     </Modal>
   );

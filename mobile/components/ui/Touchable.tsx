@@ -1,6 +1,7 @@
 import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { size } from '@/constants/theme';
+import { ignoringSecondTap } from './secondTap';
 
 export interface TouchableProps extends Pick<
   ViewProps,
@@ -12,7 +13,7 @@ export interface TouchableProps extends Pick<
   children?: ReactNode;
 }
 
-/** The base of every control: a role, a thumb-sized target, and a visible press. */
+/** The base of every control: a role, a thumb-sized target, a visible press, and a guard against double taps. */
 export function Touchable({ role = 'button', style, onPress, ...rest }: TouchableProps): ReactElement {
   // react-native-web answers the space bar only on buttons; radios, switches and tabs need it too.
   const needsSpaceBar = Platform.OS === 'web' && role !== 'button' && !rest.disabled;
@@ -24,7 +25,7 @@ export function Touchable({ role = 'button', style, onPress, ...rest }: Touchabl
   return (
     <Pressable
       role={role}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress && ignoringSecondTap(onPress)}
       {...(needsSpaceBar && { onKeyDown })}
       {...rest}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { usePastDoubleTap } from '@/hooks/actions/usePastDoubleTap';
 import type { ActionState } from '@/hooks/actions/useVersionedAction';
 
 import { ActionNotice } from './ActionNotice';
@@ -22,7 +21,6 @@ export function ActionSheet({
   onConfirm,
   ...sheet
 }: ActionSheetProps): ReactElement {
-  const armed = usePastDoubleTap();
   return (
     <Sheet
       visible
@@ -34,7 +32,7 @@ export function ActionSheet({
             label={confirmLabel}
             variant={variant}
             busy={action.busy}
-            disabled={action.disabled || !armed}
+            disabled={action.disabled}
             onPress={onConfirm}
           />
         </>

@@ -4,7 +4,7 @@ export const DEVELOPMENT_PORT = 4000;
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 export const HEALTH_TIMEOUT_MS = 5_000;
-export const UPLOAD_STALL_MS = 60_000;
+export const TRANSFER_STALL_MS = 60_000;
 
 /** An access token this close to its end is renewed before it opens a socket. */
 export const TOKEN_MARGIN_MS = 30_000;

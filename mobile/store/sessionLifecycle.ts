@@ -12,6 +12,7 @@ import {
 import { onReachabilityChange, watchConnectivity } from '@/services/realtime/connectivity';
 import { afterFirstScreen } from '@/services/device/firstScreen';
 import { persistQueryCache } from '@/services/storage/offlineCache';
+import { eraseCachedPictures } from '@/services/storage/pictureCache';
 import { readSavedProfile, writeSavedProfile } from '@/services/storage/savedProfile';
 import { loadServerAddress } from '@/services/storage/serverAddress';
 import type { Unsubscribe } from '@/utils/signal';
@@ -76,7 +77,7 @@ async function end(cause: SignOutCause): Promise<void> {
   closeSession = null;
   appStore.dispatch(signedOut(cause));
   queryClient.clear();
-  await closing;
+  await Promise.all([closing, eraseCachedPictures().catch(() => undefined)]);
 }
 
 async function refreshProfile(): Promise<void> {

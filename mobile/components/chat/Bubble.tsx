@@ -3,8 +3,7 @@ import { WORDING } from '@rqa/domain/wording';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { FileSummary } from '@/components/shared/files/FileSummary';
-import { FileTile } from '@/components/shared/files/FileTile';
+import { Attachment } from '@/components/shared/files/Attachment';
 import { AppText } from '@/components/ui/AppText';
 import { color, hues, radius, space, type Hue } from '@/constants/theme';
 import { copyText } from '@/hooks/chat/useCopying';
@@ -63,12 +62,7 @@ export function Bubble({ entry, own, found, onMenu }: BubbleProps): ReactElement
         </View>
         {body !== attachment?.name && <AppText testID="message-body">{body}</AppText>}
       </View>
-      {attachment &&
-        (attachmentUrl && onMenu ? (
-          <FileTile url={attachmentUrl} {...attachment} onLongPress={onMenu} />
-        ) : (
-          <FileSummary {...attachment} />
-        ))}
+      {attachment && <Attachment file={{ ...attachment, url: attachmentUrl }} onLongPress={onMenu} />}
       {attachment && seq === null && <UploadProgress clientId={clientId} />}
       {refusal && onMenu ? <Refusal key={clientId} clientId={clientId} body={body} cause={refusal} /> : null}
     </View>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { readLocalFile } from '@/services/storage/storedFiles';
 import { appStore } from '@/store/appStore';
@@ -17,7 +18,7 @@ jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
   ImageManipulator: {
     manipulate: () => ({
       resize: mockPhoto.resize,
@@ -46,7 +47,7 @@ jest.mock('expo-file-system', () => {
       mockDisk.set(to.uri, this.size!);
     }
   }
-  return { Paths: { document: 'file:///documents' }, File: Entry, Directory: Entry };
+  return { Paths: { document: 'file:///documents', cache: 'file:///cache' }, File: Entry, Directory: Entry };
 });
 
 const keptFiles = () => [...mockDisk.keys()].filter((uri) => uri.startsWith('file:///documents/outbox/'));
@@ -74,6 +75,7 @@ async function attachFrom(source: 'Photo' | 'File') {
 beforeEach(async () => {
   jest.clearAllMocks();
   mockDisk.clear();
+  Object.assign(mockPhoto, { width: 3024, height: 4032 });
   mockDisk.set('file:///cache/small.jpg', 300_000);
   mockPhoto.save.mockResolvedValue({ uri: 'file:///cache/small.jpg' });
   await renderSignedIn(<Composer threadId="t1" onSent={() => {}} />);
@@ -101,15 +103,26 @@ test('with photo access denied the file picker opens, and its image is compresse
   allowPhotos(false);
   offerFile('scan.png', 'image/png', 20_000_000);
   await attachFrom('Photo');
-  expect(await screen.findByText('scan.jpg')).toBeTruthy();
+  expect(await screen.findByText('scan.webp')).toBeTruthy();
   expect(screen.getByText('Photo access is off')).toBeTruthy();
   expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+});
+
+test('a long screenshot keeps its width, in a format that keeps a clear background, and is shown first', async () => {
+  Object.assign(mockPhoto, { width: 900, height: 9000 });
+  offerFile('sketch.png', 'image/png', 2_000_000);
+  await attachFrom('File');
+  await screen.findByRole('button', { name: 'Open sketch.webp' });
+  expect(mockPhoto.resize).not.toHaveBeenCalled();
+  expect(mockPhoto.save).toHaveBeenCalledWith(expect.objectContaining({ format: 'webp' }));
 });
 
 test('a PDF keeps its name and bytes, and removing it frees the space', async () => {
   offerFile('રસીદ 1.pdf', 'application/pdf', 2048);
   await attachFrom('File');
   await screen.findByText('PDF · 2 KB');
+  // Expo Go on Android may not read the picker's own copy.
+  expect(jest.mocked(getDocumentAsync).mock.calls[0]![0]!.copyToCacheDirectory).toBe(Platform.OS === 'ios');
   expect(keptFiles()).toHaveLength(1);
   await press('Remove રસીદ 1.pdf');
   await waitFor(() => expect(keptFiles()).toEqual([]));

@@ -1,9 +1,11 @@
+import { isImage } from '@rqa/domain/images';
 import { LIMITS } from '@rqa/domain/limits';
 import { countCodePoints } from '@rqa/domain/text';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
 import { FileSummary } from '@/components/shared/files/FileSummary';
+import { Thumbnail } from '@/components/shared/files/Thumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { inputLook } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
@@ -42,6 +44,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
       {file && (
         <FileSummary
           {...file}
+          leading={isImage(file) && <Thumbnail file={file} side={88} />}
           trailing={<IconButton icon="close" label={`Remove ${file.name}`} onPress={composer.detach} />}
         />
       )}

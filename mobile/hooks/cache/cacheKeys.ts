@@ -53,7 +53,7 @@ export const cacheKeys = {
     inbox: ['notifications', 'inbox'] as const,
     unread: ['notifications', 'unread'] as const,
   },
-  files: { link: (url: string) => ['files', 'link', url] as const },
+  files: { picture: (file: string, size: string) => ['files', 'picture', file, size] as const },
 };
 
 export const keysOfSubject = { quotation: cacheKeys.quotations, order: cacheKeys.orders };

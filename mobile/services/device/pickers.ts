@@ -1,6 +1,7 @@
 import { LIMITS } from '@rqa/domain/limits';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { fileSizeText } from '@/utils/fileSize';
 
@@ -20,7 +21,9 @@ const PDF = 'application/pdf';
 
 /** Null when the admin backs out. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ type: [PDF, 'image/*'], base64: false });
+  // On Android the picker's copy lies outside the folders that Expo Go may read. Its content URI can be read anywhere.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const { assets } = await getDocumentAsync({ type: [PDF, 'image/*'], base64: false, copyToCacheDirectory });
   return assets?.[0] ?? null;
 }
 
@@ -39,17 +42,21 @@ function tooLarge(name: string, bytes: number): Error {
   return new Error(`${name} is ${fileSizeText(bytes)}. The limit is ${fileSizeText(LIMITS.fileBytes)}.`);
 }
 
-async function asJpeg({ uri, name }: PickedFile): Promise<PickedFile> {
-  const compressed = await compressPhoto(uri).catch(() => {
-    throw new Error(`${name} could not be read as an image. Choose a JPEG, a PNG or a PDF.`);
-  });
-  const jpegName = /\.jpe?g$/i.test(name) ? name : `${name.replace(/\.[a-z]{3,4}$/i, '')}.jpg`;
-  return { uri: compressed, name: jpegName, mimeType: 'image/jpeg' };
+/** Browsers and older phones cannot decode these, but the server can. */
+const NEWER_TYPES = /^image\/(hei[cf]|avif)/;
+
+async function compressed(picked: PickedFile, mime: string): Promise<PickedFile> {
+  const copy = await compressPhoto(picked.uri, mime).catch(() => null);
+  if (!copy && NEWER_TYPES.test(mime)) return picked;
+  if (!copy) throw new Error(`${picked.name} could not be read as an image. Choose a JPEG, a PNG or a PDF.`);
+  const extension = copy.format === 'jpeg' ? 'jpg' : copy.format;
+  const name = `${picked.name.replace(/\.[a-z]{3,4}$/i, '')}.${extension}`;
+  return { uri: copy.uri, name, mimeType: `image/${copy.format}` };
 }
 
 /** Compresses an image, and stores the file on the device until it is sent. Error messages are for the user. */
 export async function prepareAttachment(picked: PickedFile): Promise<LocalFile> {
-  const file = picked.mimeType?.startsWith('image/') ? await asJpeg(picked) : picked;
+  const file = picked.mimeType?.startsWith('image/') ? await compressed(picked, picked.mimeType) : picked;
   const { uri, name, size = 0 } = file;
   if (size > LIMITS.fileBytes) throw tooLarge(name, size);
 

@@ -24,6 +24,11 @@ export async function readLocalFile({ id, name, mime }: LocalFile): Promise<Blob
   return exists ? ({ uri, name, type: mime } as unknown as Blob) : null;
 }
 
+/** A URI that an image can show. */
+export async function localFileUri({ id }: Pick<LocalFile, 'id' | 'mime'>): Promise<string> {
+  return new File(folder(), id).uri;
+}
+
 export async function deleteLocalFile(id: string): Promise<void> {
   const file = new File(folder(), id);
   if (file.exists) file.delete();

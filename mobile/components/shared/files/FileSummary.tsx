@@ -1,38 +1,31 @@
-import type { FileFacts } from '@rqa/domain/schemas/files';
+import { isImage } from '@rqa/domain/images';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { color, hues, radius, space } from '@/constants/theme';
+import { color, radius, space } from '@/constants/theme';
+import type { ShownFile } from '@/hooks/files/usePicture';
 import { fileSizeText } from '@/utils/fileSize';
 
-export function isImage({ mime }: Pick<FileFacts, 'mime'>): boolean {
-  return mime.startsWith('image/');
-}
+import { Picture } from './Picture';
 
-interface FileSummaryProps extends FileFacts {
-  /** Drawn over the icon. */
-  thumbnail?: ReactNode;
+interface FileSummaryProps extends ShownFile {
+  /** Takes the place of the small picture. */
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function FileSummary({ name, mime, sizeBytes, thumbnail, trailing }: FileSummaryProps): ReactElement {
-  const image = isImage({ mime });
-  const { ink, fill } = hues[image ? 'sky' : 'red'];
-  const kind = image ? 'Image' : mime === 'application/pdf' ? 'PDF' : 'File';
+export function FileSummary({ leading, trailing, ...file }: FileSummaryProps): ReactElement {
+  const kind = isImage(file) ? 'Image' : file.mime === 'application/pdf' ? 'PDF' : 'File';
   return (
     <View style={styles.tile}>
-      <View style={[styles.preview, { backgroundColor: fill }]}>
-        <Icon name={image ? 'image-outline' : 'document-text-outline'} size={24} color={ink} />
-        {thumbnail}
-      </View>
+      {leading || <Picture file={file} side={52} />}
       <View style={styles.words}>
         <AppText variant="strong" numberOfLines={3}>
-          {name}
+          {file.name}
         </AppText>
         <AppText variant="meta" tone="muted">
-          {kind} · {fileSizeText(sizeBytes)}
+          {kind} · {fileSizeText(file.sizeBytes)}
         </AppText>
       </View>
       {trailing}
@@ -51,14 +44,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: color.rule,
     borderRadius: radius.button,
-  },
-  preview: {
-    width: 52,
-    height: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 6,
-    overflow: 'hidden',
   },
   words: { flexGrow: 1, flexShrink: 1, gap: space.xxs },
 });

@@ -1,3 +1,4 @@
+import type { Dimensions } from '@rqa/domain/images';
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
@@ -5,31 +6,52 @@ import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FailedState } from '@/components/ui/FailedState';
 import { IconButton } from '@/components/ui/IconButton';
-import { color, space } from '@/constants/theme';
-import { useFileLink } from '@/hooks/files/useFiles';
+import { Notice } from '@/components/ui/Notice';
+import { color, radius, space } from '@/constants/theme';
+import { useFileOpening } from '@/hooks/files/useFileOpening';
+import { usePicture, type ShownFile } from '@/hooks/files/usePicture';
+import { fileSizeText } from '@/utils/fileSize';
 
 import { Magnifier, ZOOM_LIMIT } from './Magnifier';
 
-interface ImageViewerProps {
-  url: string;
-  name: string;
-  onClose: () => void;
+function OriginalButton({ url, sizeBytes }: { url: string; sizeBytes: number }): ReactElement {
+  // Not a toast, which would appear behind the viewer.
+  const [failure, setFailure] = useState<string | null>(null);
+  const { open, opening } = useFileOpening(setFailure);
+  const press = (): void => {
+    setFailure(null);
+    open(url);
+  };
+  return (
+    <>
+      {failure && <Notice kind="danger" message={failure} />}
+      <Button
+        label={`Open original, ${fileSizeText(sizeBytes)}`}
+        icon="open-outline"
+        variant="outline"
+        busy={opening}
+        onPress={press}
+      />
+    </>
+  );
 }
 
-export function ImageViewer({ url, name, onClose }: ImageViewerProps): ReactElement {
+/** Shows the screen-size preview, and the thumbnail until that has come. */
+export function ImageViewer({ file, onClose }: { file: ShownFile; onClose: () => void }): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const { data: uri, error, isFetching, refetch } = useFileLink(url);
+  const thumb = usePicture(file, 'thumb');
+  const view = usePicture(file, 'view');
   const [zoom, setZoom] = useState(1);
-  const [loaded, setLoaded] = useState(false);
-  const [brokenUri, setBrokenUri] = useState<string | null>(null);
-  const failed = uri === undefined ? error !== null : uri === brokenUri;
+  const [shape, setShape] = useState<Dimensions>({ width: 1, height: 1 });
+  const uri = view.uri ?? thumb.uri;
 
   return (
     <Modal
-      aria-label={name}
+      aria-label={file.name}
       onRequestClose={onClose}
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
@@ -44,7 +66,7 @@ export function ImageViewer({ url, name, onClose }: ImageViewerProps): ReactElem
         <View style={styles.bar}>
           <IconButton icon="close" label="Close" tone="inverse" onPress={onClose} />
           <AppText variant="strong" tone="inverse" heading={1} numberOfLines={2} style={styles.name}>
-            {name}
+            {file.name}
           </AppText>
           <IconButton
             icon="remove"
@@ -62,42 +84,41 @@ export function ImageViewer({ url, name, onClose }: ImageViewerProps): ReactElem
           />
         </View>
         <View style={styles.stage}>
-          {failed ? (
+          {uri && (
+            <Magnifier shape={shape} zoom={zoom} onZoom={setZoom}>
+              <Image
+                source={{ uri }}
+                accessibilityLabel={file.name}
+                contentFit="contain"
+                cachePolicy="memory"
+                // Zooming needs every pixel. Only the server's previews are sure to be within what Android can draw.
+                allowDownscaling={!file.url}
+                draggable={false}
+                onLoad={({ source }) => setShape(source)}
+                style={styles.image}
+              />
+            </Magnifier>
+          )}
+          {!uri && view.failure && (
             <Card style={styles.failure}>
               <FailedState
                 title="Could not show the image"
-                cause={error?.message ?? 'Check your connection and try again.'}
-                retrying={isFetching}
-                onRetry={() => void refetch()}
+                cause={view.failure.message}
+                onRetry={view.retry}
               />
             </Card>
-          ) : (
-            <>
-              {!loaded && (
-                <ActivityIndicator
-                  aria-label="Loading"
-                  size="large"
-                  color={color.inverse}
-                  style={StyleSheet.absoluteFill}
-                />
-              )}
-              <Magnifier zoom={zoom} onZoom={setZoom}>
-                {uri && (
-                  <Image
-                    source={{ uri, cacheKey: url }}
-                    accessibilityLabel={name}
-                    contentFit="contain"
-                    cachePolicy="memory"
-                    allowDownscaling={false}
-                    draggable={false}
-                    onLoad={() => setLoaded(true)}
-                    onError={() => setBrokenUri(uri)}
-                    style={StyleSheet.absoluteFill}
-                  />
-                )}
-              </Magnifier>
-            </>
           )}
+          {!view.uri && !view.failure && (
+            <View style={styles.loading}>
+              <ActivityIndicator aria-label="Loading" size="large" color={color.inverse} />
+            </View>
+          )}
+        </View>
+        <View style={styles.foot}>
+          {!view.uri && thumb.uri && view.failure && (
+            <Notice title="This is only a small copy" message={view.failure.message} />
+          )}
+          {file.url && <OriginalButton url={file.url} sizeBytes={file.sizeBytes} />}
         </View>
       </View>
     </Modal>
@@ -109,5 +130,14 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: 6 },
   name: { flex: 1 },
   stage: { flex: 1, justifyContent: 'center' },
+  image: { flex: 1, backgroundColor: color.card },
+  loading: {
+    position: 'absolute',
+    alignSelf: 'center',
+    padding: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: color.bar,
+  },
   failure: { margin: space.lg },
+  foot: { alignSelf: 'center', gap: space.sm, padding: space.sm, maxWidth: '100%' },
 });

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { Migrator } from 'kysely';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { connect, IN_MEMORY, type Db } from '../../src/db/connection.ts';
-import { migrations } from '../../src/db/migrations/index.ts';
+import { migratorOf } from '../../src/db/migrate.ts';
 
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
@@ -27,8 +26,7 @@ export async function databaseAt(migration: string): Promise<Db> {
   const { url, drop } = await freshDatabase();
   const { db } = connect(url ? { postgresUrl: url } : IN_MEMORY);
   onTestFinished(() => db.destroy().then(drop));
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateTo(migration);
+  const { error } = await migratorOf(db).migrateTo(migration);
   if (error) throw error;
   return db;
 }

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { pathOfFile } from '../src/files/disk.ts';
 import { addMissingChecksums } from '../src/files/integrity.ts';
 import { download, upload } from './support/files.ts';
-import { fixture } from './support/images.ts';
+import { fixture } from './support/file-fixtures.ts';
 import { runCommand, scratchFolder, startProcess } from './support/process.ts';
 import { withCompany } from './support/server.ts';
 

@@ -6,7 +6,7 @@ import { DAY, MINUTE } from '../src/core/durations.ts';
 import { forgetPartialUploads, INCOMING_FOLDER } from '../src/files/disk.ts';
 import { draft, say } from './support/chat.ts';
 import { download, fileForm, PDF, upload } from './support/files.ts';
-import { fixture } from './support/images.ts';
+import { fixture } from './support/file-fixtures.ts';
 import { submitted, underReview } from './support/quotations.ts';
 import { withCompany } from './support/server.ts';
 

@@ -4,7 +4,8 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { PREVIEWS_FOLDER } from '../src/files/previews.ts';
 import { download, fileForm, PDF, upload } from './support/files.ts';
-import { cameraPhoto, fixture, inspect, plainImage } from './support/images.ts';
+import { fixture } from './support/file-fixtures.ts';
+import { cameraPhoto, inspect, plainImage } from './support/images.ts';
 import { scratchFolder, startProcess } from './support/process.ts';
 import { withCompany } from './support/server.ts';
 

@@ -1,8 +1,4 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import sharp from 'sharp';
-
-export const fixture = (name: string) => readFileSync(join(import.meta.dirname, '../fixtures/files', name));
 
 export const plainImage = (width: number, height: number, background = 'red') =>
   sharp({ create: { width, height, channels: 4, background }, limitInputPixels: false });

@@ -28,7 +28,7 @@ test('offline, the rows stay and other screens open; what was missed comes with 
   await app.getByRole('button', { name: 'Filters' }).tap();
   await app.getByRole('button', { name: 'Cancel' }).tap();
   await app.getByRole('radio', { name: /^Approved/ }).tap();
-  await expect(app.getByText('This will load when the connection is back.')).toBeVisible();
+  await expect(app.getByText('Nothing on this device matches.')).toBeVisible();
 
   await goOnline(app);
   await expectQuotations(app, [first]);

@@ -8,6 +8,8 @@ import { OWNER_EMAIL, TestServer } from './server.ts';
 import { paceTaps } from './taps.ts';
 
 interface Fixtures {
+  /** For a test that makes a screen crash, which React logs. */
+  expectsCrash: boolean;
   server: TestServer;
   company: Company;
   /** `page`, signed in as the super admin. It has opened nothing yet. */
@@ -29,6 +31,7 @@ function collectErrors(context: BrowserContext): string[] {
 }
 
 export const test = base.extend<Fixtures>({
+  expectsCrash: [false, { option: true }],
   async server({}, provide) {
     const server = await TestServer.launch();
     await provide(server);
@@ -36,11 +39,12 @@ export const test = base.extend<Fixtures>({
   },
   baseURL: ({ server }, provide) => provide(server.url),
   company: async ({ server }, provide) => provide(await Company.on(server)),
-  async context({ context }, provide) {
+  async context({ context, expectsCrash }, provide) {
     const errors = collectErrors(context);
     await paceTaps(context);
     await provide(context);
-    expect(errors).toEqual([]);
+    if (expectsCrash) expect(errors).not.toEqual([]);
+    else expect(errors).toEqual([]);
   },
   async app({ page, company }, provide) {
     await plantTokens(page, await company.tokensFor(OWNER_EMAIL));

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import { ScreenFailure } from '@/components/shared/frames/ScreenStates';
+import { dropRestoredData } from '@/hooks/cache/restoredData';
 
 interface Props {
   children: ReactNode;
@@ -13,6 +14,10 @@ export class CrashBoundary extends Component<Props, { crashed: boolean }> {
 
   static getDerivedStateFromError(): { crashed: boolean } {
     return { crashed: true };
+  }
+
+  override componentDidCatch(): void {
+    void dropRestoredData().then((dropped) => dropped && this.setState({ crashed: false }));
   }
 
   override render(): ReactNode {

@@ -57,3 +57,11 @@ export async function persistSlices(adminId: string): Promise<Unsubscribe> {
   );
   return () => stops.forEach((stop) => stop());
 }
+
+/** Whether a persisted slice has an entry, such as a draft, whose name ends in this record's or thread's id. */
+export function hasEntryAbout(id: string): boolean {
+  const state = appStore.getState();
+  return Object.keys(PERSISTED_SLICES).some((slice) =>
+    Object.keys(state[slice as PersistedSlice]).some((name) => name.endsWith(id)),
+  );
+}

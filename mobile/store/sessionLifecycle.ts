@@ -9,6 +9,7 @@ import {
   freshAccessToken,
   renewAccessToken,
 } from '@/services/api/renewal';
+import { watchForSilence } from '@/services/api/silence';
 import { onReachabilityChange, watchConnectivity } from '@/services/realtime/connectivity';
 import { afterFirstScreen } from '@/services/device/firstScreen';
 import { persistQueryCache } from '@/services/storage/offlineCache';
@@ -27,7 +28,7 @@ import {
 
 import { appStore } from './appStore';
 import { reachabilityChanged } from './connectivity';
-import { persistSlices } from './persistence';
+import { hasEntryAbout, persistSlices } from './persistence';
 import { adminKnown, signedOut, type SignOutCause } from './session';
 
 /** Undoes what the current sign-in started. */
@@ -54,7 +55,7 @@ async function begin({ adminId, role }: Claims): Promise<void> {
   const profile = (await readSavedProfile(adminId)) ?? (await fetchProfileAndFirstData());
   const [stopPersisting, eraseCache] = await Promise.all([
     persistSlices(adminId),
-    persistQueryCache(adminId),
+    persistQueryCache(adminId, hasEntryAbout),
     writeSavedProfile(adminId, profile),
   ]);
   appStore.dispatch(adminKnown({ ...profile, role }));
@@ -64,6 +65,7 @@ async function begin({ adminId, role }: Claims): Promise<void> {
     onSocketConnect(checkAccess),
     afterFirstScreen(() => stops.push(keepSocketOpen({ token: freshAccessToken, onTrouble: checkAccess }))),
     watchConnectivity(fetchHealth),
+    watchForSilence(),
   ];
   closeSession = () => {
     stops.forEach((stop) => stop());

@@ -1,37 +1,57 @@
 import { dateIn } from '@rqa/domain/calendar';
-import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
-import { countCodePoints, foldText } from '@rqa/domain/text';
+import { toHundredths } from '@rqa/domain/money';
+import { isOverdue } from '@rqa/domain/order-flow';
+import { awaitsDecision, type QuoteSort } from '@rqa/domain/quotation-flow';
+import type { OrderSummary } from '@rqa/domain/schemas/orders';
+import type { QuotationDetail, QuotationSummary } from '@rqa/domain/schemas/quotations';
+import { searchMatcher, type SearchFields } from '@rqa/domain/search';
 
 import type { ListChoices } from '@/store/filters';
 
-type SharedField =
-  'id' | 'ref' | 'storeId' | 'storeName' | 'storeCode' | 'customerLabel' | 'type' | 'createdAt';
-export type MatchableRow = Pick<QuotationSummary, SharedField> & { status: string; unitId?: string | null };
+/** A list's row, a row that came over the socket, or a whole record, which has more to be found by. */
+export type ListedRecord = (Omit<QuotationSummary, 'unreadCount'> | Omit<OrderSummary, 'unreadCount'>) &
+  Partial<Pick<QuotationDetail, 'requirements' | 'lines'>>;
 
-const SHORTEST_SUBSTRING = 3;
-
-function matchesSearch(row: MatchableRow, search: string): boolean {
-  const wanted = foldText(search);
-  const texts = [row.ref, row.customerLabel, row.storeName, row.storeCode].map(foldText);
-  return countCodePoints(wanted) >= SHORTEST_SUBSTRING
-    ? texts.some((text) => text.includes(wanted))
-    : texts.some((text) => text.split(/[\s-]/).some((word) => word.startsWith(wanted)));
+function searchFieldsOf(record: ListedRecord): SearchFields {
+  const { ref, customerLabel, storeName, storeCode, requirements, lines = [] } = record;
+  return [
+    ...[ref, customerLabel, storeName, storeCode, requirements],
+    ...lines.flatMap(({ description, metal, stoneType }) => [description, metal, stoneType]),
+    ...('unitId' in record ? [record.unitName, record.trackingRef] : []),
+  ];
 }
 
-/**
- * Whether a row that came over the socket belongs in the list, judged without asking the server. It only
- * decides what counts as an arrival; the rows shown always come from the server.
- */
-export function fitsChoices(row: MatchableRow, choices: ListChoices, timeZone: string): boolean {
-  const { statuses, storeId, unitId, type, from, to, search } = choices;
-  const day = dateIn(timeZone, row.createdAt);
-  return (
-    (statuses.length === 0 || statuses.includes(row.status)) &&
-    (!storeId || row.storeId === storeId) &&
-    (!unitId || row.unitId === unitId) &&
-    (!type || row.type === type) &&
-    (!from || day >= from) &&
-    (!to || day <= to) &&
-    matchesSearch(row, search)
-  );
+/** The server's filters and search, applied to the fields that the device holds. The server has the last word. */
+export function matcherFor(
+  { statuses, storeId, unitId, type, from, to, overdue, search }: ListChoices,
+  timeZone: string,
+  today: string,
+): (record: ListedRecord) => boolean {
+  const matchesSearch = searchMatcher(search);
+  return (record) =>
+    (statuses.length === 0 || statuses.includes(record.status)) &&
+    (!storeId || record.storeId === storeId) &&
+    (!unitId || ('unitId' in record && record.unitId === unitId)) &&
+    (!overdue || ('unitId' in record && isOverdue(record, today))) &&
+    (!type || record.type === type) &&
+    (!from || dateIn(timeZone, record.createdAt) >= from) &&
+    (!to || dateIn(timeZone, record.createdAt) <= to) &&
+    (search === '' || matchesSearch(searchFieldsOf(record)));
 }
+
+const dueDateOf = (record: ListedRecord): string =>
+  'promisedDate' in record ? record.promisedDate : record.requestedDate;
+
+/** Undecided quotations by their wait, then the decided ones, newest first. */
+function queuePositionOf(record: ListedRecord): number {
+  if (!('waitingSince' in record)) return 0;
+  return awaitsDecision(record.status) ? record.waitingSince : Number.MAX_SAFE_INTEGER - record.waitingSince;
+}
+
+/** The server's sorts. References stand in for its serial numbers, which break ties. */
+export const COMPARE_BY: Record<QuoteSort, (a: ListedRecord, b: ListedRecord) => number> = {
+  newest: (a, b) => b.createdAt - a.createdAt || b.ref.localeCompare(a.ref),
+  waiting: (a, b) => queuePositionOf(a) - queuePositionOf(b) || a.ref.localeCompare(b.ref),
+  due: (a, b) => dueDateOf(a).localeCompare(dueDateOf(b)) || a.ref.localeCompare(b.ref),
+  total: (a, b) => toHundredths(b.total) - toHundredths(a.total) || b.ref.localeCompare(a.ref),
+};

@@ -47,7 +47,8 @@ export function CompanyOverview(): ReactElement {
         ) : (
           <WaitingHero count={data.counts.submitted + data.counts.underReview} storeId={storeId} />
         ))}
-      {(data || narrowed) && (
+      {!data && !error && <LoadingState cards={1} />}
+      {(data || narrowed || !error) && (
         <SideBySide minWidth={140}>
           <SiteSelect site="Store" value={storeId} onChange={(id) => change({ storeId: id })} />
           <SiteSelect site="Unit" value={unitId} onChange={(id) => change({ unitId: id })} />

@@ -19,6 +19,8 @@ export interface PageSource {
   isFetching: boolean;
   /** Waiting for a connection. */
   isPaused?: boolean;
+  /** The rows were filtered on the device, so the server may have more. */
+  isPartial?: boolean;
   error: { message: string } | null;
   refetch: () => Promise<unknown>;
   hasNextPage?: boolean;
@@ -60,6 +62,7 @@ export function PagedList<Item>({
   const asked = useRefreshing(source.refetch);
   const refreshing = asked.refreshing && !source.isPaused;
   const hasRows = items.length > 0;
+  const awaitingServer = hasRows && source.isPartial && !source.isPaused && !source.error;
   const drawDistance = useDrawDistance(hasRows);
   const loadMore = (): void => {
     if (source.hasNextPage && !source.isFetching && !source.isFetchNextPageError) source.fetchNextPage?.();
@@ -88,7 +91,12 @@ export function PagedList<Item>({
             ) : (
               summary
             )}
-            {!canPull && (
+            {awaitingServer && (
+              <AppText role="status" variant="meta" tone="muted" style={styles.awaiting}>
+                Loading the rest…
+              </AppText>
+            )}
+            {!canPull && !awaitingServer && (
               <Button
                 label="Refresh"
                 icon="refresh"
@@ -100,11 +108,16 @@ export function PagedList<Item>({
               />
             )}
           </Row>
+          {hasRows && source.isPartial && source.isPaused && (
+            <View style={styles.row}>
+              <Notice icon="cloud-offline-outline" message="Only matches on this device are shown." />
+            </View>
+          )}
           {hasRows && source.error && !source.isFetchNextPageError && (
             <View style={styles.row}>
               <Notice
                 kind="warning"
-                title="Could not refresh"
+                title={source.isPartial ? 'Only matches on this device are shown' : 'Could not refresh'}
                 message={source.error.message}
                 action={{ label: 'Retry', onPress: asked.refresh }}
               />
@@ -130,7 +143,10 @@ function NoRows({ source, empty }: { source: PageSource; empty: EmptyStateProps 
     );
   if (!source.isPending) return <EmptyState {...empty} />;
   return source.isPaused ? (
-    <EmptyState icon="cloud-offline-outline" message={OFFLINE_CAUSE} />
+    <EmptyState
+      icon="cloud-offline-outline"
+      message={source.isPartial ? `Nothing on this device matches. ${OFFLINE_CAUSE}` : OFFLINE_CAUSE}
+    />
   ) : (
     <LoadingState />
   );
@@ -160,5 +176,6 @@ const styles = StyleSheet.create({
   row: { paddingBottom: space.gutter },
   summary: { paddingLeft: space.xs },
   refresh: { marginLeft: 'auto' },
+  awaiting: { marginLeft: 'auto', paddingRight: space.sm },
   spinner: { minHeight: 48 },
 });

@@ -8,6 +8,7 @@ function recordKeys<Root extends string>(root: Root) {
     all: [root] as const,
     lists: [root, 'list'] as const,
     list: (params: ListParams = {}) => [root, 'list', params] as const,
+    details: [root, 'detail'] as const,
     detail: (id: string) => [root, 'detail', id] as const,
   };
 }

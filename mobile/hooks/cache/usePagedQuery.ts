@@ -1,6 +1,5 @@
 import type { Page } from '@rqa/domain/schemas/common';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -15,23 +14,22 @@ import type { PageRequest } from '@/services/api/paging';
 
 import { useOnline } from '@/hooks/device/useOnline';
 
-const APP_STARTED_AT = Date.now();
+import { isRestored } from './restoredData';
+import { typingPause } from './typingPause';
 
 interface PagedOptions<Item> {
   queryKey: QueryKey;
   fetchPage(page: PageRequest): Promise<Page<Item>>;
-  /** For searches: not persisted, and soon dropped from memory. */
+  /** For searches: sent after a pause in the typing, not persisted, and soon dropped from memory. */
   transient?: boolean;
   /** While false, as behind another screen, it neither refetches nor re-renders; it catches up when true again. */
   watched?: boolean;
 }
 
 /** It is also the `source` of a PagedList. */
-export interface Paged<Item> extends Required<PageSource> {
+export interface Paged<Item> extends Required<Omit<PageSource, 'isPartial'>> {
   /** A failed refetch keeps the items. */
   items: Item[];
-  /** The items are the previous key's, shown until this key's arrive. */
-  outdated: boolean;
   /** The items come from the device's cache, and the server has not been heard since the app started. */
   fromDisk: boolean;
   /** Null when the cause is the connection, which the banner and `isPaused` already tell. */
@@ -58,7 +56,10 @@ type PagesQuery<Item> = UndefinedInitialDataInfiniteOptions<
 export function pagesQuery<Item>({ queryKey, fetchPage, transient }: PagedOptions<Item>): PagesQuery<Item> {
   return {
     queryKey,
-    queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam ?? undefined, signal }),
+    async queryFn({ pageParam, signal }) {
+      if (transient && !pageParam) await typingPause(signal);
+      return fetchPage({ cursor: pageParam ?? undefined, signal });
+    },
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...(transient && SEARCH_QUERY),
@@ -69,7 +70,7 @@ export function usePagedQuery<Item extends { id: string }>(options: PagedOptions
   const { queryKey, watched = true } = options;
   const online = useOnline();
   const paging = pagesQuery(options);
-  const query = useInfiniteQuery({ ...paging, placeholderData: keepPreviousData, subscribed: watched });
+  const query = useInfiniteQuery({ ...paging, subscribed: watched });
   const pages = query.data?.pages;
   const items = useMemo(() => distinctItems(pages ?? []), [pages]);
 
@@ -77,13 +78,12 @@ export function usePagedQuery<Item extends { id: string }>(options: PagedOptions
 
   return {
     items,
-    outdated: query.isPlaceholderData,
-    fromDisk: query.dataUpdatedAt < APP_STARTED_AT,
+    fromDisk: isRestored(query),
     isPending: pages === undefined,
     isFetching: query.isFetching,
     isPaused: !online,
     error: failedOffline ? null : query.error,
-    hasNextPage: query.hasNextPage && !query.isPlaceholderData,
+    hasNextPage: query.hasNextPage,
     isFetchNextPageError: query.isFetchNextPageError && !failedOffline,
     fetchNextPage: () => online && query.fetchNextPage({ cancelRefetch: false }),
     async refetch() {

@@ -1,5 +1,5 @@
 import type { Dashboard } from '@rqa/domain/schemas/overview';
-import { keepPreviousData, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { fetchFigures } from '@/services/api/dashboard';
@@ -28,9 +28,5 @@ export function useFigures(choices: ListChoices): UseQueryResult<Dashboard> {
     countedOn.current = today;
   }, [today]);
 
-  return useQuery({
-    ...figuresQuery(choices),
-    placeholderData: keepPreviousData,
-    subscribed: useInView(),
-  });
+  return useQuery({ ...figuresQuery(choices), subscribed: useInView() });
 }

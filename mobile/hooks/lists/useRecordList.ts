@@ -1,16 +1,16 @@
-import { isOverdue } from '@rqa/domain/order-flow';
 import type { Page } from '@rqa/domain/schemas/common';
 import type { RecordChange } from '@rqa/domain/schemas/events';
 import { useMemo, useState } from 'react';
 
 import type { ListParams, PageRequest } from '@/services/api/paging';
 import { toListParams } from '@/store/filters';
-import { fitsChoices } from '@/utils/listMatch';
+import { COMPARE_BY, matcherFor, type ListedRecord } from '@/utils/listMatch';
 
 import { keysOfSubject, type SubjectType } from '@/hooks/cache/cacheKeys';
 import { refreshQueries } from '@/hooks/cache/recordCache';
 import { useToday } from '@/hooks/device/useClock';
 import { useInView } from '@/hooks/device/useInView';
+import { rowsOnDevice } from './rowsOnDevice';
 import { useListChoices, type ChoicesHandle } from './useListChoices';
 import { usePagedQuery, type Paged } from '@/hooks/cache/usePagedQuery';
 import { useServerEvent } from '@/hooks/cache/useServerEvent';
@@ -21,6 +21,8 @@ export type RecordListName = 'quotations' | 'orders';
 export interface RecordList<Row> extends Paged<Row>, ChoicesHandle {
   name: RecordListName;
   params: ListParams;
+  /** The server has not answered for these choices, so the items are the matching rows that the device holds. */
+  isPartial: boolean;
   /** Whether a search or a filter narrows the list. */
   narrowed: boolean;
   /** How many new records are held back until `refetch`, so that no row moves under a finger. */
@@ -40,7 +42,7 @@ function arrivedDuringOutage(rows: readonly { id: string }[], beforeOutage: read
 }
 
 /** The quotation or order list: its search, filters and sort, its pages, and what arrives live. */
-export function useRecordList<Row extends { id: string }>(
+export function useRecordList<Row extends ListedRecord>(
   name: RecordListName,
   fetchPage: (params: ListParams, page: PageRequest) => Promise<Page<Row>>,
 ): RecordList<Row> {
@@ -50,6 +52,7 @@ export function useRecordList<Row extends { id: string }>(
   const today = useToday();
   const focused = useInView();
   const params = useMemo(() => toListParams(choices), [choices]);
+  const matches = useMemo(() => matcherFor(choices, timeZone, today), [choices, timeZone, today]);
   const queryKey = keysOfSubject[SUBJECTS[name]].list(params);
   const paged = usePagedQuery({
     queryKey,
@@ -62,7 +65,7 @@ export function useRecordList<Row extends { id: string }>(
   const view = JSON.stringify([params, focused]);
   const [held, setHeld] = useState({ view, ids: NO_IDS, beforeOutage: NO_IDS });
   if (held.view !== view) setHeld({ view, ids: NO_IDS, beforeOutage: NO_IDS });
-  else if (paged.isPaused && !paged.fromDisk && held.beforeOutage === NO_IDS)
+  else if (paged.isPaused && !paged.isPending && !paged.fromDisk && held.beforeOutage === NO_IDS)
     setHeld({ ...held, beforeOutage: paged.items.map(({ id }) => id) });
   const heldIds = useMemo(
     () => [...new Set([...held.ids, ...arrivedDuringOutage(paged.items, held.beforeOutage)])],
@@ -72,11 +75,8 @@ export function useRecordList<Row extends { id: string }>(
   const onChange = (change: RecordChange): void => {
     const { row, from, to } = change;
     if (!focused || !row || change.subjectType !== SUBJECTS[name]) return;
-    const overdue =
-      change.subjectType === 'order' && change.row !== undefined && isOverdue(change.row, today);
-    const fits = fitsChoices(row, choices, timeZone) && (overdue || !choices.overdue);
-    if (!fits) return setHeld((now) => ({ ...now, ids: now.ids.filter((id) => id !== row.id) }));
-    if (paged.items.length === 0 || paged.outdated) return refreshQueries(queryKey);
+    if (!matches(row)) return setHeld((now) => ({ ...now, ids: now.ids.filter((id) => id !== row.id) }));
+    if (paged.items.length === 0) return refreshQueries(queryKey);
 
     // Any other record that is not among the loaded rows is simply further down the list.
     const changedStatusGroup =
@@ -90,10 +90,10 @@ export function useRecordList<Row extends { id: string }>(
   useServerEvent('status:changed', onChange);
   useServerEvent('record:changed', onChange);
 
-  const items = useMemo(
-    () => (heldIds.length === 0 ? paged.items : paged.items.filter(({ id }) => !heldIds.includes(id))),
-    [paged.items, heldIds],
-  );
+  const items = useMemo(() => {
+    if (paged.isPending) return rowsOnDevice<Row>(SUBJECTS[name], matches).sort(COMPARE_BY[choices.sort]);
+    return heldIds.length === 0 ? paged.items : paged.items.filter(({ id }) => !heldIds.includes(id));
+  }, [paged.isPending, paged.items, heldIds, name, matches, choices.sort]);
 
   return {
     ...paged,
@@ -101,6 +101,7 @@ export function useRecordList<Row extends { id: string }>(
     name,
     params,
     items,
+    isPartial: paged.isPending,
     narrowed: Object.keys(params).some((param) => param !== 'sort'),
     arrivals: heldIds.length,
     async refetch() {

@@ -1,10 +1,10 @@
 import type { QuotationDetail, StatusCounts } from '@rqa/domain/schemas/quotations';
 import {
-  keepPreviousData,
   useQuery,
   type QueryFunction,
   type QueryKey,
   type UseQueryOptions,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { queryClient, SEARCH_QUERY } from '@/config/queryClient';
@@ -12,6 +12,8 @@ import type { ListParams } from '@/services/api/paging';
 import { fetchQuotation, fetchStatusCounts } from '@/services/api/quotations';
 
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
+import { typingPause } from '@/hooks/cache/typingPause';
+import { useInView } from '@/hooks/device/useInView';
 
 /** Shared by the detail screen and the list's prefetch. Reading a quotation never opens it. */
 export function quotationDetailQuery(id: string): {
@@ -28,11 +30,15 @@ export function prefetchQuotation(id: string): void {
 export function statusCountsQuery(params: ListParams): UseQueryOptions<StatusCounts> {
   return {
     queryKey: cacheKeys.quotations.counts(params),
-    queryFn: ({ signal }) => fetchStatusCounts(params, signal),
+    async queryFn({ signal }) {
+      if (params.q) await typingPause(signal);
+      return fetchStatusCounts(params, signal);
+    },
     ...(params.q && SEARCH_QUERY),
   };
 }
 
-export function useStatusCounts(params: ListParams): StatusCounts | undefined {
-  return useQuery({ ...statusCountsQuery(params), placeholderData: keepPreviousData }).data;
+/** Behind another screen they are not refetched; they catch up on return. */
+export function useStatusCounts(params: ListParams): UseQueryResult<StatusCounts> {
+  return useQuery({ ...statusCountsQuery(params), subscribed: useInView() });
 }

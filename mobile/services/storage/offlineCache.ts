@@ -1,12 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dehydrate, hydrate, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
+import {
+  dehydrate,
+  hydrate,
+  type DehydratedState,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import { OFFLINE_LIFE_MS, queryClient } from '@/config/queryClient';
 
 type SavedQuery = DehydratedState['queries'][number];
 
+interface SavedCache {
+  format: number;
+  /** Ids of records and threads, the last opened first. */
+  opened: string[];
+  queries: SavedQuery[];
+}
+
 /** Raise this when an answer's shape changes: an older cache is then dropped, not misread. */
-const CACHE_FORMAT = 1;
+const CACHE_FORMAT = 2;
 const SAVE_DELAY_MS = 400;
 
 // A character takes at most 3 bytes, so together these stay under Android's 2 MB for one entry. Details and
@@ -15,16 +28,25 @@ const CHARACTERS_FOR_DETAILS = 320_000;
 const CHARACTERS_FOR_CHATS = 170_000;
 const CHARACTERS_FOR_THE_REST = 160_000;
 const MESSAGES_PER_CHAT = 30;
+/** How many of the records and chats that were last on screen are saved before those that were only prefetched. */
+const RECENTLY_OPENED = 20;
 /** With less left, the older queries are not even measured. */
 const MIN_USEFUL_ROOM = 20_000;
 
+const isObject = (data: unknown): data is object => typeof data === 'object' && data !== null;
+
 function isPaged(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+  return isObject(data) && 'pages' in data && 'pageParams' in data;
+}
+
+/** The id of the one record or thread that a query holds, if it holds one. */
+function subjectOf([, kind, id]: QueryKey): string | undefined {
+  return kind === 'detail' || kind === 'messages' || kind === 'revision' ? String(id) : undefined;
 }
 
 function shareOf({ queryKey }: SavedQuery): 'details' | 'chats' | 'rest' {
   if (queryKey[0] === 'threads') return 'chats';
-  return queryKey[1] === 'detail' ? 'details' : 'rest';
+  return subjectOf(queryKey) ? 'details' : 'rest';
 }
 
 /** A list's first page, or a chat's last messages. */
@@ -40,8 +62,14 @@ function trimmed(query: SavedQuery): SavedQuery {
   return { ...query, state: { ...query.state, ...settled, data, isInvalidated: true } };
 }
 
-/** The most recently loaded queries that fit. */
-function cacheText(): string {
+/** As many queries as fit: first those with a draft, then the recently opened, then the most recently loaded. */
+function cacheText(opened: string[], hasDraft: (id: string) => boolean): string {
+  const priorityOf = ({ queryKey }: SavedQuery): number => {
+    const id = subjectOf(queryKey);
+    if (id === undefined) return 0;
+    if (hasDraft(id)) return RECENTLY_OPENED + 1;
+    return opened.includes(id) ? RECENTLY_OPENED - opened.indexOf(id) : 0;
+  };
   const room = {
     details: CHARACTERS_FOR_DETAILS,
     chats: CHARACTERS_FOR_CHATS,
@@ -51,8 +79,9 @@ function cacheText(): string {
     shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.transient,
   });
   const entries = queries
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap((query) => {
+    .map((query) => ({ query, priority: priorityOf(query) }))
+    .sort((a, b) => b.priority - a.priority || b.query.state.dataUpdatedAt - a.query.state.dataUpdatedAt)
+    .flatMap(({ query }) => {
       const share = shareOf(query);
       if (room[share] < MIN_USEFUL_ROOM) return [];
       const text = JSON.stringify(trimmed(query));
@@ -60,32 +89,45 @@ function cacheText(): string {
       room[share] -= text.length;
       return text;
     });
-  return `{"format":${CACHE_FORMAT},"queries":[${entries.join(',')}]}`;
+  return `{"format":${CACHE_FORMAT},"opened":${JSON.stringify(opened)},"queries":[${entries.join(',')}]}`;
 }
 
-async function restore(entry: string): Promise<void> {
-  const text = await AsyncStorage.getItem(entry);
-  const saved = JSON.parse(text ?? '{}') as { format?: number; queries: SavedQuery[] };
-  if (saved.format !== CACHE_FORMAT) return;
-  const queries = saved.queries.filter(({ state }) => Date.now() - state.dataUpdatedAt < OFFLINE_LIFE_MS);
-  hydrate(queryClient, { queries, mutations: [] });
+/** Every answer of the API is a JSON object, and every page has its items. */
+function isUsable({ state: { data, dataUpdatedAt } }: SavedQuery): boolean {
+  if (!isObject(data) || Date.now() - dataUpdatedAt >= OFFLINE_LIFE_MS) return false;
+  return !isPaged(data) || data.pages.every((page) => isObject(page) && 'items' in page);
+}
+
+/** Loads the saved queries, and gives the ids that were last opened. */
+async function restore(entry: string): Promise<string[]> {
+  const { format, opened, queries } = JSON.parse((await AsyncStorage.getItem(entry)) ?? '{}') as SavedCache;
+  if (format !== CACHE_FORMAT) return [];
+  hydrate(queryClient, { queries: queries.filter(isUsable), mutations: [] });
+  return [...opened];
 }
 
 /** Loads the admin's saved queries, each marked stale, and saves changes. The function it gives erases them. */
-export async function persistQueryCache(adminId: string): Promise<() => Promise<void>> {
+export async function persistQueryCache(
+  adminId: string,
+  hasDraft: (id: string) => boolean,
+): Promise<() => Promise<void>> {
   const entry = `rqa/${adminId}/cache`;
   // The server has all of this, so a cache that cannot be read or written only costs the offline view.
-  const ignore = (): void => undefined;
-  await restore(entry).catch(ignore);
+  let opened = await restore(entry).catch((): string[] => []);
 
   let nextSave: ReturnType<typeof setTimeout> | undefined;
   const saveSoon = (): void => {
     nextSave ??= setTimeout(() => {
       nextSave = undefined;
-      AsyncStorage.setItem(entry, cacheText()).catch(ignore);
+      AsyncStorage.setItem(entry, cacheText(opened, hasDraft)).catch(() => undefined);
     }, SAVE_DELAY_MS);
   };
-  const stopSaving = queryClient.getQueryCache().subscribe(({ type }) => type === 'updated' && saveSoon());
+  const stopSaving = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    // A screen observes its query; a prefetch does not.
+    const id = type === 'observerAdded' && subjectOf(query.queryKey);
+    if (id) opened = [...new Set([id, ...opened])].slice(0, RECENTLY_OPENED);
+    if (id || type === 'updated') saveSoon();
+  });
   // The first screen's data may be here already.
   saveSoon();
   return () => {

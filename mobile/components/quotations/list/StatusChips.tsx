@@ -30,7 +30,9 @@ function countText({ counts, cap }: StatusCounts, statuses: readonly QuoteStatus
 export function StatusChips(): ReactElement {
   const { choices, change } = useListChoices('quotations');
   const { status, sort, ...others } = toListParams(choices);
-  const counts = useStatusCounts(others);
+  const { data: counts, isFetching } = useStatusCounts(others);
+  // Holds a count's place while it loads, so that the chips hardly move.
+  const noCount = isFetching ? '…' : undefined;
   return (
     <ChipRow role="radiogroup" aria-label="Status" scroll>
       {GROUPS.map(({ label, statuses }) => (
@@ -38,7 +40,7 @@ export function StatusChips(): ReactElement {
           key={label}
           role="radio"
           label={label}
-          count={counts && countText(counts, statuses)}
+          count={counts ? countText(counts, statuses) : noCount}
           selected={[...statuses].sort().join(',') === (status ?? '')}
           onPress={() => change({ statuses })}
         />

@@ -1,4 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { LIMITS } from '@rqa/domain/limits';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +8,12 @@ import { TabHeader } from '@/components/shared/frames/TabHeader';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { SearchRow } from '@/components/ui/SearchRow';
 import { space } from '@/constants/theme';
 import type { RecordList } from '@/hooks/lists/useRecordList';
 
 import { ArrivalsPill } from './ArrivalsPill';
 import type { ListKind } from './listKind';
-import { ListSearch } from './ListSearch';
 import { SortButton } from './SortButton';
 import { useActiveFilters } from './useActiveFilters';
 
@@ -48,10 +49,12 @@ export function RecordListScreen<Row extends { id: string }>({
   return (
     <Screen header={<TabHeader title={kind.title} />}>
       <View style={styles.controls}>
-        <ListSearch
+        <SearchRow
           label={`Search ${kind.name}`}
-          search={list.choices.search}
-          onSearch={(search) => list.change({ search })}
+          placeholder="Reference, customer or store"
+          maxLength={LIMITS.label}
+          value={list.choices.search}
+          onChangeText={(search) => list.change({ search })}
           filterCount={filters.length}
           onFilterPress={() => navigation.navigate(kind.filterRoute)}
         />

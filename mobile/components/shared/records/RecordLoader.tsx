@@ -2,9 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FailedState } from '@/components/ui/FailedState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useOnline } from '@/hooks/device/useOnline';
 
 interface RecordLoaderProps<Loaded> {
   query: UseQueryResult<Loaded>;
@@ -15,10 +17,16 @@ interface RecordLoaderProps<Loaded> {
 
 export function RecordLoader<Loaded>({ query, title, children }: RecordLoaderProps<Loaded>): ReactElement {
   const { data, error, isFetching, refetch } = query;
+  const online = useOnline();
   if (data) return children(data);
   return (
     <ScrollScreen header={<StackHeader title={title} />}>
-      {error ? (
+      {!online ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          message="This is not on the device. It will load when the connection is back."
+        />
+      ) : error ? (
         <FailedState cause={error.message} retrying={isFetching} onRetry={() => void refetch()} />
       ) : (
         <LoadingState cards={3} />

@@ -1,6 +1,9 @@
+import { sameBasis } from './basis.ts';
 import { LINE_FIELDS, type LineField } from './line-fields.ts';
+import { materialKey } from './likeness.ts';
 import type { PricedLine } from './lines.ts';
 import { type AmountChange, changeBetween } from './money.ts';
+import { foldText } from './text.ts';
 
 export type KeyedLine = PricedLine & { key: string };
 
@@ -16,10 +19,14 @@ interface BeforeAndAfter<T> {
   after: T;
 }
 
+export interface LineChange extends BeforeAndAfter<KeyedLine> {
+  fields: LineField[];
+}
+
 export interface RevisionDifference {
   added: KeyedLine[];
   removed: KeyedLine[];
-  changed: (BeforeAndAfter<KeyedLine> & { fields: LineField[] })[];
+  changed: LineChange[];
   requestedDate: BeforeAndAfter<string> | null;
   requirements: BeforeAndAfter<string> | null;
   total: AmountChange;
@@ -39,7 +46,9 @@ export function compareRevisions(earlier: RevisionContent, later: RevisionConten
     changed: later.lines.flatMap((after) => {
       const before = earlierLines.get(after.key);
       if (!before) return [];
-      const fields = LINE_FIELDS.filter((field) => before[field] !== after[field]);
+      const fields = LINE_FIELDS.filter((field) =>
+        field === 'basis' ? !sameBasis(before.basis, after.basis) : before[field] !== after[field],
+      );
       return fields.length > 0 ? [{ before, after, fields }] : [];
     }),
     requestedDate: ifChanged(earlier.requestedDate, later.requestedDate),
@@ -58,11 +67,41 @@ export function emptyRevisionProblem(difference: RevisionDifference, note: strin
   return isUnchanged(difference) && note.trim() === '' ? 'Change something or write a note' : null;
 }
 
-/** Whether the store's revision has the same quantities, prices and weights as the admin's. */
-export function tookTheNumbers({ added, removed, changed }: RevisionDifference): boolean {
-  const numbers: readonly LineField[] = ['quantity', 'unitPrice', 'caratWeight'];
+/** What a store did with the admin's revision: took it, kept its figures for other goods, or changed figures. */
+export type StoreAnswer = 'took' | 'other_goods' | 'other_numbers';
+
+/** "Ring" may become "Gold ring", but no word may go and no figure may come: "22K ring" is not "14K ring". */
+function describesTheSame(before: string, after: string): boolean {
+  const [old, now] = [new Set(materialKey(before).split(' ')), materialKey(after).split(' ')];
   return (
-    added.length + removed.length === 0 &&
-    changed.every(({ fields }) => !fields.some((field) => numbers.includes(field)))
+    [...old].every((word) => now.includes(word)) && now.every((word) => old.has(word) || !/\d/.test(word))
   );
+}
+
+const ANSWER_BY_FIELD: Record<LineField, (before: KeyedLine, after: KeyedLine) => StoreAnswer> = {
+  description: (before, after) =>
+    describesTheSame(before.description, after.description) ? 'took' : 'other_goods',
+  quantity: () => 'other_numbers',
+  unitPrice: () => 'other_numbers',
+  metal: (before, after) =>
+    materialKey(before.metal ?? '') === materialKey(after.metal ?? '') ? 'took' : 'other_goods',
+  stoneType: (before, after) =>
+    foldText(before.stoneType ?? '') === foldText(after.stoneType ?? '') ? 'took' : 'other_goods',
+  caratWeight: () => 'other_numbers',
+  // A basis that only comes or goes leaves every figure as it was.
+  basis: (before, after) => (before.basis && after.basis ? 'other_numbers' : 'took'),
+};
+
+/** Takes the difference from the admin's revision to the store's. */
+export function storeAnswerIn({ added, removed, changed }: RevisionDifference): StoreAnswer {
+  const answers = changed.flatMap(({ before, after, fields }) =>
+    fields.map((field) => ANSWER_BY_FIELD[field](before, after)),
+  );
+  if (added.length + removed.length > 0 || answers.includes('other_numbers')) return 'other_numbers';
+  return answers.includes('other_goods') ? 'other_goods' : 'took';
+}
+
+/** Whether the store's revision has the admin's quantities, prices, weights and rates, for the same goods. */
+export function tookTheNumbers(difference: RevisionDifference): boolean {
+  return storeAnswerIn(difference) === 'took';
 }

@@ -1,18 +1,21 @@
 import Big from 'big.js';
 
+import { amountFrom, type Basis, readBasis, type TotalsAbove, type TypedBasis } from './basis.ts';
 import { LIMITS } from './limits.ts';
 import type { LineContent } from './line-fields.ts';
-import { lineTotalOf, padDecimals, sumOf } from './money.ts';
+import { lineTotalOf, padDecimals, sumOf, unitPriceOf } from './money.ts';
 import type { GoodsType } from './quotation-flow.ts';
-import { foldText, isBlank, textProblem } from './text.ts';
+import { isBlank, textProblem } from './text.ts';
 import { AMOUNT_LIMIT_MESSAGE, readCaratWeight, readPrice, readQuantity } from './typed-numbers.ts';
 
 /** A line as a person typed it or a store sent it. */
-export interface TypedLine extends Partial<Omit<LineContent, 'quantity'>> {
+export interface TypedLine extends Partial<Omit<LineContent, 'quantity' | 'unitPrice' | 'basis'>> {
   key?: string | undefined;
   description: string;
   quantity: number | string;
-  unitPrice: string;
+  /** May be left out where there is a basis. */
+  unitPrice?: string | null | undefined;
+  basis?: TypedBasis | null | undefined;
 }
 
 export interface PricedLine extends LineContent {
@@ -31,8 +34,47 @@ function optional(text: string | null | undefined): string | null {
   return text && !isBlank(text) ? text.trim() : null;
 }
 
-/** The rules for one line, shared by the revision form and the server. */
-export function priceLine(line: TypedLine, terms: QuoteTerms): Checked<PricedLine> {
+const NO_LINES: TotalsAbove = new Map();
+
+interface Price {
+  unitPrice: string;
+  basis: Basis | null;
+}
+
+/** Fails with no problem of its own while the quantity, or a line that it is a percentage of, has one. */
+function priceFromBasis(
+  typed: TypedBasis,
+  { quantity, caratWeight }: { quantity: number | null; caratWeight: string | null },
+  terms: QuoteTerms,
+  above: TotalsAbove,
+): Checked<Price> {
+  const basis = readBasis(typed, terms, above);
+  if (!basis.ok) return basis;
+  if (basis.value.kind === 'carat' && caratWeight === null) {
+    return { ok: false, fields: { caratWeight: 'A rate per carat needs a carat weight' } };
+  }
+  const amount = amountFrom(basis.value, caratWeight, above);
+  if (!amount || quantity === null) return { ok: false, fields: {} };
+  return { ok: true, value: { unitPrice: unitPriceOf(amount, quantity), basis: basis.value } };
+}
+
+/** A unit price that is sent always stands. It keeps its basis only if that gives the same price. */
+function settlePrice(
+  typed: string | null,
+  calculated: Checked<Price> | null,
+  currency: string,
+): Checked<Price> {
+  if (typed === null && calculated) return calculated;
+  const price = readPrice(typed ?? '', currency);
+  if (!price.ok) return { ok: false, fields: { unitPrice: price.message } };
+  const unitPrice = padDecimals(price.value);
+  return calculated?.ok && calculated.value.unitPrice === unitPrice
+    ? calculated
+    : { ok: true, value: { unitPrice, basis: null } };
+}
+
+/** The rules for one line, shared by the forms and the server. */
+export function priceLine(line: TypedLine, terms: QuoteTerms, above = NO_LINES): Checked<PricedLine> {
   const fields: FieldProblems = {};
   for (const name of ['description', 'metal', 'stoneType'] as const) {
     const problem = textProblem(line[name] ?? '', LIMITS.label);
@@ -46,12 +88,19 @@ export function priceLine(line: TypedLine, terms: QuoteTerms): Checked<PricedLin
   if (!weight && terms.type === 'raw_stone') fields.caratWeight = 'Carat weight is required for raw stones';
 
   const quantity = readQuantity(String(line.quantity));
-  const price = readPrice(line.unitPrice, terms.currency);
   if (!quantity.ok) fields.quantity = quantity.message;
-  if (!price.ok) fields.unitPrice = price.message;
-  if (!quantity.ok || !price.ok) return { ok: false, fields };
 
-  const lineTotal = lineTotalOf(quantity.value, price.value);
+  const sizes = {
+    quantity: quantity.ok ? quantity.value : null,
+    caratWeight: weight?.ok ? weight.value : null,
+  };
+  const calculated = line.basis ? priceFromBasis(line.basis, sizes, terms, above) : null;
+  const price = settlePrice(optional(line.unitPrice), calculated, terms.currency);
+  if (!price.ok) return { ok: false, fields: { ...price.fields, ...fields } };
+  if (!quantity.ok) return { ok: false, fields };
+
+  const { unitPrice, basis } = price.value;
+  const lineTotal = lineTotalOf(quantity.value, unitPrice);
   if (new Big(lineTotal).gte(LIMITS.amount)) fields.unitPrice = `The line total ${AMOUNT_LIMIT_MESSAGE}`;
   if (Object.keys(fields).length > 0) return { ok: false, fields };
 
@@ -60,33 +109,35 @@ export function priceLine(line: TypedLine, terms: QuoteTerms): Checked<PricedLin
     value: {
       description: line.description.trim(),
       quantity: quantity.value,
-      unitPrice: padDecimals(price.value),
+      unitPrice,
       metal: optional(line.metal),
       stoneType: optional(line.stoneType),
-      caratWeight: weight?.ok ? weight.value : null,
+      caratWeight: sizes.caratWeight,
+      basis,
       lineTotal,
     },
   };
 }
 
-/** Prices a whole revision. Problems are keyed by path, as in `lines.0.quantity`. */
-export function priceLines(
-  typed: readonly TypedLine[],
-  terms: QuoteTerms,
-  price: typeof priceLine = priceLine,
-): Checked<{ lines: (PricedLine & { key: string | undefined })[]; total: string }> {
+export type PricedLines<Key> = Checked<{ lines: (PricedLine & { key: Key })[]; total: string }>;
+
+/** Prices lines from the top down, each by `price`. Problems are keyed by path, as in `lines.0.quantity`. */
+export function priceInOrder<Line extends { key?: string | undefined }>(
+  typed: readonly Line[],
+  price: (line: Line, above: TotalsAbove) => Checked<PricedLine>,
+): PricedLines<Line['key']> {
   if (typed.length === 0) return { ok: false, fields: { lines: 'Add at least one line' } };
   if (typed.length > LIMITS.lines)
     return { ok: false, fields: { lines: `Use at most ${LIMITS.lines} lines` } };
 
   const fields: FieldProblems = {};
-  const keys = new Set<string>();
+  const above = new Map<string, string | null>();
   const lines = typed.flatMap((line, index) => {
+    const priced = price(line, above);
     if (line.key !== undefined) {
-      if (keys.has(line.key)) fields[`lines.${index}.key`] = 'Two lines have this key';
-      keys.add(line.key);
+      if (above.has(line.key)) fields[`lines.${index}.key`] = 'Two lines have this key';
+      above.set(line.key, priced.ok ? priced.value.lineTotal : null);
     }
-    const priced = price(line, terms);
     if (priced.ok) return [{ key: line.key, ...priced.value }];
     for (const [name, problem] of Object.entries(priced.fields)) fields[`lines.${index}.${name}`] = problem;
     return [];
@@ -97,31 +148,9 @@ export function priceLines(
   return Object.keys(fields).length > 0 ? { ok: false, fields } : { ok: true, value: { lines, total } };
 }
 
-/**
- * A line sent without a key takes that of an unclaimed earlier line with the same description, so a
- * store that never sends keys still gets a line-by-line comparison.
- */
-export function withKeys<T extends { key: string | undefined; description: string }>(
-  lines: readonly T[],
-  earlier: readonly { key: string; description: string }[],
-  newKey: () => string,
-): (T & { key: string })[] {
-  const claimed = new Set(lines.map((line) => line.key));
-  const spare = new Map<string, string[]>();
-  for (const { key, description } of earlier) {
-    if (claimed.has(key)) continue;
-    const folded = foldText(description);
-    spare.set(folded, [...(spare.get(folded) ?? []), key]);
-  }
-  return lines.map((line) => ({
-    ...line,
-    key: line.key ?? spare.get(foldText(line.description))?.shift() ?? newKey(),
-  }));
-}
-
-/** Past prices are looked up among the lines with the same likeness. */
-export function likenessOf(line: Pick<PricedLine, 'description' | 'stoneType'>, type: GoodsType): string {
-  return type === 'raw_stone' && line.stoneType
-    ? `stone:${foldText(line.stoneType)}`
-    : `item:${foldText(line.description)}`;
+export function priceLines<Line extends TypedLine>(
+  typed: readonly Line[],
+  terms: QuoteTerms,
+): PricedLines<Line['key']> {
+  return priceInOrder(typed, (line, above) => priceLine(line, terms, above));
 }

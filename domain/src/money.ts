@@ -6,6 +6,12 @@ export function lineTotalOf(quantity: number, unitPrice: string): string {
   return new Big(unitPrice).times(quantity).toFixed(2, Big.roundHalfUp);
 }
 
+/** Spreads a whole line's amount over its pieces: rounded to two decimals, then divided to four. */
+export function unitPriceOf(amount: Big, quantity: number): string {
+  const rounded = amount.round(2, Big.roundHalfUp);
+  return padDecimals((quantity === 1 ? rounded : rounded.div(quantity)).toFixed(4, Big.roundHalfUp));
+}
+
 export function sumOf(amounts: readonly string[]): string {
   return amounts.reduce((sum, amount) => sum.plus(amount), new Big(0)).toFixed(2);
 }
@@ -57,6 +63,11 @@ export function showMoney(amount: string, currency: string): string {
   const groups = currency === 'INR' ? /\B(?=(?:\d\d)*\d{3}$)/g : /\B(?=(?:\d{3})+$)/g;
   const symbol = SYMBOLS[currency] ?? `${currency}\u00a0`;
   return `${amount.startsWith('-') ? '−' : ''}${symbol}${whole.replace(groups, ',')}.${fraction}`;
+}
+
+/** Like `showMoney`, but a whole rate has no decimals: "₹5,250". */
+export function showRate(rate: string, currency: string): string {
+  return showMoney(rate, currency).replace(/\.00$/, '');
 }
 
 /** "+₹500.00 (+2.5%)". */

@@ -1,15 +1,5 @@
 import type { KeyedLine, RevisionContent } from './comparison.ts';
-import { LINE_FIELDS, type LineField } from './line-fields.ts';
-import { applyPercent } from './money.ts';
-import { readPrice } from './typed-numbers.ts';
-
-export type LineText = Record<LineField, string>;
-
-/** A removed line stays in the form, so that it can be restored and no other line changes its number. */
-export interface FormLine extends LineText {
-  key: string;
-  removed: boolean;
-}
+import { blankLine, editedFields, type FormLine, type LineText, toFormLine } from './form-lines.ts';
 
 export interface RevisionValues {
   lines: FormLine[];
@@ -24,31 +14,10 @@ export interface RevisionEdits {
   base: number;
   changed: { key: string; text: Partial<LineText> }[];
   removed: string[];
-  added: FormLine[];
+  /** `above` is the key of the stored line that follows it, if any. Release 0.1.0 saved no basis fields. */
+  added: (Partial<FormLine> & { key: string; above?: string })[];
   requestedDate: string | null;
   note: string;
-}
-
-export function toFormLine(line: KeyedLine): FormLine {
-  return {
-    key: line.key,
-    removed: false,
-    description: line.description,
-    quantity: String(line.quantity),
-    unitPrice: line.unitPrice,
-    metal: line.metal ?? '',
-    stoneType: line.stoneType ?? '',
-    caratWeight: line.caratWeight ?? '',
-  };
-}
-
-export function blankLine(key: string): FormLine {
-  const text = { description: '', quantity: '1', unitPrice: '', metal: '', stoneType: '', caratWeight: '' };
-  return { key, removed: false, ...text };
-}
-
-export function editedFields(line: LineText, original: LineText): LineField[] {
-  return LINE_FIELDS.filter((field) => line[field] !== original[field]);
 }
 
 /** Cached, since every key press compares the whole form with its base revision. */
@@ -58,6 +27,16 @@ function formLinesOf(base: BaseRevision): Map<string, FormLine> {
   const lines = formLines.get(base) ?? new Map(base.lines.map((line) => [line.key, toFormLine(line)]));
   formLines.set(base, lines);
   return lines;
+}
+
+const BASIS_FIELDS: readonly string[] = ['grams', 'rate', 'percent', 'of'];
+
+function editedText(line: FormLine, original: FormLine): Partial<LineText> | null {
+  const fields = editedFields(line, original);
+  if (fields.length === 0) return null;
+  // A new rate must still count on a later revision that has dropped the basis.
+  if (line.basis && fields.some((field) => BASIS_FIELDS.includes(field))) fields.push('basis');
+  return Object.fromEntries(fields.map((field) => [field, field === 'of' ? [...line.of] : line[field]]));
 }
 
 /** Null when nothing was edited. */
@@ -71,16 +50,20 @@ export function editsIn(values: RevisionValues, base: BaseRevision): RevisionEdi
     requestedDate: values.requestedDate === base.requestedDate ? null : values.requestedDate,
     note: values.note,
   };
+  let unplaced: RevisionEdits['added'] = [];
   for (const line of values.lines) {
     const original = originals.get(line.key);
     if (!original) {
-      if (!line.removed) edits.added.push({ ...line });
+      if (!line.removed) unplaced.push({ ...line, of: [...line.of] });
       continue;
     }
+    edits.added.push(...unplaced.map((added) => ({ ...added, above: line.key })));
+    unplaced = [];
     if (line.removed) edits.removed.push(line.key);
-    const text = editedFields(line, original).map((field) => [field, line[field]]);
-    if (text.length > 0) edits.changed.push({ key: line.key, text: Object.fromEntries(text) });
+    const text = editedText(line, original);
+    if (text) edits.changed.push({ key: line.key, text });
   }
+  edits.added.push(...unplaced);
   const lineEdits = edits.changed.length + edits.removed.length + edits.added.length;
   return lineEdits > 0 || edits.requestedDate !== null || edits.note !== '' ? edits : null;
 }
@@ -88,17 +71,29 @@ export function editsIn(values: RevisionValues, base: BaseRevision): RevisionEdi
 /** The form for this revision, with a draft's edits applied field by field. */
 export function valuesFor(base: BaseRevision, edits?: RevisionEdits | null): RevisionValues {
   const edited = new Map(edits?.changed.map(({ key, text }) => [key, text]));
+  // An added line is in the revision already when the draft was sent, and then edited further.
+  for (const { key, above, ...text } of edits?.added ?? []) edited.set(key, text);
   const removed = new Set(edits?.removed);
   const keys = new Set(base.lines.map((line) => line.key));
+  const added = (edits?.added ?? []).filter((line) => !keys.has(line.key));
+  const addedAbove = (key: string | undefined): FormLine[] =>
+    added.flatMap(({ above = '', ...line }) =>
+      (keys.has(above) ? above : undefined) === key ? [{ ...blankLine(line.key), ...line }] : [],
+    );
+  const stored = (line: KeyedLine): FormLine => {
+    const text = edited.get(line.key);
+    // A typed price stands, also where this revision has given the line a basis.
+    const plain = text?.unitPrice ? { basis: '' as const } : null;
+    return { ...toFormLine(line), ...plain, ...text, removed: removed.has(line.key) };
+  };
+
+  const lines = [
+    ...base.lines.flatMap((line) => [...addedAbove(line.key), stored(line)]),
+    ...addedAbove(undefined),
+  ];
+  const present = new Set(lines.map(({ key }) => key));
   return {
-    lines: [
-      ...base.lines.map((line) => ({
-        ...toFormLine(line),
-        ...edited.get(line.key),
-        removed: removed.has(line.key),
-      })),
-      ...(edits?.added ?? []).filter((line) => !keys.has(line.key)).map((line) => ({ ...line })),
-    ],
+    lines: lines.map((line) => ({ ...line, of: line.of.filter((key) => present.has(key)) })),
     requestedDate: edits?.requestedDate ?? base.requestedDate,
     note: edits?.note ?? '',
   };
@@ -109,13 +104,4 @@ export function orphanedLines(edits: RevisionEdits, earlier: BaseRevision, later
   const edited = new Set(edits.changed.map(({ key }) => key));
   const surviving = new Set(later.lines.map(({ key }) => key));
   return earlier.lines.filter(({ key }) => edited.has(key) && !surviving.has(key));
-}
-
-/** A price that cannot be read is left as typed. */
-export function withPercent(values: RevisionValues, percent: string, currency: string): RevisionValues {
-  const lines = values.lines.map((line) => {
-    const price = readPrice(line.unitPrice, currency);
-    return price.ok && !line.removed ? { ...line, unitPrice: applyPercent(price.value, percent) } : line;
-  });
-  return { ...values, lines };
 }

@@ -61,7 +61,7 @@ function readDecimal(text: string, noun: string, decimals: number): Reading<Big>
 }
 
 /** Reads a price as typed or pasted. Only the quotation's own currency may be named beside it. */
-export function readPrice(typed: string, currency: string): Reading<string> {
+export function readPrice(typed: string, currency: string, noun = 'price'): Reading<string> {
   const signs = CURRENCY_SIGNS[currency];
   const marks = signs ? `${currency}|${signs}` : currency;
   const text = tidy(typed)
@@ -69,8 +69,8 @@ export function readPrice(typed: string, currency: string): Reading<string> {
     .trim()
     .replace(new RegExp(`^(?:${marks})|(?:${marks})$`, 'i'), '')
     .trim();
-  if (/[₹$€£¥]|^[a-z]{3}\s*\d/i.test(text)) return refuse(`Write the price in ${currency}`);
-  const reading = readDecimal(text, 'price', 4);
+  if (/[₹$€£¥]|^[a-z]{3}\s*\d/i.test(text)) return refuse(`Write the ${noun} in ${currency}`);
+  const reading = readDecimal(text, noun, 4);
   return reading.ok ? { ok: true, value: reading.value.toFixed() } : reading;
 }
 
@@ -86,23 +86,37 @@ export function readQuantity(typed: string): Reading<number> {
   return { ok: true, value: reading.value.toNumber() };
 }
 
-export function readCaratWeight(typed: string): Reading<string> {
-  const text = tidy(typed)
-    .replace(/(?:cts?|carats?)\.?$/i, '')
-    .trim();
+function readWeight(typed: string, noun: string, unit: RegExp): Reading<string> {
+  const text = tidy(typed).replace(unit, '').trim();
   // Weights have three decimals, so this comma could be either kind.
   if (/^[1-9]\d{0,2},\d{3}$/.test(text)) {
     return refuse(`Write ${text.replace(',', '.')} or ${text.replace(',', '')}`);
   }
-  const reading = readDecimal(text, 'carat weight', 3);
+  const reading = readDecimal(text, noun.toLowerCase(), 3);
   if (!reading.ok) return reading;
   return reading.value.gt(0)
     ? { ok: true, value: reading.value.toFixed() }
-    : refuse('Carat weight must be greater than 0');
+    : refuse(`${noun} must be greater than 0`);
+}
+
+export function readCaratWeight(typed: string): Reading<string> {
+  return readWeight(typed, 'Carat weight', /(?:cts?|carats?)\.?$/i);
+}
+
+export function readGrams(typed: string): Reading<string> {
+  return readWeight(typed, 'Weight', /(?:g|gms?|grams?)\.?$/i);
+}
+
+/** Reads the percentage of a charge, such as "12" or "0.125%". */
+export function readPercentage(typed: string): Reading<string> {
+  const text = tidy(typed).replace(/%$/, '').trim();
+  // No charge runs to a thousand percent, so a comma is a decimal mark.
+  const reading = readDecimal(text.replace(/^(\d*),(\d*)$/, '$1.$2'), 'percentage', 4);
+  return reading.ok ? { ok: true, value: reading.value.toFixed() } : reading;
 }
 
 /** Reads a signed change such as "-5", "+2.5 %" or "10". */
-export function readPercent(typed: string): Reading<string> {
+export function readPercentChange(typed: string): Reading<string> {
   const text = tidy(typed).replace(/%$/, '');
   const reading = readDecimal(text.replace(/^[-−–+]/, '').trim(), 'percentage', 2);
   if (!reading.ok) return reading;

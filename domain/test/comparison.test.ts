@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { compareRevisions, emptyRevisionProblem, tookTheNumbers } from '../src/comparison.ts';
+import { compareRevisions, emptyRevisionProblem, storeAnswerIn, tookTheNumbers } from '../src/comparison.ts';
+import { fieldChanges } from '../src/line-words.ts';
 import { priceLines } from '../src/lines.ts';
+import { CHAIN, PARCEL, revisionOf, STONES } from './priced-samples.ts';
 
 function revision(lines, rest = {}) {
   const typed = lines.map((line) => ({ description: 'Ring', quantity: 1, unitPrice: '100', ...line }));
@@ -46,4 +48,40 @@ test('numbers that cancel out in the total are still not the admin’s numbers',
     ]),
   ).toBe(false);
   expect(answer([{ key: 'a' }])).toBe(false);
+});
+
+test.each([
+  [{ metal: '14K gold' }, 'other_goods'],
+  [{ description: '14K rope chain' }, 'other_goods'],
+  [{ description: 'Box chain' }, 'other_goods'],
+  [{ stoneType: 'Ruby' }, 'other_goods'],
+  [{ metal: 'Gold, 22 kt' }, 'took'],
+  [{ basis: null, unitPrice: '247936' }, 'took'],
+  [{ basis: { kind: 'weight', grams: '15.496', rate: '16000' } }, 'other_numbers'],
+])('at the same price, a store that sends %j answers with %s', (change, answer) => {
+  const difference = compareRevisions(
+    revisionOf(CHAIN),
+    revisionOf(CHAIN.with(0, { ...CHAIN[0], ...change })),
+  );
+  expect([difference.total.direction, storeAnswerIn(difference)]).toEqual(['same', answer]);
+});
+
+test.each([
+  [
+    { basis: { kind: 'carat', rate: '5350' } },
+    ['Rate: ₹5,250 → ₹5,350 a carat', 'Line total: ₹2,62,132.50 → ₹2,67,125.50'],
+  ],
+  [
+    { unitPrice: '35000' },
+    [
+      'Unit price: ₹37,447.50 → ₹35,000.00',
+      'Basis dropped: 49.93 ct × ₹5,250 a carat → a plain price',
+      'Rate: ₹5,250 → ₹4,906.87 a carat',
+    ],
+  ],
+])('the change %j is put into words', (change, words) => {
+  const [earlier, later] = [revisionOf(PARCEL, STONES), revisionOf([{ ...PARCEL[0], ...change }], STONES)];
+  const [line] = compareRevisions(earlier, later).changed;
+  const changes = fieldChanges(line, { earlier: earlier.lines, later: later.lines }, STONES);
+  expect(changes.map(({ label, before, after }) => `${label}: ${before} → ${after}`)).toEqual(words);
 });

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { priceLines, withKeys } from '../src/lines.ts';
+import { withKeys } from '../src/line-matching.ts';
+import { priceLines } from '../src/lines.ts';
 import { applyPercent, changeBetween, pricePerCarat, showChange, showMoney } from '../src/money.ts';
 
 const RUPEE_JEWELLERY = { type: 'jewellery', currency: 'INR' };

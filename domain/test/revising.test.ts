@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { blankLine } from '../src/form-lines.ts';
 import { priceLines } from '../src/lines.ts';
-import { blankLine, editsIn, orphanedLines, valuesFor, withPercent } from '../src/revision-edits.ts';
-import { alreadySent, previewerFor, sumUp, secondLooksIn } from '../src/revision-preview.ts';
+import { withPercentChange } from '../src/repricing.ts';
+import { editsIn, orphanedLines, valuesFor } from '../src/revision-edits.ts';
+import { alreadySent, previewerFor, sumUp } from '../src/revision-preview.ts';
+import { secondLooksAt } from '../src/second-looks.ts';
 
 const TERMS = { type: 'jewellery', currency: 'INR' };
 
@@ -85,7 +88,8 @@ test('the preview follows a form that is edited in place', () => {
   expect(preview(values).value.total).toBe('300.00');
   values.lines[1].quantity = '3';
   expect(preview(values).value.total).toBe('500.00');
-  expect(preview(withPercent(values, '-10', 'INR')).value.total).toBe('450.00');
+  const lines = values.lines.map((line) => withPercentChange(line, '-10', 'INR'));
+  expect(preview({ ...values, lines }).value.total).toBe('450.00');
   expect(sumUp(preview(values).value.difference)).toBe('1 line changed');
 });
 
@@ -94,15 +98,12 @@ test.each([
   [{ unitPrice: '10' }, ['tenfold_price']],
   [{ unitPrice: '999.99' }, ['tenfold_price']],
   [{ unitPrice: '900' }, []],
-  [{ caratWeight: '25' }, ['tenfold_weight']],
+  [{ caratWeight: '25' }, ['tenfold_weight', 'weight_without_price']],
   [{ unitPrice: '0' }, ['zero_price']],
   [{ quantity: '10' }, ['tenfold_quantity']],
 ])('%j asks for a second look: %j', (typed, kinds) => {
-  const { difference } = previewerFor(
-    FIRST,
-    TERMS,
-  )(edited(({ lines }) => Object.assign(lines[0], typed))).value;
-  expect(secondLooksIn(difference).map(({ kind }) => kind)).toEqual(kinds);
+  const previewed = previewerFor(FIRST, TERMS)(edited(({ lines }) => Object.assign(lines[0], typed))).value;
+  expect(secondLooksAt(FIRST, previewed, TERMS, '2027-01-10').map(({ kind }) => kind)).toEqual(kinds);
 });
 
 test('a draft counts as sent only when the next revision is this admin’s and the same', () => {

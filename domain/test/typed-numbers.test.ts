@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { padDecimals, showMoney } from '../src/money.ts';
-import { readCaratWeight, readPercent, readPrice, readQuantity } from '../src/typed-numbers.ts';
+import { readCaratWeight, readPercentChange, readPrice, readQuantity } from '../src/typed-numbers.ts';
 
 const read = (value) => ({ ok: true, value });
 const refused = (cause) => ({ ok: false, message: expect.stringContaining(cause) });
@@ -96,5 +96,5 @@ test.each([
   ['−100', read('-100')],
   ['-101', refused('100%')],
 ])('percentage %j', (typed, expected) => {
-  expect(readPercent(typed)).toEqual(expected);
+  expect(readPercentChange(typed)).toEqual(expected);
 });

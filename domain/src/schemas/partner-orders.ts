@@ -8,7 +8,7 @@ import { quoteLine } from './quotations.ts';
 
 const FOR_BOTH = { id: true, ref: true, type: true, status: true, createdAt: true, updatedAt: true } as const;
 
-type HiddenFromUnits = 'unitPrice';
+type HiddenFromUnits = 'unitPrice' | 'basis';
 
 const storeRow = orderSummary
   .pick({
@@ -38,14 +38,16 @@ export const partnerOrder = z.discriminatedUnion('audience', [
   unitRow.extend({
     ...orderDetail.pick({ requirements: true, instructions: true, updates: true }).shape,
     lines: z.array(
-      quoteLine.pick({
-        key: true,
-        description: true,
-        quantity: true,
-        metal: true,
-        stoneType: true,
-        caratWeight: true,
-      } satisfies Record<'key' | Exclude<LineField, HiddenFromUnits>, true>),
+      quoteLine
+        .pick({
+          key: true,
+          description: true,
+          quantity: true,
+          metal: true,
+          stoneType: true,
+          caratWeight: true,
+        } satisfies Record<'key' | Exclude<LineField, HiddenFromUnits>, true>)
+        .extend({ grams: z.string().nullable() }),
     ),
   }),
 ]);

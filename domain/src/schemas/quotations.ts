@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Basis } from '../basis.ts';
+import { currencyCodes } from '../currencies.ts';
 import { DOCUMENT_KINDS } from '../documents.ts';
 import { LIMITS } from '../limits.ts';
 import type { LineField } from '../line-fields.ts';
@@ -23,16 +25,38 @@ import { quoteDocument } from './files.ts';
 const lineKey = requiredText(64, 'A line key cannot be empty');
 const decimalText = z.string('Send this as a string, such as "150.00"');
 
+/** Also as a person writes it, such as "Jewellery" or "Raw stone". */
+const goodsType = z.preprocess(
+  (type: string) =>
+    typeof type === 'string'
+      ? type
+          .trim()
+          .toLowerCase()
+          .replace(/[\s-]+/, '_')
+      : type,
+  z.enum(GOODS_TYPES),
+);
+
+/** Loose, since a basis that cannot be used is dropped, not refused, when a unit price comes with it. */
+const typedBasis = z.object({
+  kind: z.string('The kind of a basis is weight, carat or percent'),
+  grams: decimalText.optional(),
+  rate: decimalText.optional(),
+  percent: decimalText.optional(),
+  of: boundedList(lineKey, LIMITS.lines, 'lines').optional(),
+});
+
 /** The shape only: `priceLines` holds the rules, which depend on the quotation's type and currency. */
 const typedLines = boundedList(
   z.object({
     key: lineKey.optional(),
     description: z.string('Description required'),
     quantity: z.union([z.number(), z.string()], 'Quantity required'),
-    unitPrice: decimalText,
+    unitPrice: decimalText.nullish(),
     metal: z.string().nullish(),
     stoneType: z.string().nullish(),
     caratWeight: decimalText.nullish(),
+    basis: typedBasis.nullish(),
   } satisfies Record<LineField | 'key', z.ZodType>),
   LIMITS.lines,
   'lines',
@@ -40,14 +64,14 @@ const typedLines = boundedList(
 
 export const submissionBody = z.object({
   customerLabel: requiredText(LIMITS.label, 'Customer label required'),
-  type: z.enum(GOODS_TYPES),
-  requirements: freeText(LIMITS.requirements),
+  type: goodsType,
+  requirements: freeText(LIMITS.requirements).nullish(),
   requestedDate: calendarDate,
   currency: z
     .string('Currency required')
     .trim()
     .toUpperCase()
-    .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code such as INR'),
+    .refine((code) => currencyCodes().includes(code), 'Use an ISO 4217 currency code, such as INR'),
   lines: typedLines,
 });
 export type SubmissionBody = z.infer<typeof submissionBody>;
@@ -67,7 +91,7 @@ export type ResubmissionBody = z.infer<typeof resubmissionBody>;
 /** The filters that the quotation and order lists share. */
 export const listFilters = z.object({
   storeId: id.optional(),
-  type: z.enum(GOODS_TYPES).optional(),
+  type: goodsType.optional(),
   from: calendarDate.optional(),
   to: calendarDate.optional(),
   q: freeText(LIMITS.label).optional(),
@@ -88,6 +112,12 @@ export const statusCounts = z.object({
 });
 export type StatusCounts = z.infer<typeof statusCounts>;
 
+const lineBasis: z.ZodType<Basis, Basis> = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('weight'), grams: z.string(), rate: z.string() }),
+  z.object({ kind: z.literal('carat'), rate: z.string() }),
+  z.object({ kind: z.literal('percent'), percent: z.string(), of: z.array(z.string()) }),
+]);
+
 export const quoteLine = z.object({
   key: z.string(),
   description: z.string(),
@@ -96,6 +126,7 @@ export const quoteLine = z.object({
   metal: z.string().nullable(),
   stoneType: z.string().nullable(),
   caratWeight: z.string().nullable(),
+  basis: lineBasis.nullable(),
   lineTotal: z.string(),
 } satisfies Record<LineField | 'key' | 'lineTotal', z.ZodType>);
 export type QuoteLine = z.infer<typeof quoteLine>;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { emptyRevisionProblem } from '../comparison.ts';
+import type { FormLine } from '../form-lines.ts';
 import { LIMITS } from '../limits.ts';
-import type { FormLine, RevisionValues } from '../revision-edits.ts';
+import type { RevisionValues } from '../revision-edits.ts';
 import type { Preview } from '../revision-preview.ts';
 import { calendarDate, freeText } from './common.ts';
 

@@ -1,6 +1,8 @@
+import { gramsOf } from '@rqa/domain/basis';
 import { idParams, pageOf } from '@rqa/domain/schemas/common';
-import { progressBody } from '@rqa/domain/schemas/orders';
+import { progressBody, type OrderDetail } from '@rqa/domain/schemas/orders';
 import { partnerOrder, partnerOrdersQuery, partnerOrderSummary } from '@rqa/domain/schemas/partner-orders';
+import type { z } from 'zod';
 import type { PartnerCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import type { PartyKind } from '../db/tables/people.ts';
@@ -13,6 +15,13 @@ import { reportProgress } from './progress.ts';
 /** The answer's schema chooses by `audience` which fields this side gets. */
 function shownTo<Order>({ caller }: Call<PartnerCaller>, order: Order): Order & { audience: PartyKind } {
   return { ...order, audience: caller.kind };
+}
+
+/** A unit gets the weights to work to, and no percentage lines, which are charges and nothing to make. */
+function detailShownTo(call: Call<PartnerCaller>, order: OrderDetail): z.input<typeof partnerOrder> {
+  if (call.caller.kind === 'store') return { ...order, audience: 'store' };
+  const goods = order.lines.filter(({ basis }) => basis?.kind !== 'percent');
+  return { ...order, audience: 'unit', lines: goods.map((line) => ({ ...line, grams: gramsOf(line) })) };
 }
 
 export function partnerOrderRoutes(router: Router): void {
@@ -30,7 +39,7 @@ export function partnerOrderRoutes(router: Router): void {
     access: 'partner',
     params: idParams,
     answer: partnerOrder,
-    handle: async (call, { params }) => shownTo(call, await readOrder(call, params.id)),
+    handle: async (call, { params }) => detailShownTo(call, await readOrder(call, params.id)),
   });
 
   router.post('/partner/orders/:id/updates', {
@@ -39,6 +48,7 @@ export function partnerOrderRoutes(router: Router): void {
     params: idParams,
     body: progressBody,
     answer: partnerOrder,
-    handle: async (call, { params, body }) => shownTo(call, await reportProgress(call, params.id, body)),
+    handle: async (call, { params, body }) =>
+      detailShownTo(call, await reportProgress(call, params.id, body)),
   });
 }

@@ -1,55 +1,71 @@
-import { likenessOf, type QuoteTerms } from '@rqa/domain/lines';
-import type { PastPrice, QuotationDetail, QuoteLine } from '@rqa/domain/schemas/quotations';
+import { closestTo, likenessesOf } from '@rqa/domain/likeness';
+import type { LineContent } from '@rqa/domain/line-fields';
+import type { QuoteTerms } from '@rqa/domain/lines';
+import type { PastPrice, QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { sql } from 'kysely';
 import type { Context } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { sha256 } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
 import { insertRows } from '../db/inserts.ts';
+import { LINE_COLUMNS, toLine } from './stored-lines.ts';
 
 const PRICES_SHOWN = 5;
+/** Of each likeness. It bounds the work, and leaves out prices that are long out of date. */
+const LATEST_COMPARED = 30;
+
+const COLUMNS = LINE_COLUMNS.map((column) => `lineItems.${column}` as const);
 
 /** Hashed, because a long description would not fit an index entry. */
-export function likenessKey(line: Pick<QuoteLine, 'description' | 'stoneType'>, terms: QuoteTerms): string {
-  return sha256(`${terms.currency} ${likenessOf(line, terms.type)}`).slice(0, 22);
+export function likenessKeys(line: LineContent, { type, currency }: QuoteTerms): string[] {
+  return likenessesOf(line, type).map((likeness) => sha256(`${currency} ${likeness}`).slice(0, 22));
 }
 
 export async function rememberPrices({ db, now }: Writing, approved: QuotationDetail): Promise<void> {
   const place = { approvedAt: now(), quotationId: approved.id, revision: approved.currentRevision };
-  const rows = approved.lines.map((line, position) => ({
-    position,
-    likeness: likenessKey(line, approved),
-    ...place,
-  }));
+  const rows = approved.lines.flatMap((line, position) =>
+    likenessKeys(line, approved).map((likeness) => ({ position, likeness, ...place })),
+  );
   await insertRows(db, 'approvedLines', rows);
 }
 
-/** The latest approved lines of other quotations that are like this one, in any of its revisions. */
+/** The approved lines of other quotations that are closest to this one, which may be of any of its revisions. */
 export async function pastPricesFor(
   { db }: Context,
   quotationId: string,
   lineKey: string,
 ): Promise<PastPrice[]> {
-  const line = await db
+  const row = await db
     .selectFrom('quotations')
     .innerJoin('lineItems', 'lineItems.quotationId', 'quotations.id')
-    .select(['type', 'currency', 'description', 'stoneType'])
+    .select(['type', 'currency', ...COLUMNS])
     .where('quotations.id', '=', quotationId)
     .where('key', '=', lineKey)
     .orderBy('revision', 'desc')
+    .limit(1)
     .executeTakeFirst();
-  if (!line) throw notFound('quotation line');
+  if (!row) throw notFound('quotation line');
+  const line = toLine(row);
 
-  const latest = db
-    .selectFrom('approvedLines')
-    .selectAll()
-    .where('likeness', '=', likenessKey(line, line))
-    .where('quotationId', '<>', quotationId)
-    .orderBy('approvedAt', 'desc')
-    .orderBy('quotationId', 'desc')
-    .orderBy('position', 'desc')
-    .limit(sql.lit(PRICES_SHOWN));
-  return db
+  const latest = likenessKeys(line, line)
+    .map((likeness) =>
+      db
+        .selectFrom(
+          db
+            .selectFrom('approvedLines')
+            .select(['approvedAt', 'quotationId', 'revision', 'position'])
+            .where('likeness', '=', likeness)
+            .where('quotationId', '<>', quotationId)
+            .orderBy('approvedAt', 'desc')
+            .orderBy('quotationId', 'desc')
+            .orderBy('position', 'desc')
+            .limit(sql.lit(LATEST_COMPARED))
+            .as('alike'),
+        )
+        .selectAll(),
+    )
+    .reduce((all, next) => all.union(next));
+  const candidates = await db
     .selectFrom(latest.as('latest'))
     .innerJoin('lineItems', (join) =>
       join
@@ -59,10 +75,10 @@ export async function pastPricesFor(
     )
     .innerJoin('quotations', 'quotations.id', 'latest.quotationId')
     .innerJoin('stores', 'stores.id', 'quotations.storeId')
-    .select(['description', 'quantity', 'unitPrice', 'metal', 'stoneType', 'caratWeight', 'lineTotal'])
-    .select(['latest.quotationId', 'ref', 'stores.name as storeName', 'approvedAt'])
+    .select([...COLUMNS, 'latest.quotationId', 'ref', 'stores.name as storeName', 'approvedAt'])
     .orderBy('approvedAt', 'desc')
     .orderBy('latest.quotationId', 'desc')
     .orderBy('latest.position')
     .execute();
+  return closestTo(line, line.type, candidates.map(toLine)).slice(0, PRICES_SHOWN);
 }

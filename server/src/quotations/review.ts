@@ -10,7 +10,7 @@ import { write } from '../core/write.ts';
 import { readQuotation } from './detail.ts';
 import { lockForMove, moveQuotation } from './moves.ts';
 import { rememberPrices } from './past-prices.ts';
-import { appendRevision, currentRevisionOf, priceRevision, revisionColumns } from './revisions.ts';
+import { appendRevision, currentRevisionOf, priceNextRevision, revisionColumns } from './revisions.ts';
 
 type AdminCall = Call<AdminCaller>;
 
@@ -44,7 +44,7 @@ export function reviseQuotation(call: AdminCall, id: string, body: RevisionBody)
     const locked = await lockForMove(tx, id, body.updatedAt, 'revise');
     const current = await currentRevisionOf(tx, locked);
     const { lines, requestedDate = current.requestedDate, note = '' } = body;
-    const content = priceRevision({ ...current, lines, requestedDate }, locked, current.lines);
+    const content = await priceNextRevision(tx, locked, current, { ...current, lines, requestedDate });
     const problem = emptyRevisionProblem(compareRevisions(current, content), note);
     if (problem) throw invalidFields({ note: problem });
 

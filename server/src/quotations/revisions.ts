@@ -1,7 +1,8 @@
 import type { RevisionContent } from '@rqa/domain/comparison';
-import { priceLines, withKeys, type QuoteTerms, type TypedLine } from '@rqa/domain/lines';
+import { withKeys } from '@rqa/domain/line-matching';
+import { priceLines, type QuoteTerms, type TypedLine } from '@rqa/domain/lines';
 import { toHundredths } from '@rqa/domain/money';
-import { quoteLine, quoteRevision, type QuoteLine, type QuoteRevision } from '@rqa/domain/schemas/quotations';
+import { quoteRevision, type QuoteLine, type QuoteRevision } from '@rqa/domain/schemas/quotations';
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../core/context.ts';
 import { invalidFields } from '../core/errors.ts';
@@ -14,13 +15,13 @@ import type { Select } from '../db/json.ts';
 import type { Placeholders } from '../db/prepared.ts';
 import type { QuotationRow } from '../db/tables/quotations.ts';
 import { preparedSelects, type RowsOf } from '../db/prepared-selects.ts';
+import { LINE_COLUMNS, toLine, toStoredLine, type StoredLine } from './stored-lines.ts';
 
 const REVISION_COLUMNS = quoteRevision.omit({ lines: true }).keyof().options;
-const LINE_COLUMNS = quoteLine.keyof().options;
 
 type RevisionSelects = {
   revisions: Select<Omit<QuoteRevision, 'lines'>>;
-  lines: Select<QuoteLine & { revision: number }>;
+  lines: Select<StoredLine & { revision: number }>;
 };
 
 /** For `preparedSelects`: a quotation's revisions, or the one with this number, and their lines. */
@@ -48,7 +49,7 @@ export const selectRevisions = (
 export function toRevisions(found: RowsOf<RevisionSelects>): QuoteRevision[] {
   const revisions = found.revisions.map((revision) => Object.assign(revision, { lines: [] as QuoteLine[] }));
   const first = revisions[0]?.number ?? 1;
-  for (const line of found.lines) revisions[line.revision - first]?.lines.push(line);
+  for (const line of found.lines) revisions[line.revision - first]?.lines.push(toLine(line));
   return revisions;
 }
 
@@ -58,7 +59,7 @@ export function latestOf(revisions: QuoteRevision[]): QuoteRevision {
   return latest;
 }
 
-const findRevision = preparedSelects((db, { id, number }: Placeholders<{ id: string; number: number }>) =>
+const findRevision = preparedSelects((db, { id, number }: Placeholders<{ id: string; number?: number }>) =>
   selectRevisions(db, id, number),
 );
 
@@ -69,9 +70,15 @@ export async function currentRevisionOf(
   return latestOf(toRevisions(await findRevision(db, { id, number: currentRevision })));
 }
 
-/** Checks and prices what was typed. Lines keep the keys they had in `earlierLines`. */
+interface TypedRevision {
+  lines: readonly TypedLine[];
+  requestedDate: string;
+  requirements: string;
+}
+
+/** Checks and prices what was typed. Lines without a key take those of the `earlierLines` that they match. */
 export function priceRevision(
-  typed: { lines: readonly TypedLine[]; requestedDate: string; requirements: string },
+  typed: TypedRevision,
   terms: QuoteTerms,
   earlierLines: readonly QuoteLine[] = [],
 ): RevisionContent {
@@ -80,6 +87,32 @@ export function priceRevision(
   const { lines, total } = priced.value;
   const { requestedDate, requirements } = typed;
   return { lines: withKeys(lines, earlierLines, newId), total, requestedDate, requirements };
+}
+
+/**
+ * Prices the revision that follows `current`. A line that is sent with no `basis` field, as by a tool that knows of
+ * none, keeps the basis it had for as long as that gives its price.
+ */
+export async function priceNextRevision(
+  { db }: Context,
+  quotation: QuoteTerms & { id: string },
+  current: QuoteRevision,
+  typed: TypedRevision,
+): Promise<RevisionContent> {
+  // A line without a key may be one that an earlier revision removed.
+  const needsHistory = current.number > 1 && typed.lines.some(({ key }) => key === undefined);
+  const revisions = needsHistory ? toRevisions(await findRevision(db, { id: quotation.id })) : [current];
+  const earlierLines = revisions.reverse().flatMap(({ lines }) => lines);
+  const keyed = priceRevision(typed, quotation, earlierLines);
+
+  const lines = keyed.lines.map((line, index) => {
+    const sent = typed.lines[index]?.basis;
+    return {
+      ...line,
+      basis: sent === undefined ? earlierLines.find(({ key }) => key === line.key)?.basis : sent,
+    };
+  });
+  return priceRevision({ ...typed, lines }, quotation);
 }
 
 /** What the quotation's own row repeats of its current revision, for lists. */
@@ -113,6 +146,6 @@ export async function appendRevision(
   await insertRows(
     db,
     'lineItems',
-    lines.map((line, position) => ({ quotationId, revision: number, position, ...line })),
+    lines.map((line, position) => ({ quotationId, revision: number, position, ...toStoredLine(line) })),
   );
 }

@@ -12,7 +12,13 @@ import { notifyAdmins } from '../notifications/notify.ts';
 import { lockStoreShared } from '../stores/stores.ts';
 import { lockForMove, moveQuotation, reportQuotation } from './moves.ts';
 import { joinQueue } from './queue.ts';
-import { appendRevision, currentRevisionOf, priceRevision, revisionColumns } from './revisions.ts';
+import {
+  appendRevision,
+  currentRevisionOf,
+  priceNextRevision,
+  priceRevision,
+  revisionColumns,
+} from './revisions.ts';
 
 function announce(tx: Writing, quotation: QuotationDetail): Promise<void> {
   const { id, ref, storeName, customerLabel, total, currency, resubmitted } = quotation;
@@ -29,7 +35,7 @@ export function submitQuotation(call: Call<PartnerCaller>, body: SubmissionBody)
   return write(call, async (tx) => {
     const store = await lockStoreShared(tx, tx.caller.partyId);
     if (!store.active) throw forbidden('This store is deactivated, so it cannot submit quotations');
-    const content = priceRevision(body, body);
+    const content = priceRevision({ ...body, requirements: body.requirements ?? '' }, body);
 
     const id = newId();
     const ref = await nextReference(tx, 'Q');
@@ -76,7 +82,7 @@ export function resubmitQuotation(
       requirements = current.requirements,
       note = '',
     } = body;
-    const content = priceRevision({ lines, requestedDate, requirements }, locked, current.lines);
+    const content = await priceNextRevision(tx, locked, current, { lines, requestedDate, requirements });
 
     const number = current.number + 1;
     await appendRevision(tx, { quotationId: id, number }, content, note);

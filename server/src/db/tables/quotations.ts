@@ -63,9 +63,11 @@ export interface QuotationTables {
     metal: string | null;
     stoneType: string | null;
     caratWeight: string | null;
+    /** JSON. */
+    basis: string | null;
     lineTotal: string;
   };
-  /** Points at each approved line, for looking up past prices. */
+  /** Points at each approved line, once for each of its likenesses, for looking up past prices. */
   approvedLines: {
     likeness: string;
     approvedAt: number;

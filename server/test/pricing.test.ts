@@ -1,0 +1,155 @@
+import { compareRevisions, isUnchanged } from '@rqa/domain/comparison';
+import { describe, expect, test } from 'vitest';
+import { CHAIN } from '../../domain/test/priced-samples.ts';
+import { orderAt, withWorkshop } from './support/orders.ts';
+import { approved, RING, submission, submitted, underReview } from './support/quotations.ts';
+
+const company = withWorkshop();
+const revise = ({ id, updatedAt }, lines) =>
+  company.admin.post(`/quotations/${id}/revise`, { updatedAt, lines, note: 'See' });
+const resubmit = ({ id, updatedAt }, lines) =>
+  company.store.post(`/partner/quotations/${id}/resubmit`, { updatedAt, lines });
+const submit = (fields) => company.store.send('POST', '/partner/quotations', submission(fields));
+const keyless = ({ description, quantity, unitPrice, metal }) => ({
+  description,
+  quantity,
+  unitPrice,
+  metal,
+});
+const unchanged = ({ revisions }, from, to) =>
+  isUnchanged(compareRevisions(revisions[from - 1], revisions[to - 1]));
+
+describe('bases', () => {
+  test('are priced, stored and revised without a unit price', async () => {
+    const quotation = await underReview(company, { lines: CHAIN });
+    expect(quotation).toMatchObject({
+      total: '286065.32',
+      lines: CHAIN.map(({ basis = null }) => ({ basis })),
+    });
+    const revised = await revise(
+      quotation,
+      CHAIN.with(0, { ...CHAIN[0], basis: { ...CHAIN[0].basis, rate: '13000' } }),
+    );
+    expect(revised.revisions.map(({ total }) => total)).toEqual(['286065.32', '290534.37']);
+  });
+
+  test('that cannot be used are refused at their field, unless a unit price stands in', async () => {
+    const { status, body } = await submit({ lines: CHAIN.toReversed() });
+    expect([status, Object.keys(body.fields)]).toEqual([422, ['lines.0.basis.of', 'lines.2.basis.of']]);
+    const { lines } = await submitted(company, { lines: [{ ...RING, basis: { kind: 'tola', rate: '5' } }] });
+    expect(lines).toMatchObject([{ basis: null, lineTotal: '25000.00' }]);
+  });
+
+  test('outlast a tool that knows nothing of them, for as long as they give its prices', async () => {
+    const answer = async (change) => {
+      const asked = await revise(await underReview(company, { lines: CHAIN }), CHAIN);
+      const { lines } = await resubmit(asked, change(asked.lines));
+      return lines.map(({ basis, lineTotal }) => `${basis?.kind} ${lineTotal}`);
+    };
+    expect(await answer((lines) => lines.map(keyless))).toEqual([
+      'weight 247936.00',
+      'percent 29752.32',
+      'undefined 45.00',
+      'percent 8332.00',
+    ]);
+    expect(await answer((lines) => lines.with(1, { ...lines[1], unitPrice: '25000' }))).toEqual([
+      'weight 247936.00',
+      'undefined 25000.00',
+      'undefined 45.00',
+      'undefined 8332.00',
+    ]);
+    expect((await answer((lines) => lines.with(0, { ...lines[0], basis: null })))[0]).toBe(
+      'undefined 247936.00',
+    );
+  });
+
+  test('show a unit the grams, and no rate, price or percentage line', async () => {
+    const { id } = await orderAt('assigned', company, { lines: CHAIN });
+    const goods = { quantity: 1, stoneType: null, caratWeight: null };
+    const answers = [
+      await company.unit.get(`/partner/orders/${id}`),
+      await company.unit.post(`/partner/orders/${id}/updates`, { stage: 'in_production', percent: 5 }),
+    ];
+    for (const { lines } of answers) {
+      expect(lines).toEqual([
+        { ...goods, key: 'gold', description: 'Rope chain', metal: '22K gold', grams: '19.37' },
+        { ...goods, key: 'hallmark', description: 'Hallmarking', metal: null, grams: null },
+      ]);
+    }
+    expect((await company.store.get(`/partner/orders/${id}`)).lines[3].basis).toEqual(CHAIN[3].basis);
+  });
+});
+
+describe('lines without keys', () => {
+  const rings = ['100', '200', '300'].map((unitPrice) => ({ ...RING, unitPrice }));
+
+  test('in another order are no change', async () => {
+    const asked = await revise(
+      await underReview(company, { lines: rings }),
+      rings.with(0, { ...RING, unitPrice: '90' }),
+    );
+    expect(unchanged(await resubmit(asked, asked.lines.map(keyless).reverse()), 2, 3)).toBe(true);
+  });
+
+  test('that were removed and come back are the lines they were', async () => {
+    const asked = await revise(await underReview(company, { lines: rings }), rings.slice(1));
+    expect(unchanged(await resubmit(asked, rings), 1, 3)).toBe(true);
+  });
+});
+
+describe('a submission', () => {
+  test('may spell its type as people do, and leave out the requirements', async () => {
+    expect((await submit({ type: 'Jewellery', requirements: undefined })).body).toMatchObject({
+      type: 'jewellery',
+      requirements: '',
+    });
+    expect((await submit({ type: ' Raw stone', lines: [{ ...RING, caratWeight: '2' }] })).body.type).toBe(
+      'raw_stone',
+    );
+    expect((await submit({ type: 7 })).body.fields).toHaveProperty('type');
+  });
+
+  test('needs an ISO currency', async () => {
+    expect((await submit({ currency: 'RUP' })).body.fields).toEqual({
+      currency: expect.stringContaining('ISO 4217'),
+    });
+    expect((await submit({ currency: 'aed' })).body.currency).toBe('AED');
+  });
+
+  test('that was stored in another currency code still goes through review', async () => {
+    const { id } = await underReview(company);
+    await company.server.context.db
+      .updateTable('quotations')
+      .set({ currency: 'RUP' })
+      .where('id', '=', id)
+      .execute();
+    const asked = await revise(await company.admin.get(`/quotations/${id}`), [
+      { ...RING, unitPrice: 'RUP 90' },
+    ]);
+    expect(await resubmit(asked, asked.lines)).toMatchObject({ currency: 'RUP', total: '90.00' });
+  });
+});
+
+test('past prices are of the same metal, closest first', async () => {
+  const piece = (description, metal, grams) => ({
+    currency: 'SGD',
+    lines: [{ description, metal, quantity: 1, basis: { kind: 'weight', grams, rate: '100' } }],
+  });
+  for (const past of [
+    ['Gold ring', '22K gold', '5'],
+    ['Gold ring', '22 kt', '12'],
+    ['Temple necklace', '22K gold', '40'],
+    ['Gold ring', 'Silver 925', '5'],
+    ['Gold ring', 'Platinum', '5'],
+    ['Filigree bangle', 'Gold 22k', '20'],
+  ]) {
+    await approved(company, piece(...past));
+  }
+  const gramsLike = async (...line) => {
+    const { id, lines } = await submitted(company, piece(...line));
+    const { items } = await company.admin.get(`/quotations/${id}/past-prices?lineKey=${lines[0].key}`);
+    return items.map(({ basis }) => basis.grams);
+  };
+  expect(await gramsLike('Gold ring', '22K', '6')).toEqual(['5', '12', '20', '40']);
+  expect(await gramsLike('Bridal necklace', '22K gold', '30')).toEqual(['40', '20', '12', '5']);
+});

@@ -1,12 +1,12 @@
 import { showDate } from '@rqa/domain/calendar';
+import { basisText, lineDetailText } from '@rqa/domain/line-words';
 import { showMoney } from '@rqa/domain/money';
 import { GOODS_LABELS, QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
-import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
+import type { QuotationDetail, QuoteLine } from '@rqa/domain/schemas/quotations';
 
 import { color } from '@/constants/theme';
 
 import { dayAndTimeText } from './instants';
-import { lineDetailText } from './lineText';
 import { decisionOn } from './quotationFacts';
 
 interface Markup {
@@ -55,10 +55,12 @@ export function quotationHtml(quotation: QuotationDetail): string {
     ['Decided by', decision && `${decision.actorName}, ${dayAndTimeText(decision.at)}`],
     ['Reason', quotation.rejectReason],
   ] as const;
+  const detailOf = (line: QuoteLine): string =>
+    [lineDetailText(line, quotation), basisText(line, quotation.lines, currency)].filter(Boolean).join('\n');
   const rows = quotation.lines.map(
     (line, index) => page`<tr>
       <td>${index + 1}</td>
-      <td class="words">${line.description}<br><small>${lineDetailText(line, quotation)}</small></td>
+      <td class="words">${line.description}<br><small>${detailOf(line)}</small></td>
       <td class="figure">${line.quantity}</td>
       <td class="figure">${showMoney(line.unitPrice, currency)}</td>
       <td class="figure">${showMoney(line.lineTotal, currency)}</td>

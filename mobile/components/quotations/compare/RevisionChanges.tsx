@@ -1,6 +1,7 @@
 import { showDate } from '@rqa/domain/calendar';
 import { compareRevisions, type KeyedLine, type RevisionContent } from '@rqa/domain/comparison';
-import { LINE_FIELD_LABELS, type LineField } from '@rqa/domain/line-fields';
+import { basisText, fieldChanges, quantityTimesPrice, type FieldChange } from '@rqa/domain/line-words';
+import type { QuoteTerms } from '@rqa/domain/lines';
 import { showChange, showMoney } from '@rqa/domain/money';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,6 @@ import { Note } from '@/components/ui/Note';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { color, space } from '@/constants/theme';
-import { lineFieldText, quantityTimesPrice } from '@/utils/lineText';
 
 import { OldAndNew } from './OldAndNew';
 
@@ -21,25 +21,24 @@ const HUES = { Changed: 'amber', Added: 'green', Removed: 'red' } as const;
 interface LineChange {
   kind: keyof typeof HUES;
   line: KeyedLine;
-  before?: KeyedLine;
-  fields?: LineField[];
+  changes?: FieldChange[];
 }
 
 interface RevisionChangesProps {
   earlier: RevisionContent;
   later: RevisionContent;
-  currency: string;
+  terms: QuoteTerms;
 }
 
 /** Everything that differs between two revisions, the total first. */
-export function RevisionChanges({ earlier, later, currency }: RevisionChangesProps): ReactElement {
+export function RevisionChanges({ earlier, later, terms }: RevisionChangesProps): ReactElement {
+  const { currency } = terms;
   const { added, removed, changed, requestedDate, requirements, total } = compareRevisions(earlier, later);
   const lines: LineChange[] = [
-    ...changed.map(({ before, after, fields }) => ({
+    ...changed.map((change) => ({
       kind: 'Changed' as const,
-      line: after,
-      before,
-      fields,
+      line: change.after,
+      changes: fieldChanges(change, { earlier: earlier.lines, later: later.lines }, terms),
     })),
     ...added.map((line) => ({ kind: 'Added' as const, line })),
     ...removed.map((line) => ({ kind: 'Removed' as const, line })),
@@ -83,30 +82,20 @@ export function RevisionChanges({ earlier, later, currency }: RevisionChangesPro
   );
 }
 
-function ChangedLine({
-  kind,
-  line,
-  before,
-  fields = [],
-  currency,
-}: LineChange & { currency: string }): ReactElement {
+function ChangedLine({ kind, line, changes, currency }: LineChange & { currency: string }): ReactElement {
   return (
     <View style={styles.line}>
       <Row>
         <Pill label={kind} hue={HUES[kind]} />
         <AppText variant="strong">{line.description}</AppText>
       </Row>
-      {before ? (
-        fields.map((field) => (
-          <OldAndNew
-            key={field}
-            label={LINE_FIELD_LABELS[field]}
-            before={lineFieldText(before, field, currency)}
-            after={lineFieldText(line, field, currency)}
-          />
-        ))
+      {changes ? (
+        changes.map((change, index) => <OldAndNew key={index} {...change} />)
       ) : (
-        <FactRow label={quantityTimesPrice(line, currency)} value={showMoney(line.lineTotal, currency)} />
+        <FactRow
+          label={basisText(line, [], currency) ?? quantityTimesPrice(line, currency)}
+          value={showMoney(line.lineTotal, currency)}
+        />
       )}
     </View>
   );

@@ -66,7 +66,7 @@ export function RevisionComparison({ quotation, from, to, onChoose }: RevisionCo
         <>
           <SectionHeading title={`From ${earlier.number} to ${later.number}`} />
           <Card testID="changes">
-            <RevisionChanges earlier={earlier} later={later} currency={currency} />
+            <RevisionChanges earlier={earlier} later={later} terms={quotation} />
           </Card>
         </>
       )}

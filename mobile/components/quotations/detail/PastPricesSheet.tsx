@@ -1,19 +1,23 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { lineDetailText, pricingText } from '@rqa/domain/line-words';
 import type { PricedLine, QuoteTerms } from '@rqa/domain/lines';
 import { showMoney } from '@rqa/domain/money';
 import type { QuotationDetail, QuoteLine } from '@rqa/domain/schemas/quotations';
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FailedState } from '@/components/ui/FailedState';
 import { Hairline } from '@/components/ui/Hairline';
+import { Icon } from '@/components/ui/Icon';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
+import { color, space } from '@/constants/theme';
 import { usePastPrices } from '@/hooks/quotations/useQuotationReview';
 import { dayText } from '@/utils/instants';
-import { perCaratText } from '@/utils/lineText';
 
 interface PastPricesSheetProps {
   quotation: QuotationDetail;
@@ -23,19 +27,26 @@ interface PastPricesSheetProps {
 
 export function PastPricesSheet({ quotation, line, onClose }: PastPricesSheetProps): ReactElement {
   const { data, error, isFetching, refetch } = usePastPrices(quotation.id, line.key);
+  const navigation = useNavigation();
+  const open = (id: string): void => {
+    onClose();
+    navigation.dispatch(StackActions.push('Quotation', { id }));
+  };
   return (
     <Sheet visible title="Past prices" onClose={onClose} testID="past-prices">
-      <PriceRow title="This line" origin={line.description} line={line} terms={quotation} tone="accent" />
+      <PriceRow origin="This line" line={line} terms={quotation} tone="accent" />
       {data?.items.map((past, index) => (
         <Fragment key={index}>
           <Hairline />
-          <PriceRow
-            title={past.storeName}
-            origin={`${dayText(past.approvedAt)} · ${past.ref}`}
-            line={past}
-            terms={quotation}
-            tone="text"
-          />
+          <Touchable onPress={() => open(past.quotationId)} style={styles.past}>
+            <PriceRow
+              origin={`${past.storeName} · ${dayText(past.approvedAt)} · ${past.ref}`}
+              line={past}
+              terms={quotation}
+              tone="text"
+            />
+            <Icon name="chevron-forward" size={18} color={color.inputBorder} />
+          </Touchable>
         </Fragment>
       ))}
       {data?.items.length === 0 && (
@@ -55,35 +66,35 @@ export function PastPricesSheet({ quotation, line, onClose }: PastPricesSheetPro
 }
 
 interface PriceRowProps {
-  title: string;
   origin: string;
   line: PricedLine;
   terms: QuoteTerms;
   tone: 'accent' | 'text';
 }
 
-function PriceRow({ title, origin, line, terms, tone }: PriceRowProps): ReactElement {
-  const perCarat = perCaratText(line, terms.currency);
+function PriceRow({ origin, line, terms, tone }: PriceRowProps): ReactElement {
+  const details = [pricingText(line, [], terms.currency), lineDetailText(line, terms)];
   return (
-    <View>
+    <View style={styles.price}>
       <Row spread>
-        <AppText variant="strong" tone={tone}>
-          {title}
+        <AppText variant="strong" tone={tone} numberOfLines={2}>
+          {line.description}
         </AppText>
         <AppText variant="cardTitle" tone={tone} figures>
-          {showMoney(line.unitPrice, terms.currency)}
+          {showMoney(line.lineTotal, terms.currency)}
         </AppText>
       </Row>
-      <Row spread>
-        <AppText variant="meta" tone="muted" numberOfLines={2}>
-          {origin}
-        </AppText>
-        {perCarat && (
-          <AppText variant="meta" tone="secondary" figures>
-            {line.caratWeight} ct at {perCarat}
-          </AppText>
-        )}
-      </Row>
+      <AppText variant="meta" tone="secondary" figures>
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+      <AppText variant="meta" tone="muted">
+        {origin}
+      </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  past: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  price: { flexGrow: 1, flexShrink: 1, gap: space.xxs },
+});

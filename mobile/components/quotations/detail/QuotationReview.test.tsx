@@ -33,6 +33,7 @@ const line = {
   metal: null,
   stoneType: null,
   caratWeight: null,
+  basis: null,
 };
 const content = { lines: [line], total: '150.00', requestedDate: '2027-03-31', requirements: 'Size <12>' };
 const submitted = {

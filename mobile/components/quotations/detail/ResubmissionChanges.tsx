@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compareRevisions, isUnchanged, tookTheNumbers } from '@rqa/domain/comparison';
+import { compareRevisions, isUnchanged, storeAnswerIn } from '@rqa/domain/comparison';
 import { sumUp } from '@rqa/domain/revision-preview';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
@@ -20,8 +20,16 @@ export function ResubmissionChanges({ quotation }: { quotation: QuotationDetail 
   const answer = revisionOf(quotation);
   const asked = revisionOf(quotation, answer.number - 1);
   const difference = compareRevisions(asked, answer);
-  const took = tookTheNumbers(difference);
+  const answered = storeAnswerIn(difference);
+  // Words can change the goods as much as figures can, so any new wording is flagged.
+  const reworded =
+    difference.requirements || difference.changed.some(({ fields }) => fields.includes('description'));
   const whose = asked.authorId === admin.id ? 'your' : `${asked.authorName}’s`;
+  const titles = {
+    took: `The store took ${whose} numbers`,
+    other_goods: `The store kept ${whose} prices, but changed the goods`,
+    other_numbers: `The store did not take ${whose} numbers`,
+  };
   const comparison = { id: quotation.id, from: asked.number - 1, to: answer.number };
 
   return (
@@ -29,13 +37,11 @@ export function ResubmissionChanges({ quotation }: { quotation: QuotationDetail 
       <SectionHeading title="What changed" />
       <Card testID="resubmission">
         <Notice
-          kind={took ? (isUnchanged(difference) ? 'success' : 'info') : 'warning'}
-          title={`The store ${took ? 'took' : 'did not take'} ${whose} numbers`}
+          kind={answered !== 'took' || reworded ? 'warning' : isUnchanged(difference) ? 'success' : 'info'}
+          title={titles[answered]}
           message={`Since revision ${asked.number}: ${sumUp(difference)}.`}
         />
-        {!isUnchanged(difference) && (
-          <RevisionChanges earlier={asked} later={answer} currency={quotation.currency} />
-        )}
+        {!isUnchanged(difference) && <RevisionChanges earlier={asked} later={answer} terms={quotation} />}
         {answer.note ? <Note label={`${answer.authorName} wrote`}>{answer.note}</Note> : null}
         <Button
           label="Compare with their previous offer"

@@ -25,7 +25,7 @@ export function CarriedEditsNotice({ quotation }: { quotation: QuotationDetail }
         message={exceptions && `No longer on the quotation: ${exceptions}.`}
       />
       <Card style={styles.changes}>
-        <RevisionChanges earlier={earlier} later={later} currency={quotation.currency} />
+        <RevisionChanges earlier={earlier} later={later} terms={quotation} />
       </Card>
     </>
   );

@@ -1,5 +1,3 @@
-import type { RevisionContent } from '@rqa/domain/comparison';
-import { secondLooksIn, type PreviewedRevision, type SecondLook } from '@rqa/domain/revision-preview';
 import type { ReactElement } from 'react';
 
 import { RevisionChanges } from '@/components/quotations/compare/RevisionChanges';
@@ -7,32 +5,23 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FoldedList } from '@/components/ui/FoldedList';
 import { Notice } from '@/components/ui/Notice';
 
-const WARNINGS: Record<SecondLook['kind'], string> = {
-  zero_price: 'The price is zero.',
-  tenfold_price: 'The price changes about tenfold, or more.',
-  tenfold_quantity: 'The quantity changes about tenfold, or more.',
-  tenfold_weight: 'The weight changes about tenfold, or more.',
-};
+import { usePreview, type RevisionForm } from './useRevisionForm';
+import { useSecondLooks } from './useSecondLooks';
 
 interface ChangesSheetProps {
-  base: RevisionContent;
-  revision: PreviewedRevision;
-  currency: string;
+  editor: RevisionForm;
   disabled: boolean;
   onSend: () => void;
   onClose: () => void;
 }
 
 /** The changes in full. It opens by itself, before sending, when one of them looks like a mistake. */
-export function ChangesSheet({
-  base,
-  revision,
-  currency,
-  disabled,
-  onSend,
-  onClose,
-}: ChangesSheetProps): ReactElement {
-  const secondLooks = secondLooksIn(revision.difference);
+export function ChangesSheet({ editor, disabled, onSend, onClose }: ChangesSheetProps): ReactElement | null {
+  const { base, quotation } = editor;
+  const preview = usePreview(editor);
+  const secondLooksAt = useSecondLooks(editor);
+  if (!preview.ok) return null;
+  const secondLooks = secondLooksAt(preview.value);
   return (
     <ConfirmSheet
       visible
@@ -45,11 +34,17 @@ export function ChangesSheet({
       onClose={onClose}
     >
       <FoldedList items={secondLooks} noun="warnings">
-        {({ line, kind }) => (
-          <Notice key={line.key + kind} kind="warning" title={line.description} message={WARNINGS[kind]} />
+        {({ line, kind, message, fix }) => (
+          <Notice
+            key={`${kind} ${line?.key}`}
+            kind="warning"
+            title={line?.description ?? 'Requested date'}
+            message={message}
+            action={fix && { label: fix.label, onPress: () => editor.changeLines(fix.apply) }}
+          />
         )}
       </FoldedList>
-      <RevisionChanges earlier={base} later={revision} currency={currency} />
+      <RevisionChanges earlier={base} later={preview.value} terms={quotation} />
     </ConfirmSheet>
   );
 }

@@ -1,5 +1,6 @@
 import { showDate } from '@rqa/domain/calendar';
-import type { ReactElement } from 'react';
+import { isUnchanged } from '@rqa/domain/comparison';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
@@ -9,9 +10,14 @@ import { TextField } from '@/components/ui/TextField';
 
 import type { RevisionForm } from './useRevisionForm';
 
-export function DateAndNote({ editor: { form, base } }: { editor: RevisionForm }): ReactElement {
+export function DateAndNote({ editor: { form, base, preview } }: { editor: RevisionForm }): ReactElement {
   const date = useController({ control: form.control, name: 'requestedDate' });
   const note = useController({ control: form.control, name: 'note' });
+  // An empty note is an error only for as long as nothing else is changed.
+  const needsNote = useSyncExternalStore(preview.subscribe, () => {
+    const now = preview.get();
+    return now.ok && isUnchanged(now.value.difference);
+  });
   return (
     <>
       <SectionHeading title="Date and message" />
@@ -29,7 +35,7 @@ export function DateAndNote({ editor: { form, base } }: { editor: RevisionForm }
           value={note.field.value}
           onChangeText={note.field.onChange}
           hint="The store sees this."
-          error={note.fieldState.error?.message}
+          error={needsNote || note.field.value.trim() ? note.fieldState.error?.message : undefined}
         />
       </Card>
     </>

@@ -1,10 +1,10 @@
-import { blankLine } from '@rqa/domain/revision-edits';
-import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
+import { blankLine } from '@rqa/domain/form-lines';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useSyncExternalStore, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useDrawDistance } from '@/components/ui/useDrawDistance';
 import { space } from '@/constants/theme';
@@ -14,28 +14,32 @@ import { CarriedEditsNotice } from './CarriedEditsNotice';
 import { DateAndNote } from './DateAndNote';
 import { LineEditor } from './LineEditor';
 import { useFocusInSight } from './useFocusInSight';
-import type { RevisionForm } from './useRevisionForm';
+import { useLineOrder, type RevisionForm } from './useRevisionForm';
 
 export interface EditorListHandle {
   /** Scrolls to the field with this path, such as `lines.4.quantity` or `note`. */
   reveal(path: string): void;
 }
 
+export type RepricingStep = 'percent' | 'metal rates';
+
 interface EditorListProps {
   editor: RevisionForm;
-  quotation: QuotationDetail;
   /** Blocks editing while the revision is being sent, since such an edit would be lost. */
   frozen: boolean;
-  onAskPercent: () => void;
+  onReprice: (step: RepricingStep) => void;
   ref: Ref<EditorListHandle>;
 }
 
-export function EditorList({ editor, quotation, frozen, onAskPercent, ref }: EditorListProps): ReactElement {
-  const { form, base } = editor;
-  const list = useRef<FlashListRef<string>>(null);
+export function EditorList({ editor, frozen, onReprice, ref }: EditorListProps): ReactElement {
+  const { form, quotation, preview } = editor;
+  const list = useRef<FlashListRef<{ key: string }>>(null);
   const drawDistance = useDrawDistance(true);
   const viewport = useFocusInSight(list);
-  const [keys, setKeys] = useState(() => form.getValues('lines').map(({ key }) => key));
+  const order = useLineOrder(editor);
+  const hasMetalRates = useSyncExternalStore(preview.subscribe, () =>
+    form.getValues('lines').some(({ basis, removed }) => basis === 'weight' && !removed),
+  );
 
   useImperativeHandle(ref, () => ({
     reveal(path) {
@@ -45,32 +49,21 @@ export function EditorList({ editor, quotation, frozen, onAskPercent, ref }: Edi
     },
   }));
 
-  const addLine = (): void => {
-    const line = blankLine(newId());
-    form.setValue(`lines.${keys.length}`, line);
-    setKeys([...keys, line.key]);
-  };
+  const addLine = (): void => form.setValue(`lines.${order.length}`, blankLine(newId()));
 
   return (
     <View style={[styles.fill, frozen && styles.frozen]} {...{ inert: frozen }} {...viewport}>
       <FlashList
         ref={list}
-        data={keys}
+        data={order}
         drawDistance={drawDistance}
-        keyExtractor={(key) => key}
+        keyExtractor={({ key }) => key}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         // Keyed, so that a recycled row never hands its focused input to another line.
         renderItem={({ item, index }) => (
-          <LineEditor
-            key={item}
-            control={form.control}
-            setValue={form.setValue}
-            index={index}
-            original={base.lines[index]}
-            quotation={quotation}
-          />
+          <LineEditor key={`${index} ${item.key}`} editor={editor} lineKey={item.key} index={index} />
         )}
         ListHeaderComponent={
           <>
@@ -78,13 +71,23 @@ export function EditorList({ editor, quotation, frozen, onAskPercent, ref }: Edi
             <SectionHeading
               title="Lines"
               action={
-                <Button
-                  label="All prices ± %"
-                  accessibleName="All prices by a percentage"
-                  variant="plain"
-                  compact
-                  onPress={onAskPercent}
-                />
+                <Row>
+                  {hasMetalRates && (
+                    <Button
+                      label="New metal rate"
+                      variant="plain"
+                      compact
+                      onPress={() => onReprice('metal rates')}
+                    />
+                  )}
+                  <Button
+                    label="Prices ± %"
+                    accessibleName="Prices by a percentage"
+                    variant="plain"
+                    compact
+                    onPress={() => onReprice('percent')}
+                  />
+                </Row>
               }
             />
           </>

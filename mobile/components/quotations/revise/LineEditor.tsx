@@ -1,10 +1,10 @@
+import { editedFields, toFormLine } from '@rqa/domain/form-lines';
 import type { LineField } from '@rqa/domain/line-fields';
-import { priceLine } from '@rqa/domain/lines';
+import { lineDetailText } from '@rqa/domain/line-words';
 import { showMoney } from '@rqa/domain/money';
-import { editedFields, toFormLine, type RevisionValues } from '@rqa/domain/revision-edits';
-import type { QuotationDetail, QuoteLine } from '@rqa/domain/schemas/quotations';
-import { useState, type ReactElement } from 'react';
-import { useWatch, type Control, type UseFormSetValue } from 'react-hook-form';
+import { withLineAbove } from '@rqa/domain/repricing';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { OldAndNew } from '@/components/quotations/compare/OldAndNew';
@@ -13,41 +13,30 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { SideBySide } from '@/components/ui/SideBySide';
 import { color, space } from '@/constants/theme';
-import { lineDetailText } from '@/utils/lineText';
 
-import { LineInput } from './LineInput';
+import { IS_DETAIL, LineInputs } from './LineInputs';
 import { LineTools } from './LineTools';
-
-/** Whether each field's input waits behind "Edit details". */
-const IS_DETAIL: Record<LineField, boolean> = {
-  description: true,
-  quantity: false,
-  unitPrice: false,
-  metal: true,
-  stoneType: true,
-  caratWeight: true,
-};
+import type { RevisionForm } from './useRevisionForm';
 
 interface LineEditorProps {
-  control: Control<RevisionValues>;
-  setValue: UseFormSetValue<RevisionValues>;
+  editor: RevisionForm;
+  lineKey: string;
   index: number;
-  /** Undefined for a line that the admin added. */
-  original: QuoteLine | undefined;
-  quotation: QuotationDetail;
 }
 
-export function LineEditor({ control, setValue, index, original, quotation }: LineEditorProps): ReactElement {
-  const line = useWatch({ control, name: `lines.${index}` });
-  const number = index + 1;
-  const priced = priceLine(line, quotation);
+export function LineEditor({ editor, lineKey, index }: LineEditorProps): ReactElement {
+  const { form, base, quotation, preview, order } = editor;
+  const line = useWatch({ control: form.control, name: `lines.${index}` });
+  const priced = useSyncExternalStore(preview.subscribe, () => preview.get().byKey.get(lineKey));
+  const original = base.lines.find(({ key }) => key === lineKey);
   const edited = original ? editedFields(line, toFormLine(original)) : [];
-  const [detailed, setDetailed] = useState(!original || edited.some((field) => IS_DETAIL[field]));
-  const showDetails = (): void => setDetailed(true);
-  const reset = (): void => original && setValue(`lines.${index}`, toFormLine(original));
-  const setRemoved = (removed: boolean): void => setValue(`lines.${index}.removed`, removed);
+  const [detailed, setDetailed] = useState(
+    !original || edited.some((field) => IS_DETAIL[field as LineField]),
+  );
+  const [choosingBasis, setChoosingBasis] = useState(!original);
+  const setRemoved = (removed: boolean): void => form.setValue(`lines.${index}.removed`, removed);
+  const number = index + 1;
   const title = line.description || 'New line';
 
   if (line.removed) {
@@ -67,17 +56,10 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
   }
 
   const money = (amount: string): string => showMoney(amount, quotation.currency);
-  const input = (field: LineField): ReactElement => (
-    <LineInput
-      control={control}
-      index={index}
-      field={field}
-      problem={priced.ok ? undefined : priced.fields[field]}
-      original={original}
-      currency={quotation.currency}
-    />
-  );
-  const lineTotal = priced.ok ? money(priced.value.lineTotal) : '—';
+  const described = priced?.ok ? priced.value : original;
+  const lineTotal = priced?.ok ? money(priced.value.lineTotal) : '—';
+  const moveUp = (): void =>
+    editor.changeLines((lines) => withLineAbove(lines, lineKey, order.get()[index - 1]?.key ?? lineKey));
 
   return (
     <Card
@@ -88,11 +70,7 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
         number={number}
         title={title}
         titleLines={3}
-        detail={
-          priced.ok
-            ? lineDetailText(priced.value, quotation)
-            : original && lineDetailText(original, quotation)
-        }
+        detail={described && lineDetailText(described, quotation)}
       >
         <IconButton
           icon="remove-circle-outline"
@@ -100,33 +78,23 @@ export function LineEditor({ control, setValue, index, original, quotation }: Li
           onPress={() => setRemoved(true)}
         />
       </LineHeading>
-      {!original && input('description')}
-      <SideBySide minWidth={120}>
-        {input('quantity')}
-        {input('unitPrice')}
-      </SideBySide>
-      {detailed && original && input('description')}
-      {detailed && (
-        <SideBySide minWidth={120}>
-          {input('metal')}
-          {input('stoneType')}
-        </SideBySide>
-      )}
-      {(detailed || quotation.type === 'raw_stone') && input('caratWeight')}
+      <LineInputs {...{ editor, index, line, priced, original, edited, detailed, choosingBasis }} />
       {original && money(original.lineTotal) !== lineTotal ? (
         <OldAndNew label="Line total" before={money(original.lineTotal)} after={lineTotal} />
       ) : (
         <FactRow label="Line total" value={lineTotal} />
       )}
-      {original && (
-        <LineTools
-          quotation={quotation}
-          line={original}
-          number={number}
-          onEditDetails={detailed ? undefined : showDetails}
-          onReset={edited.length > 0 ? reset : undefined}
-        />
-      )}
+      <LineTools
+        quotation={quotation}
+        line={original}
+        number={number}
+        onChooseBasis={!choosingBasis && (() => setChoosingBasis(true))}
+        onEditDetails={!detailed && (() => setDetailed(true))}
+        onMoveUp={!original && index > 0 && moveUp}
+        onReset={
+          !!original && edited.length > 0 && (() => form.setValue(`lines.${index}`, toFormLine(original)))
+        }
+      />
     </Card>
   );
 }

@@ -7,48 +7,47 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { space } from '@/constants/theme';
 
+/** False leaves the button out. */
+type Tool = (() => void) | false;
+
 interface LineToolsProps {
   quotation: QuotationDetail;
-  /** As the store sent it. */
-  line: QuoteLine;
+  /** As the store sent it; undefined for a line that the admin added. */
+  line: QuoteLine | undefined;
   number: number;
-  /** Without these, their buttons are left out. */
-  onEditDetails: (() => void) | undefined;
-  onReset: (() => void) | undefined;
+  onChooseBasis: Tool;
+  onEditDetails: Tool;
+  onMoveUp: Tool;
+  onReset: Tool;
 }
 
-export function LineTools({ quotation, line, number, onEditDetails, onReset }: LineToolsProps): ReactElement {
+export function LineTools({ quotation, line, number, ...on }: LineToolsProps): ReactElement {
   const [askingPrices, setAskingPrices] = useState(false);
+  const tools: [label: string, name: string, onPress: Tool][] = [
+    ['Past prices', 'Past prices of', !!line && (() => setAskingPrices(true))],
+    ['Price by…', 'Choose how to price', on.onChooseBasis],
+    ['Edit details', 'Edit details of', on.onEditDetails],
+    ['Move up', 'Move up', on.onMoveUp],
+    ['Reset', 'Reset', on.onReset],
+  ];
   return (
     <>
       <Row style={styles.tools}>
-        <Button
-          label="Past prices"
-          accessibleName={`Past prices of line ${number}`}
-          variant="plain"
-          compact
-          onPress={() => setAskingPrices(true)}
-        />
-        {onEditDetails && (
-          <Button
-            label="Edit details"
-            accessibleName={`Edit details of line ${number}`}
-            variant="plain"
-            compact
-            onPress={onEditDetails}
-          />
-        )}
-        {onReset && (
-          <Button
-            label="Reset"
-            accessibleName={`Reset line ${number}`}
-            variant="plainDanger"
-            compact
-            onPress={onReset}
-          />
+        {tools.map(
+          ([label, name, onPress]) =>
+            onPress && (
+              <Button
+                key={label}
+                label={label}
+                accessibleName={`${name} line ${number}`}
+                variant={label === 'Reset' ? 'plainDanger' : 'plain'}
+                compact
+                onPress={onPress}
+              />
+            ),
         )}
       </Row>
-      {askingPrices && (
+      {askingPrices && line && (
         <PastPricesSheet quotation={quotation} line={line} onClose={() => setAskingPrices(false)} />
       )}
     </>
@@ -56,5 +55,11 @@ export function LineTools({ quotation, line, number, onEditDetails, onReset }: L
 }
 
 const styles = StyleSheet.create({
-  tools: { marginHorizontal: -space.sm, marginTop: -space.sm, marginBottom: -space.md },
+  tools: {
+    marginHorizontal: -space.sm,
+    marginTop: -space.sm,
+    marginBottom: -space.md,
+    columnGap: 0,
+    rowGap: 0,
+  },
 });

@@ -1,13 +1,15 @@
+import type { FormLine } from '@rqa/domain/form-lines';
 import { showMoney } from '@rqa/domain/money';
-import { withPercent } from '@rqa/domain/revision-edits';
-import { readPercent } from '@rqa/domain/typed-numbers';
+import { movableFigure, withPercentChange } from '@rqa/domain/repricing';
+import { readPercentChange } from '@rqa/domain/typed-numbers';
 import { useState, type ReactElement } from 'react';
 
-import { OldAndNew } from '@/components/quotations/compare/OldAndNew';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 
+import { LineChecklist } from './LineChecklist';
+import { RepricingSheet } from './RepricingSheet';
 import type { RevisionForm } from './useRevisionForm';
 
 // A phone's number pad has no minus, so the sign is chosen apart.
@@ -16,26 +18,38 @@ const DIRECTIONS = [
   { value: '-', label: 'Lower' },
 ] as const;
 
-interface PercentSheetProps {
-  editor: RevisionForm;
-  currency: string;
-  onApply: (percent: string) => void;
-  onClose: () => void;
-}
+const PER = { '': 'each', weight: 'a gram', carat: 'a carat', percent: '' };
 
+/** Moves the prices and rates of the ticked lines by a percentage. */
 export function PercentSheet({
-  editor: { form, previewOf },
-  currency,
-  onApply,
+  editor,
   onClose,
-}: PercentSheetProps): ReactElement {
+}: {
+  editor: RevisionForm;
+  onClose: () => void;
+}): ReactElement {
+  const { currency } = editor.quotation;
+  const [lines] = useState(() =>
+    editor.form.getValues('lines').flatMap((line, index) => {
+      const figure = movableFigure(line, currency);
+      if (!figure) return [];
+      const detail = figure.ok ? `${showMoney(figure.value, currency)} ${PER[line.basis]}` : figure.message;
+      return [
+        { key: line.key, number: index + 1, description: line.description, detail, readable: figure.ok },
+      ];
+    }),
+  );
+  const [ticked, setTicked] = useState(() => lines.map(({ key }) => key));
   const [sign, setSign] = useState<'+' | '-'>('+');
   const [digits, setDigits] = useState('');
-  const [values] = useState(() => form.getValues());
-  const [before] = useState(() => previewOf(values));
-  const percent = readPercent(sign + digits);
-  const after = percent.ok ? previewOf(withPercent(values, percent.value, currency)) : null;
+  const percent = readPercentChange(sign + digits);
+  const unreadable = lines.filter(({ key, readable }) => !readable && ticked.includes(key));
 
+  const change =
+    percent.ok && ticked.length > unreadable.length
+      ? (line: FormLine) =>
+          ticked.includes(line.key) ? withPercentChange(line, percent.value, currency) : line
+      : null;
   const type = (text: string): void => {
     const [typedSign] = /^\s*[-−–+]/.exec(text) ?? [''];
     if (typedSign) setSign(typedSign.endsWith('+') ? '+' : '-');
@@ -43,16 +57,12 @@ export function PercentSheet({
   };
 
   return (
-    <ConfirmSheet
-      visible
-      title="Change all prices"
-      confirmLabel="Apply"
-      disabled={!percent.ok}
+    <RepricingSheet
+      title="Change prices"
+      editor={editor}
+      change={change}
       onClose={onClose}
-      onConfirm={() => {
-        if (percent.ok) onApply(percent.value);
-        onClose();
-      }}
+      below={<LineChecklist lines={lines} ticked={ticked} onChange={setTicked} />}
     >
       <ChoiceChips label="Direction" options={DIRECTIONS} value={sign} onChange={setSign} />
       <TextField
@@ -65,13 +75,15 @@ export function PercentSheet({
         onChangeText={type}
         error={percent.ok || digits === '' ? undefined : percent.message}
       />
-      {before.ok && after?.ok && (
-        <OldAndNew
-          label="Total"
-          before={showMoney(before.value.total, currency)}
-          after={showMoney(after.value.total, currency)}
+      {unreadable.length > 0 && (
+        <Notice
+          kind="warning"
+          title="These prices cannot be read, and will stay as typed"
+          message={unreadable
+            .map(({ number, description }) => `Line ${number}: ${description || 'New line'}`)
+            .join('\n')}
         />
       )}
-    </ConfirmSheet>
+    </RepricingSheet>
   );
 }

@@ -1,4 +1,3 @@
-import { secondLooksIn } from '@rqa/domain/revision-preview';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -7,11 +6,11 @@ import { ChangesSheet } from './ChangesSheet';
 import { RunningTotal } from './RunningTotal';
 import type { RevisionForm } from './useRevisionForm';
 import type { RevisionSending } from './useRevisionSending';
+import { useSecondLooks } from './useSecondLooks';
 
 interface RevisionFooterProps {
   editor: RevisionForm;
   sending: RevisionSending;
-  currency: string;
   outdated: boolean;
   disabled: boolean;
   onProblemAt: (path: string) => void;
@@ -20,30 +19,23 @@ interface RevisionFooterProps {
 export function RevisionFooter({
   editor,
   sending,
-  currency,
   outdated,
   disabled,
   onProblemAt,
 }: RevisionFooterProps): ReactElement {
   const [reviewing, setReviewing] = useState(false);
-  const shown = reviewing ? editor.previewOf(editor.form.getValues()) : null;
+  const secondLooksAt = useSecondLooks(editor);
 
   const send = async (): Promise<void> => {
     const revision = await sending.check();
-    const needsALook =
-      revision !== null && !reviewing && !outdated && secondLooksIn(revision.difference).length > 0;
+    const needsALook = revision !== null && !reviewing && !outdated && secondLooksAt(revision).length > 0;
     setReviewing(needsALook);
     if (revision && !needsALook) await sending.send(revision);
   };
 
   return (
     <>
-      <RunningTotal
-        editor={editor}
-        currency={currency}
-        onShowChanges={() => setReviewing(true)}
-        onProblemAt={onProblemAt}
-      />
+      <RunningTotal editor={editor} onShowChanges={() => setReviewing(true)} onProblemAt={onProblemAt} />
       <Button
         label="Send revision"
         variant="revise"
@@ -51,11 +43,9 @@ export function RevisionFooter({
         disabled={disabled}
         onPress={() => void send()}
       />
-      {shown?.ok && (
+      {reviewing && (
         <ChangesSheet
-          base={editor.base}
-          revision={shown.value}
-          currency={currency}
+          editor={editor}
           disabled={disabled}
           onSend={() => void send()}
           onClose={() => setReviewing(false)}

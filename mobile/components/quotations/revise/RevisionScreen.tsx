@@ -1,14 +1,14 @@
-import { withPercent } from '@rqa/domain/revision-edits';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { Screen } from '@/components/ui/Screen';
-import { usePastDoubleTap } from '@/hooks/actions/usePastDoubleTap';
 import type { RevisionRequest } from '@/hooks/quotations/useDecisions';
 
 import { DiscardEditsButton } from './DiscardEditsButton';
-import { EditorList, type EditorListHandle } from './EditorList';
+import { EditorList, type EditorListHandle, type RepricingStep } from './EditorList';
+import { MetalRatesSheet } from './MetalRatesSheet';
+import { OperatorKeys } from './OperatorKeys';
 import { PercentSheet } from './PercentSheet';
 import { RevisionFooter } from './RevisionFooter';
 import { SendingProblem } from './SendingProblem';
@@ -29,8 +29,7 @@ export function RevisionScreen({ latest, action, unread }: RevisionScreenProps):
   const list = useRef<EditorListHandle>(null);
   const reveal = (path: string): void => list.current?.reveal(path);
   const sending = useRevisionSending(editor, latest, action, reveal);
-  const [askingPercent, setAskingPercent] = useState(false);
-  const armed = usePastDoubleTap(askingPercent);
+  const [repricing, setRepricing] = useState<RepricingStep | null>(null);
   // An outdated form can still be sent, to be told why not.
   const sendable = outdated || (latest.status === 'under_review' && !unread);
 
@@ -46,35 +45,21 @@ export function RevisionScreen({ latest, action, unread }: RevisionScreenProps):
       }
       footer={
         <>
+          <OperatorKeys editor={editor} />
           <SendingProblem action={action} latest={latest} unread={unread} />
           <RevisionFooter
             editor={editor}
             sending={sending}
-            currency={seen.currency}
             outdated={outdated}
-            disabled={!sendable || !armed || action.offline}
+            disabled={!sendable || action.offline}
             onProblemAt={reveal}
           />
         </>
       }
     >
-      <EditorList
-        ref={list}
-        editor={editor}
-        quotation={seen}
-        frozen={action.busy}
-        onAskPercent={() => setAskingPercent(true)}
-      />
-      {askingPercent && (
-        <PercentSheet
-          editor={editor}
-          currency={seen.currency}
-          onClose={() => setAskingPercent(false)}
-          onApply={(percent) =>
-            editor.form.reset(withPercent(editor.form.getValues(), percent, seen.currency))
-          }
-        />
-      )}
+      <EditorList ref={list} editor={editor} frozen={action.busy} onReprice={setRepricing} />
+      {repricing === 'percent' && <PercentSheet editor={editor} onClose={() => setRepricing(null)} />}
+      {repricing === 'metal rates' && <MetalRatesSheet editor={editor} onClose={() => setRepricing(null)} />}
     </Screen>
   );
 }

@@ -1,31 +1,24 @@
 import { showChange, showMoney } from '@rqa/domain/money';
-import type { RevisionValues } from '@rqa/domain/revision-edits';
 import { sumUp } from '@rqa/domain/revision-preview';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconText } from '@/components/ui/IconText';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 
-import type { RevisionForm } from './useRevisionForm';
+import { usePreview, type RevisionForm } from './useRevisionForm';
 
 interface RunningTotalProps {
   editor: RevisionForm;
-  currency: string;
   onShowChanges: () => void;
   onProblemAt: (path: string) => void;
 }
 
 /** The new total and a summary of the changes, or else the form's first error. */
-export function RunningTotal({
-  editor,
-  currency,
-  onShowChanges,
-  onProblemAt,
-}: RunningTotalProps): ReactElement {
-  const preview = editor.previewOf(useWatch({ control: editor.form.control }) as RevisionValues);
+export function RunningTotal({ editor, onShowChanges, onProblemAt }: RunningTotalProps): ReactElement {
+  const preview = usePreview(editor);
+  const { currency } = editor.quotation;
   const [path = '', problem] = preview.ok ? [] : (Object.entries(preview.fields)[0] ?? []);
   const line = Number(path.split('.')[1]) + 1;
   const change = preview.ok && preview.value.difference.total;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { toFormPaths } from '@rqa/domain/form-lines';
 import type { RevisionValues } from '@rqa/domain/revision-edits';
-import { toFormPaths, type PreviewedRevision } from '@rqa/domain/revision-preview';
+import type { PreviewedRevision } from '@rqa/domain/revision-preview';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useEffect } from 'react';
 import type { Path } from 'react-hook-form';

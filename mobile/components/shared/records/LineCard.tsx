@@ -1,3 +1,4 @@
+import { lineDetailText } from '@rqa/domain/line-words';
 import { showMoney } from '@rqa/domain/money';
 import type { GoodsType } from '@rqa/domain/quotation-flow';
 import type { QuoteLine } from '@rqa/domain/schemas/quotations';
@@ -8,7 +9,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { color, radius, space } from '@/constants/theme';
-import { lineDetailText } from '@/utils/lineText';
 
 import { LineHeading } from './LineHeading';
 

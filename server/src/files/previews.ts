@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileException } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -14,8 +14,10 @@ import { pathOfFile, writeWhole } from './disk.ts';
 import { readImageHeader, type ImageHeader } from './image-header.ts';
 import { checkIntact } from './integrity.ts';
 
-/** Previews are made on first request and stored here. An empty file means that the image has none. */
+/** Previews are made on first request and stored here. */
 export const PREVIEWS_FOLDER = 'previews';
+/** Stored as an empty file, so that a damaged image is decoded only once. */
+const NO_PREVIEW = Buffer.alloc(0);
 
 const RENDERER = fileURLToPath(new URL('render-preview.js', import.meta.url));
 /** Decoding HEIC takes about 14 MB for each million pixels. */
@@ -42,16 +44,18 @@ const SIZES: Record<PreviewSize, { fit: (image: Dimensions) => Dimensions; maxBy
 async function render(path: string, size: PreviewSize): Promise<Buffer> {
   const image = await readImageHeader(path);
   if (!image || image.width * image.height > (image.isHeic ? HEIC_PIXELS : LIMITS.imagePixels)) {
-    return Buffer.alloc(0);
+    return NO_PREVIEW;
   }
   const { fit, maxBytes } = SIZES[size];
   const job: RenderJob = { ...image, ...fit(image), path, maxBytes };
-  const { stdout } = await promisify(execFile)(process.execPath, [RENDERER, JSON.stringify(job)], {
-    encoding: 'buffer',
-    maxBuffer: LIMITS.fileBytes,
-    timeout: MINUTE,
-  });
-  return stdout;
+  const options = { encoding: 'buffer', maxBuffer: LIMITS.fileBytes, timeout: MINUTE } as const;
+  try {
+    return (await promisify(execFile)(process.execPath, [RENDERER, JSON.stringify(job)], options)).stdout;
+  } catch (error) {
+    // An image that ran out of time is not tried again, since all others would wait for it each time.
+    if ((error as ExecFileException).killed) return NO_PREVIEW;
+    throw error;
+  }
 }
 
 async function makePreview(

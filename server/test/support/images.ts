@@ -9,7 +9,7 @@ export async function cameraPhoto(): Promise<Buffer> {
   const grain = await sharp({ create: { width: 1000, height: 750, channels: 3, background: 'grey', noise } })
     .png({ compressionLevel: 0 })
     .toBuffer();
-  return sharp(grain).resize(4000, 3000).jpeg({ quality: 88 }).toBuffer();
+  return sharp(grain).resize(4000, 3000).jpeg({ quality: 92 }).toBuffer();
 }
 
 /** The format, the size and the colour of the top left pixel. */

@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { fixture } from '../support/file-fixtures.ts';
+import { download, upload } from '../support/files.ts';
 import { scratchFolder, startProcess } from '../support/process.ts';
 import { submitted } from '../support/quotations.ts';
 
@@ -37,6 +39,8 @@ test(
     expect(await admin.all('/quotations')).toMatchObject([{ ref }]);
     const [, script] = /<script src="([^"]+)"/.exec(await server.anonymous.get('/app/quotations'))!;
     expect((await server.anonymous.send('GET', script!)).headers.get('content-type')).toContain('javascript');
+    const { url } = await upload(store, fixture('photo.heic'));
+    expect((await download(admin, `${url}?size=thumb`)).headers.get('content-type')).toBe('image/webp');
 
     const demo = await startProcess({}, [command, 'demo'], home);
     expect((await (await demo.signIn()).all('/quotations')).length).toBeGreaterThan(10);

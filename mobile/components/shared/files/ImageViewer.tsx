@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FailedState } from '@/components/ui/FailedState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -101,11 +102,19 @@ export function ImageViewer({ file, onClose }: { file: ShownFile; onClose: () =>
           )}
           {!uri && view.failure && (
             <Card style={styles.failure}>
-              <FailedState
-                title="Could not show the image"
-                cause={view.failure.message}
-                onRetry={view.retry}
-              />
+              {view.failure.code === 'no_preview' ? (
+                <EmptyState
+                  icon="image-outline"
+                  title="No preview"
+                  message={`${view.failure.message}. The original may still open.`}
+                />
+              ) : (
+                <FailedState
+                  title="Could not show the image"
+                  cause={view.failure.message}
+                  onRetry={view.retry}
+                />
+              )}
             </Card>
           )}
           {!view.uri && !view.failure && (
@@ -116,7 +125,14 @@ export function ImageViewer({ file, onClose }: { file: ShownFile; onClose: () =>
         </View>
         <View style={styles.foot}>
           {!view.uri && thumb.uri && view.failure && (
-            <Notice title="This is only a small copy" message={view.failure.message} />
+            <Notice
+              title="This is only a small copy"
+              message={
+                view.failure.kind === 'offline'
+                  ? 'A sharper one loads once you are online.'
+                  : view.failure.message
+              }
+            />
           )}
           {file.url && <OriginalButton url={file.url} sizeBytes={file.sizeBytes} />}
         </View>

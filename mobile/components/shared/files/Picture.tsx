@@ -8,17 +8,18 @@ import { Icon } from '@/components/ui/Icon';
 import { color, hues, radius, space } from '@/constants/theme';
 import { usePicture, type ShownFile } from '@/hooks/files/usePicture';
 
-/** A smaller square has no room for words. */
-const CAPTIONED_FROM = 160;
+/** A smaller square is filled by the picture's middle, and has no room for words. */
+const LARGE_FROM = 160;
 
-/** A square of the image, or an icon while there is none. Its size is fixed, so a list never jumps when it loads. */
+/** The image in a square, or an icon while there is none. Its size is fixed, so a list never jumps when it loads. */
 export function Picture({ file, side }: { file: ShownFile; side: number }): ReactElement {
   const { uri, failure } = usePicture(file, 'thumb');
   const { ink, fill } = hues[isImage(file) ? 'sky' : 'red'];
+  const large = side >= LARGE_FROM;
   return (
     <View style={[styles.square, { width: side, height: side, backgroundColor: fill }]}>
       <Icon name={isImage(file) ? 'image-outline' : 'document-text-outline'} size={24} color={ink} />
-      {!uri && side >= CAPTIONED_FROM && (
+      {!uri && large && (
         <View style={styles.caption}>
           <AppText variant="label" tone="secondary" numberOfLines={2} style={styles.centred}>
             {file.name}
@@ -35,6 +36,7 @@ export function Picture({ file, side }: { file: ShownFile; side: number }): Reac
           source={{ uri }}
           recyclingKey={file.url ?? file.id}
           accessibilityLabel=""
+          contentFit={large ? 'contain' : 'cover'}
           cachePolicy="memory"
           style={styles.image}
         />
@@ -57,6 +59,6 @@ const styles = StyleSheet.create({
   },
   caption: { alignSelf: 'stretch', gap: space.xxs, padding: space.sm },
   centred: { textAlign: 'center' },
-  // White, for a drawing with a clear background that has not been sent yet.
-  image: { ...StyleSheet.absoluteFill, backgroundColor: color.card },
+  // Opaque, to hide the icon beside the picture and behind a clear one.
+  image: { ...StyleSheet.absoluteFill, backgroundColor: color.page },
 });

@@ -7,8 +7,10 @@ const A4 = { width: 595, height: 842, margins: { top: 45, right: 45, bottom: 45,
 
 /** Makes a PDF of the page and offers it to the phone's share sheet. */
 export async function shareAsPdf(html: string, name: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html, ...A4 });
+  // As base64, because expo-print's own file lies outside the folders that Expo Go may read on Android.
+  const { base64 } = await printToFileAsync({ html, ...A4, base64: true });
+  if (!base64) throw new Error('The PDF could not be made.');
   const named = new File(Paths.cache, `${name}.pdf`);
-  await new File(uri).move(named, { overwrite: true });
+  named.write(base64, { encoding: 'base64' });
   await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
 }

@@ -15,12 +15,12 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
 }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///print/1.pdf' })) }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ base64: 'JVBERi0=' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: function (...parts) {
-    return { uri: parts.join('/'), move: async () => {} };
+    return { uri: parts.join('/'), write() {} };
   },
 }));
 

@@ -5,13 +5,14 @@ import { forgetOldSignIns } from './auth/sign-ins.ts';
 import { chatEvents } from './chat/events.ts';
 import { chatRoutes } from './chat/routes.ts';
 import type { Chore } from './core/chores.ts';
-import { expireIdempotencyKeys } from './core/idempotency.ts';
 import { dashboardRoutes } from './dashboard/routes.ts';
 import { documentRoutes } from './documents/routes.ts';
 import { forgetPartialUploads } from './files/disk.ts';
 import { addMissingChecksums } from './files/integrity.ts';
 import { fileRoutes } from './files/routes.ts';
 import type { Router } from './http/router.ts';
+import { expireIdempotencyKeys } from './idempotency/keys.ts';
+import { idempotencyRoutes } from './idempotency/routes.ts';
 import { keyRoutes } from './keys/routes.ts';
 import { notificationRoutes } from './notifications/routes.ts';
 import { partnerOrderRoutes } from './orders/partner-routes.ts';
@@ -40,6 +41,7 @@ export const ROUTES: ((router: Router) => void | Promise<void>)[] = [
   dashboardRoutes,
   notificationRoutes,
   auditRoutes,
+  idempotencyRoutes,
 ];
 
 export const SOCKET_EVENTS: SocketEvent[] = chatEvents;

@@ -29,7 +29,7 @@ async function refuseReplacedUnit({ db, caller }: Call, thread: ThreadRow): Prom
 /** A repeated `clientId` answers with the message already stored, and delivers nothing. */
 export function sendMessage(call: Call, outgoing: OutgoingMessage): Promise<Message> {
   const { threadId, body, attachmentUrl, clientId } = outgoing;
-  return write({ ...call, idempotencyKey: null }, async (tx) => {
+  return write({ ...call, idempotency: null }, async (tx) => {
     const thread = await visibleThread(tx, threadId, 'hold');
     const stored = await messageWithClientId(tx, threadId, clientId);
     if (stored) {

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Db } from '../db/connection.ts';
+import type { Idempotency } from '../idempotency/keys.ts';
 import type { Mailer } from '../mail/mailer.ts';
 import type { Hub } from '../realtime/hub.ts';
 import type { Caller } from './caller.ts';
@@ -24,10 +25,10 @@ export interface Context {
 export interface Call<Who = Caller> extends Context {
   caller: Who;
   /** Identifies a write that may be repeated, if it came with an Idempotency-Key. */
-  idempotencyKey: string | null;
+  idempotency: Idempotency | null;
 }
 
 /** For running a use case outside HTTP. */
 export function callAs<Who extends Caller>(context: Context, caller: Who): Call<Who> {
-  return { ...context, caller, idempotencyKey: null };
+  return { ...context, caller, idempotency: null };
 }

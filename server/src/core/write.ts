@@ -1,6 +1,6 @@
 import { transact } from '../db/transaction.ts';
+import { findFirstAttempt, storeKey, type Idempotency } from '../idempotency/keys.ts';
 import type { Call, Context } from './context.ts';
-import { storeAnswer, storedAnswer } from './idempotency.ts';
 
 /** The context inside a transaction: `db` is its handle, and `now()` stands still. */
 export type Writing<Outer extends Context = Call> = Outer & {
@@ -9,17 +9,17 @@ export type Writing<Outer extends Context = Call> = Outer & {
 };
 
 /**
- * Runs a use case in one transaction. What `work` returns is the answer, and must be plain JSON.
+ * Runs a use case in one transaction. What `work` returns is the answer.
  *
- * A repeat with the same idempotency key always fails, on the use case's own checks or on storing its answer. It is
- * rolled back and given the first answer. Since the first locks its rows until it commits, this is also right
- * when both arrive at once, and a first attempt pays for no look-up.
+ * A repeat with the same idempotency key always fails, on the use case's own checks or on storing its key. It is
+ * rolled back and answers with its record as that now stands. Since the first locks its rows until it commits,
+ * this is also right when both arrive at once, and a first attempt pays for no look-up.
  */
-export async function write<Outer extends Context & { idempotencyKey?: string | null }, Answer>(
+export async function write<Outer extends Context & { idempotency?: Idempotency | null }, Answer>(
   outer: Outer,
   work: (tx: Writing<Outer>) => Promise<Answer>,
 ): Promise<Answer> {
-  const { idempotencyKey } = outer;
+  const { idempotency } = outer;
   const effects: (() => void)[] = [];
   let answer: Answer;
   try {
@@ -27,13 +27,13 @@ export async function write<Outer extends Context & { idempotencyKey?: string | 
       const now = outer.now();
       const tx: Writing<Outer> = { ...outer, db, now: () => now, afterCommit: (run) => effects.push(run) };
       const result = await work(tx);
-      if (idempotencyKey) await storeAnswer(tx, idempotencyKey, result);
+      if (idempotency) await storeKey(tx, idempotency, result);
       return result;
     });
   } catch (error) {
-    const first = idempotencyKey ? await storedAnswer(outer, idempotencyKey) : undefined;
-    if (first === undefined) throw error;
-    return JSON.parse(first) as Answer;
+    const first = idempotency && (await findFirstAttempt(outer, idempotency));
+    if (!first) throw error;
+    return (await idempotency.reread(first.recordId ?? '')) as Answer;
   }
   for (const effect of effects) effect();
   return answer;

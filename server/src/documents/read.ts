@@ -1,5 +1,6 @@
 import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import type { SelectQueryBuilder } from 'kysely';
+import type { Context } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
 import type { Bindable } from '../db/prepared.ts';
 import type { Tables } from '../db/tables/index.ts';
@@ -20,6 +21,15 @@ export function selectDocuments(
     .where('quotationId', '=', quotationId)
     .orderBy('uploadedAt')
     .orderBy('documents.id');
+}
+
+export async function readDocument({ db }: Context, id: string): Promise<QuoteDocument> {
+  const { quotationId } = await db
+    .selectFrom('documents')
+    .select('quotationId')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return toDocument(await selectDocuments(db, quotationId).where('documents.id', '=', id).executeTakeFirstOrThrow());
 }
 
 export function toDocument(row: StoredDocument): QuoteDocument {

@@ -16,19 +16,23 @@ export async function storeFile(call: Call, name: string, content: Content): Pro
   const discard = (): Promise<void> => rm(pathOfFile(call, id), { force: true });
 
   // An Idempotency-Key counts only for the same body, which here is the file.
-  const idempotencyKey = call.idempotencyKey && sha256(JSON.stringify([call.idempotencyKey, name, checksum]));
-  const stored = await write({ ...call, idempotencyKey }, async ({ db, now }) => {
+  const idempotency = call.idempotency && {
+    keyHash: call.idempotency.keyHash,
+    requestHash: sha256(JSON.stringify([call.idempotency.requestHash, name, checksum])),
+    reread: async (firstId: string) => ({ id: firstId }),
+  };
+  const stored = await write({ ...call, idempotency }, async ({ db, now }) => {
     const partyId = caller.kind === 'admin' ? null : caller.partyId;
     await db
       .insertInto('files')
       .values({ id, name, ...facts, checksum, uploaderId: caller.id, partyId, createdAt: now() })
       .execute();
-    return { url: urlOfFile(id), name, ...facts };
+    return { id };
   }).catch(async (error: unknown) => {
     // After any other fault, such as a lost connection, the commit may have happened.
     if (isDiskFull(error)) await discard();
     throw error;
   });
-  if (stored.url !== urlOfFile(id)) await discard();
-  return stored;
+  if (stored.id !== id) await discard();
+  return { url: urlOfFile(stored.id), name, ...facts };
 }

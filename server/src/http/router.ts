@@ -5,6 +5,8 @@ import { ACCESS_RULES, type Access, type CallerByAccess } from '../core/caller.t
 import type { Call, Context } from '../core/context.ts';
 import { sha256 } from '../core/ids.ts';
 import { RawJson } from '../core/raw-json.ts';
+import { hashOfKey, type Idempotency } from '../idempotency/keys.ts';
+import { rereadFor } from '../idempotency/rereads.ts';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -36,9 +38,15 @@ export interface Router {
 }
 
 /** An Idempotency-Key counts only for the same caller, route and body: the checked one, which has a bounded depth. */
-function idempotencyKeyOf({ headers, caller, method, url }: FastifyRequest, body: unknown): string | null {
+function idempotencyOf(
+  { headers, caller, method, url }: FastifyRequest,
+  body: unknown,
+  reread: Idempotency['reread'],
+): Idempotency | null {
   const key = headers['idempotency-key'];
-  return key && caller ? sha256(JSON.stringify([key, caller.id, method, url, body])) : null;
+  if (!key || !caller) return null;
+  const requestHash = sha256(JSON.stringify([key, caller.id, method, url, body]));
+  return { keyHash: hashOfKey(key, caller), requestHash, reread };
 }
 
 export function createRouter(app: FastifyInstance, context: Context): Router {
@@ -60,9 +68,9 @@ export function createRouter(app: FastifyInstance, context: Context): Router {
         },
         handler: async (request, reply) => {
           // The access hook and the schemas have already checked what these casts claim.
-          const call = {
+          const call: Call<unknown> = {
             caller: request.caller,
-            idempotencyKey: idempotencyKeyOf(request, body && request.body),
+            idempotency: idempotencyOf(request, body && request.body, (id) => rereadFor(answer)(call as Call, id)),
             ...context,
           };
           const input = { params: request.params, query: request.query, body: request.body, request, reply };

@@ -32,9 +32,13 @@ export async function listKeys(context: Context, party: Party, page: PageRequest
   return readPage(keys, NEWEST_FIRST, page);
 }
 
+export function readKey({ db }: Context, id: string): Promise<PartnerKey> {
+  return db.selectFrom('partnerKeys').select(SHOWN_COLUMNS).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
 export function issueKey(call: Call<AdminCaller>, party: Party, label: string): Promise<IssuedKey> {
-  // The answer holds the key itself, so it is never stored for a repeat.
-  return write({ ...call, idempotencyKey: null }, async (tx) => {
+  // The answer holds the key itself, which a repeat could not read back.
+  return write({ ...call, idempotency: null }, async (tx) => {
     const subject = await findParty(tx, party);
     const key = KEY_PREFIX + randomToken();
     const shown = { id: newId(), label, createdAt: tx.now(), revokedAt: null };

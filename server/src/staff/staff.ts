@@ -12,6 +12,7 @@ import { write, type Writing } from '../core/write.ts';
 import { toFlag } from '../db/columns.ts';
 import { lockRows } from '../db/expressions.ts';
 import type { AdminRow } from '../db/tables/people.ts';
+import { refuseIfCancelled } from '../idempotency/keys.ts';
 import { mapPage, NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
 import type { Letter } from '../mail/mailer.ts';
 import { cutSockets, ROOMS } from '../realtime/hub.ts';
@@ -20,6 +21,10 @@ const toMember = (row: AdminRow): StaffMember => ({ ...row, active: row.active =
 
 const subjectOf = ({ id, email }: AdminRow) =>
   ({ subjectType: 'admin', subjectId: id, subjectRef: email }) as const;
+
+export async function readMember({ db }: Context, id: string): Promise<StaffMember> {
+  return toMember(await db.selectFrom('admins').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
+}
 
 export async function listStaff({ db }: Context, page: PageRequest): Promise<Page<StaffMember>> {
   return mapPage(await readPage(db.selectFrom('admins').selectAll(), NEWEST_FIRST, page), toMember);
@@ -39,6 +44,7 @@ function invitation(from: AdminCaller, { email, name, role }: InviteBody): Lette
 }
 
 export async function inviteAdmin(call: Call<AdminCaller>, body: InviteBody): Promise<StaffMember> {
+  if (call.idempotency) await refuseIfCancelled(call, call.idempotency);
   // The e-mail goes first: if the mail server refuses it, nothing is stored and the form can be sent again.
   const known = await call.db
     .selectFrom('admins')

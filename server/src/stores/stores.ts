@@ -38,6 +38,10 @@ export function lockStoreShared({ db }: Writing<Context>, id: string): Promise<S
     .executeTakeFirstOrThrow();
 }
 
+export async function readStore({ db }: Context, id: string): Promise<Store> {
+  return toStore(await db.selectFrom('stores').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
+}
+
 export async function listStores({ db }: Context, page: PageRequest): Promise<Page<Store>> {
   return mapPage(await readPage(db.selectFrom('stores').selectAll(), NEWEST_FIRST, page), toStore);
 }

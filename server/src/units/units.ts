@@ -21,6 +21,10 @@ export function toUnit(row: UnitRow): Unit {
   return { ...row, active: row.active === 1, capabilities };
 }
 
+export async function readUnit({ db }: Context, id: string): Promise<Unit> {
+  return toUnit(await db.selectFrom('units').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
+}
+
 export async function listUnits({ db }: Context, page: PageRequest): Promise<Page<Unit>> {
   return mapPage(await readPage(db.selectFrom('units').selectAll(), NEWEST_FIRST, page), toUnit);
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 
 import { color } from '@/constants/theme';
+import { useSettling } from '@/hooks/actions/usePendingWrite';
 import { useAlerts } from '@/hooks/notifications/useAlerts';
 import { useLiveUpdates } from '@/hooks/cache/useLiveUpdates';
 import { useOnline } from '@/hooks/device/useOnline';
@@ -29,6 +30,7 @@ function BackgroundWork(): null {
   useLiveUpdates();
   useAlerts();
   useOutboxSender();
+  useSettling();
   const online = useOnline();
   // Fetched ahead, so that every screen opens at once, and opens offline too.
   useEffect(() => afterFirstScreen(() => void loadLazyScreens().catch(() => undefined)), [online]);

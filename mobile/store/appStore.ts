@@ -6,6 +6,7 @@ import { connectivitySlice } from './connectivity';
 import { draftsSlice } from './drafts';
 import { filtersSlice } from './filters';
 import { outboxSlice } from './outbox';
+import { pendingWritesSlice } from './pendingWrites';
 import { sessionSlice, signedOut } from './session';
 import { silencedSlice } from './silenced';
 import { skippedSlice } from './skipped';
@@ -19,6 +20,7 @@ const slices = combineSlices(
   silencedSlice,
   skippedSlice,
   outboxSlice,
+  pendingWritesSlice,
   uploadsSlice,
 );
 
@@ -30,6 +32,7 @@ export const PERSISTED_SLICES = {
   drafts: 1,
   silenced: 1,
   outbox: 1,
+  pendingWrites: 1,
 } satisfies Partial<Record<keyof StoreState, number>>;
 
 export type StoreState = ReturnType<typeof slices>;

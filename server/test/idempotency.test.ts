@@ -117,7 +117,10 @@ describe('every write', () => {
     const first = await send();
     expect(first.status).toBe(200);
     expect((await send()).body).toEqual(first.body);
-    expect(await settle(who, key)).toMatchObject({ outcome: 'done', ...(first.body.id && { recordId: first.body.id }) });
+    expect(await settle(who, key)).toMatchObject({
+      outcome: 'done',
+      ...(first.body.id && { recordId: first.body.id }),
+    });
   });
 });
 

@@ -10,7 +10,7 @@ export function DocumentsRoute({ route: { params }, navigation }: StackProps<'Do
       {(quotation) => (
         <DocumentValidation
           quotation={quotation}
-          onConfirmed={({ id }) => navigation.replace('AssignUnit', { id })}
+          onConfirmed={(id) => navigation.replace('AssignUnit', { id })}
         />
       )}
     </QuotationLoader>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { PendingNotice, PendingPill } from '@/components/shared/records/PendingNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,8 +16,11 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { space, type Hue } from '@/constants/theme';
 import { useOnline } from '@/hooks/device/useOnline';
+import { newEntryId } from '@/hooks/directory/useDirectoryActions';
+import type { DirectoryName } from '@/services/api/directory';
 
 export interface DirectoryLook {
+  directory: DirectoryName;
   title: string;
   icon: IconName;
   hue: Hue;
@@ -66,6 +70,7 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
             <AppText variant="meta" tone="muted">
               {detail}
             </AppText>
+            <PendingPill id={entry.id} />
             {tags.map((tag) => (
               <Pill key={tag} label={tag} />
             ))}
@@ -78,7 +83,12 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
   return (
     <Screen
       header={<StackHeader title={look.title} />}
-      footer={<Button label={look.addLabel} icon="add" disabled={!online} onPress={onAdd} />}
+      footer={
+        <>
+          <PendingNotice id={newEntryId(look.directory)} />
+          <Button label={look.addLabel} icon="add" disabled={!online} onPress={onAdd} />
+        </>
+      }
     >
       <View style={styles.search}>
         <SearchField label={`Search ${plural}`} value={search} onChangeText={setSearch} />

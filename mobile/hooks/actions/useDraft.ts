@@ -15,9 +15,13 @@ export type DraftKind =
   | 'dispatch'
   | 'invitation'
   | 'adminName'
-  | 'keyLabel';
+  | 'keyLabel'
+  | 'dates'
+  | 'confirmation'
+  | 'site';
 
 export interface DraftHandle<Value> {
+  draftName: string;
   read(): Value | undefined;
   /** Takes plain JSON, and freezes it: pass a copy of anything that a form library still edits. */
   save(value: Value): void;
@@ -29,6 +33,7 @@ export function useDraftHandle<Value>(kind: DraftKind, subjectId: string): Draft
   return useMemo(() => {
     const name = `${kind}:${subjectId}`;
     return {
+      draftName: name,
       read: () => appStore.getState().drafts[name] as Value | undefined,
       save: (value) => void appStore.dispatch(draftSaved({ name, value })),
       discard: () => void appStore.dispatch(draftDiscarded(name)),

@@ -1,16 +1,15 @@
 import type { AuditEvent } from '@rqa/domain/schemas/audit';
 import type { LoadedVersion } from '@rqa/domain/schemas/common';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
-import type { ApiFailure } from '@/services/api/failure';
-import { playHaptic } from '@/services/device/haptics';
-import { showToast } from '@/services/device/toasts';
-
-import { useAction, type Outcome } from './useAction';
+import { useWrite, type Write, type WriteOptions } from './useWrite';
 
 type Versioned = LoadedVersion & { timeline?: readonly AuditEvent[] };
 
-interface VersionedActionOptions<Subject, Fields, Answer> {
+interface VersionedActionOptions<Subject, Fields, Answer> extends WriteOptions<
+  Fields & LoadedVersion,
+  Answer
+> {
   latest: Subject;
   /** Gets the record afresh from the server. */
   refetch(): Promise<Subject | undefined>;
@@ -18,95 +17,56 @@ interface VersionedActionOptions<Subject, Fields, Answer> {
   ruleProblem?(record: Subject): string | null;
   /** What has happened to the record since it was seen, or null if nothing that matters. By default any change does. */
   changesSince?(seen: Subject, latest: Subject): readonly AuditEvent[] | null;
-  send(body: Fields & LoadedVersion, key: string): Promise<Answer>;
-  /** For cache updates: it runs even when the screen has closed meanwhile. */
-  onSaved(answer: Answer): void;
-  /** Shows a refusal at the form's fields, and says whether all of it found a place. */
-  placeRefusal?(failure: ApiFailure): boolean;
-  /** The toast's title for a failure that comes after the sheet or form has closed. */
-  failureToast?: string;
 }
 
-export interface ActionState {
-  busy: boolean;
-  disabled: boolean;
-  offline: boolean;
-  /** What has happened to the record since it was seen, or null while that version stands. */
+export interface VersionedAction<Subject, Fields> extends Write<Fields> {
+  /** The version that the admin is acting on, and so the one to show. */
+  seen: Subject;
   missed: readonly AuditEvent[] | null;
-  /** A broken rule, or a failure that no field shows. */
-  problem: string | null;
-  /** Moves on to the record as it now stands. Whatever was typed stays. */
   reload(): void;
 }
 
-export interface VersionedAction<Subject, Fields, Answer> extends ActionState {
-  /** The version that the admin is acting on, and so the one to show. */
-  seen: Subject;
-  submit(fields: Fields, afterwards?: (answer: Answer) => void): Promise<Outcome<Answer>>;
-}
-
-export function eventsSince(seen: Versioned, latest: Versioned): AuditEvent[] {
-  return latest.timeline?.slice(seen.timeline?.length) ?? [];
+export function eventsSince(seen: Versioned, { timeline = [] }: Versioned): AuditEvent[] {
+  const lastSeen = seen.timeline?.at(-1)?.id;
+  return timeline.slice(timeline.findIndex(({ id }) => id === lastSeen) + 1);
 }
 
 function anyChangeSince(seen: Versioned, latest: Versioned): AuditEvent[] | null {
   return latest.updatedAt === seen.updatedAt ? null : eventsSince(seen, latest);
 }
 
-/** An action tied to the version that was on screen when its sheet or form opened, until Reload. */
-export function useVersionedAction<Subject extends Versioned, Fields, Answer>(
+/** A write tied to the version that was on screen when its sheet or form opened, until Reload. */
+export function useVersionedAction<Subject extends Versioned, Fields, Answer extends { id: string }>(
   options: VersionedActionOptions<Subject, Fields, Answer>,
-): VersionedAction<Subject, Fields, Answer> {
-  const { latest, refetch, ruleProblem, changesSince = anyChangeSince, send, onSaved } = options;
-  const { placeRefusal, failureToast } = options;
-  const mounted = useRef(true);
-  useEffect(() => {
-    mounted.current = true;
-    return () => void (mounted.current = false);
-  }, []);
+): VersionedAction<Subject, Fields> {
+  const { latest, refetch, ruleProblem, changesSince = anyChangeSince } = options;
   const [seen, setSeen] = useState(latest);
-  const [saved, setSaved] = useState(false);
-  const action = useAction({
-    send,
-    onDone(answer) {
-      setSaved(true);
-      playHaptic('success');
-      onSaved(answer);
-    },
-    onFailure(failure) {
-      playHaptic('failure');
-      if (failureToast && !mounted.current) showToast('error', failureToast, { detail: failure.message });
-      // Fetched so that the notice can say who did what.
-      if (failure.kind === 'conflict') void refetch();
-    },
+  const write = useWrite({
+    ...options,
+    // Fetched so that the notice can say who did what.
+    onRefused: ({ kind }) => kind === 'conflict' && void refetch(),
   });
 
   const changes = changesSince(seen, latest);
-  // After a save the newer version is this action's own, and the sheet or form is about to close.
-  const busy = action.busy || (saved && changes !== null);
-  // While a reply is awaited or was lost, the newer version may be this action's own. A repeat finds out.
-  const undecided = busy || action.failure?.kind === 'offline';
-  const outdated = action.conflict || (changes !== null && !undecided);
+  // A newer version may be this admin's own, while a write is unsettled and once it is saved.
+  const own = write.held || write.saved;
+  const outdated = write.refusal?.kind === 'conflict' || (changes !== null && !own);
   const brokenRule = ruleProblem?.(seen) ?? null;
 
   return {
+    ...write,
     seen,
-    busy,
-    disabled: outdated || action.unavailable || brokenRule !== null,
-    offline: action.unavailable,
+    // A saved form is about to close.
+    busy: write.busy || (write.saved && options.afterSaved !== undefined),
+    disabled: write.disabled || outdated || brokenRule !== null,
     missed: outdated ? (changes ?? []) : null,
-    problem: brokenRule ?? action.failure?.message ?? null,
+    problem: brokenRule ?? write.problem,
     reload() {
       void refetch().then((fresh) => {
         setSeen(fresh ?? latest);
-        action.clearFailure();
+        write.clearRefusal();
       });
     },
-    async submit(fields, afterwards) {
-      const outcome = await action.run({ ...fields, updatedAt: (changes ? seen : latest).updatedAt });
-      if (outcome.ok) afterwards?.(outcome.answer);
-      else if (placeRefusal?.(outcome.failure)) action.clearFailure();
-      return outcome;
-    },
+    submit: (fields) => write.submit({ ...fields, updatedAt: (changes ? seen : latest).updatedAt }),
   };
 }

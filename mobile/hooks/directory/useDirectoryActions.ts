@@ -1,46 +1,42 @@
 import type { LoadedVersion } from '@rqa/domain/schemas/common';
-import type { InviteBody, StaffMember } from '@rqa/domain/schemas/directory';
+import type { InviteBody } from '@rqa/domain/schemas/directory';
 
-import { useAction, type Action } from '@/hooks/actions/useAction';
-import type { FormLink } from '@/hooks/actions/useDraftForm';
 import { useVersionedAction, type VersionedAction } from '@/hooks/actions/useVersionedAction';
-import {
-  addToDirectory,
-  editInDirectory,
-  type Directories,
-  type DirectoryName,
-} from '@/services/api/directory';
-import { showToast } from '@/services/device/toasts';
+import { useWrite, type ActionLink, type Write } from '@/hooks/actions/useWrite';
+import { addToDirectory, editInDirectory, type DirectoryName } from '@/services/api/directory';
 
 import { reloadFromDirectory, showInDirectory } from './useDirectory';
 
+const NOUNS = { stores: 'store', units: 'unit', staff: 'admin' };
+
+/** Stands for the id of a store, unit or admin that is being added. */
+export const newEntryId = (directory: DirectoryName): string => `new-${directory}`;
+
 /** Saves a store, a unit or an admin. One with no id is added. */
-export function useDirectorySaving<Name extends DirectoryName, Entry extends LoadedVersion & { id?: string }>(
-  name: Name,
+export function useDirectorySaving<Entry extends LoadedVersion & { id?: string; name: string }>(
+  directory: DirectoryName,
   entry: Entry,
-  form: FormLink,
-): VersionedAction<Entry, Partial<Entry>, Directories[Name]> {
+  link: ActionLink,
+): VersionedAction<Entry, Partial<Entry>> {
   const { id } = entry;
   return useVersionedAction({
+    ...link,
+    subject: { type: directory, id: id ?? newEntryId(directory), name: entry.name || 'Directory' },
+    label: id ? 'Edit' : `New ${NOUNS[directory]}`,
     latest: entry,
-    refetch: async () => (id ? ((await reloadFromDirectory(name, id)) as Entry | undefined) : undefined),
+    refetch: async () => (id ? ((await reloadFromDirectory(directory, id)) as Entry | undefined) : undefined),
     send: (body: Partial<Entry>, key) =>
-      id ? editInDirectory(name, id, body, key) : addToDirectory(name, body, key),
-    onSaved(saved) {
-      form.discard?.();
-      showInDirectory(name, saved);
-    },
-    placeRefusal: form.placeRefusal,
+      id ? editInDirectory(directory, id, body, key) : addToDirectory(directory, body, key),
+    onSaved: (saved) => showInDirectory(directory, saved),
   });
 }
 
-export function useInvitation(form: FormLink): Action<InviteBody, StaffMember> {
-  return useAction({
+export function useInvitation(link: ActionLink): Write<InviteBody> {
+  return useWrite({
+    ...link,
+    subject: { type: 'staff', id: newEntryId('staff'), name: 'Staff' },
+    label: 'Invitation',
     send: (body: InviteBody, key) => addToDirectory('staff', body, key),
-    onDone(member) {
-      form.discard?.();
-      showInDirectory('staff', member);
-      showToast('success', `Invited ${member.email}`);
-    },
+    onSaved: (member) => showInDirectory('staff', member),
   });
 }

@@ -1,6 +1,9 @@
 import type { IssuedKey, PartnerKey } from '@rqa/domain/schemas/directory';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useWrite, type ActionLink, type Write } from '@/hooks/actions/useWrite';
+import { cacheKeys } from '@/hooks/cache/cacheKeys';
+import { editQuery, refreshQueries } from '@/hooks/cache/recordCache';
 import {
   fetchPartnerKeys,
   issuePartnerKey,
@@ -8,34 +11,51 @@ import {
   type SiteDirectory,
 } from '@/services/api/directory';
 
-import { cacheKeys } from '@/hooks/cache/cacheKeys';
-import { refreshQueries } from '@/hooks/cache/recordCache';
-import { useAction, type Action } from '@/hooks/actions/useAction';
-
-interface PartnerKeys {
-  keys: UseQueryResult<PartnerKey[]>;
-  /** Takes the label. Its answer holds the secret, and so is never cached. */
-  issue: Action<string, IssuedKey>;
-  /** Takes the key's id. */
-  revoke: Action<string, PartnerKey>;
+/** The store or unit that has the keys. */
+export interface KeyOwner {
+  type: SiteDirectory;
+  id: string;
+  name: string;
 }
 
-export function usePartnerKeys(directory: SiteDirectory, siteId: string): PartnerKeys {
-  const queryKey = cacheKeys[directory].keys(siteId);
-  const refresh = (): void => refreshQueries(queryKey);
-  return {
-    keys: useQuery({
-      queryKey,
-      queryFn: ({ signal }) => fetchPartnerKeys(directory, siteId, signal),
-      staleTime: 0,
-    }),
-    issue: useAction({
-      send: (label: string) => issuePartnerKey(directory, siteId, label),
-      repeatable: false,
-      onDone: refresh,
-      // After a lost reply the key exists, and the list lets it be revoked.
-      onFailure: refresh,
-    }),
-    revoke: useAction({ send: revokePartnerKey, onDone: refresh }),
-  };
+const keysOf = ({ type, id }: KeyOwner) => cacheKeys[type].keys(id);
+
+export function usePartnerKeys(owner: KeyOwner): UseQueryResult<PartnerKey[]> {
+  return useQuery({
+    queryKey: keysOf(owner),
+    queryFn: ({ signal }) => fetchPartnerKeys(owner.type, owner.id, signal),
+    staleTime: 0,
+  });
+}
+
+/** Takes the label. The answer holds the secret, and so goes to `onIssued` and never into the cache. */
+export function useKeyIssuing(
+  owner: KeyOwner,
+  link: ActionLink,
+  onIssued: (key: IssuedKey) => void,
+): Write<string> {
+  return useWrite({
+    ...link,
+    subject: owner,
+    label: 'New key',
+    unsettleable: true,
+    send: (label: string) => issuePartnerKey(owner.type, owner.id, label),
+    onSaved(issued) {
+      onIssued(issued);
+      refreshQueries(keysOf(owner));
+    },
+  });
+}
+
+export function useKeyRevocation(owner: KeyOwner, keyId: string, link: ActionLink): Write<void> {
+  return useWrite({
+    ...link,
+    subject: owner,
+    label: 'Revocation',
+    send: (_nothing: void, key) => revokePartnerKey(keyId, key),
+    onSaved: (revoked) =>
+      editQuery<PartnerKey[]>(keysOf(owner), (keys) =>
+        keys.map((each) => (each.id === keyId ? revoked : each)),
+      ),
+  });
 }

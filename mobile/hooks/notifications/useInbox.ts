@@ -56,7 +56,7 @@ export function useOpenEntry(): (entry: InboxEntry) => void {
   };
 }
 
-export function useMarkAllRead(): Action<void, UnreadTotal> {
+export function useMarkAllRead(): Action<void> {
   return useAction({
     send: (_nothing: void, key) => markInboxRead(key),
     onDone(unread) {
@@ -64,6 +64,9 @@ export function useMarkAllRead(): Action<void, UnreadTotal> {
       // One may have arrived between the server's marking and its answer.
       refreshQueries(keys.all);
     },
-    onFailure: ({ message }) => showToast('error', 'Not marked as read', { detail: message }),
+    onFailure: ({ kind, message }) =>
+      showToast('error', kind === 'refused' ? 'Not marked as read' : 'No answer from the server', {
+        detail: message,
+      }),
   });
 }

@@ -5,12 +5,13 @@ import type { QuotationDetail, RevisionBody } from '@rqa/domain/schemas/quotatio
 
 import { useDraftHandle } from '@/hooks/actions/useDraft';
 import { eventsSince, useVersionedAction, type VersionedAction } from '@/hooks/actions/useVersionedAction';
+import type { ActionLink } from '@/hooks/actions/useWrite';
 import { showSavedRecord } from '@/hooks/cache/recordCache';
-import { approveQuotation, rejectQuotation, reviseQuotation } from '@/services/api/quotations';
+import { approveQuotation, openQuotation, rejectQuotation, reviseQuotation } from '@/services/api/quotations';
 
 import { useQuotation } from './useQuotationReview';
 
-export type Decision<Fields> = VersionedAction<QuotationDetail, Fields, QuotationDetail>;
+export type Decision<Fields> = VersionedAction<QuotationDetail, Fields>;
 export type RevisionRequest = Decision<Omit<RevisionBody, 'updatedAt'>>;
 
 /** Opening a quotation for review raises its `updatedAt` but leaves its content, so it is no conflict. */
@@ -22,43 +23,45 @@ function changesSince(seen: QuotationDetail, latest: QuotationDetail): AuditEven
   );
 }
 
+/** A decision must carry the `updatedAt` from the opening, so one that is confirmed sooner asks for it first. */
+async function openedVersion(submitted: QuotationDetail, key: string): Promise<number> {
+  const opened = await openQuotation(submitted.id, `${key}/open`);
+  return (changesSince(submitted, opened) ? submitted : opened).updatedAt;
+}
+
+/** Any decision uses up the unsent edits. */
 function useDecision<Fields>(
   quotation: QuotationDetail,
+  label: string,
   send: (id: string, body: Fields & LoadedVersion, key: string) => Promise<QuotationDetail>,
-  onDecided?: () => void,
+  link: ActionLink,
 ): Decision<Fields> {
-  const { refetch } = useQuotation(quotation.id);
-  const edits = useDraftHandle('revision', quotation.id);
+  const { id, ref, status } = quotation;
+  const { refetch } = useQuotation(id);
   return useVersionedAction({
+    ...link,
+    subject: { type: 'quotation', id, name: ref },
+    label,
+    otherDrafts: [useDraftHandle('revision', id).draftName],
     latest: quotation,
     refetch: async () => (await refetch()).data,
     changesSince,
-    send: (body: Fields & LoadedVersion, key) => send(quotation.id, body, key),
-    onSaved(decided) {
-      edits.discard();
-      onDecided?.();
-      showSavedRecord('quotation', decided);
+    async send(body: Fields & LoadedVersion, key) {
+      const unopened = status === 'submitted' && body.updatedAt === quotation.updatedAt;
+      return send(id, unopened ? { ...body, updatedAt: await openedVersion(quotation, key) } : body, key);
     },
-    failureToast: 'Your decision did not go through',
+    onSaved: (decided) => showSavedRecord('quotation', decided),
   });
 }
 
-/** A decision must carry the `updatedAt` that the opening answers with, so its sheet waits for that. */
-function afterOpening<Fields>(quotation: QuotationDetail, decision: Decision<Fields>): Decision<Fields> {
-  return { ...decision, busy: decision.busy || (quotation.status === 'submitted' && !decision.disabled) };
+export function useApproval(quotation: QuotationDetail, link: ActionLink): Decision<object> {
+  return useDecision<object>(quotation, 'Approval', approveQuotation, link);
 }
 
-export function useApproval(quotation: QuotationDetail): Decision<object> {
-  return afterOpening(quotation, useDecision<object>(quotation, approveQuotation));
+export function useRejection(quotation: QuotationDetail, link: ActionLink): Decision<{ reason: string }> {
+  return useDecision<{ reason: string }>(quotation, 'Rejection', rejectQuotation, link);
 }
 
-export function useRejection(
-  quotation: QuotationDetail,
-  onRejected: () => void,
-): Decision<{ reason: string }> {
-  return afterOpening(quotation, useDecision<{ reason: string }>(quotation, rejectQuotation, onRejected));
-}
-
-export function useRevisionRequest(quotation: QuotationDetail): RevisionRequest {
-  return useDecision<Omit<RevisionBody, 'updatedAt'>>(quotation, reviseQuotation);
+export function useRevisionRequest(quotation: QuotationDetail, link: ActionLink): RevisionRequest {
+  return useDecision<Omit<RevisionBody, 'updatedAt'>>(quotation, 'Revision', reviseQuotation, link);
 }

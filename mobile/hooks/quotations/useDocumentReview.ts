@@ -10,7 +10,7 @@ import { confirmOrder } from '@/services/api/quotations';
 
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { refreshQueries, showSavedRecord } from '@/hooks/cache/recordCache';
-import type { FormLink } from '@/hooks/actions/useDraftForm';
+import type { ActionLink } from '@/hooks/actions/useWrite';
 import { useQuotation } from './useQuotationReview';
 import { useVersionedAction, type VersionedAction } from '@/hooks/actions/useVersionedAction';
 
@@ -30,6 +30,9 @@ function showSavedDocument(saved: QuoteDocument): void {
   refreshQueries(queryKey);
 }
 
+const subjectOf = ({ id, quotationId }: QuoteDocument, name: string) =>
+  ({ type: 'quotation', id: quotationId, name, part: id }) as const;
+
 function useDocumentRefetch({ id, quotationId }: QuoteDocument): () => Promise<QuoteDocument | undefined> {
   const { refetch } = useQuotation(quotationId);
   return async () => (await refetch()).data?.documents.find((document) => document.id === id);
@@ -37,8 +40,11 @@ function useDocumentRefetch({ id, quotationId }: QuoteDocument): () => Promise<Q
 
 export function useVerification(
   document: QuoteDocument,
-): VersionedAction<QuoteDocument, object, QuoteDocument> {
+  quotationRef: string,
+): VersionedAction<QuoteDocument, object> {
   return useVersionedAction({
+    subject: subjectOf(document, quotationRef),
+    label: 'Document verification',
     latest: document,
     refetch: useDocumentRefetch(document),
     // It has no sheet: the tap is on the document as it is shown.
@@ -50,17 +56,18 @@ export function useVerification(
 
 export function useDocumentRejection(
   document: QuoteDocument,
-  form: FormLink,
-): VersionedAction<QuoteDocument, { reason: string }, QuoteDocument> {
+  quotationRef: string,
+  link: ActionLink,
+): VersionedAction<QuoteDocument, { reason: string }> {
   return useVersionedAction({
+    ...link,
+    subject: subjectOf(document, quotationRef),
+    label: 'Document rejection',
     latest: document,
     refetch: useDocumentRefetch(document),
     ruleProblem: ({ state }) => (state === 'rejected' ? 'This document is already rejected' : null),
     send: (body, key) => rejectDocument(document.id, body, key),
-    onSaved(rejected) {
-      form.discard?.();
-      showSavedDocument(rejected);
-    },
+    onSaved: showSavedDocument,
   });
 }
 
@@ -72,18 +79,20 @@ export function confirmationProblem({ status, requiredKinds, documents }: Quotat
 
 export function useOrderConfirmation(
   quotation: QuotationDetail,
-  form: FormLink,
-): VersionedAction<QuotationDetail, { promisedDate: string }, OrderDetail> {
+  link: ActionLink,
+): VersionedAction<QuotationDetail, { promisedDate: string }> {
   const { refetch } = useQuotation(quotation.id);
   return useVersionedAction({
+    ...link,
+    subject: { type: 'quotation', id: quotation.id, name: quotation.ref },
+    label: 'Order confirmation',
     latest: quotation,
     refetch: async () => (await refetch()).data,
     ruleProblem: confirmationProblem,
     send: (body, key) => confirmOrder(quotation.id, body, key),
-    onSaved(order) {
+    onSaved(order: OrderDetail) {
       showSavedRecord('order', order);
       refreshQueries(cacheKeys.quotations.detail(quotation.id));
     },
-    placeRefusal: form.placeRefusal,
   });
 }

@@ -1,13 +1,15 @@
+import { awaitsDecision } from '@rqa/domain/quotation-flow';
 import type { RevisionEdits } from '@rqa/domain/revision-edits';
 import { alreadySent } from '@rqa/domain/revision-preview';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useEffect } from 'react';
 
 import { useDraftHandle, useHasDraft } from '@/hooks/actions/useDraft';
+import { useIsHeld } from '@/hooks/actions/usePendingWrite';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
 
-/** Whether there are unsent edits. A draft that the server already has, its reply lost, is dropped. */
-export function useRevisionDraft(quotation: QuotationDetail): { unsent: boolean; discard: () => void } {
+/** Whether there are edits known to be unsent, which can still be sent. A draft that the server has is dropped. */
+export function useRevisionDraft(quotation: QuotationDetail): { unsent: boolean } {
   const { discard } = useDraftHandle('revision', quotation.id);
   const admin = useSignedInAdmin();
   const edited = useHasDraft('revision', quotation.id);
@@ -17,5 +19,7 @@ export function useRevisionDraft(quotation: QuotationDetail): { unsent: boolean;
   useEffect(() => {
     if (sent) discard();
   }, [sent, discard]);
-  return { unsent: edited && !sent, discard };
+  const held = useIsHeld(quotation.id);
+  const open = awaitsDecision(quotation.status) || quotation.status === 'revision_requested';
+  return { unsent: edited && !sent && !held && open };
 }

@@ -27,7 +27,7 @@ export function apiGet<Answer>(url: string, params?: object, signal?: AbortSigna
   return callApi({ url, params, signal });
 }
 
-/** `key` is the idempotency key that `useAction` hands out. */
+/** `key` is the idempotency key that `useWrite` hands out. */
 export function apiPost<Answer>(url: string, data: object, key?: string): Promise<Answer> {
   return callApi({ method: 'POST', url, data, headers: { 'Idempotency-Key': key } });
 }

@@ -29,7 +29,7 @@ export class ApiFailure extends Error {
   }
 }
 
-const GATEWAY_STATUSES = [502, 503, 504];
+const GATEWAY_STATUSES = [502, 503, 504, 511];
 
 export function offlineFailure(): ApiFailure {
   const message = 'The server cannot be reached. Check your connection and try again.';

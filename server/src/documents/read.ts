@@ -29,7 +29,9 @@ export async function readDocument({ db }: Context, id: string): Promise<QuoteDo
     .select('quotationId')
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  return toDocument(await selectDocuments(db, quotationId).where('documents.id', '=', id).executeTakeFirstOrThrow());
+  return toDocument(
+    await selectDocuments(db, quotationId).where('documents.id', '=', id).executeTakeFirstOrThrow(),
+  );
 }
 
 export function toDocument(row: StoredDocument): QuoteDocument {

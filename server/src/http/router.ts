@@ -70,7 +70,9 @@ export function createRouter(app: FastifyInstance, context: Context): Router {
           // The access hook and the schemas have already checked what these casts claim.
           const call: Call<unknown> = {
             caller: request.caller,
-            idempotency: idempotencyOf(request, body && request.body, (id) => rereadFor(answer)(call as Call, id)),
+            idempotency: idempotencyOf(request, body && request.body, (id) =>
+              rereadFor(answer)(call as Call, id),
+            ),
             ...context,
           };
           const input = { params: request.params, query: request.query, body: request.body, request, reply };

@@ -41,7 +41,11 @@ export async function refuseIfCancelled(context: Context, { keyHash }: Idempoten
 /** Marks the key as used, in the write's transaction. Throws for a repeat, and for a cancelled key. */
 export async function storeKey(tx: Context, idempotency: Idempotency, answer: unknown): Promise<void> {
   const { keyHash, requestHash } = idempotency;
-  const row = { requestHash, recordId: (answer as { id?: string } | undefined)?.id ?? null, createdAt: tx.now() };
+  const row = {
+    requestHash,
+    recordId: (answer as { id?: string } | undefined)?.id ?? null,
+    createdAt: tx.now(),
+  };
   const { numAffectedRows } = await insertKey(tx.db, { ...row, keyHash });
   if (numAffectedRows) return;
   await refuseIfCancelled(tx, idempotency);

@@ -3,13 +3,14 @@ import { newKeyBody, type IssuedKey } from '@rqa/domain/schemas/directory';
 import { useState, type ReactElement } from 'react';
 
 import { FormText } from '@/components/shared/records/FormText';
+import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Note } from '@/components/ui/Note';
 import { Notice } from '@/components/ui/Notice';
 import { SideBySide } from '@/components/ui/SideBySide';
-import type { Action } from '@/hooks/actions/useAction';
 import { useDraftForm } from '@/hooks/actions/useDraftForm';
+import { useKeyIssuing, type KeyOwner } from '@/hooks/directory/usePartnerKeys';
 import { writeClipboard } from '@/services/device/clipboard';
 import { showToast } from '@/services/device/toasts';
 
@@ -20,24 +21,11 @@ async function copyKey(secret: string): Promise<void> {
   else showToast('error', 'Could not copy', { detail: 'Select the key and copy it by hand.' });
 }
 
-export function KeyIssuer({
-  siteId,
-  issue,
-}: {
-  siteId: string;
-  issue: Action<string, IssuedKey>;
-}): ReactElement {
-  const form = useDraftForm('keyLabel', siteId, resolver, { label: '' });
+export function KeyIssuer({ owner }: { owner: KeyOwner }): ReactElement {
+  const form = useDraftForm('keyLabel', owner.id, resolver, { label: '' });
   const [issued, setIssued] = useState<IssuedKey | null>(null);
-
-  const send = form.handleSubmit(async ({ label }) => {
-    const outcome = await issue.run(label);
-    if (outcome.ok) {
-      setIssued(outcome.answer);
-      form.reset({ label: '' });
-      form.discard?.();
-    } else if (form.placeRefusal?.(outcome.failure)) issue.clearFailure();
-  });
+  const action = useKeyIssuing(owner, { form, afterSaved: form.discard }, setIssued);
+  const send = form.handleSubmit(({ label }) => action.submit(label));
 
   if (issued) {
     return (
@@ -53,19 +41,26 @@ export function KeyIssuer({
   }
   return (
     <Card>
+      <RestoredNotice form={form} action={action} />
       <FormText
         control={form.control}
         name="label"
         label="Key label"
         hint="Shown as the author of whatever is sent with the key"
       />
-      {issue.failure && <Notice kind="danger" message={issue.failure.message} />}
+      {action.problem !== null && <Notice kind="danger" message={action.problem} />}
+      {action.pending?.unsettleable && action.pending.state === 'unknown' && (
+        <Notice
+          kind="warning"
+          message="If the key is listed above, revoke it and issue another: it cannot be shown again."
+        />
+      )}
       <Button
         label="Issue key"
         icon="add"
         variant="dashed"
-        busy={issue.busy}
-        disabled={issue.unavailable}
+        busy={action.busy}
+        disabled={action.disabled}
         onPress={() => void send()}
       />
     </Card>

@@ -2,29 +2,22 @@ import type { PartnerKey } from '@rqa/domain/schemas/directory';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconRow } from '@/components/ui/IconRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowsCard } from '@/components/ui/RowsCard';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { usePartnerKeys } from '@/hooks/directory/usePartnerKeys';
+import { useCanWrite } from '@/hooks/actions/usePendingWrite';
+import { usePartnerKeys, type KeyOwner } from '@/hooks/directory/usePartnerKeys';
 import { dayText } from '@/utils/instants';
 
 import { KeyIssuer } from './KeyIssuer';
-import type { SiteKind } from './siteKinds';
+import { RevocationSheet } from './RevocationSheet';
 
 /** The keys with which a store's or a unit's own tools reach the server. */
-export function PartnerKeys({ kind, siteId }: { kind: SiteKind; siteId: string }): ReactElement {
-  const { keys, issue, revoke } = usePartnerKeys(kind.directory, siteId);
+export function PartnerKeys({ noun, owner }: { noun: string; owner: KeyOwner }): ReactElement {
+  const keys = usePartnerKeys(owner);
+  const canWrite = useCanWrite(owner.id);
   const [doomed, setDoomed] = useState<PartnerKey | null>(null);
-
-  const close = (): void => {
-    setDoomed(null);
-    revoke.clearFailure();
-  };
-  const confirm = async (id: string): Promise<void> => {
-    if ((await revoke.run(id)).ok) close();
-  };
 
   return (
     <>
@@ -39,7 +32,7 @@ export function PartnerKeys({ kind, siteId }: { kind: SiteKind; siteId: string }
       ) : (
         <RowsCard
           testID="keys"
-          empty={keys.data ? `No keys yet. The ${kind.noun}’s own tools need one.` : 'Loading…'}
+          empty={keys.data ? `No keys yet. The ${noun}’s own tools need one.` : 'Loading…'}
         >
           {keys.data?.map((key) => (
             <IconRow
@@ -59,7 +52,7 @@ export function PartnerKeys({ kind, siteId }: { kind: SiteKind; siteId: string }
                     accessibleName={`Revoke ${key.label}`}
                     variant="plainDanger"
                     compact
-                    disabled={revoke.unavailable}
+                    disabled={!canWrite}
                     onPress={() => setDoomed(key)}
                   />
                 )
@@ -68,21 +61,8 @@ export function PartnerKeys({ kind, siteId }: { kind: SiteKind; siteId: string }
           ))}
         </RowsCard>
       )}
-      <KeyIssuer siteId={siteId} issue={issue} />
-      {doomed && (
-        <ConfirmSheet
-          visible
-          title="Revoke this key?"
-          message={`Tools that use “${doomed.label}” lose access at once. This cannot be undone.`}
-          confirmLabel="Revoke key"
-          variant="reject"
-          busy={revoke.busy}
-          disabled={revoke.unavailable}
-          error={revoke.failure?.message}
-          onConfirm={() => void confirm(doomed.id)}
-          onClose={close}
-        />
-      )}
+      <KeyIssuer owner={owner} />
+      {doomed && <RevocationSheet owner={owner} partnerKey={doomed} onClose={() => setDoomed(null)} />}
     </>
   );
 }

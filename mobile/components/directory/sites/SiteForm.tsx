@@ -1,11 +1,13 @@
 import { DOCUMENT_KIND_LABELS } from '@rqa/domain/documents';
 import { GOODS_LABELS, GOODS_TYPES } from '@rqa/domain/quotation-flow';
+import type { LoadedVersion } from '@rqa/domain/schemas/common';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { ActionNotice } from '@/components/shared/records/ActionNotice';
 import { FormText } from '@/components/shared/records/FormText';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,14 +15,19 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { ToggleRow } from '@/components/ui/ToggleRow';
+import { useDraftForm } from '@/hooks/actions/useDraftForm';
+import { useIsHeld } from '@/hooks/actions/usePendingWrite';
 import { useIsSuperAdmin } from '@/hooks/auth/useSession';
+import { newEntryId, useDirectorySaving } from '@/hooks/directory/useDirectoryActions';
 import { showToast } from '@/services/device/toasts';
 
 import { FormChecks } from './FormChecks';
 import { PartnerKeys } from './PartnerKeys';
-import type { SiteKind } from './siteKinds';
+import type { SiteKind, SiteValues } from './siteKinds';
 import { useLeaveQuestion } from './useLeaveQuestion';
-import { useSiteForm, type EditedSite } from './useSiteForm';
+
+/** It has no id until it is first saved. */
+type EditedSite = SiteValues & LoadedVersion & { id?: string };
 
 export function SiteForm({
   kind,
@@ -31,17 +38,23 @@ export function SiteForm({
   title: string;
   site: EditedSite;
 }): ReactElement {
-  const { form, action, edited } = useSiteForm(kind, site);
+  const { directory, resolver, blank } = kind;
+  const id = site.id ?? newEntryId(directory);
+  const fields = Object.fromEntries(Object.entries(site).filter(([name]) => name in blank)) as SiteValues;
+  const form = useDraftForm('site', id, resolver, fields);
   const { control } = form;
-  const { question, leave } = useLeaveQuestion(edited);
-  const isSuperAdmin = useIsSuperAdmin();
-
-  const save = form.handleSubmit((values) =>
-    action.submit(values, ({ code }) => {
-      showToast('success', `Saved ${kind.noun} ${code}`);
+  const held = useIsHeld(id);
+  // Changes that may have been saved cannot be discarded. Their draft stays.
+  const { question, leave } = useLeaveQuestion(form.edited && !held, form.discard);
+  const action = useDirectorySaving(directory, site, {
+    form,
+    afterSaved() {
+      showToast('success', `Saved ${kind.noun} ${form.getValues('code').trim().toUpperCase()}`);
       leave();
-    }),
-  );
+    },
+  });
+  const isSuperAdmin = useIsSuperAdmin();
+  const save = form.handleSubmit((values) => action.submit(values));
 
   return (
     <ScrollScreen
@@ -58,6 +71,7 @@ export function SiteForm({
         </>
       }
     >
+      <RestoredNotice form={form} action={action} />
       <Card>
         <FormText control={control} name="name" label="Name" autoCapitalize="words" />
         <SideBySide minWidth={120}>
@@ -111,7 +125,9 @@ export function SiteForm({
           </Card>
         </>
       )}
-      {isSuperAdmin && site.id !== undefined && <PartnerKeys kind={kind} siteId={site.id} />}
+      {isSuperAdmin && site.id !== undefined && (
+        <PartnerKeys noun={kind.noun} owner={{ type: directory, id, name: site.name }} />
+      )}
       {question}
     </ScrollScreen>
   );

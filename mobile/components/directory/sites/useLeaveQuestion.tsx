@@ -1,24 +1,19 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
 /** Asks before the screen closes on unsaved edits. `leave` closes it without asking, as after a save. */
-export function useLeaveQuestion(unsaved: boolean): { question: ReactElement; leave(): void } {
+export function useLeaveQuestion(
+  unsaved: boolean,
+  discard: () => void,
+): { question: ReactElement; leave(): void } {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const saved = useRef(false);
   usePreventRemove(unsaved, ({ data }) =>
     saved.current ? navigation.dispatch(data.action) : setHeld(data.action),
   );
-
-  useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return;
-    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [unsaved]);
 
   return {
     question: (
@@ -29,13 +24,16 @@ export function useLeaveQuestion(unsaved: boolean): { question: ReactElement; le
         cancelLabel="Keep editing"
         confirmLabel="Discard"
         variant="reject"
-        onConfirm={() => held && navigation.dispatch(held)}
+        onConfirm={() => {
+          discard();
+          if (held) navigation.dispatch(held);
+        }}
         onClose={() => setHeld(null)}
       />
     ),
     leave() {
       saved.current = true;
-      if (navigation.isFocused()) navigation.goBack();
+      navigation.goBack();
     },
   };
 }

@@ -3,10 +3,12 @@ import { inviteBody } from '@rqa/domain/schemas/directory';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
+import { ActionSheet } from '@/components/shared/records/ActionSheet';
 import { FormText } from '@/components/shared/records/FormText';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
 import { useDraftForm } from '@/hooks/actions/useDraftForm';
 import { useInvitation } from '@/hooks/directory/useDirectoryActions';
+import { showToast } from '@/services/device/toasts';
 
 import { RoleChoice } from './RoleChoice';
 
@@ -15,25 +17,24 @@ const resolver = zodResolver(inviteBody);
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const form = useDraftForm('invitation', 'new', resolver, { email: '', name: '', role: 'admin' });
   const { control } = form;
-  const invite = useInvitation(form);
-  const send = form.handleSubmit(async (body) => {
-    const outcome = await invite.run(body);
-    if (outcome.ok) onClose();
-    else if (form.placeRefusal?.(outcome.failure)) invite.clearFailure();
+  const action = useInvitation({
+    form,
+    afterSaved() {
+      showToast('success', 'Invitation sent');
+      onClose();
+    },
   });
+  const send = form.handleSubmit((body) => action.submit(body));
 
   return (
-    <ConfirmSheet
-      visible
+    <ActionSheet
       title="Invite admin"
+      action={action}
       confirmLabel="Send invitation"
-      cancelLabel="Not now"
-      busy={invite.busy}
-      disabled={invite.unavailable}
-      error={invite.failure?.message}
       onConfirm={() => void send()}
       onClose={onClose}
     >
+      <RestoredNotice form={form} action={action} />
       <FormText
         control={control}
         name="email"
@@ -48,6 +49,6 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
         name="role"
         render={({ field }) => <RoleChoice value={field.value ?? 'admin'} onChange={field.onChange} />}
       />
-    </ConfirmSheet>
+    </ActionSheet>
   );
 }

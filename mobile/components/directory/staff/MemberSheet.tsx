@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { inviteBody, type StaffMember } from '@rqa/domain/schemas/directory';
-import { useState, type ReactElement } from 'react';
+import { staffPatchBody, type StaffMember } from '@rqa/domain/schemas/directory';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 
 import { ActionSheet } from '@/components/shared/records/ActionSheet';
 import { FormText } from '@/components/shared/records/FormText';
+import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
 import { Notice } from '@/components/ui/Notice';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useDraftForm } from '@/hooks/actions/useDraftForm';
@@ -12,21 +14,19 @@ import { useDirectorySaving } from '@/hooks/directory/useDirectoryActions';
 
 import { RoleChoice } from './RoleChoice';
 
-type Changes = Partial<Pick<StaffMember, 'name' | 'role' | 'active'>>;
+const resolver = zodResolver(staffPatchBody.pick({ name: true, role: true, active: true }).required());
 
-const resolver = zodResolver(inviteBody.pick({ name: true }));
-
-/** Only what the admin changed is sent, so a save after Reload leaves a colleague's edit standing. */
 export function MemberSheet({ member, onClose }: { member: StaffMember; onClose: () => void }): ReactElement {
   const isSelf = useSignedInAdmin().id === member.id;
-  const [nameAtFirst] = useState(member.name);
-  const form = useDraftForm('adminName', member.id, resolver, { name: nameAtFirst });
-  const [access, setAccess] = useState<Changes>({});
-  const action = useDirectorySaving('staff', member, form);
-  const { role, active } = { ...action.seen, ...access };
-  const save = form.handleSubmit(({ name }) =>
-    action.submit({ ...access, ...(name !== nameAtFirst && { name }) }, onClose),
-  );
+  const form = useDraftForm('adminName', member.id, resolver, {
+    name: member.name,
+    role: member.role,
+    active: member.active,
+  });
+  const action = useDirectorySaving('staff', member, { form, afterSaved: onClose });
+  const role = useController({ control: form.control, name: 'role' }).field;
+  const active = useController({ control: form.control, name: 'active' }).field;
+  const save = form.handleSubmit((values) => action.submit(values));
 
   return (
     <ActionSheet
@@ -36,15 +36,16 @@ export function MemberSheet({ member, onClose }: { member: StaffMember; onClose:
       onConfirm={() => void save()}
       onClose={onClose}
     >
+      <RestoredNotice form={form} action={action} />
       <FormText control={form.control} name="name" label="Name" hint={member.email} autoCapitalize="words" />
-      <RoleChoice value={role} onChange={(chosen) => setAccess({ ...access, role: chosen })} />
+      <RoleChoice value={role.value} onChange={role.onChange} />
       <ToggleRow
         label="Active"
         detail="An inactive admin is signed out and cannot sign in."
-        value={active}
-        onChange={(on) => setAccess({ ...access, active: on })}
+        value={active.value}
+        onChange={active.onChange}
       />
-      {isSelf && (!active || role !== 'super_admin') && (
+      {isSelf && (!active.value || role.value !== 'super_admin') && (
         <Notice kind="warning" message="This is your own account. Only another super admin can undo this." />
       )}
     </ActionSheet>

@@ -9,6 +9,7 @@ import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
 
 const LOOK: DirectoryLook = {
+  directory: 'staff',
   title: 'Staff',
   icon: 'person-outline',
   hue: 'violet',

@@ -9,14 +9,14 @@ import type { OrderSheetProps } from './orderSheets';
 import { OrderStanding } from './OrderStanding';
 
 export function AdvanceSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const action = useOrderAction(order, 'advance');
+  const action = useOrderAction(order, 'advance', { afterSaved: onClose });
   const status = nextProductionStage(action.seen.status);
   return (
     <ActionSheet
       title="Advance the order?"
       action={action}
       confirmLabel={status ? `Move to ${ORDER_STAGE_LABELS[status]}` : 'Advance'}
-      onConfirm={() => status && void action.submit({ status }, onClose)}
+      onConfirm={() => status && void action.submit({ status })}
       onClose={onClose}
     >
       <OrderStanding order={action.seen} />

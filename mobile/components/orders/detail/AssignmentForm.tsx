@@ -9,6 +9,8 @@ import { ActionNotice } from '@/components/shared/records/ActionNotice';
 import { FormDate } from '@/components/shared/records/FormDate';
 import { FormText } from '@/components/shared/records/FormText';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
+import { usePastDateQuestion } from '@/components/shared/records/usePastDateQuestion';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { ScrollHandle } from '@/components/ui/ScrollArea';
@@ -38,18 +40,18 @@ export function AssignmentForm({
     instruction: '',
   });
   const { control } = form;
-  const action = useOrderAction(order, 'assign', form);
+  const action = useOrderAction(order, 'assign', { form, afterSaved: onAssigned });
   const { seen } = action;
   const units = useEligibleUnits(order.id);
   const unit = useController({ control, name: 'unitId' });
-  const late = useLateQuestion(useWatch({ control, name: 'productionDue' }), seen.promisedDate);
+  const productionDue = useWatch({ control, name: 'productionDue' });
+  const late = useLateQuestion(productionDue, seen.promisedDate);
+  const past = usePastDateQuestion(productionDue, order.productionDue);
   const scroller = useRef<ScrollHandle>(null);
   const title = seen.unitId ? 'Change unit' : 'Assign unit';
 
   const assign = async (): Promise<void> => {
-    await form.handleSubmit(async (fields) => {
-      await action.submit({ ...fields, acceptLate: late.acceptLate }, onAssigned);
-    })();
+    await form.handleSubmit((fields) => action.submit({ ...fields, acceptLate: late.acceptLate }))();
     const isInvalid = (name: 'unitId' | 'productionDue'): boolean => form.getFieldState(name).invalid;
     if (isInvalid('unitId') || isInvalid('productionDue')) scroller.current?.scrollTo({ y: 0 });
     // The unit may have been deactivated meanwhile.
@@ -66,12 +68,13 @@ export function AssignmentForm({
           <Button
             label="Send to the unit"
             busy={action.busy}
-            disabled={action.disabled || late.unanswered}
+            disabled={action.disabled || late.unanswered || past.unanswered}
             onPress={() => void assign()}
           />
         </>
       }
     >
+      <RestoredNotice form={form} action={action} />
       <Card>
         <OrderStanding order={seen} />
         <FormDate
@@ -80,6 +83,7 @@ export function AssignmentForm({
           label="Production due"
           hint={`Promised to the store for ${showDate(seen.promisedDate)}`}
         />
+        {past.question}
         {late.question}
       </Card>
       <SectionHeading title="Unit" />

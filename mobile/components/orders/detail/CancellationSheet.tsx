@@ -10,14 +10,14 @@ import { OrderStanding } from './OrderStanding';
 
 export function CancellationSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const draft = useDraftHandle<string>('rejection', order.id);
-  const action = useOrderAction(order, 'cancel', draft);
+  const action = useOrderAction(order, 'cancel', { form: draft, afterSaved: onClose });
   return (
     <ReasonSheet
       title="Cancel the order?"
       action={action}
       draft={draft}
       confirmLabel="Confirm cancellation"
-      onConfirm={(reason) => void action.submit({ reason }, onClose)}
+      onConfirm={(reason) => void action.submit({ reason })}
       onClose={onClose}
     >
       <OrderStanding order={action.seen} />

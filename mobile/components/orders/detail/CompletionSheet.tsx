@@ -8,13 +8,13 @@ import type { OrderSheetProps } from './orderSheets';
 import { OrderStanding } from './OrderStanding';
 
 export function CompletionSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const action = useOrderAction(order, 'complete');
+  const action = useOrderAction(order, 'complete', { afterSaved: onClose });
   return (
     <ActionSheet
       title="Mark completed?"
       action={action}
       confirmLabel="Confirm completion"
-      onConfirm={() => void action.submit({}, onClose)}
+      onConfirm={() => void action.submit({})}
       onClose={onClose}
     >
       <OrderStanding order={action.seen} />

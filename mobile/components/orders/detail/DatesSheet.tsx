@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { datesForm, promiseOnlyForm } from '@rqa/domain/schemas/order-forms';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { ActionSheet } from '@/components/shared/records/ActionSheet';
 import { FormDate } from '@/components/shared/records/FormDate';
+import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
+import { usePastDateQuestion } from '@/components/shared/records/usePastDateQuestion';
+import { useDraftForm } from '@/hooks/actions/useDraftForm';
 import { useOrderAction } from '@/hooks/orders/useOrderAction';
-import { showFieldErrors } from '@/utils/fieldErrors';
 
 import type { OrderSheetProps } from './orderSheets';
 import { OrderStanding } from './OrderStanding';
@@ -14,40 +16,36 @@ import { useLateQuestion } from './useLateQuestion';
 
 export function DatesSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const hasUnit = order.unitId !== null;
-  const form = useForm({
-    resolver: zodResolver(hasUnit ? datesForm : promiseOnlyForm),
-    // A date that the admin has not touched follows the order, so saving never undoes a colleague's change.
-    values: { productionDue: order.productionDue, promisedDate: order.promisedDate as string | null },
-    resetOptions: { keepDirtyValues: true },
+  const form = useDraftForm('dates', order.id, zodResolver(hasUnit ? datesForm : promiseOnlyForm), {
+    productionDue: order.productionDue,
+    promisedDate: order.promisedDate,
   });
-  const {
-    control,
-    formState: { dirtyFields },
-  } = form;
-  const action = useOrderAction(order, 'dates', {
-    placeRefusal: (failure) => showFieldErrors(failure, form),
-  });
+  const { control } = form;
+  const action = useOrderAction(order, 'dates', { form, afterSaved: onClose });
   const [productionDue, promisedDate] = useWatch({ control, name: ['productionDue', 'promisedDate'] });
-  const changed = Boolean(dirtyFields.productionDue || dirtyFields.promisedDate);
+  const changed = productionDue !== order.productionDue || promisedDate !== order.promisedDate;
   const late = useLateQuestion(productionDue, changed ? promisedDate : null);
+  const pastDue = usePastDateQuestion(productionDue, order.productionDue);
+  const pastPromise = usePastDateQuestion(promisedDate, order.promisedDate);
+  const unanswered = late.unanswered || pastDue.unanswered || pastPromise.unanswered;
 
   const save = form.handleSubmit((dates) =>
-    action.submit(
-      { ...dates, productionDue: dates.productionDue ?? undefined, acceptLate: late.acceptLate },
-      onClose,
-    ),
+    action.submit({ ...dates, productionDue: dates.productionDue ?? undefined, acceptLate: late.acceptLate }),
   );
   return (
     <ActionSheet
       title="Change dates"
-      action={{ ...action, disabled: action.disabled || !changed || late.unanswered }}
+      action={{ ...action, disabled: action.disabled || !changed || unanswered }}
       confirmLabel="Save dates"
       onConfirm={() => void save()}
       onClose={onClose}
     >
       <OrderStanding order={action.seen} />
+      <RestoredNotice form={form} action={action} />
       {hasUnit && <FormDate control={control} name="productionDue" label="Production due" />}
+      {pastDue.question}
       <FormDate control={control} name="promisedDate" label="Promised date" />
+      {pastPromise.question}
       {late.question}
     </ActionSheet>
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { ActionSheet } from '@/components/shared/records/ActionSheet';
 import { FormText } from '@/components/shared/records/FormText';
+import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
 import { useDraftForm } from '@/hooks/actions/useDraftForm';
 import { useOrderAction } from '@/hooks/orders/useOrderAction';
 
@@ -14,8 +15,8 @@ const resolver = zodResolver(dispatchForm);
 
 export function DispatchSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const form = useDraftForm('dispatch', order.id, resolver, { carrier: '', trackingRef: '' });
-  const action = useOrderAction(order, 'dispatch', form);
-  const send = form.handleSubmit((fields) => action.submit(fields, onClose));
+  const action = useOrderAction(order, 'dispatch', { form, afterSaved: onClose });
+  const send = form.handleSubmit((fields) => action.submit(fields));
   return (
     <ActionSheet
       title="Mark dispatched"
@@ -25,6 +26,7 @@ export function DispatchSheet({ order, onClose }: OrderSheetProps): ReactElement
       onClose={onClose}
     >
       <OrderStanding order={action.seen} />
+      <RestoredNotice form={form} action={action} />
       <FormText control={form.control} name="carrier" label="Carrier" autoCapitalize="words" />
       <FormText
         control={form.control}

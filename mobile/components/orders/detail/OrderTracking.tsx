@@ -5,9 +5,11 @@ import { useDeferredValue, useState, type ComponentType, type ReactElement } fro
 
 import { AuditTimeline } from '@/components/shared/records/AuditTimeline';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { PendingNotice } from '@/components/shared/records/PendingNotice';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { usePendingWrite } from '@/hooks/actions/usePendingWrite';
 import { useOrderDetail } from '@/hooks/orders/orderQueries';
 
 import { AdvanceSheet } from './AdvanceSheet';
@@ -55,6 +57,7 @@ export function OrderTracking({ order }: { order: OrderDetail }): ReactElement {
     onAsk: (move: Move) =>
       move === 'assign' ? navigation.navigate('AssignUnit', { id: order.id }) : setSheet(move),
   };
+  const pending = usePendingWrite(order.id);
   const step = nextStep(order.status);
   const OpenSheet = sheet && SHEETS[sheet];
 
@@ -63,7 +66,14 @@ export function OrderTracking({ order }: { order: OrderDetail }): ReactElement {
       <ScrollScreen
         onRefresh={refetch}
         header={<StackHeader title="Order details" offlineDetail="Actions need a connection" />}
-        footer={step && <MoveButton {...part} {...step} />}
+        footer={
+          (step || pending) && (
+            <>
+              {!sheet && <PendingNotice id={order.id} />}
+              {step && <MoveButton {...part} {...step} />}
+            </>
+          )
+        }
       >
         {error && error.kind !== 'offline' && (
           <Notice

@@ -7,6 +7,7 @@ import type { OrderSummary } from '@rqa/domain/schemas/orders';
 import { memo, type ReactElement } from 'react';
 
 import { UnreadPill } from '@/components/shared/lists/UnreadPill';
+import { PendingPill } from '@/components/shared/records/PendingNotice';
 import { IconText } from '@/components/ui/IconText';
 import { Pill } from '@/components/ui/Pill';
 import { RecordCard } from '@/components/ui/RecordCard';
@@ -38,6 +39,7 @@ export const OrderRow = memo(function OrderRow({
       amount={showMoney(order.total, order.currency)}
       onPress={() => navigation.navigate('Order', { id })}
     >
+      <PendingPill id={id} />
       <Pill label={GOODS_LABELS[order.type]} />
       <OrderMarks order={order} today={today} />
       {unitName !== null && (

@@ -21,7 +21,7 @@ export function ApproveSheet({
 }): ReactElement {
   const { unreadCount } = quotation;
   const draft = useRevisionDraft(quotation);
-  const approval = useApproval(quotation);
+  const approval = useApproval(quotation, { afterSaved: onClose });
   const { seen } = approval;
 
   return (

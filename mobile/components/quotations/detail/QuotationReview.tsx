@@ -4,9 +4,11 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { AuditTimeline } from '@/components/shared/records/AuditTimeline';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { PendingNotice } from '@/components/shared/records/PendingNotice';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useCanWrite } from '@/hooks/actions/usePendingWrite';
 import { useOnline } from '@/hooks/device/useOnline';
 import { useOpening, useQuotation } from '@/hooks/quotations/useQuotationReview';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
@@ -35,7 +37,8 @@ export function QuotationReview({ quotation }: { quotation: QuotationDetail }): 
   const admin = useSignedInAdmin();
   const decision = decisionOn(quotation);
   const [sheet, setSheet] = useState<'approve' | 'reject' | null>(null);
-  // Read from the record, so that a sheet also closes when the decision's own reply was lost.
+  const canWrite = useCanWrite(id);
+  // The record may show this admin's decision before its reply comes.
   const decidedHere = decision?.actorId === admin.id;
   if (sheet && (decidedHere || opening.problem)) setSheet(null);
 
@@ -63,6 +66,7 @@ export function QuotationReview({ quotation }: { quotation: QuotationDetail }): 
         }
         footer={
           <>
+            {!sheet && <PendingNotice id={id} />}
             {loadProblem && (
               <Notice kind="warning" message={loadProblem} action={{ label: 'Retry', onPress: retry }} />
             )}
@@ -71,7 +75,7 @@ export function QuotationReview({ quotation }: { quotation: QuotationDetail }): 
             ) : (
               <DecisionBar
                 quotation={quotation}
-                disabled={!online || opening.problem !== undefined}
+                disabled={!canWrite || opening.problem !== undefined}
                 onAsk={setSheet}
               />
             )}

@@ -23,7 +23,7 @@ export function RejectSheet({
   onClose: () => void;
 }): ReactElement {
   const draft = useDraftHandle<string>('rejection', quotation.id);
-  const rejection = useRejection(quotation, draft.discard);
+  const rejection = useRejection(quotation, { form: draft, afterSaved: onClose });
 
   return (
     <ReasonSheet

@@ -2,38 +2,44 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { showDate } from '@rqa/domain/calendar';
 import { showMoney } from '@rqa/domain/money';
 import { confirmationForm } from '@rqa/domain/schemas/order-forms';
-import type { OrderDetail } from '@rqa/domain/schemas/orders';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { ActionSheet } from '@/components/shared/records/ActionSheet';
 import { FormDate } from '@/components/shared/records/FormDate';
+import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
+import { usePastDateQuestion } from '@/components/shared/records/usePastDateQuestion';
 import { AppText } from '@/components/ui/AppText';
 import { FactRow } from '@/components/ui/FactRow';
+import { useDraftForm } from '@/hooks/actions/useDraftForm';
 import { useOrderConfirmation } from '@/hooks/quotations/useDocumentReview';
-import { showFieldErrors } from '@/utils/fieldErrors';
 
 interface ConfirmationSheetProps {
   quotation: QuotationDetail;
-  onConfirmed: (order: OrderDetail) => void;
+  onConfirmed: (orderId: string) => void;
   onClose: () => void;
 }
 
 const resolver = zodResolver(confirmationForm);
 
 export function ConfirmationSheet({ quotation, onConfirmed, onClose }: ConfirmationSheetProps): ReactElement {
-  const form = useForm({ resolver, defaultValues: { promisedDate: quotation.requestedDate } });
-  const action = useOrderConfirmation(quotation, {
-    placeRefusal: (failure) => showFieldErrors(failure, form),
+  const form = useDraftForm('confirmation', quotation.id, resolver, {
+    promisedDate: quotation.requestedDate,
   });
+  const action = useOrderConfirmation(quotation, { form, afterSaved: onConfirmed });
   const { seen } = action;
-  const confirm = form.handleSubmit((fields) => action.submit(fields, onConfirmed));
+  const past = usePastDateQuestion(useWatch({ control: form.control, name: 'promisedDate' }));
+  const confirm = form.handleSubmit((fields) => action.submit(fields));
   return (
     <ActionSheet
       title={`Make ${seen.ref} an order?`}
       // Once a colleague has made the order, the screen beneath leads to it.
-      action={quotation.orderId ? { ...action, reload: onClose } : action}
+      action={{
+        ...action,
+        disabled: action.disabled || past.unanswered,
+        reload: quotation.orderId ? onClose : action.reload,
+      }}
       confirmLabel="Create order"
       onConfirm={() => void confirm()}
       onClose={onClose}
@@ -42,12 +48,14 @@ export function ConfirmationSheet({ quotation, onConfirmed, onClose }: Confirmat
         {seen.customerLabel} · {seen.storeName}
       </AppText>
       <FactRow label="Total" value={showMoney(seen.total, seen.currency)} total />
+      <RestoredNotice form={form} action={action} />
       <FormDate
         control={form.control}
         name="promisedDate"
         label="Promised date"
         hint={`The store asked for ${showDate(seen.requestedDate)}`}
       />
+      {past.question}
     </ActionSheet>
   );
 }

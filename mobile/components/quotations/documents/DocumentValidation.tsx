@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { acceptsDocuments, DOCUMENT_KIND_LABELS, DOCUMENT_KINDS } from '@rqa/domain/documents';
-import type { OrderDetail } from '@rqa/domain/schemas/orders';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { ActionRow } from '@/components/quotations/detail/ActionRow';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { PendingNotice } from '@/components/shared/records/PendingNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,8 +14,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useCanWrite } from '@/hooks/actions/usePendingWrite';
 import { confirmationProblem } from '@/hooks/quotations/useDocumentReview';
-import { useOnline } from '@/hooks/device/useOnline';
 import { useQuotation } from '@/hooks/quotations/useQuotationReview';
 
 import { ConfirmationSheet } from './ConfirmationSheet';
@@ -23,13 +23,13 @@ import { UploadReview } from './UploadReview';
 
 interface DocumentValidationProps {
   quotation: QuotationDetail;
-  onConfirmed: (order: OrderDetail) => void;
+  onConfirmed: (orderId: string) => void;
 }
 
 export function DocumentValidation({ quotation, onConfirmed }: DocumentValidationProps): ReactElement {
   const { id, status, requiredKinds, documents, orderId } = quotation;
   const navigation = useNavigation();
-  const online = useOnline();
+  const canWrite = useCanWrite(id);
   const { refetch } = useQuotation(id);
   const [confirming, setConfirming] = useState(false);
   const problem = confirmationProblem(quotation);
@@ -57,6 +57,7 @@ export function DocumentValidation({ quotation, onConfirmed }: DocumentValidatio
         }
         footer={
           <>
+            {!confirming && <PendingNotice id={id} />}
             {problem !== null && <Notice kind={orderId ? 'success' : 'warning'} message={problem} />}
             <ActionRow quotation={quotation}>
               {orderId ? (
@@ -67,7 +68,7 @@ export function DocumentValidation({ quotation, onConfirmed }: DocumentValidatio
               ) : (
                 <Button
                   label="Confirm order"
-                  disabled={problem !== null || !online}
+                  disabled={problem !== null || !canWrite}
                   onPress={() => setConfirming(true)}
                 />
               )}
@@ -93,7 +94,12 @@ export function DocumentValidation({ quotation, onConfirmed }: DocumentValidatio
               </Card>
             )}
             {uploads.map((document) => (
-              <UploadReview key={document.id} document={document} reviewable={acceptsDocuments(status)} />
+              <UploadReview
+                key={document.id}
+                document={document}
+                quotationRef={quotation.ref}
+                reviewable={acceptsDocuments(status)}
+              />
             ))}
           </Fragment>
         ))}
@@ -102,9 +108,9 @@ export function DocumentValidation({ quotation, onConfirmed }: DocumentValidatio
         <ConfirmationSheet
           quotation={quotation}
           onClose={() => setConfirming(false)}
-          onConfirmed={(order) => {
+          onConfirmed={(newOrderId) => {
             setConfirming(false);
-            onConfirmed(order);
+            onConfirmed(newOrderId);
           }}
         />
       )}

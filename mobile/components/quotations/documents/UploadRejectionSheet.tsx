@@ -9,20 +9,22 @@ import { useDraftHandle } from '@/hooks/actions/useDraft';
 
 export function UploadRejectionSheet({
   document,
+  quotationRef,
   onClose,
 }: {
   document: QuoteDocument;
+  quotationRef: string;
   onClose: () => void;
 }): ReactElement {
   const draft = useDraftHandle<string>('rejection', document.id);
-  const action = useDocumentRejection(document, draft);
+  const action = useDocumentRejection(document, quotationRef, { form: draft, afterSaved: onClose });
   return (
     <ReasonSheet
       title="Reject this document?"
       action={action}
       draft={draft}
       confirmLabel="Confirm rejection"
-      onConfirm={(reason) => void action.submit({ reason }, onClose)}
+      onConfirm={(reason) => void action.submit({ reason })}
       onClose={onClose}
     >
       <AppText tone="secondary">

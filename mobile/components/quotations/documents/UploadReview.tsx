@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { FileTile } from '@/components/shared/files/FileTile';
 import { ActionNotice } from '@/components/shared/records/ActionNotice';
+import { PendingPill } from '@/components/shared/records/PendingNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -26,15 +27,17 @@ const STATE_PILLS: Record<DocumentState, { label: string; hue: Hue }> = {
 /** One upload: its file, its state and, while `reviewable`, Verify and Reject. Either can be reversed. */
 export function UploadReview({
   document,
+  quotationRef,
   reviewable,
 }: {
   document: QuoteDocument;
+  quotationRef: string;
   reviewable: boolean;
 }): ReactElement {
   const { fileUrl, name, mime, sizeBytes, state, rejectReason } = document;
-  const verification = useVerification(document);
+  const verification = useVerification(document, quotationRef);
   const [rejecting, setRejecting] = useState(false);
-  const disabled = state === 'verified' ? verification.offline : verification.disabled;
+  const disabled = state === 'verified' ? verification.offline || verification.held : verification.disabled;
   const reject = { disabled: disabled || verification.busy, onPress: () => setRejecting(true) };
   const verify = { disabled, busy: verification.busy, onPress: () => void verification.submit({}) };
 
@@ -44,7 +47,10 @@ export function UploadReview({
         <AppText variant="meta" tone="muted">
           Uploaded {dayAndTimeText(document.uploadedAt)}
         </AppText>
-        <Pill {...STATE_PILLS[state]} />
+        <Row>
+          {!verification.busy && <PendingPill id={document.quotationId} part={document.id} />}
+          <Pill {...STATE_PILLS[state]} />
+        </Row>
       </Row>
       <FileTile url={fileUrl} name={name} mime={mime} sizeBytes={sizeBytes} />
       {rejectReason !== null && (
@@ -52,7 +58,9 @@ export function UploadReview({
           {rejectReason}
         </Note>
       )}
-      {state !== 'verified' && <ActionNotice action={{ ...verification, offline: false }} />}
+      {state !== 'verified' && (
+        <ActionNotice action={{ ...verification, offline: false, pending: undefined }} />
+      )}
       {reviewable && state === 'pending' && (
         <SideBySide>
           <Button {...reject} label="Reject" accessibleName={`Reject ${name}`} variant="outline" />
@@ -65,7 +73,13 @@ export function UploadReview({
       {reviewable && state === 'rejected' && (
         <Button {...verify} label="Verify instead" variant="plain" compact />
       )}
-      {rejecting && <UploadRejectionSheet document={document} onClose={() => setRejecting(false)} />}
+      {rejecting && (
+        <UploadRejectionSheet
+          document={document}
+          quotationRef={quotationRef}
+          onClose={() => setRejecting(false)}
+        />
+      )}
     </Card>
   );
 }

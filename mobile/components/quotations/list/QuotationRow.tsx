@@ -6,6 +6,7 @@ import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
 import { memo, useEffect, type ReactElement } from 'react';
 
 import { UnreadPill } from '@/components/shared/lists/UnreadPill';
+import { PendingPill } from '@/components/shared/records/PendingNotice';
 import { IconText } from '@/components/ui/IconText';
 import { Pill } from '@/components/ui/Pill';
 import { RecordCard } from '@/components/ui/RecordCard';
@@ -56,6 +57,7 @@ export const QuotationRow = memo(function QuotationRow({
         navigation.navigate('Quotation', { id });
       }}
     >
+      <PendingPill id={id} />
       <Pill label={GOODS_LABELS[quotation.type]} />
       {undecided && quotation.resubmitted && <Pill label="Resubmitted" hue="violet" />}
       {undecided && (

@@ -4,11 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDraftHandle, useHasDraft } from '@/hooks/actions/useDraft';
+import { useIsHeld } from '@/hooks/actions/usePendingWrite';
 
 export function DiscardEditsButton({ id }: { id: string }): ReactElement {
   const navigation = useNavigation();
   const draft = useDraftHandle('revision', id);
   const edited = useHasDraft('revision', id);
+  // Edits that may have been saved cannot be discarded.
+  const held = useIsHeld(id);
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -16,7 +19,7 @@ export function DiscardEditsButton({ id }: { id: string }): ReactElement {
         icon="trash-outline"
         label="Discard edits"
         variant="square"
-        disabled={!edited}
+        disabled={!edited || held}
         onPress={() => setAsking(true)}
       />
       {asking && (

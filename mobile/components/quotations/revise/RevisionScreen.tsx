@@ -12,6 +12,7 @@ import { OperatorKeys } from './OperatorKeys';
 import { PercentSheet } from './PercentSheet';
 import { RevisionFooter } from './RevisionFooter';
 import { SendingProblem } from './SendingProblem';
+import { useCorrections } from './useCorrections';
 import { useRevisionForm } from './useRevisionForm';
 import { useRevisionSending } from './useRevisionSending';
 
@@ -28,7 +29,8 @@ export function RevisionScreen({ latest, action, unread }: RevisionScreenProps):
   const editor = useRevisionForm(seen);
   const list = useRef<EditorListHandle>(null);
   const reveal = (path: string): void => list.current?.reveal(path);
-  const sending = useRevisionSending(editor, latest, action, reveal);
+  const sending = useRevisionSending(editor, action, reveal);
+  useCorrections(editor);
   const [repricing, setRepricing] = useState<RepricingStep | null>(null);
   // An outdated form can still be sent, to be told why not.
   const sendable = outdated || (latest.status === 'under_review' && !unread);
@@ -51,7 +53,7 @@ export function RevisionScreen({ latest, action, unread }: RevisionScreenProps):
             editor={editor}
             sending={sending}
             outdated={outdated}
-            disabled={!sendable || action.offline}
+            disabled={!sendable || action.offline || (action.held && !action.busy)}
             onProblemAt={reveal}
           />
         </>

@@ -17,8 +17,7 @@ interface SendingProblemProps {
 export function SendingProblem({ action, latest, unread }: SendingProblemProps): ReactElement | null {
   const navigation = useNavigation();
   const decision = decisionOn(latest);
-  if (action.busy) return null;
-  if (action.missed) return <ActionNotice action={action} />;
+  if (action.busy || action.held || action.missed) return <ActionNotice action={action} />;
   if (decision) {
     return (
       <Notice

@@ -1,15 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { toFormPaths } from '@rqa/domain/form-lines';
 import type { RevisionValues } from '@rqa/domain/revision-edits';
 import type { PreviewedRevision } from '@rqa/domain/revision-preview';
-import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { Path } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import type { RevisionRequest } from '@/hooks/quotations/useDecisions';
-import { eventsSince } from '@/hooks/actions/useVersionedAction';
-import { useSignedInAdmin } from '@/hooks/auth/useSession';
 import { playHaptic } from '@/services/device/haptics';
 
 import type { RevisionForm } from './useRevisionForm';
@@ -23,20 +19,19 @@ export interface RevisionSending {
 
 export function useRevisionSending(
   { form, previewOf }: RevisionForm,
-  latest: QuotationDetail,
   action: RevisionRequest,
   onProblemAt: (path: string) => void,
 ): RevisionSending {
-  const navigation = useNavigation();
-  const admin = useSignedInAdmin();
-
-  // Read from the record, so that the form also closes when the reply was lost.
-  const sent = eventsSince(action.seen, latest).some(
-    (event) => event.action === 'quotation.revise' && event.actorId === admin.id,
-  );
+  const showAtFields = useEffectEvent((fields: Record<string, string>) => {
+    const problems = Object.entries(toFormPaths(fields, form.getValues()));
+    for (const [path, message] of problems)
+      form.setError(path as Path<RevisionValues>, { type: 'server', message });
+    if (problems[0]) onProblemAt(problems[0][0]);
+  });
+  const { refusal } = action;
   useEffect(() => {
-    if (sent && navigation.isFocused()) navigation.goBack();
-  }, [sent, navigation]);
+    if (refusal) showAtFields(refusal.fields);
+  }, [refusal]);
 
   return {
     action,
@@ -51,13 +46,7 @@ export function useRevisionSending(
     },
     async send({ lines, requestedDate }) {
       Keyboard.dismiss();
-      const values = form.getValues();
-      const outcome = await action.submit({ lines: [...lines], requestedDate, note: values.note });
-      if (outcome.ok) return;
-      const problems = Object.entries(toFormPaths(outcome.failure.fields, values));
-      for (const [path, message] of problems)
-        form.setError(path as Path<RevisionValues>, { type: 'server', message });
-      if (problems[0]) onProblemAt(problems[0][0]);
+      await action.submit({ lines: [...lines], requestedDate, note: form.getValues('note') });
     },
   };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import type { ActionState } from '@/hooks/actions/useVersionedAction';
+import type { ActionState } from '@/hooks/actions/useWrite';
 
 import { ActionNotice } from './ActionNotice';
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { reasonBody } from '@rqa/domain/schemas/common';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Chip } from '@/components/ui/Chip';
@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import type { DraftHandle } from '@/hooks/actions/useDraft';
 
 import { ActionSheet, type ActionSheetProps } from './ActionSheet';
+import { RestoredNotice } from './RestoredNotice';
 
 interface ReasonSheetProps extends Omit<ActionSheetProps, 'onConfirm'> {
   onConfirm: (reason: string) => void;
@@ -31,11 +32,15 @@ export function ReasonSheet({
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { reason: draft.read() ?? '' } });
   const { field, fieldState } = useController({ control, name: 'reason' });
   const { value: reason } = field;
+  const [restored, setRestored] = useState(reason !== '');
 
   const type = (text: string): void => {
     field.onChange(text);
     if (text) draft.save(text);
-    else draft.discard();
+    else {
+      draft.discard();
+      setRestored(false);
+    }
   };
   // A chip replaces another chip's words, but never the admin's own.
   const suggest = (text: string): void => {
@@ -50,6 +55,10 @@ export function ReasonSheet({
       onConfirm={() => void handleSubmit((values) => onConfirm(values.reason))()}
     >
       {children}
+      <RestoredNotice
+        form={{ restoration: restored ? 'restored' : null, discard: () => type('') }}
+        action={sheet.action}
+      />
       {suggestions.length > 0 && (
         <ChipRow>
           {suggestions.map((text) => (

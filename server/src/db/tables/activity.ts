@@ -11,5 +11,10 @@ export interface ActivityTables {
    * One row for each write that came with an Idempotency-Key. With no `requestHash`, the key was cancelled before
    * any write used it. With no `keyHash`, an earlier write had the same key, or version 0.1.0 stored the row.
    */
-  idempotencyKeys: { keyHash: string | null; requestHash: string | null; recordId: string | null; createdAt: number };
+  idempotencyKeys: {
+    keyHash: string | null;
+    requestHash: string | null;
+    recordId: string | null;
+    createdAt: number;
+  };
 }

@@ -266,6 +266,7 @@ export const ACCESS_TABLE: AccessRow[] = [
     on(handedOver, () => ({ stage: 'in_production', percent: 10 })),
   ),
 
+  row('POST /idempotency-keys/settle', anyCaller, () => ({ body: { key: unique(), ageMs: 0 } })),
   ...threadRows,
   ...fileRows,
   row('POST /files', anyCaller, () => ({ body: fileForm() })),

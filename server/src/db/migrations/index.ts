@@ -7,6 +7,7 @@ import * as activity from './005-activity.ts';
 import * as socketEvents from './006-socket-events.ts';
 import * as quickReads from './007-quick-reads.ts';
 import * as noDueSpans from './008-no-due-spans.ts';
+import * as idempotencyKeys from './009-idempotency-keys.ts';
 import * as lineBasis from './010-line-basis.ts';
 import * as fileChecksums from './014-file-checksums.ts';
 
@@ -20,6 +21,7 @@ export const migrations: Record<string, Migration> = {
   '006-socket-events': socketEvents,
   '007-quick-reads': quickReads,
   '008-no-due-spans': noDueSpans,
+  '009-idempotency-keys': idempotencyKeys,
   '010-line-basis': lineBasis,
   '014-file-checksums': fileChecksums,
 };

@@ -53,5 +53,8 @@ export const COMPARE_BY: Record<QuoteSort, (a: ListedRecord, b: ListedRecord) =>
   newest: (a, b) => b.createdAt - a.createdAt || b.ref.localeCompare(a.ref),
   waiting: (a, b) => queuePositionOf(a) - queuePositionOf(b) || a.ref.localeCompare(b.ref),
   due: (a, b) => dueDateOf(a).localeCompare(dueDateOf(b)) || a.ref.localeCompare(b.ref),
-  total: (a, b) => toHundredths(b.total) - toHundredths(a.total) || b.ref.localeCompare(a.ref),
+  total: (a, b) =>
+    b.currency.localeCompare(a.currency) ||
+    toHundredths(b.total) - toHundredths(a.total) ||
+    b.ref.localeCompare(a.ref),
 };

@@ -1,12 +1,12 @@
 import { QUOTE_SORTS, QUOTE_STATUSES } from '@rqa/domain/quotation-flow';
 import { orderSummary } from '@rqa/domain/schemas/orders';
 import { quotationSummary } from '@rqa/domain/schemas/quotations';
+import { searchText } from '@rqa/domain/search';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '../src/core/durations.ts';
 import { newId } from '../src/core/ids.ts';
 import { MAX_CANDIDATES } from '../src/lists/record-list.ts';
-import { listedSearchText } from '../src/lists/search-text.ts';
 import { orderAt, withWorkshop } from './support/orders.ts';
 import { approved, submitted, underReview } from './support/quotations.ts';
 import { withCompany } from './support/server.ts';
@@ -27,7 +27,8 @@ describe('search', () => {
     ['પ', [3]],
     ['ra', [0]],
     ['ao', []],
-    ['g', [4, 1]],
+    ['gr', [1]],
+    ['b', [4]],
     ['so', [5]],
     ['d’souza', [5]],
     ['% "pu', [4]],
@@ -155,7 +156,7 @@ describe('with too many rows to read them all as candidates', () => {
       },
       ...{ currency: 'INR', total: `${rank}.00`, totalHundredths: rank * 100 },
       ...{ requestedDate: dateOf(day + rank), queuePosition: 100 - rank },
-      searchText: listedSearchText({ name: 'Fort', code: 'F1' }, [], customerLabel),
+      searchText: searchText([customerLabel]),
     }));
     const { db } = company.server.context;
     await db.insertInto('quotations').values(stored).execute();
@@ -177,7 +178,7 @@ describe('with too many rows to read them all as candidates', () => {
       type: maybe('raw_stone'),
       from: maybe(1, 25),
       to: maybe(3, 29),
-      q: maybe('rao', 'as', 'kapoor', 'v', 'nobody'),
+      q: maybe('rao', 'as', 'kapoor', 'v', 'nobody', 'rao vijay'),
     });
 
     await fc.assert(
@@ -192,7 +193,9 @@ describe('with too many rows to read them all as candidates', () => {
         const matching = rows
           .filter((row) => row.store === (store ?? row.store) && row.type === (type ?? row.type))
           .filter((row) => row.day >= (from ?? 0) && row.day <= (to ?? Infinity))
-          .filter((row) => row.customerLabel.toLowerCase().includes(q ?? ''));
+          .filter((row) =>
+            (q ?? '').split(' ').every((word) => row.customerLabel.toLowerCase().includes(word)),
+          );
         const expected = matching
           .filter((row) => statuses.length === 0 || statuses.includes(row.status))
           .sort(ORDERS[sort]);

@@ -52,10 +52,11 @@ export const partnerOrder = z.discriminatedUnion('audience', [
   }),
 ]);
 
-/** No search and no sort, since either would let a unit work out customers and totals. */
+/** No sort, since it would let a unit work out totals. */
 export const partnerOrdersQuery = orderListQuery.pick({
   status: true,
   type: true,
+  q: true,
   cursor: true,
   limit: true,
 });

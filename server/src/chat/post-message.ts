@@ -1,5 +1,5 @@
 import type { Message } from '@rqa/domain/schemas/chat';
-import { foldText } from '@rqa/domain/text';
+import { searchText } from '@rqa/domain/search';
 import { newId } from '../core/ids.ts';
 import type { Writing } from '../core/write.ts';
 import { insertRows } from '../db/inserts.ts';
@@ -41,8 +41,9 @@ export async function postToThread(
     // Times never go backwards in a thread, even after waiting for the lock or on a server with a slow clock.
     createdAt: Math.max(tx.now(), previous?.createdAt ?? 0),
   };
-  const searchText = (file ? [body, file.name] : [body]).map(foldText).join('\n');
-  await insertRows(db, 'messages', [{ searchText, fileId: file?.id ?? null, ...stored }]);
+  await insertRows(db, 'messages', [
+    { searchText: searchText([body, file?.name]), fileId: file?.id ?? null, ...stored },
+  ]);
 
   const message: Message = {
     ...stored,

@@ -1,30 +1,32 @@
 import type { Message, MessageQuery } from '@rqa/domain/schemas/chat';
 import type { Page } from '@rqa/domain/schemas/common';
-import { foldText } from '@rqa/domain/text';
-import { sql, type InferResult } from 'kysely';
+import { searchTerms } from '@rqa/domain/search';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Call, Context } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
-import { allOf, asList, listAsTable } from '../db/expressions.ts';
-import { keysIfFew } from '../db/index-scans.ts';
-import { isIndexable, matchingMessages } from '../db/message-index.ts';
+import { allOf } from '../db/expressions.ts';
+import { matchesInThread } from '../db/message-index.ts';
 import { perShape, prepared, type Placeholders } from '../db/prepared.ts';
-import { containsText } from '../db/search-index.ts';
+import type { Tables } from '../db/tables/index.ts';
 import { urlOfFile } from '../files/access.ts';
 import { mapPage, readCursor, selectPage, toPage, type Ordering, type Position } from '../lists/paging.ts';
 import { visibleThread } from './threads.ts';
 
-/** Up to this many messages, reading them costs no more than asking the index. */
-export const MOST_READ_WHOLE = 1000;
-const MAX_CANDIDATES = 500;
+type MessageRow = Omit<Message, 'threadId' | 'attachmentUrl' | 'attachment'> & {
+  fileId: string | null;
+  name: string | null;
+  mime: string | null;
+  sizeBytes: number | null;
+};
 
-const selectMessages = (db: Db) =>
+export const selectMessages = (db: Db): SelectQueryBuilder<Tables, 'messages', MessageRow> =>
   db
     .selectFrom('messages')
     .leftJoin('files', 'files.id', 'messages.fileId')
     .select(['messages.id', 'seq', 'authorId', 'authorName', 'authorRole', 'body', 'clientId'])
     .select(['messages.createdAt', 'fileId', 'name', 'mime', 'sizeBytes']);
 
-function toMessage(row: InferResult<ReturnType<typeof selectMessages>>[number], threadId: string): Message {
+export function toMessage(row: MessageRow, threadId: string): Message {
   // Named one by one, since a rest and a spread for each row cost more than the query.
   const { id, seq, authorId, authorName, authorRole, body, clientId, createdAt } = row;
   const { fileId, name, mime, sizeBytes } = row;
@@ -43,59 +45,49 @@ function toMessage(row: InferResult<ReturnType<typeof selectMessages>>[number], 
   };
 }
 
-interface WantedMessages {
+interface MessageRange extends Position {
   threadId: string;
   afterSeq: number | undefined;
   beforeSeq: number | undefined;
-  needle: string | undefined;
-  seqs: unknown;
 }
 
-const findMessages = perShape(({ ordering, limit }: { ordering: Ordering; limit: number }) =>
-  prepared((db, wanted: Placeholders<WantedMessages & Position>) => {
-    const { threadId, afterSeq, beforeSeq, needle, seqs } = wanted;
-    // PostgreSQL takes every thread for a short one, and would read all of it rather than seek each number.
-    const scope = seqs
-      ? sql`"messages"."id" in (select (
-          select "one"."id" from "messages" as "one" where "one"."threadId" = ${threadId} and "one"."seq" = "value"
-        ) from ${listAsTable(db, seqs)})`
-      : sql`"threadId" = ${threadId}`;
-    const messages = selectMessages(db).where(
-      allOf(
-        scope,
-        afterSeq !== undefined && sql`"seq" > ${afterSeq}`,
-        beforeSeq !== undefined && sql`"seq" < ${beforeSeq}`,
-        needle && containsText(db, needle),
-      ),
-    );
-    return selectPage(messages, ordering, wanted, limit);
-  }),
+function selectRange(
+  db: Db,
+  range: MessageRange | Placeholders<MessageRange>,
+  ordering: Ordering,
+  limit: number,
+) {
+  const { threadId, afterSeq, beforeSeq } = range;
+  const inRange = allOf(
+    sql`"threadId" = ${threadId}`,
+    afterSeq !== undefined && sql`"seq" > ${afterSeq}`,
+    beforeSeq !== undefined && sql`"seq" < ${beforeSeq}`,
+  );
+  return selectPage(selectMessages(db).where(inRange), ordering, range, limit);
+}
+
+const findRange = perShape(({ ordering, limit }: { ordering: Ordering; limit: number }) =>
+  prepared((db, range: Placeholders<MessageRange>) => selectRange(db, range, ordering, limit)),
 );
 
-/** Newest first; with `afterSeq`, oldest first. `q` finds a part of the body or of the attachment's name. */
+/** Newest first; with `afterSeq`, oldest first. `q` searches the body and the attachment's name. */
 export async function listMessages(
   call: Call,
   threadId: string,
   query: MessageQuery,
 ): Promise<Page<Message>> {
   const { db } = call;
-  const { afterSeq, beforeSeq, cursor, limit, q = '' } = query;
-  const { lastSeq } = await visibleThread(call, threadId);
-  const needle = foldText(q);
-  const indexHelps = lastSeq > MOST_READ_WHOLE && isIndexable(db, needle);
-  const matches = indexHelps
-    ? await keysIfFew(db, matchingMessages(db, threadId, needle), MAX_CANDIDATES)
-    : null;
-
+  const { afterSeq, beforeSeq, cursor, limit } = query;
+  const thread = await visibleThread(call, threadId);
   const ordering: Ordering = { keys: { seq: 'integer' }, direction: afterSeq === undefined ? 'desc' : 'asc' };
-  const { rows } = await findMessages({ ordering, limit })(db, {
-    ...readCursor(cursor, ordering),
-    threadId,
-    afterSeq,
-    beforeSeq,
-    needle: needle || undefined,
-    seqs: matches ? asList(db, matches) : undefined,
-  });
+  const range = { ...readCursor(cursor, ordering), threadId, afterSeq, beforeSeq };
+  const terms = searchTerms(query.q);
+  const rows =
+    terms.length > 0
+      ? await selectRange(db, range, ordering, limit)
+          .where(await matchesInThread(db, thread, terms))
+          .execute()
+      : (await findRange({ ordering, limit })(db, range)).rows;
   return mapPage(toPage(rows, ordering, limit), (row) => toMessage(row, threadId));
 }
 

@@ -7,8 +7,10 @@ import {
   thread,
 } from '@rqa/domain/schemas/chat';
 import { idParams, pageOf, pageQuery } from '@rqa/domain/schemas/common';
+import { messageHit, messageSearchQuery } from '@rqa/domain/schemas/message-search';
 import type { Router } from '../http/router.ts';
 import { listMessages } from './read-messages.ts';
+import { searchMessages } from './search-messages.ts';
 import { sendMessage } from './send-message.ts';
 import { listOwnThreads, markThreadRead, readThread } from './threads.ts';
 
@@ -37,6 +39,14 @@ export function chatRoutes(router: Router): void {
     query: messageQuery,
     answer: pageOf(message),
     handle: (call, { params, query }) => listMessages(call, params.id, query),
+  });
+
+  router.get('/messages', {
+    summary: 'Search the messages of every thread, newest first',
+    access: 'admin',
+    query: messageSearchQuery,
+    answer: pageOf(messageHit),
+    handle: (call, { query }) => searchMessages(call, query),
   });
 
   router.post('/threads/:id/messages', {

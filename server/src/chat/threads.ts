@@ -13,7 +13,7 @@ import type { Select } from '../db/json.ts';
 import { NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
 import { lastReadIn, readerOf, unreadCountIn } from './unread.ts';
 
-const PARTY_NAME = sql<string>`coalesce(
+export const PARTY_NAME = sql<string>`coalesce(
   (select "name" from "stores" where "stores"."id" = "threads"."partyId"),
   (select "name" from "units" where "units"."id" = "threads"."partyId")
 )`.as('partyName');

@@ -1,22 +1,87 @@
-// `searchText` columns have a trigram index: an FTS5 table named `<table>Search` on SQLite, pg_trgm on PostgreSQL.
+// `searchText` columns have a trigram index: pg_trgm on PostgreSQL, and on SQLite an FTS5 table named
+// `<table>Search`, whose `owners` column holds the last eight characters of a row's store, unit or thread id.
+import type { SearchTerm } from '@rqa/domain/search';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { isPostgres, type Db } from './connection.ts';
-import type { Bindable } from './prepared.ts';
+import { allOf, asList, isInList } from './expressions.ts';
 
-/** Tests one row's `searchText`, without the index. */
-export function containsText(db: Db, needle: Bindable<string>): RawBuilder<SqlBool> {
-  return sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}("searchText", ${needle}) > 0`;
+/** The index is asked for no more terms than this, the longest first. Each row is then tested against them all. */
+const MAX_INDEXED_TERMS = 4;
+/** A needle in more names than this is too common to narrow a lookup. */
+const MAX_INDEXED_OWNERS = 5;
+
+export interface TextSearch {
+  terms: SearchTerm[];
+  /** The stores and units whose own names contain a needle, by the column that refers to them. */
+  ownersWith?: (needle: string) => { column: string; ids: string[] }[];
+  /** `searchText` unless given. The index covers only that, so this must hold a subset of its words. */
+  column?: string;
 }
 
-/** The needle as an argument of `like` on PostgreSQL, or of `match` on SQLite. */
-export function indexPattern(db: Db, needle: string): string {
-  return isPostgres(db) ? `%${needle.replace(/[\\%_]/g, '\\$&')}%` : `"${needle.replaceAll('"', '""')}"`;
+/** Each way in which a term can match, as the needles that must then all occur. */
+const alternativesOf = ({ whole, parts }: SearchTerm): string[][] =>
+  parts.length > 0 ? [[whole], parts] : [[whole]];
+
+const anyOf = (conditions: RawBuilder<unknown>[]): RawBuilder<SqlBool> =>
+  sql`(${sql.join(conditions, sql` or `)})`;
+
+/** Whether a row matches every term. */
+export function matchesSearch(
+  db: Db,
+  { terms, ownersWith, column = 'searchText' }: TextSearch,
+): RawBuilder<SqlBool> {
+  const occurs = (needle: string): RawBuilder<SqlBool> =>
+    anyOf([
+      ...(ownersWith?.(needle) ?? []).map((owners) =>
+        isInList(db, owners.column, asList(db, owners.ids), 'text'),
+      ),
+      isPostgres(db)
+        ? sql`${sql.ref(column)} like ${`%${needle.replace(/[\\%_]/g, '\\$&')}%`}`
+        : sql`instr(${sql.ref(column)}, ${needle}) > 0`,
+    ]);
+  return allOf(
+    ...terms.map((term) => anyOf(alternativesOf(term).map((needles) => allOf(...needles.map(occurs))))),
+  );
 }
 
-/** Selects, as `key`, the serials of the rows whose `searchText` contains a needle of three characters or more. */
-export function indexedMatches(db: Db, table: string, needle: string): RawBuilder<unknown> {
-  const [index, pattern] = [sql.id(`${table}Search`), indexPattern(db, needle)];
+const ownerIdsWith = ({ ownersWith }: TextSearch, needle: string): string[] =>
+  ownersWith?.(needle).flatMap(({ ids }) => ids) ?? [];
+
+function indexedTermsOf(search: TextSearch): SearchTerm[] {
+  const narrows = (needle: string): boolean => ownerIdsWith(search, needle).length <= MAX_INDEXED_OWNERS;
+  return search.terms
+    .filter((term) => alternativesOf(term).flat().every(narrows))
+    .toSorted((first, second) => second.whole.length - first.whole.length)
+    .slice(0, MAX_INDEXED_TERMS);
+}
+
+export const ftsOwner = (id: string): string => `owners:"${id.slice(-8)}"`;
+
+/** An FTS5 query that finds at least the rows that match. It is empty if no term would narrow it. */
+export function ftsQuery(search: TextSearch): string {
+  const group = (operator: string, queries: string[]): string => `(${queries.join(` ${operator} `)})`;
+  const occurs = (needle: string): string =>
+    group('OR', [
+      `searchText:"${needle.replaceAll('"', '""')}"`,
+      ...ownerIdsWith(search, needle).map(ftsOwner),
+    ]);
+  return indexedTermsOf(search)
+    .map((term) =>
+      group(
+        'OR',
+        alternativesOf(term).map((needles) => group('AND', needles.map(occurs))),
+      ),
+    )
+    .join(' AND ');
+}
+
+/** Selects from the index, as `key`, the serial of every row that may match. Null if the index cannot help. */
+export function selectCandidates(db: Db, table: string, search: TextSearch): RawBuilder<unknown> | null {
+  const terms = indexedTermsOf(search);
+  if (terms.length === 0) return null;
+  const index = sql.id(`${table}Search`);
   return isPostgres(db)
-    ? sql`select "serial" as "key" from ${sql.id(table)} where "searchText" like ${pattern}`
-    : sql`select rowid as "key" from ${index} where ${index} match ${pattern}`;
+    ? sql`select "serial" as "key" from ${sql.id(table)}
+        where ${matchesSearch(db, { ...search, terms, column: 'searchText' })}`
+    : sql`select rowid as "key" from ${index} where ${index} match ${ftsQuery(search)}`;
 }

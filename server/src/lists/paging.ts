@@ -8,7 +8,7 @@ export interface PageRequest {
   limit: number;
 }
 
-/** The one or two columns to sort by, which together must be unique. Rows must hold each under its name. */
+/** The one to three columns to sort by, which together must be unique. Rows must hold each under its name. */
 export interface Ordering {
   keys: Record<string, 'integer' | 'text'>;
   direction: 'asc' | 'desc';
@@ -20,6 +20,7 @@ export const NEWEST_FIRST: Ordering = { keys: { createdAt: 'integer', id: 'text'
 export interface Position<Key = string | number> {
   firstKey?: Key | undefined;
   secondKey?: Key | undefined;
+  thirdKey?: Key | undefined;
 }
 
 /** A cursor names its ordering, so that one from another list or sort is refused rather than misread. */
@@ -34,21 +35,21 @@ export function readCursor(cursor: string | undefined, ordering: Ordering): Posi
   if (name !== nameOf(ordering) || values.length !== types.length || !values.every(fits)) {
     throw invalidFields({ cursor: 'Not a cursor from this list' });
   }
-  const [firstKey, secondKey] = values.map((value, index) =>
+  const [firstKey, secondKey, thirdKey] = values.map((value, index) =>
     types[index] === 'integer' ? Number(value) : value,
   );
-  return { firstKey, secondKey };
+  return { firstKey, secondKey, thirdKey };
 }
 
 /** True for the rows that come after the position. */
 export function pastPosition(
-  { firstKey, secondKey }: Position<Bindable<string | number>>,
+  { firstKey, secondKey, thirdKey }: Position<Bindable<string | number>>,
   ordering: Ordering,
 ): RawBuilder<SqlBool> {
   if (firstKey === undefined) return sql`true`;
   const columns = Object.keys(ordering.keys).map((key) => sql.ref(key));
   const comparison = sql.raw(ordering.direction === 'asc' ? '>' : '<');
-  return sql`(${sql.join(columns)}) ${comparison} (${sql.join([firstKey, secondKey].slice(0, columns.length))})`;
+  return sql`(${sql.join(columns)}) ${comparison} (${sql.join([firstKey, secondKey, thirdKey].slice(0, columns.length))})`;
 }
 
 export function cursorAfter(keys: unknown[], ordering: Ordering): string {

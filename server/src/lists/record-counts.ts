@@ -36,7 +36,8 @@ function countUpToCap(db: Db, selection: Selection, status: string, cap: number)
 
 /** The number of selected rows in each status, counting no further than `cap`. A status with none may be left out. */
 export async function countRecords(db: Db, selection: Selection, cap: number): Promise<StatusCount[]> {
-  const serials = selection.search && (await keysIfFew(db, selection.search.candidates, MAX_CANDIDATES));
+  const serials =
+    selection.search?.candidates && (await keysIfFew(db, selection.search.candidates, MAX_CANDIDATES));
   const selects = serials
     ? [sql`select "status", count(*) as "count" ${scanCandidates(db, selection, serials)} group by "status"`]
     : selection.statuses.map((status) => countUpToCap(db, selection, status, cap));

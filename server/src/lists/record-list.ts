@@ -48,7 +48,8 @@ interface PageRow {
 
 /** The serials of the few rows that the search or the date range allows, or null if neither narrows it enough. */
 async function findCandidates(db: Db, selection: Selection, ordering: Ordering): Promise<number[] | null> {
-  const matches = selection.search && (await keysIfFew(db, selection.search.candidates, MAX_CANDIDATES));
+  const matches =
+    selection.search?.candidates && (await keysIfFew(db, selection.search.candidates, MAX_CANDIDATES));
   const { storeId, unitId, createdFrom, createdBefore } = selection.filters;
   if (matches || 'createdAt' in ordering.keys || (createdFrom ?? createdBefore) === undefined)
     return matches ?? null;

@@ -1,62 +1,81 @@
-import { countCodePoints, foldText } from '@rqa/domain/text';
-import { sql } from 'kysely';
-import type { Context } from '../core/context.ts';
-import type { Writing } from '../core/write.ts';
+// What each record is found by. Stores search `searchText` too, so it holds nothing that they may not read.
+import { isShownToUnit } from '@rqa/domain/basis';
+import type { LineContent } from '@rqa/domain/line-fields';
+import { searchText, type SearchFields } from '@rqa/domain/search';
+import type { Db } from '../db/connection.ts';
+import type { OrderRow } from '../db/tables/orders.ts';
+import { LINE_COLUMNS, toLine } from '../quotations/stored-lines.ts';
+import type { ListedTable } from './selection.ts';
 
-/**
- * A trigram index cannot find fewer than three characters, so the text also holds the first two characters of
- * each word behind this mark. Folded text has no capitals, so nothing typed can match it by chance.
- */
-const WORD_START = 'ZQ';
-const FIRST_TWO = /(?<![\p{L}\p{M}\p{N}])[\p{L}\p{N}]\S?|(?<!\S)\S\S?/gu;
-
-/** The searchable form of some fields. A match cannot run from one field into the next. */
-export function searchableText(...fields: string[]): string {
-  const folded = fields.map(foldText).join('\n');
-  const starts = new Set(folded.match(FIRST_TWO));
-  return `${folded}\n${[...starts].map((start) => WORD_START + start).join(' ')}\n`;
+interface SearchedQuotation {
+  ref: string;
+  customerLabel: string;
+  requirements: string;
+  lines: readonly LineContent[];
 }
 
-/** What to look for in searchable text, or null when nothing was typed. */
-export function needleFor(typed: string | undefined): string | null {
-  const folded = foldText(typed ?? '');
-  if (folded === '') return null;
-  return countCodePoints(folded) < 3 ? WORD_START + folded : folded;
+const fieldsOf = (lines: SearchedQuotation['lines']): SearchFields =>
+  lines.flatMap(({ description, metal, stoneType }) => [description, metal, stoneType]);
+
+export function quotationSearchText({ ref, customerLabel, requirements, lines }: SearchedQuotation): string {
+  return searchText([ref, customerLabel, requirements, ...fieldsOf(lines)]);
 }
 
-/** A number that could be a year is left out, since every reference of that year holds it. */
-const REFERENCE_NUMBER = /(?<=^[qo]-\d{4}-)(?!20\d\d$)\d{4,}$/;
-
-/** What to look up in the index. A reference's prefix is in most rows and slows the lookup, so its number is used. */
-export function rarestPartOf(needle: string): string {
-  return REFERENCE_NUMBER.exec(needle)?.[0] ?? needle;
+export function orderSearchTexts(
+  order: Pick<OrderRow, 'ref' | 'trackingRef'>,
+  { ref, customerLabel, requirements, lines }: SearchedQuotation,
+): Pick<OrderRow, 'searchText' | 'unitSearchText'> {
+  return {
+    searchText: searchText([
+      order.ref,
+      ref,
+      customerLabel,
+      order.trackingRef,
+      requirements,
+      ...fieldsOf(lines),
+    ]),
+    unitSearchText: searchText([order.ref, requirements, ...fieldsOf(lines.filter(isShownToUnit))]),
+  };
 }
 
-interface StoreNames {
-  name: string;
-  code: string;
+/** With its latest revision, which the quotation's own row may not name yet. */
+async function readSearched(db: Db, id: string): Promise<SearchedQuotation> {
+  const { number, ...quotation } = await db
+    .selectFrom('revisions')
+    .innerJoin('quotations', 'quotations.id', 'quotationId')
+    .select(['ref', 'customerLabel', 'requirements', 'number'])
+    .where('quotationId', '=', id)
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow();
+  const lines = await db
+    .selectFrom('lineItems')
+    .select(LINE_COLUMNS)
+    .where('quotationId', '=', id)
+    .where('revision', '=', number)
+    .orderBy('position')
+    .execute();
+  return { ...quotation, lines: lines.map(toLine) };
 }
 
-/** The `searchText` of a quotation or order. The store comes first, so that a rename can replace it. */
-export function listedSearchText(store: StoreNames, refs: string[], customerLabel: string): string {
-  return searchableText(store.name, store.code) + searchableText(...refs, customerLabel);
-}
-
-export async function renameStoreInSearch(
-  { db }: Writing<Context>,
-  before: StoreNames & { id: string },
-  after: StoreNames,
-): Promise<void> {
-  const [oldText, newText] = [
-    searchableText(before.name, before.code),
-    searchableText(after.name, after.code),
-  ];
-  if (oldText === newText) return;
-  for (const table of ['quotations', 'orders'] as const) {
+/** Call it in the transaction that makes a record or changes what it is found by. It leaves `updatedAt` alone. */
+export async function refreshSearchText(db: Db, table: ListedTable, id: string): Promise<void> {
+  if (table === 'quotations') {
+    const text = quotationSearchText(await readSearched(db, id));
+    // Most revisions change only numbers, and then the index need not be rewritten.
     await db
       .updateTable(table)
-      .set({ searchText: sql`${newText} || substr("searchText", ${sql.lit(countCodePoints(oldText) + 1)})` })
-      .where('storeId', '=', before.id)
+      .set({ searchText: text })
+      .where('id', '=', id)
+      .where('searchText', '<>', text)
       .execute();
+    return;
   }
+  const { quotationId, ...order } = await db
+    .selectFrom(table)
+    .select(['ref', 'trackingRef', 'quotationId'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const texts = orderSearchTexts(order, await readSearched(db, quotationId));
+  await db.updateTable(table).set(texts).where('id', '=', id).execute();
 }

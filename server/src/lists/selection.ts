@@ -2,7 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { shiftDate } from '@rqa/domain/calendar';
 import { GOODS_TYPES } from '@rqa/domain/quotation-flow';
 import type { ListFilters } from '@rqa/domain/schemas/quotations';
-import type { Context } from '../core/context.ts';
+import type { Call } from '../core/context.ts';
 import type { Filters } from './filters.ts';
 import { searchIn, type Search } from './search.ts';
 
@@ -29,10 +29,11 @@ export function startOfDay(date: string, timeZone: string): number {
 }
 
 export async function selectionOf(
-  { db, timeZone }: Context,
+  call: Call,
   table: ListedTable,
   { statuses, type, storeId, from, to, q, filters }: SelectionRequest,
 ): Promise<Selection> {
+  const { timeZone } = call;
   return {
     table,
     statuses: [...statuses].sort(),
@@ -43,6 +44,6 @@ export async function selectionOf(
       createdBefore: to && startOfDay(shiftDate(to, 1), timeZone),
       ...filters,
     },
-    search: searchIn(db, table, q),
+    search: await searchIn(call, table, q),
   };
 }

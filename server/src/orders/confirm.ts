@@ -10,7 +10,7 @@ import { newId } from '../core/ids.ts';
 import { nextReference } from '../core/references.ts';
 import { write } from '../core/write.ts';
 import { selectDocuments } from '../documents/read.ts';
-import { listedSearchText } from '../lists/search-text.ts';
+import { refreshSearchText } from '../lists/search-text.ts';
 import { lockForMove, moveQuotation } from '../quotations/moves.ts';
 import { requiredDocumentsOf, lockStoreShared } from '../stores/stores.ts';
 import { reportOrder } from './moves.ts';
@@ -60,11 +60,13 @@ export function confirmOrder(
           audience: 'store',
           partyId: store.id,
         }),
-        searchText: listedSearchText(store, [ref, quotation.ref], customerLabel),
+        searchText: '',
+        unitSearchText: '',
         createdAt: tx.now(),
         updatedAt: tx.now(),
       })
       .execute();
+    await refreshSearchText(tx.db, 'orders', id);
 
     const text = `${tx.caller.name} confirmed ${showMoney(total, currency)} for ${customerLabel}`;
     return reportOrder(tx, { id, status: null }, [

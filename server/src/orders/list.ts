@@ -10,7 +10,7 @@ import { selectOrders } from './summaries.ts';
 const ORDERINGS = {
   newest: sortedBy({ createdAt: 'integer' }, 'desc'),
   due: sortedBy({ promisedDate: 'text' }, 'asc'),
-  total: sortedBy({ totalHundredths: 'integer' }, 'desc'),
+  total: sortedBy({ currency: 'text', totalHundredths: 'integer' }, 'desc'),
 } satisfies Record<OrderSort, unknown>;
 
 const findPage = recordList('orders', selectOrders);

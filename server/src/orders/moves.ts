@@ -8,6 +8,7 @@ import { lockRecord, saveRecord } from '../core/records.ts';
 import type { Writing } from '../core/write.ts';
 import type { Tables } from '../db/tables/index.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
+import { refreshSearchText } from '../lists/search-text.ts';
 import { notifyAdmins, type Notice } from '../notifications/notify.ts';
 import { maySeeOrder, readOrder } from './detail.ts';
 
@@ -64,5 +65,6 @@ export async function changeOrder(
   ...events: OrderEvent[]
 ): Promise<OrderDetail> {
   await saveRecord(tx, 'orders', locked, changes);
+  if ('trackingRef' in changes) await refreshSearchText(tx.db, 'orders', locked.id);
   return reportOrder(tx, locked, events);
 }

@@ -1,4 +1,4 @@
-import { gramsOf } from '@rqa/domain/basis';
+import { gramsOf, isShownToUnit } from '@rqa/domain/basis';
 import { idParams, pageOf } from '@rqa/domain/schemas/common';
 import { progressBody, type OrderDetail } from '@rqa/domain/schemas/orders';
 import { partnerOrder, partnerOrdersQuery, partnerOrderSummary } from '@rqa/domain/schemas/partner-orders';
@@ -17,10 +17,10 @@ function shownTo<Order>({ caller }: Call<PartnerCaller>, order: Order): Order & 
   return { ...order, audience: caller.kind };
 }
 
-/** A unit gets the weights to work to, and no percentage lines, which are charges and nothing to make. */
+/** A unit gets the weights to work to, and never a price. */
 function detailShownTo(call: Call<PartnerCaller>, order: OrderDetail): z.input<typeof partnerOrder> {
   if (call.caller.kind === 'store') return { ...order, audience: 'store' };
-  const goods = order.lines.filter(({ basis }) => basis?.kind !== 'percent');
+  const goods = order.lines.filter(isShownToUnit);
   return { ...order, audience: 'unit', lines: goods.map((line) => ({ ...line, grams: gramsOf(line) })) };
 }
 

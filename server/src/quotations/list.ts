@@ -8,7 +8,7 @@ import type {
   StatusCounts,
 } from '@rqa/domain/schemas/quotations';
 import { sql } from 'kysely';
-import type { Call, Context } from '../core/context.ts';
+import type { Call } from '../core/context.ts';
 import type { RawJson } from '../core/raw-json.ts';
 import { allOf } from '../db/expressions.ts';
 import type { Ordering } from '../lists/paging.ts';
@@ -21,7 +21,7 @@ const ORDERINGS: Record<QuoteSort, Ordering> = {
   newest: sortedBy({ createdAt: 'integer' }, 'desc'),
   waiting: sortedBy({ queuePosition: 'integer' }, 'asc'),
   due: sortedBy({ requestedDate: 'text' }, 'asc'),
-  total: sortedBy({ totalHundredths: 'integer' }, 'desc'),
+  total: sortedBy({ currency: 'text', totalHundredths: 'integer' }, 'desc'),
 };
 
 const findPage = recordList('quotations', selectSummaries);
@@ -37,10 +37,10 @@ export function listQuotations(
 }
 
 /** Exact by store and type. A search or a date range needs rows to be read, so those counts are capped. */
-export async function countQuotations(context: Context, filters: ListFilters): Promise<StatusCounts> {
-  const { db } = context;
+export async function countQuotations(call: Call, filters: ListFilters): Promise<StatusCounts> {
+  const { db } = call;
   const { storeId, type, from, to } = filters;
-  const selection = await selectionOf(context, 'quotations', { statuses: QUOTE_STATUSES, ...filters });
+  const selection = await selectionOf(call, 'quotations', { statuses: QUOTE_STATUSES, ...filters });
   const cap = from || to || selection.search ? LIMITS.countCap : null;
   const found = cap
     ? await countRecords(db, selection, cap)

@@ -15,6 +15,7 @@ import type { Select } from '../db/json.ts';
 import type { Placeholders } from '../db/prepared.ts';
 import type { QuotationRow } from '../db/tables/quotations.ts';
 import { preparedSelects, type RowsOf } from '../db/prepared-selects.ts';
+import { refreshSearchText } from '../lists/search-text.ts';
 import { LINE_COLUMNS, toLine, toStoredLine, type StoredLine } from './stored-lines.ts';
 
 const REVISION_COLUMNS = quoteRevision.omit({ lines: true }).keyof().options;
@@ -148,4 +149,5 @@ export async function appendRevision(
     'lineItems',
     lines.map((line, position) => ({ quotationId, revision: number, position, ...toStoredLine(line) })),
   );
+  await refreshSearchText(db, 'quotations', quotationId);
 }

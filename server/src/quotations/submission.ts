@@ -7,7 +7,6 @@ import { forbidden } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { nextReference } from '../core/references.ts';
 import { write, type Writing } from '../core/write.ts';
-import { listedSearchText } from '../lists/search-text.ts';
 import { notifyAdmins } from '../notifications/notify.ts';
 import { lockStoreShared } from '../stores/stores.ts';
 import { lockForMove, moveQuotation, reportQuotation } from './moves.ts';
@@ -52,7 +51,8 @@ export function submitQuotation(call: Call<PartnerCaller>, body: SubmissionBody)
         status: 'submitted',
         resubmitted: 0,
         threadId: await startThread(tx, { ...subject, audience: 'store', partyId: store.id }),
-        searchText: listedSearchText(store, [ref], body.customerLabel),
+        // Filled in with the first revision.
+        searchText: '',
         ...revisionColumns(1, content),
         ...joinQueue(tx.now()),
         createdAt: tx.now(),

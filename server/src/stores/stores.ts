@@ -16,7 +16,6 @@ import { toFlag } from '../db/columns.ts';
 import { lockRows } from '../db/expressions.ts';
 import type { StoreRow } from '../db/tables/people.ts';
 import { mapPage, NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
-import { renameStoreInSearch } from '../lists/search-text.ts';
 
 const CODE_TAKEN = { code: 'Another store has this code' };
 
@@ -28,7 +27,7 @@ function toStore(row: StoreRow): Store {
   return { ...row, active: row.active === 1, requiredDocuments: requiredDocumentsOf(row) };
 }
 
-/** Reads a store that cannot then be renamed or deactivated until the commit. Call it before locking its records. */
+/** Reads a store that cannot then be edited or deactivated until the commit. Call it before locking its records. */
 export function lockStoreShared({ db }: Writing<Context>, id: string): Promise<StoreRow> {
   return db
     .selectFrom('stores')
@@ -79,7 +78,6 @@ export function editStore(call: Call<AdminCaller>, id: string, body: StorePatchB
       active: body.active === undefined ? undefined : toFlag(body.active),
       requiredDocuments: body.requiredDocuments && JSON.stringify(body.requiredDocuments),
     });
-    await renameStoreInSearch(tx, before, after);
     await audit(tx, {
       action: 'store.update',
       subjectType: 'store',

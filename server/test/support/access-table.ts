@@ -175,6 +175,7 @@ export const ACCESS_TABLE: AccessRow[] = [
     '/me',
     '/dashboard',
     '/audit',
+    '/messages',
     '/quotations',
     '/quotations/counts',
     '/orders',

@@ -24,7 +24,7 @@ export interface ChatTables {
     authorName: string;
     authorRole: AuthorRole;
     body: string;
-    /** The folded body and attachment name. */
+    /** Of the body and the attachment's name. */
     searchText: string;
     fileId: string | null;
     clientId: string;

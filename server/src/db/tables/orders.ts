@@ -25,6 +25,8 @@ export interface OrderTables {
     trackingRef: string | null;
     cancelReason: string | null;
     confirmedBy: string;
+    /** The part of `searchText` that the unit may read. */
+    unitSearchText: string;
   };
   /** Kept by triggers. `unitId` is '' for orders with no unit. */
   orderCounts: { status: OrderStage; unitId: string; storeId: string; count: number };

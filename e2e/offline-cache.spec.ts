@@ -70,7 +70,7 @@ test('while a new filter loads, no row or count of the old one shows under it', 
 
   await app.getByRole('tab', { name: 'Dashboard' }).tap();
   await expect(shown(app, 'Awaiting documents')).toBeVisible();
-  await button(app, /^Store/).tap();
+  await button(app, /^Store:/).tap();
   await chip(app, /Johari Bazaar/).tap();
   await expect(shown(app, 'Showing one store.')).toBeVisible();
   await expect(loading.first()).toBeVisible();

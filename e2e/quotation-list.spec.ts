@@ -233,6 +233,8 @@ test('pages load on scroll, and the search and the place survive a visit to a qu
 
 test('the list is up to date on returning to it', async ({ app, company }) => {
   const { ring, ruby, chain } = await threeQuotations(company);
+  let events = '';
+  app.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => (events += payload)));
   await openLive(app, LIST);
   await app.getByRole('radio', { name: 'To decide, 3' }).tap();
   await expectQuotations(app, [chain, ruby, ring]);
@@ -241,7 +243,7 @@ test('the list is up to date on returning to it', async ({ app, company }) => {
   await company.decide(ruby.id, 'approve');
   const arrival = await company.submit();
   await expect(button(app, 'Apply')).toBeEnabled();
-  await app.waitForResponse(/\/quotations\/counts/);
+  await expect.poll(() => events).toContain(arrival.ref);
   await button(app, 'Cancel').tap();
 
   await expectQuotations(app, [arrival, chain, ring]);

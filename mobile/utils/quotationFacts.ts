@@ -2,6 +2,7 @@ import { daysBetween } from '@rqa/domain/calendar';
 import { awaitsDecision } from '@rqa/domain/quotation-flow';
 import type { AuditEvent } from '@rqa/domain/schemas/audit';
 import type { QuotationDetail, QuoteRevision } from '@rqa/domain/schemas/quotations';
+import { isWhole } from '@rqa/domain/short-form';
 import { counted } from '@rqa/domain/text';
 
 const DECISIONS = {
@@ -20,9 +21,11 @@ export function decisionOn({ status, timeline }: QuotationDetail): Decision | nu
   return event ? { ...event, ...DECISIONS[event.action as keyof typeof DECISIONS] } : null;
 }
 
+/** The current revision or the one before it. `useRevision` loads any other. */
 export function revisionOf(quotation: QuotationDetail, number = quotation.currentRevision): QuoteRevision {
   const revision = quotation.revisions[number - 1];
-  if (!revision) throw new RangeError(`${quotation.ref} has no revision ${number}`);
+  if (!revision || !isWhole(revision))
+    throw new RangeError(`${quotation.ref} was loaded without revision ${number}`);
   return revision;
 }
 

@@ -21,6 +21,7 @@ export const cacheKeys = {
     counts: (params: ListParams) => ['quotations', 'tally', 'counts', params] as const,
     queue: (params: ListParams, currentId?: string) =>
       ['quotations', 'tally', 'queue', params, currentId] as const,
+    revision: (id: string, number: number) => ['quotations', 'revision', id, number] as const,
     pastPrices: (id: string, lineKey: string) => ['quotations', 'pastPrices', id, lineKey] as const,
   },
   orders: {

@@ -6,7 +6,6 @@ import { useEffect, useState } from 'react';
 
 import { queryClient } from '@/config/queryClient';
 import { fetchThread, postReadMark } from '@/services/api/chat';
-import { afterFirstScreen } from '@/services/device/firstScreen';
 import { askSocket, onServerEvent, onSocketConnect } from '@/services/realtime/socket';
 
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
@@ -42,16 +41,19 @@ function threadQuery(id: string): UseQueryOptions<Thread> {
   return { queryKey: cacheKeys.threads.detail(id), queryFn: () => fetchThread(id), refetchOnMount: 'always' };
 }
 
-/** For a screen with a Chat button: once that screen is idle, loads the chat, so that it opens at once and offline too. */
-export function useChatAhead(threadId: string): void {
-  useEffect(
-    () =>
-      afterFirstScreen(() => {
-        void queryClient.prefetchQuery(threadQuery(threadId));
-        void queryClient.prefetchQuery(latestMessagesQuery(threadId));
-      }),
-    [threadId],
-  );
+/** A quotation that is decided sooner costs no request for its chat. */
+const LONG_LOOK_MS = 10_000;
+
+/** For a screen with a Chat button: loads a chat that is likely to be opened, so that it opens at once and offline too. */
+export function useChatAhead(threadId: string, hasUnread: boolean): void {
+  useEffect(() => {
+    const prefetch = (): void => {
+      void queryClient.prefetchQuery(threadQuery(threadId));
+      void queryClient.prefetchQuery(latestMessagesQuery(threadId));
+    };
+    const timer = setTimeout(prefetch, hasUnread ? 0 : LONG_LOOK_MS);
+    return () => clearTimeout(timer);
+  }, [threadId, hasUnread]);
 }
 
 /** Loads the thread and joins its socket room. */

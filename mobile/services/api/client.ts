@@ -1,3 +1,4 @@
+import { SHORT_FORM } from '@rqa/domain/short-form';
 import type { AxiosRequestConfig } from 'axios';
 
 import { toFailure } from './failure';
@@ -7,7 +8,10 @@ import { exchange } from './transport';
 /** A request as the signed-in admin. A 401 gets one refresh and one more try. Rejects with `ApiFailure`. */
 export async function callApi<Answer>(request: AxiosRequestConfig): Promise<Answer> {
   const send = (token: string): Promise<Answer> =>
-    exchange({ ...request, headers: { ...request.headers, Authorization: `Bearer ${token}` } });
+    exchange({
+      ...request,
+      headers: { ...request.headers, Prefer: SHORT_FORM, Authorization: `Bearer ${token}` },
+    });
   const giveUp = (error: unknown): never => {
     reportLostAccess(toFailure(error));
     throw error;

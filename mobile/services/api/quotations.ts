@@ -4,6 +4,7 @@ import type {
   PastPrice,
   QuotationDetail,
   QuotationSummary,
+  QuoteRevision,
   RevisionBody,
   StatusCounts,
 } from '@rqa/domain/schemas/quotations';
@@ -21,6 +22,10 @@ export function fetchStatusCounts(params: ListParams, signal?: AbortSignal): Pro
 
 export function fetchQuotation(id: string, signal?: AbortSignal): Promise<QuotationDetail> {
   return apiGet(apiPath`/quotations/${id}`, undefined, signal);
+}
+
+export function fetchRevision(id: string, number: number, signal?: AbortSignal): Promise<QuoteRevision> {
+  return apiGet(apiPath`/quotations/${id}/revisions/${String(number)}`, undefined, signal);
 }
 
 export function fetchPastPrices(

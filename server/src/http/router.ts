@@ -1,4 +1,5 @@
 import { errorAnswer } from '@rqa/domain/schemas/common';
+import { SHORT_FORM } from '@rqa/domain/short-form';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { ACCESS_RULES, type Access, type CallerByAccess } from '../core/caller.ts';
@@ -18,6 +19,8 @@ interface Route<Who extends Access, Params, Query, Body, Answer> {
   body?: z.ZodType<Body>;
   /** Fields that it does not name are left out of the answer. Omit it only to send a file through `reply`. */
   answer?: z.ZodType<Answer>;
+  /** Makes the answer for a caller that sends `Prefer: short-form`. */
+  shorten?: (answer: NoInfer<Answer>) => NoInfer<Answer>;
   handle: (
     call: Call<CallerByAccess[Who]>,
     input: { params: Params; query: Query; body: Body; request: FastifyRequest; reply: FastifyReply },
@@ -52,7 +55,7 @@ function idempotencyOf(
 export function createRouter(app: FastifyInstance, context: Context): Router {
   const adder =
     (method: 'GET' | 'POST' | 'PATCH'): AddRoute =>
-    (url, { summary, access, params, query, body, answer, handle }) => {
+    (url, { summary, access, params, query, body, answer, shorten, handle }) => {
       app.route({
         method,
         url,
@@ -80,7 +83,8 @@ export function createRouter(app: FastifyInstance, context: Context): Router {
             call as Parameters<typeof handle>[0],
             input as Parameters<typeof handle>[1],
           );
-          if (!(result instanceof RawJson)) return result;
+          if (!(result instanceof RawJson))
+            return shorten && request.headers.prefer === SHORT_FORM ? shorten(result) : result;
           reply.type(JSON_TYPE);
           return result.bytes;
         },

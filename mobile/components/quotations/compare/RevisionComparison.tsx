@@ -1,7 +1,7 @@
 import { showDate } from '@rqa/domain/calendar';
 import { showMoney } from '@rqa/domain/money';
 import { AUTHOR_ROLE_LABELS } from '@rqa/domain/roles';
-import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
+import type { QuotationDetail, QuoteRevision } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
 
 import { LineCard } from '@/components/shared/records/LineCard';
@@ -14,9 +14,10 @@ import { FoldedList } from '@/components/ui/FoldedList';
 import { Note } from '@/components/ui/Note';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useRevision } from '@/hooks/quotations/useRevision';
 import { dayAndTimeText } from '@/utils/instants';
-import { revisionOf } from '@/utils/quotationFacts';
 
+import { AwaitedRevision } from './AwaitedRevision';
 import { RevisionChanges } from './RevisionChanges';
 
 interface Pair {
@@ -31,10 +32,12 @@ interface RevisionComparisonProps extends Pair {
 
 /** One revision in full, under what it changed from any other. */
 export function RevisionComparison({ quotation, from, to, onChoose }: RevisionComparisonProps): ReactElement {
-  const { revisions, currency } = quotation;
-  const later = revisions.find(({ number }) => number === to) ?? revisionOf(quotation);
-  const earlier =
-    revisions.find(({ number }) => number === from) ?? revisionOf(quotation, Math.max(later.number - 1, 1));
+  const { revisions } = quotation;
+  const exists = (number?: number): number is number => revisions.some((each) => each.number === number);
+  const laterNumber = exists(to) ? to : quotation.currentRevision;
+  const earlierNumber = exists(from) ? from : Math.max(laterNumber - 1, 1);
+  const earlier = useRevision(quotation, earlierNumber);
+  const later = useRevision(quotation, laterNumber);
   const options = revisions.map(({ number, authorRole }) => ({
     value: number,
     label: `${number} · ${AUTHOR_ROLE_LABELS[authorRole]}`,
@@ -48,39 +51,61 @@ export function RevisionComparison({ quotation, from, to, onChoose }: RevisionCo
             <ChoiceChips
               label="From revision"
               options={options}
-              value={earlier.number}
-              onChange={(number) => onChoose({ from: number, to: later.number })}
+              value={earlierNumber}
+              onChange={(number) => onChoose({ from: number, to: laterNumber })}
             />
           </Field>
           <Field label="To revision">
             <ChoiceChips
               label="To revision"
               options={options}
-              value={later.number}
-              onChange={(number) => onChoose({ from: earlier.number, to: number })}
+              value={laterNumber}
+              onChange={(number) => onChoose({ from: earlierNumber, to: number })}
             />
           </Field>
         </Card>
       )}
-      {earlier !== later && (
+      {earlierNumber !== laterNumber && later.revision && (
         <>
-          <SectionHeading title={`From ${earlier.number} to ${later.number}`} />
-          <Card testID="changes">
-            <RevisionChanges earlier={earlier} later={later} terms={quotation} />
-          </Card>
+          <SectionHeading title={`From ${earlierNumber} to ${laterNumber}`} />
+          {earlier.revision ? (
+            <Card testID="changes">
+              <RevisionChanges earlier={earlier.revision} later={later.revision} terms={quotation} />
+            </Card>
+          ) : (
+            <AwaitedRevision {...earlier} />
+          )}
         </>
       )}
-      <SectionHeading title={`Revision ${later.number} in full`} />
+      <SectionHeading title={`Revision ${laterNumber} in full`} />
+      {later.revision ? (
+        <RevisionInFull quotation={quotation} revision={later.revision} />
+      ) : (
+        <AwaitedRevision {...later} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+function RevisionInFull({
+  quotation,
+  revision,
+}: {
+  quotation: QuotationDetail;
+  revision: QuoteRevision;
+}): ReactElement {
+  return (
+    <>
       <Card>
-        <FactRow label="By" value={`${later.authorName}, ${dayAndTimeText(later.createdAt)}`} />
-        <FactRow label="Requested date" value={showDate(later.requestedDate)} />
-        <FactRow label="Total" value={showMoney(later.total, currency)} total />
-        {later.note ? <Note label="Note">{later.note}</Note> : null}
-        {later.requirements ? <Note label="Requirements">{later.requirements}</Note> : null}
+        <FactRow label="By" value={`${revision.authorName}, ${dayAndTimeText(revision.createdAt)}`} />
+        <FactRow label="Requested date" value={showDate(revision.requestedDate)} />
+        <FactRow label="Total" value={showMoney(revision.total, quotation.currency)} total />
+        {revision.note ? <Note label="Note">{revision.note}</Note> : null}
+        {revision.requirements ? <Note label="Requirements">{revision.requirements}</Note> : null}
       </Card>
-      <FoldedList items={later.lines} noun="lines">
+      <FoldedList items={revision.lines} noun="lines">
         {(line, index) => <LineCard key={line.key} line={line} number={index + 1} terms={quotation} />}
       </FoldedList>
-    </ScrollScreen>
+    </>
   );
 }

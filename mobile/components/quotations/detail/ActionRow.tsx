@@ -17,7 +17,7 @@ export function ActionRow({
   children: ReactNode;
 }): ReactElement {
   const navigation = useNavigation();
-  useChatAhead(quotation.threadId);
+  useChatAhead(quotation.threadId, quotation.unreadCount > 0);
   return (
     <View style={styles.row}>
       <IconButton

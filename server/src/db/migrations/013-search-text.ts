@@ -35,7 +35,7 @@ async function createSearchIndex(db: Unmigrated, table: Table): Promise<void> {
     return `${row}.rowid, ${row}."searchText", concat_ws(' ', ${owners.join(', ')})`;
   };
   const columns = 'rowid, "searchText", "owners"';
-  const options = "content='', columnsize=0, tokenize='trigram case_sensitive 1'";
+  const options = "content='', tokenize='trigram case_sensitive 1'";
   await sql.raw(`create virtual table "${index}" using fts5("searchText", "owners", ${options})`).execute(db);
   await sql.raw(`insert into "${index}" (${columns}) select ${entryOf(table)} from ${table}`).execute(db);
 

@@ -1,4 +1,5 @@
-import type { QuoteStatus } from './quotation-flow.ts';
+import type { QuoteStanding } from './quotation-actions.ts';
+import { QUOTE_STATUS_LABELS } from './quotation-flow.ts';
 
 export const DOCUMENT_KINDS = ['sales_receipt', 'id_proof', 'design_sheet', 'other'] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
@@ -13,8 +14,10 @@ export const DOCUMENT_KIND_LABELS: Record<DocumentKind, string> = {
 export const DOCUMENT_STATES = ['pending', 'verified', 'rejected'] as const;
 export type DocumentState = (typeof DOCUMENT_STATES)[number];
 
-export function acceptsDocuments(status: QuoteStatus): boolean {
-  return status !== 'rejected' && status !== 'converted';
+/** "Closed", "Rejected" or "Converted" once documents can no longer be added or judged, and null until then. */
+export function documentsEndedAs({ status, closedAt }: QuoteStanding): string | null {
+  if (closedAt !== null) return 'Closed';
+  return status === 'rejected' || status === 'converted' ? QUOTE_STATUS_LABELS[status] : null;
 }
 
 /** "Missing: sales_receipt, id_proof", or null when every required kind has a verified upload. */

@@ -17,4 +17,8 @@ export const LIMITS = {
   pageSize: 100,
   /** Counts that need a scan (unread messages, search matches) stop here and show as "99+". */
   countCap: 100,
+  /** The review queue is counted this far. */
+  queueCount: 1_000,
+  /** How many skipped quotations the queue remembers. */
+  skipped: 100,
 } as const;

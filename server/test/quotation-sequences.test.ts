@@ -10,7 +10,7 @@ const company = withCompany();
 const NEXT_STATUS: Record<string, Record<string, string>> = {
   submitted: { open: 'under_review' },
   under_review: { approve: 'approved', revise: 'revision_requested', reject: 'rejected' },
-  revision_requested: { resubmit: 'submitted' },
+  revision_requested: { resubmit: 'submitted', revise: 'revision_requested' },
 };
 
 const decimal = (units: bigint, places: number) => {

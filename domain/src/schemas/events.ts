@@ -33,6 +33,10 @@ export interface ServerEvents {
   'message:new': (message: Message) => void;
   'thread:activity': (activity: ThreadActivity) => void;
   'notification:new': (entry: InboxEntry) => void;
+  /** This admin opened a record, which marked its notifications read. `count` are still unread. */
+  'notification:read': (read: { subjectId: string; count: number }) => void;
+  /** An admin opened a quotation that was already under review. */
+  'quotation:viewed': (view: { subjectId: string; adminId: string }) => void;
 }
 
 export interface ClientEvents {

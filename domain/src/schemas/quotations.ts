@@ -21,6 +21,7 @@ import {
   requiredText,
 } from './common.ts';
 import { quoteDocument } from './files.ts';
+import { officeNote } from './office-notes.ts';
 
 const lineKey = requiredText(64, 'A line key cannot be empty');
 const decimalText = z.string('Send this as a string, such as "150.00"');
@@ -101,12 +102,15 @@ export type ListFilters = z.infer<typeof listFilters>;
 export const quotationListQuery = pageQuery.extend({
   ...listFilters.shape,
   status: commaSeparated(QUOTE_STATUSES).optional(),
+  closed: z.stringbool().optional(),
   sort: z.enum(QUOTE_SORTS).default('newest'),
 });
 export type QuotationListQuery = z.infer<typeof quotationListQuery>;
 
 export const statusCounts = z.object({
   counts: z.record(z.enum(QUOTE_STATUSES), z.int()),
+  /** These are left out of `counts`. */
+  closed: z.int(),
   /** With a search or dates, each count stops at this number; otherwise null. */
   cap: z.int().nullable(),
 });
@@ -159,10 +163,20 @@ export const quotationSummary = z.object({
   total: z.string(),
   status: z.enum(QUOTE_STATUSES),
   currentRevision: z.int(),
+  /** When the current revision was made. */
+  revisedAt: instant,
+  /** The description of its first line. */
+  firstItem: z.string(),
+  lineCount: z.int(),
+  /** A closed quotation keeps its status, and takes no action until it is reopened. */
+  closedAt: instant.nullable(),
+  closeReason: z.string().nullable(),
   /** Who opened it since the store last sent it. */
   reviewer: person.nullable(),
   /** The current revision is the store's answer to an admin's. */
   resubmitted: z.boolean(),
+  /** Whether that answer took the admin's numbers. Null if there is none, or it is older than version 0.2.0. */
+  tookNumbers: z.boolean().nullable(),
   /** When the store last submitted or resubmitted it. */
   waitingSince: instant,
   threadId: z.string(),
@@ -181,12 +195,25 @@ export const quotationDetail = quotationSummary.extend({
   requiredKinds: z.array(z.enum(DOCUMENT_KINDS)),
   /** Oldest first. */
   timeline: z.array(auditEvent),
+  /** Oldest first. */
+  notes: z.array(officeNote),
   orderId: z.string().nullable(),
+  /** The quotation from which this one was started again. */
+  restartedFromId: z.string().nullable(),
+  restartedFromRef: z.string().nullable(),
+  /** The quotation that took this one's place. */
+  restartedAsId: z.string().nullable(),
+  restartedAsRef: z.string().nullable(),
 });
 export type QuotationDetail = z.infer<typeof quotationDetail>;
 
 export const partnerQuotationSummary = quotationSummary.omit({ reviewer: true, unreadCount: true });
-export const partnerQuotation = quotationDetail.omit({ reviewer: true, unreadCount: true, timeline: true });
+export const partnerQuotation = quotationDetail.omit({
+  reviewer: true,
+  unreadCount: true,
+  timeline: true,
+  notes: true,
+});
 export type PartnerQuotation = z.infer<typeof partnerQuotation>;
 
 export const pastPricesQuery = z.object({ lineKey });

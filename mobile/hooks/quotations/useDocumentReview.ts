@@ -1,5 +1,5 @@
 import { missingDocumentsProblem } from '@rqa/domain/documents';
-import { quoteMoveProblem } from '@rqa/domain/quotation-flow';
+import { quoteActionProblem } from '@rqa/domain/quotation-actions';
 import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import type { OrderDetail } from '@rqa/domain/schemas/orders';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
@@ -72,9 +72,10 @@ export function useDocumentRejection(
 }
 
 /** Why the quotation cannot become an order, or null when it can. */
-export function confirmationProblem({ status, requiredKinds, documents }: QuotationDetail): string | null {
+export function confirmationProblem(quotation: QuotationDetail): string | null {
+  const { status, requiredKinds, documents } = quotation;
   if (status === 'converted') return 'This quotation is already an order';
-  return quoteMoveProblem(status, 'convert') ?? missingDocumentsProblem(requiredKinds, documents);
+  return quoteActionProblem(quotation, 'convert') ?? missingDocumentsProblem(requiredKinds, documents);
 }
 
 export function useOrderConfirmation(

@@ -1,16 +1,13 @@
-import { acceptsDocuments, DOCUMENT_KIND_LABELS } from '@rqa/domain/documents';
-import { QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
+import { DOCUMENT_KIND_LABELS, documentsEndedAs } from '@rqa/domain/documents';
 import type { NewDocumentBody, QuoteDocument } from '@rqa/domain/schemas/files';
 import type { PartnerCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { refuseIf } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
-import { lockRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
 import { insertRows } from '../db/inserts.ts';
 import { usableFileAt } from '../files/access.ts';
-import { maySeeQuotation } from '../quotations/detail.ts';
-import { reportQuotation } from '../quotations/moves.ts';
+import { lockQuotation, reportQuotation } from '../quotations/moves.ts';
 
 /** The quotation's `updatedAt` stays as it is, so an upload never spoils a decision that an admin is making. */
 export function attachDocument(
@@ -19,12 +16,9 @@ export function attachDocument(
   { kind, fileUrl }: NewDocumentBody,
 ): Promise<QuoteDocument> {
   return write(call, async (tx) => {
-    const { status } = await lockRecord(tx, 'quotations', quotationId, {
-      visible: (row) => maySeeQuotation(tx.caller, row),
-    });
-    if (!acceptsDocuments(status)) {
-      refuseIf(`Cannot add a document to this quotation: its status is ${QUOTE_STATUS_LABELS[status]}`);
-    }
+    const quotation = await lockQuotation(tx, quotationId);
+    const ended = documentsEndedAs(quotation);
+    refuseIf(ended && `Cannot add a document to this quotation: its status is ${ended}`);
     const { id: fileId, name, mime, sizeBytes } = await usableFileAt(tx, fileUrl);
 
     const document = {
@@ -39,7 +33,7 @@ export function attachDocument(
     await insertRows(tx.db, 'documents', [{ fileId, ...document }]);
     await reportQuotation(tx, quotationId, {
       action: 'document.upload',
-      from: status,
+      from: quotation.status,
       audited: { from: null, to: document.state },
       note: `${DOCUMENT_KIND_LABELS[kind]}: ${name}`,
     });

@@ -1,5 +1,4 @@
-import { acceptsDocuments, DOCUMENT_KIND_LABELS } from '@rqa/domain/documents';
-import { QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
+import { DOCUMENT_KIND_LABELS, documentsEndedAs } from '@rqa/domain/documents';
 import type { LoadedVersion, ReasonBody } from '@rqa/domain/schemas/common';
 import type { QuoteDocument } from '@rqa/domain/schemas/files';
 import type { AdminCaller } from '../core/caller.ts';
@@ -7,12 +6,12 @@ import type { Call } from '../core/context.ts';
 import { notFound, refuseIf } from '../core/errors.ts';
 import { lockRecord, saveRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
-import { reportQuotation } from '../quotations/moves.ts';
+import { lockQuotation, reportQuotation } from '../quotations/moves.ts';
 import { toDocument } from './read.ts';
 
 type Verdict = { state: 'verified'; rejectReason: null } | { state: 'rejected'; rejectReason: string };
 
-/** A verdict can be reversed until the quotation closes. Like an upload, it leaves the quotation's `updatedAt` alone. */
+/** A verdict can be reversed until the quotation ends. Like an upload, it leaves the quotation's `updatedAt` alone. */
 function judge(
   call: Call<AdminCaller>,
   id: string,
@@ -28,18 +27,17 @@ function judge(
       .executeTakeFirst();
     if (!found) throw notFound('document');
 
-    // Holding the quotation keeps its order from being confirmed on a document that is being rejected.
-    const { status } = await lockRecord(tx, 'quotations', found.quotationId);
+    // Locking the quotation keeps its order from being confirmed on a document that is being rejected.
+    const quotation = await lockQuotation(tx, found.quotationId);
     const locked = await lockRecord(tx, 'documents', id, { updatedAt });
-    if (!acceptsDocuments(status)) {
-      refuseIf(`Cannot judge this document: its quotation's status is ${QUOTE_STATUS_LABELS[status]}`);
-    }
+    const ended = documentsEndedAs(quotation);
+    refuseIf(ended && `Cannot judge this document: its quotation's status is ${ended}`);
     if (locked.state === verdict.state) refuseIf(`This document is already ${locked.state}`);
 
     const document = await saveRecord(tx, 'documents', locked, verdict);
     await reportQuotation(tx, found.quotationId, {
       action: verdict.state === 'verified' ? 'document.verify' : 'document.reject',
-      from: status,
+      from: quotation.status,
       audited: { from: locked.state, to: verdict.state },
       note: `${DOCUMENT_KIND_LABELS[locked.kind]}: ${verdict.rejectReason ?? found.name}`,
     });

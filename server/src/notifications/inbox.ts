@@ -5,8 +5,9 @@ import { sql } from 'kysely';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
-import { write } from '../core/write.ts';
+import { write, type Writing } from '../core/write.ts';
 import { mapPage, NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
+import { ROOMS } from '../realtime/hub.ts';
 
 type AdminCall = Call<AdminCaller>;
 
@@ -40,6 +41,20 @@ export function markEntryRead(call: AdminCall, id: string): Promise<UnreadTotal>
     if (numUpdatedRows === 0n) throw notFound('notification');
     return countUnread(tx);
   });
+}
+
+/** Marks the caller's notifications of one record read, and tells their devices the new count. */
+export async function markSubjectRead(tx: Writing<AdminCall>, subjectId: string): Promise<void> {
+  const { numUpdatedRows } = await tx.db
+    .updateTable('notifications')
+    .set({ read: 1 })
+    .where('adminId', '=', tx.caller.id)
+    .where('read', '=', 0)
+    .where('subjectId', '=', subjectId)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) return;
+  const { count } = await countUnread(tx);
+  tx.afterCommit(() => tx.hub.to(ROOMS.caller(tx.caller.id)).emit('notification:read', { subjectId, count }));
 }
 
 export function markInboxRead(call: AdminCall): Promise<UnreadTotal> {

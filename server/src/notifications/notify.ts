@@ -7,9 +7,13 @@ import { ROOMS } from '../realtime/hub.ts';
 
 export type Notice = Pick<InboxEntry, 'category' | 'subjectType' | 'subjectId' | 'ref' | 'text'>;
 
-/** Puts the notice in every active admin's inbox, and after the commit alerts those connected. */
-export async function notifyAdmins(tx: Writing<Context>, notice: Notice): Promise<void> {
-  const admins = await tx.db.selectFrom('admins').select('id').where('active', '=', 1).execute();
+/** Puts the notice in the inbox of these admins, or else of every active one, and after the commit alerts those connected. */
+export async function notifyAdmins(
+  tx: Writing<Context>,
+  notice: Notice,
+  only?: { id: string }[],
+): Promise<void> {
+  const admins = only ?? (await tx.db.selectFrom('admins').select('id').where('active', '=', 1).execute());
   const entries = admins.map((admin) => ({ ...notice, id: newId(), adminId: admin.id, createdAt: tx.now() }));
   await insertRows(
     tx.db,

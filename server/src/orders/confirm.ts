@@ -5,14 +5,14 @@ import type { ConfirmOrderBody, OrderDetail } from '@rqa/domain/schemas/orders';
 import { startThread } from '../chat/new-thread.ts';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
-import { notFound, refuseIf } from '../core/errors.ts';
+import { refuseIf } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { nextReference } from '../core/references.ts';
 import { write } from '../core/write.ts';
 import { selectDocuments } from '../documents/read.ts';
 import { refreshSearchText } from '../lists/search-text.ts';
-import { lockForMove, moveQuotation } from '../quotations/moves.ts';
-import { requiredDocumentsOf, lockStoreShared } from '../stores/stores.ts';
+import { lockForMove, lockStoreOf, moveQuotation } from '../quotations/moves.ts';
+import { requiredDocumentsOf } from '../stores/stores.ts';
 import { reportOrder } from './moves.ts';
 
 /** Of two admins who confirm at once, the second finds the quotation changed. */
@@ -22,13 +22,7 @@ export function confirmOrder(
   body: ConfirmOrderBody,
 ): Promise<OrderDetail> {
   return write(call, async (tx) => {
-    const owner = await tx.db
-      .selectFrom('quotations')
-      .select('storeId')
-      .where('id', '=', quotationId)
-      .executeTakeFirst();
-    if (!owner) throw notFound('quotation');
-    const store = await lockStoreShared(tx, owner.storeId);
+    const store = await lockStoreOf(tx, quotationId);
     const quotation = await lockForMove(tx, quotationId, body.updatedAt, 'convert');
     const { customerLabel, type, currency, total, totalHundredths } = quotation;
     const documents = await selectDocuments(tx.db, quotationId).execute();

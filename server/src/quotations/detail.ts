@@ -1,4 +1,6 @@
+import { officeNote } from '@rqa/domain/schemas/office-notes';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
+import { sql, type RawBuilder } from 'kysely';
 import { selectTimeline } from '../audit/audit-log.ts';
 import { readerOf } from '../chat/unread.ts';
 import type { Caller } from '../core/caller.ts';
@@ -15,14 +17,24 @@ export function maySeeQuotation(caller: Caller, quotation: { storeId: string }):
   return caller.kind === 'admin' || caller.partyId === quotation.storeId;
 }
 
+const refOf = (idColumn: string): RawBuilder<string | null> =>
+  sql`(select "ref" from "quotations" as "other" where "other"."id" = ${sql.ref(`quotations.${idColumn}`)})`;
+
 const findQuotation = preparedSelects(
   (db, { id, readerId }: Placeholders<{ id: string; readerId: string | undefined }>) => ({
     summaries: selectSummaries(db, readerId)
-      .select(['rejectReason', 'orderId', 'requiredDocuments'])
+      .select(['rejectReason', 'orderId', 'requiredDocuments', 'restartedFromId', 'restartedAsId'])
+      .select([refOf('restartedFromId').as('restartedFromRef'), refOf('restartedAsId').as('restartedAsRef')])
       .where('quotations.id', '=', id),
     ...selectRevisions(db, id),
     documents: selectDocuments(db, id),
     timeline: selectTimeline(db, id),
+    notes: db
+      .selectFrom('officeNotes')
+      .select(officeNote.keyof().options)
+      .where('quotationId', '=', id)
+      .orderBy('createdAt')
+      .orderBy('id'),
   }),
 );
 
@@ -40,5 +52,6 @@ export async function readQuotation({ db, caller }: Call, id: string): Promise<Q
     documents: found.documents.map(toDocument),
     requiredKinds: requiredDocumentsOf(row)[row.type],
     timeline: found.timeline,
+    notes: caller.kind === 'admin' ? found.notes : [],
   });
 }

@@ -15,6 +15,7 @@ import type { Ordering } from '../lists/paging.ts';
 import { countRecords } from '../lists/record-counts.ts';
 import { recordList, sortedBy } from '../lists/record-list.ts';
 import { selectionOf } from '../lists/selection.ts';
+import { CLOSED_STATUSES, closedStatus, type StoredStatus } from './stored-status.ts';
 import { selectSummaries } from './summaries.ts';
 
 const ORDERINGS: Record<QuoteSort, Ordering> = {
@@ -26,21 +27,37 @@ const ORDERINGS: Record<QuoteSort, Ordering> = {
 
 const findPage = recordList('quotations', selectSummaries);
 
+const EVERY_STATUS = [...QUOTE_STATUSES, ...CLOSED_STATUSES];
+
+/** A status filter leaves closed quotations out, unless they are asked for. With no filter, all are listed. */
+export function storedStatusesFor({
+  status,
+  closed,
+}: Pick<QuotationListQuery, 'status' | 'closed'>): StoredStatus[] {
+  const named = status?.length ? status : undefined;
+  if (closed) return named?.map(closedStatus) ?? CLOSED_STATUSES;
+  return named ?? (closed === false ? [...QUOTE_STATUSES] : EVERY_STATUS);
+}
+
 /** A store gets only its own, whatever `storeId` it asks for. */
 export function listQuotations(
   call: Call,
   query: QuotationListQuery,
 ): Promise<RawJson<Page<QuotationSummary>>> {
   const storeId = call.caller.kind === 'admin' ? query.storeId : call.caller.partyId;
-  const statuses = query.status?.length ? query.status : QUOTE_STATUSES;
-  return findPage(call, { ...query, statuses, storeId }, ORDERINGS[query.sort], query);
+  return findPage(
+    call,
+    { ...query, statuses: storedStatusesFor(query), storeId },
+    ORDERINGS[query.sort],
+    query,
+  );
 }
 
 /** Exact by store and type. A search or a date range needs rows to be read, so those counts are capped. */
 export async function countQuotations(call: Call, filters: ListFilters): Promise<StatusCounts> {
   const { db } = call;
   const { storeId, type, from, to } = filters;
-  const selection = await selectionOf(call, 'quotations', { statuses: QUOTE_STATUSES, ...filters });
+  const selection = await selectionOf(call, 'quotations', { statuses: EVERY_STATUS, ...filters });
   const cap = from || to || selection.search ? LIMITS.countCap : null;
   const found = cap
     ? await countRecords(db, selection, cap)
@@ -50,9 +67,8 @@ export async function countQuotations(call: Call, filters: ListFilters): Promise
         .where(allOf(storeId && sql`"storeId" = ${storeId}`, type && sql`"type" = ${type}`))
         .groupBy('status')
         .execute();
-  const counts = QUOTE_STATUSES.map((status) => [
-    status,
-    found.find((row) => row.status === status)?.count ?? 0,
-  ]);
-  return { counts: Object.fromEntries(counts) as StatusCounts['counts'], cap };
+  const countOf = (stored: StoredStatus): number => found.find((row) => row.status === stored)?.count ?? 0;
+  const counts = Object.fromEntries(QUOTE_STATUSES.map((status) => [status, countOf(status)]));
+  const closed = CLOSED_STATUSES.reduce((sum, stored) => sum + countOf(stored), 0);
+  return { counts: counts as StatusCounts['counts'], closed: Math.min(closed, cap ?? closed), cap };
 }

@@ -76,6 +76,7 @@ export async function pastPricesFor(
     .innerJoin('quotations', 'quotations.id', 'latest.quotationId')
     .innerJoin('stores', 'stores.id', 'quotations.storeId')
     .select([...COLUMNS, 'latest.quotationId', 'ref', 'stores.name as storeName', 'approvedAt'])
+    .where('closedAt', 'is', null)
     .orderBy('approvedAt', 'desc')
     .orderBy('latest.quotationId', 'desc')
     .orderBy('latest.position')

@@ -116,12 +116,26 @@ export async function priceNextRevision(
   return priceRevision({ ...typed, lines }, quotation);
 }
 
-/** What the quotation's own row repeats of its current revision, for lists. */
+type RevisionColumns = Pick<
+  QuotationRow,
+  'currentRevision' | 'revisedAt' | 'requestedDate' | 'total' | 'totalHundredths' | 'firstItem' | 'lineCount'
+>;
+
+/** The columns that the quotation's row copies from its current revision, so that lists need no join. */
 export function revisionColumns(
   number: number,
-  { requestedDate, total }: RevisionContent,
-): Pick<QuotationRow, 'currentRevision' | 'requestedDate' | 'total' | 'totalHundredths'> {
-  return { currentRevision: number, requestedDate, total, totalHundredths: toHundredths(total) };
+  { requestedDate, total, lines }: RevisionContent,
+  revisedAt: number,
+): RevisionColumns {
+  return {
+    currentRevision: number,
+    revisedAt,
+    requestedDate,
+    total,
+    totalHundredths: toHundredths(total),
+    firstItem: lines[0]?.description ?? '',
+    lineCount: lines.length,
+  };
 }
 
 export async function appendRevision(
@@ -147,7 +161,7 @@ export async function appendRevision(
   await insertRows(
     db,
     'lineItems',
-    lines.map((line, position) => ({ quotationId, revision: number, position, ...toStoredLine(line) })),
+    lines.map((line, position) => ({ ...toStoredLine(line), quotationId, revision: number, position })),
   );
   await refreshSearchText(db, 'quotations', quotationId);
 }

@@ -1,4 +1,5 @@
 import { idParams, loadedVersion, pageOf, reasonBody } from '@rqa/domain/schemas/common';
+import { colleague, officeNoteBody } from '@rqa/domain/schemas/office-notes';
 import {
   listFilters,
   pastPrice,
@@ -9,12 +10,17 @@ import {
   revisionBody,
   statusCounts,
 } from '@rqa/domain/schemas/quotations';
+import { queueQuery, reviewQueue } from '@rqa/domain/schemas/review-queue';
 import { z } from 'zod';
 import type { Router } from '../http/router.ts';
 import { readQuotation } from './detail.ts';
 import { countQuotations, listQuotations } from './list.ts';
+import { readQueue } from './next-in-queue.ts';
+import { addOfficeNote, listColleagues } from './notes.ts';
+import { openQuotation } from './opening.ts';
 import { pastPricesFor } from './past-prices.ts';
-import { approveQuotation, openQuotation, rejectQuotation, reviseQuotation } from './review.ts';
+import { approveQuotation, rejectQuotation, reviseQuotation } from './review.ts';
+import { closeQuotation, reopenQuotation, restartQuotation } from './second-thoughts.ts';
 
 export function quotationRoutes(router: Router): void {
   router.get('/quotations', {
@@ -31,6 +37,21 @@ export function quotationRoutes(router: Router): void {
     query: listFilters,
     answer: statusCounts,
     handle: (call, { query }) => countQuotations(call, query),
+  });
+
+  router.get('/quotations/queue', {
+    summary: 'Find the next quotation to review, and count those that wait',
+    access: 'admin',
+    query: queueQuery,
+    answer: reviewQueue,
+    handle: (call, { query }) => readQueue(call, query),
+  });
+
+  router.get('/colleagues', {
+    summary: 'List the other active admins, who can be named in an office note',
+    access: 'admin',
+    answer: z.object({ items: z.array(colleague) }),
+    handle: async (call) => ({ items: await listColleagues(call) }),
   });
 
   router.get('/quotations/:id/past-prices', {
@@ -54,7 +75,7 @@ export function quotationRoutes(router: Router): void {
 
   router.post('/quotations/:id/open', {
     ...oneQuotation,
-    summary: 'Start reviewing a submitted quotation; safe to repeat',
+    summary: 'Start reviewing a submitted quotation, and mark its notifications read; safe to repeat',
     handle: (call, { params }) => openQuotation(call, params.id),
   });
 
@@ -67,7 +88,7 @@ export function quotationRoutes(router: Router): void {
 
   router.post('/quotations/:id/revise', {
     ...oneQuotation,
-    summary: 'Add a revision and send the quotation back to its store',
+    summary: 'Add a revision and send the quotation back to its store, or amend the one that it has',
     body: revisionBody,
     handle: (call, { params, body }) => reviseQuotation(call, params.id, body),
   });
@@ -77,5 +98,33 @@ export function quotationRoutes(router: Router): void {
     summary: 'Reject a quotation for good',
     body: reasonBody,
     handle: (call, { params, body }) => rejectQuotation(call, params.id, body),
+  });
+
+  router.post('/quotations/:id/close', {
+    ...oneQuotation,
+    summary: 'Close an approved or revised quotation that will go no further',
+    body: reasonBody,
+    handle: (call, { params, body }) => closeQuotation(call, params.id, body),
+  });
+
+  router.post('/quotations/:id/reopen', {
+    ...oneQuotation,
+    summary: 'Undo a closing',
+    body: loadedVersion,
+    handle: (call, { params, body }) => reopenQuotation(call, params.id, body),
+  });
+
+  router.post('/quotations/:id/restart', {
+    ...oneQuotation,
+    summary: 'Start a rejected, approved or closed quotation again; answers with the new one',
+    body: reasonBody,
+    handle: (call, { params, body }) => restartQuotation(call, params.id, body),
+  });
+
+  router.post('/quotations/:id/notes', {
+    ...oneQuotation,
+    summary: 'Add an office note, and notify the colleagues whom it names',
+    body: officeNoteBody,
+    handle: (call, { params, body }) => addOfficeNote(call, params.id, body),
   });
 }

@@ -6,6 +6,7 @@ import type { Db } from '../db/connection.ts';
 import { jsonBoolean, jsonObject } from '../db/json.ts';
 import type { Bindable } from '../db/prepared.ts';
 import type { Tables } from '../db/tables/index.ts';
+import { STATUS_COLUMN } from './stored-status.ts';
 
 const OWN_COLUMNS = [
   'quotations.id',
@@ -18,13 +19,17 @@ const OWN_COLUMNS = [
   'requestedDate',
   'currency',
   'total',
-  'status',
   'currentRevision',
   'waitingSince',
   'threadId',
+  'firstItem',
+  'lineCount',
+  'revisedAt',
+  'closedAt',
+  'closeReason',
 ] as const;
 
-/** Selects list rows. `reviewer` and `resubmitted` are JSON values, so the rows must be read as JSON. */
+/** Selects list rows. Some columns are JSON values, so the rows must be read as JSON. */
 export function selectSummaries(
   db: Db,
   readerId: Bindable<string> | undefined,
@@ -34,12 +39,19 @@ export function selectSummaries(
     .innerJoin('stores', 'stores.id', 'quotations.storeId')
     .select(OWN_COLUMNS)
     .select((row) => [
+      STATUS_COLUMN,
       'stores.name as storeName',
       'stores.code as storeCode',
       jsonObject(db, row.selectFrom('admins').select(['id', 'name']).whereRef('id', '=', 'reviewerId')).as(
         'reviewer',
       ),
       jsonBoolean(db, row.ref('resubmitted')).as('resubmitted'),
+      row
+        .case()
+        .when('tookNumbers', 'is not', null)
+        .then(jsonBoolean(db, row.ref('tookNumbers').$notNull()))
+        .end()
+        .as('tookNumbers'),
       unreadCountIn('quotations.threadId', readerId).as('unreadCount'),
     ]);
 }

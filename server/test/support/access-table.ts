@@ -4,7 +4,7 @@ import { draft, say } from './chat.ts';
 import type { Json } from './client.ts';
 import { fileForm, upload } from './files.ts';
 import { act, attach, confirmable, orderAt } from './orders.ts';
-import { RING, submission, submitted, underReview } from './quotations.ts';
+import { approved, closed, RING, submission, submitted, underReview } from './quotations.ts';
 import type { Who, World } from './world.ts';
 
 /** A request that succeeds for those who may make it. For a socket event, `body` is the payload. */
@@ -178,6 +178,8 @@ export const ACCESS_TABLE: AccessRow[] = [
     '/messages',
     '/quotations',
     '/quotations/counts',
+    '/quotations/queue',
+    '/colleagues',
     '/orders',
     '/notifications',
     '/notifications/unread-count',
@@ -212,6 +214,14 @@ export const ACCESS_TABLE: AccessRow[] = [
   row('POST /quotations/:id/approve', admins, on(underReview)),
   row('POST /quotations/:id/revise', admins, on(underReview, lines)),
   row('POST /quotations/:id/reject', admins, on(underReview, reason)),
+  row('POST /quotations/:id/close', admins, on(approved, reason)),
+  row('POST /quotations/:id/reopen', admins, on(closed)),
+  row('POST /quotations/:id/restart', admins, on(approved, reason)),
+  row(
+    'POST /quotations/:id/notes',
+    admins,
+    on(submitted, () => ({ text: 'Check the rate' })),
+  ),
   row('POST /quotations/:id/confirm-order', admins, on(confirmable)),
   row('POST /documents/:id/verify', admins, on(pendingDocument)),
   row('POST /documents/:id/reject', admins, on(pendingDocument, reason)),

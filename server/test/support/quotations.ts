@@ -31,3 +31,8 @@ export async function approved(parties: Parties, fields?: object) {
   const { id, updatedAt } = await underReview(parties, fields);
   return parties.admin.post(`/quotations/${id}/approve`, { updatedAt });
 }
+
+export async function closed(parties: Parties, fields?: object) {
+  const { id, updatedAt } = await approved(parties, fields);
+  return parties.admin.post(`/quotations/${id}/close`, { updatedAt, reason: 'Customer withdrew' });
+}

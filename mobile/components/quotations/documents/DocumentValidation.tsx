@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { acceptsDocuments, DOCUMENT_KIND_LABELS, DOCUMENT_KINDS } from '@rqa/domain/documents';
+import { DOCUMENT_KIND_LABELS, DOCUMENT_KINDS, documentsEndedAs } from '@rqa/domain/documents';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { Fragment, useState, type ReactElement } from 'react';
 
@@ -27,7 +27,7 @@ interface DocumentValidationProps {
 }
 
 export function DocumentValidation({ quotation, onConfirmed }: DocumentValidationProps): ReactElement {
-  const { id, status, requiredKinds, documents, orderId } = quotation;
+  const { id, requiredKinds, documents, orderId } = quotation;
   const navigation = useNavigation();
   const canWrite = useCanWrite(id);
   const { refetch } = useQuotation(id);
@@ -98,7 +98,7 @@ export function DocumentValidation({ quotation, onConfirmed }: DocumentValidatio
                 key={document.id}
                 document={document}
                 quotationRef={quotation.ref}
-                reviewable={acceptsDocuments(status)}
+                reviewable={!documentsEndedAs(quotation)}
               />
             ))}
           </Fragment>

@@ -9,6 +9,7 @@ import * as quickReads from './007-quick-reads.ts';
 import * as noDueSpans from './008-no-due-spans.ts';
 import * as idempotencyKeys from './009-idempotency-keys.ts';
 import * as lineBasis from './010-line-basis.ts';
+import * as closingAndNotes from './011-closing-and-notes.ts';
 import * as searchText from './013-search-text.ts';
 import * as fileChecksums from './014-file-checksums.ts';
 
@@ -24,6 +25,7 @@ export const migrations: Record<string, Migration> = {
   '008-no-due-spans': noDueSpans,
   '009-idempotency-keys': idempotencyKeys,
   '010-line-basis': lineBasis,
+  '011-closing-and-notes': closingAndNotes,
   '013-search-text': searchText,
   '014-file-checksums': fileChecksums,
 };

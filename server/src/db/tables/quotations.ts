@@ -1,6 +1,8 @@
-import type { GoodsType, QuoteStatus } from '@rqa/domain/quotation-flow';
+import type { GoodsType } from '@rqa/domain/quotation-flow';
 import type { AuthorRole } from '@rqa/domain/roles';
+import type { OfficeNote } from '@rqa/domain/schemas/office-notes';
 import type { Generated, Selectable } from 'kysely';
+import type { StoredStatus } from '../../quotations/stored-status.ts';
 import type { Flag } from '../columns.ts';
 
 /** The columns that the list machinery needs, which quotations and orders share. */
@@ -23,12 +25,23 @@ export interface ListedColumns<Status> {
 }
 
 export interface QuotationTables {
-  quotations: ListedColumns<QuoteStatus> & {
+  quotations: ListedColumns<StoredStatus> & {
     requestedDate: string;
     currentRevision: number;
+    revisedAt: number;
+    firstItem: string;
+    lineCount: number;
     rejectReason: string | null;
+    closedAt: number | null;
+    closeReason: string | null;
+    restartedFromId: string | null;
+    restartedAsId: string | null;
     reviewerId: string | null;
+    /** The last admin to open it, and when. The review queue leaves it to them for a while. */
+    openedBy: string | null;
+    openedAt: number | null;
     resubmitted: Flag;
+    tookNumbers: Flag | null;
     waitingSince: number;
     /** Orders the `waiting` sort. */
     queuePosition: number;
@@ -37,7 +50,7 @@ export interface QuotationTables {
     orderId: string | null;
   };
   /** Kept by triggers. */
-  quotationCounts: { storeId: string; type: GoodsType; status: QuoteStatus; count: number };
+  quotationCounts: { storeId: string; type: GoodsType; status: StoredStatus; count: number };
   revisions: {
     quotationId: string;
     number: number;
@@ -75,6 +88,7 @@ export interface QuotationTables {
     revision: number;
     position: number;
   };
+  officeNotes: OfficeNote & { quotationId: string };
   referenceCounters: { prefix: string; last: number };
 }
 

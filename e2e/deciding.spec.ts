@@ -250,5 +250,5 @@ test('a failure to open or to approve is shown, even once the sheet is closed', 
   });
   await button(app, 'Approve').tap();
   await button(app, 'Confirm approval').tap();
-  await expect(shown(app, 'Your decision did not go through')).toBeVisible();
+  await expect(app.getByTestId('pending-write')).toContainText(/Not sent.*The server failed/);
 });

@@ -41,7 +41,7 @@ test('in a revision, a second tap neither restores a line nor sends', async ({ a
   await expect(button(app, 'Restore line 2')).toBeVisible();
 
   await field(app, 'Unit price, line 1').fill('1000');
-  await button(app, 'All prices by a percentage').tap();
+  await button(app, 'Prices by a percentage').tap();
   await field(app, 'Percentage').fill('1');
   await doubleTap(button(app, 'Apply'), app.getByTestId('running-total').getByText('1,010').first());
   await expect(sheet(app)).toHaveCount(0);

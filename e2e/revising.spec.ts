@@ -78,7 +78,7 @@ test('lines are added, removed and repriced by a percentage, and summed up befor
   const { id } = await company.submit({ lines: someLines(2) });
   await openRevision(app, id);
   await button(app, 'Remove line 1').tap();
-  await button(app, 'All prices by a percentage').tap();
+  await button(app, 'Prices by a percentage').tap();
   await field(app, 'Percentage').fill('-7.5');
   await expectAccessible(app);
   await button(app, 'Apply').tap();

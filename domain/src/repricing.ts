@@ -8,7 +8,7 @@ import { materialKey } from './likeness.ts';
 import type { PricedLine } from './lines.ts';
 import { applyPercent } from './money.ts';
 import { matchedLines, namedGrams, namedPercentage, withNamedPercentage } from './named-figures.ts';
-import { readPercentage, type Reading } from './typed-numbers.ts';
+import { readCaratWeight, readGrams, readPercentage, type Reading } from './typed-numbers.ts';
 
 // The steps of a form that change more than one field.
 
@@ -46,6 +46,13 @@ export function metalsIn(lines: readonly FormLine[]): MetalLines[] {
   return [...metals.values()].filter(({ byWeight }) => byWeight.length > 0);
 }
 
+/** The rate with the fewest decimals that gives this total, or else the nearest. */
+function rateGiving(total: string, weight: string): string {
+  const exact = new Big(total).div(weight);
+  const rates = [0, 1, 2, 3].map((decimals) => exact.round(decimals));
+  return (rates.find((rate) => rate.times(weight).round(2).eq(total)) ?? exact.round(4)).toFixed();
+}
+
 interface Surroundings {
   /** The line as it is priced now, if it can be. */
   priced: PricedLine | undefined;
@@ -62,7 +69,9 @@ export function withBasis(
   { priced, above, stored }: Surroundings,
 ): FormLine {
   if (basis === line.basis) return line;
-  if (!basis) return { ...line, basis, unitPrice: priced?.unitPrice ?? '' };
+  // A choice that was left unfinished gives no price, so the stored one stands in.
+  const known = priced ?? stored.find(({ key }) => key === line.key);
+  if (!basis) return { ...line, basis, unitPrice: known?.unitPrice ?? '' };
   const changed = { ...line, basis, unitPrice: '' };
   if (basis === 'percent') {
     const percent = line.percent || (namedPercentage(line.description) ?? '');
@@ -70,10 +79,9 @@ export function withBasis(
     return { ...changed, percent, of };
   }
   // With several pieces, a weight in the description may be that of one.
-  const grams = line.grams || (priced?.quantity === 1 && namedGrams(line.description)) || '';
-  const weight = basis === 'weight' ? Number(grams) : priced?.caratWeight;
-  const rate =
-    priced && weight ? new Big(priced.lineTotal).div(weight).round(4, Big.roundHalfUp).toFixed() : '';
+  const grams = line.grams || (known?.quantity === 1 && namedGrams(line.description)) || '';
+  const weight = basis === 'weight' ? readGrams(grams) : readCaratWeight(line.caratWeight);
+  const rate = known && weight.ok ? rateGiving(known.lineTotal, weight.value) : '';
   return basis === 'weight' ? { ...changed, grams, rate } : { ...changed, rate };
 }
 

@@ -64,6 +64,10 @@ function tenfoldChanges({ before, after }: LineChange): SecondLook[] {
   }));
 }
 
+function scaledWeight(weight: string, before: KeyedLine, after: KeyedLine): string {
+  return new Big(weight).times(after.quantity).div(before.quantity).round(3, Big.roundHalfUp).toFixed();
+}
+
 function weightWithoutPrice({ before, after }: LineChange, currency: string): SecondLook[] {
   if (after.basis || before.unitPrice !== after.unitPrice) return [];
   const inCarats = before.caratWeight !== after.caratWeight;
@@ -75,26 +79,34 @@ function weightWithoutPrice({ before, after }: LineChange, currency: string): Se
   // Carats are the whole line's, while a description tells of one piece.
   const amount = inCarats ? before.lineTotal : lineTotalOf(after.quantity, before.unitPrice);
   const unitPrice = unitPriceOf(new Big(amount).times(now).div(old), after.quantity);
-  if (unitPrice === after.unitPrice) return [];
+  // A weight that follows the quantity is rounded, which alone is no change of rate.
+  const followsQuantity = inCarats && scaledWeight(old, before, after) === now;
+  if (unitPrice === after.unitPrice || followsQuantity) return [];
   const total = showMoney(lineTotalOf(after.quantity, unitPrice), currency);
   const message = `The weight goes from ${old} to ${now} ${inCarats ? 'ct' : 'g'}, but the price stays. At the same rate the line comes to ${total}.`;
   const fix = { label: `Use ${total}`, apply: setting(after.key, { unitPrice }) };
   return [{ line: after, kind: 'weight_without_price', message, fix }];
 }
 
-function quantityWithoutWeight({ before, after }: LineChange): SecondLook[] {
-  if (!rateOf(after) || before.quantity === after.quantity) return [];
+function quantityWithoutWeight({ before, after }: LineChange, { type }: QuoteTerms): SecondLook[] {
+  const soldByWeight = rateOf(after) !== null || type === 'raw_stone';
+  if (!soldByWeight || before.quantity === after.quantity) return [];
   const inGrams = gramsOf(after) !== null;
   const [old, now] = [before, after].map((line) => (inGrams ? gramsOf(line) : line.caratWeight));
   if (!now || old !== now) return [];
 
   const unit = inGrams ? 'g' : 'ct';
-  const scaled = new Big(now).times(after.quantity).div(before.quantity).round(3, Big.roundHalfUp).toFixed();
+  const scaled = scaledWeight(now, before, after);
   const message = `The quantity goes from ${before.quantity} to ${after.quantity}, but the whole line still weighs ${now} ${unit}.`;
   const apply = setting(after.key, inGrams ? { grams: scaled } : { caratWeight: scaled });
   return [
     { line: after, kind: 'quantity_without_weight', message, fix: { label: `Use ${scaled} ${unit}`, apply } },
   ];
+}
+
+/** The keys of the lines that a stored line is a percentage of, by its basis or by its description. */
+function linesCoveredBy({ key, basis }: KeyedLine, lines: readonly KeyedLine[]): string[] | null {
+  return basis?.kind === 'percent' ? basis.of : matchedLines(key, lines);
 }
 
 /** A plain line that was exactly the percentage it names, and no longer is. */
@@ -105,7 +117,7 @@ function stalePercentage(
   terms: QuoteTerms,
 ): SecondLook[] {
   const percent = namedPercentage(line.description);
-  if (line.basis || !percent) return [];
+  if (!percent) return [];
   const covered = lines.filter(({ key }) => matched.includes(key));
   const amount = percentOf(
     percent,
@@ -141,10 +153,10 @@ function outsidePercentage(
   const closing = base.lines.at(-1);
   const line = revision.lines.find(({ key }) => key === closing?.key);
   if (!closing || !line || !BASIS_KINDS[terms.type].includes('percent')) return [];
-  const linesOf = ({ basis }: KeyedLine): string[] | null =>
-    basis?.kind === 'percent' ? basis.of : matchedLines(closing.key, base.lines);
-  const [of, percent] = [linesOf(line), percentageOf(line) ?? namedPercentage(line.description)];
-  if (!of || !percent || linesOf(closing)?.length !== base.lines.length - 1) return [];
+  const covered = linesCoveredBy(closing, base.lines);
+  const of = line.basis?.kind === 'percent' ? line.basis.of : covered;
+  const percent = percentageOf(line) ?? namedPercentage(line.description);
+  if (!of || !percent || covered?.length !== base.lines.length - 1) return [];
 
   const outside = revision.difference.added.filter(
     ({ key, basis }) => !of.includes(key) && basis?.kind !== 'percent',
@@ -179,11 +191,12 @@ export function secondLooksAt(
     ...changed.flatMap((change) => [
       ...tenfoldChanges(change),
       ...weightWithoutPrice(change, terms.currency),
-      ...quantityWithoutWeight(change),
+      ...quantityWithoutWeight(change, terms),
     ]),
     ...revision.lines.flatMap((line) => {
-      const matched = matchedLines(line.key, base.lines);
-      return matched ? stalePercentage(line, matched, revision.lines, terms) : [];
+      const stored = !line.basis && base.lines.find(({ key }) => key === line.key);
+      const covered = stored && linesCoveredBy(stored, base.lines);
+      return covered ? stalePercentage(line, covered, revision.lines, terms) : [];
     }),
     ...outsidePercentage(base, revision, terms),
   ];

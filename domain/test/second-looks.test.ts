@@ -39,6 +39,14 @@ describe('a plain line', () => {
     expect([form.preview().total, form.kinds()]).toEqual(['236250.00', []]);
   });
 
+  test('of raw stones, whose quantity is cut and not its weight, offers the weight and then keeps its rate', () => {
+    const form = formOver(plainly(PARCEL, STONES), STONES);
+    form.type('parcel', { quantity: '6' });
+    expect(form.looks()).toMatchObject([{ fix: { label: 'Use 42.797 ct' } }]);
+    form.fixFirst();
+    expect(form.kinds()).toEqual([]);
+  });
+
   test('that names its grams is treated alike', () => {
     const form = formOver([{ key: 'coin', description: 'Coin, 10 g', quantity: 2, unitPrice: '80000' }]);
     form.type('coin', { description: 'Coin, 8g' });
@@ -111,6 +119,23 @@ describe('a line with a basis', () => {
     expect(form.looks()).toMatchObject([{ kind: 'quantity_without_weight', fix: { label: 'Use 38.74 g' } }]);
     form.fixFirst();
     expect([form.preview().lines[0].lineTotal, form.kinds()]).toEqual(['495872.00', []]);
+  });
+
+  test('that is given a price by hand is still held to the percentage it names', () => {
+    const form = formOver(CHAIN);
+    form.type('gst', { basis: '', unitPrice: '8323' });
+    expect(form.looks()).toMatchObject([{ fix: { label: 'Use ₹8,332.00' } }]);
+  });
+
+  test('gets its rate back after a try at another way of pricing', () => {
+    const { base, values } = formOver([
+      { ...CHAIN[0], basis: { kind: 'weight', grams: '19.373', rate: '12801' } },
+    ]);
+    const back = ['carat', 'weight'].reduce(
+      (line, kind) => withBasis(line, kind, { above: [], stored: base.lines }),
+      values.lines[0],
+    );
+    expect(back).toEqual(values.lines[0]);
   });
 
   test('reports a slipped rate once, and an ordinary change not at all', () => {

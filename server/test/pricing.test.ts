@@ -1,8 +1,12 @@
 import { compareRevisions, isUnchanged } from '@rqa/domain/comparison';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { CHAIN } from '../../domain/test/priced-samples.ts';
+import { Client } from './support/client.ts';
+import { freshDatabase } from './support/database.ts';
 import { orderAt, withWorkshop } from './support/orders.ts';
+import { scratchFolder, startProcess } from './support/process.ts';
 import { approved, RING, submission, submitted, underReview } from './support/quotations.ts';
+import { installRelease } from './support/releases.ts';
 
 const company = withWorkshop();
 const revise = ({ id, updatedAt }, lines) =>
@@ -152,4 +156,19 @@ test('past prices are of the same metal, closest first', async () => {
   };
   expect(await gramsLike('Gold ring', '22K', '6')).toEqual(['5', '12', '20', '40']);
   expect(await gramsLike('Bridal necklace', '22K gold', '30')).toEqual(['40', '20', '12', '5']);
+});
+
+test('lines that release 0.1.0 approved are past prices for other pieces of their metal', async () => {
+  const database = await freshDatabase();
+  onTestFinished(database.drop);
+  const settings = { DATA_DIR: scratchFolder(), DATABASE_URL: database.url };
+  const { email } = await installRelease('0.1.0-6b1fc55', settings);
+  const admin = await (await startProcess(settings)).signIn(email);
+  const [store] = (await admin.get('/stores')).items.filter(({ active }) => active);
+  const { key } = await admin.post(`/stores/${store.id}/keys`, { label: 'Till' });
+
+  const lines = [{ ...RING, key: 'pin', description: 'Nose pin', metal: 'Gold, 22 kt' }];
+  const { id } = await submitted({ store: new Client(admin.url, key) }, { lines });
+  const { items } = await admin.get(`/quotations/${id}/past-prices?lineKey=pin`);
+  expect(new Set(items.map(({ metal }) => metal))).toEqual(new Set(['22K gold']));
 });

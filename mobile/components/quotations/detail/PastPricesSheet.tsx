@@ -77,7 +77,7 @@ function PriceRow({ origin, line, terms, tone }: PriceRowProps): ReactElement {
   return (
     <View style={styles.price}>
       <Row spread>
-        <AppText variant="strong" tone={tone} numberOfLines={2}>
+        <AppText variant="strong" tone={tone} numberOfLines={2} style={styles.description}>
           {line.description}
         </AppText>
         <AppText variant="cardTitle" tone={tone} figures>
@@ -96,5 +96,6 @@ function PriceRow({ origin, line, terms, tone }: PriceRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   past: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  description: { flexGrow: 1, flexBasis: 140 },
   price: { flexGrow: 1, flexShrink: 1, gap: space.xxs },
 });

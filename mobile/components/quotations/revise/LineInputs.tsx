@@ -92,6 +92,13 @@ export function LineInputs(props: LineInputsProps): ReactElement {
 
   const kinds = BASIS_KINDS[quotation.type].filter((kind) => kind !== 'percent' || index > 0);
   const caratsUpFront = basis === 'carat' || quotation.type === 'raw_stone';
+  // A percentage line seldom has a quantity worth its room.
+  const showsPieces =
+    basis !== 'percent' ||
+    detailed ||
+    original?.quantity !== 1 ||
+    edited.includes('quantity') ||
+    problems?.unitPrice;
   return (
     <>
       {!original && input('description')}
@@ -105,9 +112,7 @@ export function LineInputs(props: LineInputsProps): ReactElement {
           />
         </Field>
       )}
-      {(basis !== 'percent' || line.quantity !== '1' || (detailed && original) || problems?.unitPrice) && (
-        <SideBySide minWidth={120}>{[input('quantity'), input('unitPrice')]}</SideBySide>
-      )}
+      {showsPieces && <SideBySide minWidth={120}>{[input('quantity'), input('unitPrice')]}</SideBySide>}
       {(basis || caratsUpFront) && (
         <SideBySide minWidth={120}>
           {caratsUpFront && input('caratWeight')}

@@ -60,8 +60,8 @@ export function latestOf(revisions: QuoteRevision[]): QuoteRevision {
   return latest;
 }
 
-const findRevision = preparedSelects((db, { id, number }: Placeholders<{ id: string; number?: number }>) =>
-  selectRevisions(db, id, number),
+export const findRevision = preparedSelects(
+  (db, { id, number }: Placeholders<{ id: string; number?: number }>) => selectRevisions(db, id, number),
 );
 
 export async function currentRevisionOf(

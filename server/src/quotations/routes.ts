@@ -7,10 +7,12 @@ import {
   quotationDetail,
   quotationListQuery,
   quotationSummary,
+  quoteRevision,
   revisionBody,
   statusCounts,
 } from '@rqa/domain/schemas/quotations';
 import { queueQuery, reviewQueue } from '@rqa/domain/schemas/review-queue';
+import { toShortForm } from '@rqa/domain/short-form';
 import { z } from 'zod';
 import type { Router } from '../http/router.ts';
 import { readQuotation } from './detail.ts';
@@ -19,6 +21,7 @@ import { readQueue } from './next-in-queue.ts';
 import { addOfficeNote, listColleagues } from './notes.ts';
 import { openQuotation } from './opening.ts';
 import { pastPricesFor } from './past-prices.ts';
+import { readRevision } from './read-revision.ts';
 import { approveQuotation, rejectQuotation, reviseQuotation } from './review.ts';
 import { closeQuotation, reopenQuotation, restartQuotation } from './second-thoughts.ts';
 
@@ -65,7 +68,20 @@ export function quotationRoutes(router: Router): void {
     }),
   });
 
-  const oneQuotation = { access: 'admin', params: idParams, answer: quotationDetail } as const;
+  router.get('/quotations/:id/revisions/:number', {
+    summary: 'Read one revision with its lines, which the short form of a quotation may leave out',
+    access: 'admin',
+    params: idParams.extend({ number: z.coerce.number().pipe(z.int32().min(1)) }),
+    answer: quoteRevision,
+    handle: (call, { params }) => readRevision(call, params.id, params.number),
+  });
+
+  const oneQuotation = {
+    access: 'admin',
+    params: idParams,
+    answer: quotationDetail,
+    shorten: toShortForm,
+  } as const;
 
   router.get('/quotations/:id', {
     ...oneQuotation,

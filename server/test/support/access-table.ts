@@ -206,6 +206,7 @@ export const ACCESS_TABLE: AccessRow[] = [
   ),
 
   row('GET /quotations/:id', admins, on(submitted)),
+  row('GET /quotations/:id/revisions/:number', admins, on(submitted)),
   row('GET /quotations/:id/past-prices', admins, async (world) => {
     const quotation = await submitted(world);
     return { id: quotation.id, query: { lineKey: quotation.lines[0].key } };
@@ -291,5 +292,11 @@ export const ACCESS_TABLE: AccessRow[] = [
 /** The method (EMIT for a socket event), and the path with its id filled in, or the event's name. */
 export function targetOf({ name }: AccessRow, id = ''): [method: string, path: string] {
   const [method, pattern] = name.split(' ') as [string, string];
-  return [method, pattern.replace(/\/?\*/, '/quotations').replace(':id', () => id)];
+  return [
+    method,
+    pattern
+      .replace(/\/?\*/, '/quotations')
+      .replace(':number', '1')
+      .replace(':id', () => id),
+  ];
 }

@@ -41,6 +41,7 @@
           sans-serif;
       }
     </style>
+    <link rel="preload" href="/app/icons.woff2" as="font" type="font/woff2" crossorigin />
   </head>
   <body>
     <noscript>Quotation Admin needs JavaScript. Turn it on and reload this page.</noscript>

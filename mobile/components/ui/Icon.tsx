@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { isLoaded, loadAsync } from 'expo-font';
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { color as palette } from '@/constants/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -13,12 +13,14 @@ interface IconProps {
 }
 
 const FAMILY = Ionicons.getFontFamily();
+// The web build has a font of only the icons that the source names, so write each name in full.
+const FONT = Platform.OS === 'web' && !__DEV__ ? { [FAMILY]: '/app/icons.woff2' } : Ionicons.font;
 let loading: Promise<void> | undefined;
 let ready = false;
 
 function whenFontLoads(redraw: () => void): () => void {
   if (!ready) {
-    loading ??= loadAsync(Ionicons.font).finally(() => {
+    loading ??= loadAsync(FONT).finally(() => {
       ready = isLoaded(FAMILY);
       loading = undefined;
     });

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '../src/core/durations.ts';
 import { newId } from '../src/core/ids.ts';
-import { MAX_CANDIDATES } from '../src/lists/record-list.ts';
+import { MAX_CANDIDATES } from '../src/lists/page-keys.ts';
 import { orderAt, withWorkshop } from './support/orders.ts';
 import { approved, submitted, underReview } from './support/quotations.ts';
 import { withCompany } from './support/server.ts';
@@ -166,6 +166,18 @@ describe('with too many rows to read them all as candidates', () => {
         .set({ requestedDate: dateOf(due) })
         .where('id', '=', id)
         .execute();
+    }
+  });
+
+  test('a word that most rows hold gives the right short pages under every sort', async () => {
+    const matching = rows.filter(({ customerLabel }) => customerLabel.endsWith('Rao'));
+    expect(matching.length).toBeGreaterThan(MAX_CANDIDATES);
+    for (const sort of QUOTE_SORTS) {
+      const path = `/quotations?q=rao&sort=${sort}&limit=7`;
+      const first = await company.admin.get(path);
+      const second = await company.admin.get(`${path}&cursor=${first.nextCursor}`);
+      const expected = matching.toSorted(ORDERS[sort]).slice(0, 14);
+      expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
     }
   });
 

@@ -29,12 +29,10 @@ export function mergeInOrder<Row>(
   return sql`${sql.join(parts, sql` union all `)} ${isPostgres(db) && parts.length === 1 ? sql`` : ending}`;
 }
 
-/** Runs a select of whole numbers named `key`. Returns them, or null as soon as there are more than `max`. */
-export async function keysIfFew(db: Db, select: RawBuilder<unknown>, max: number): Promise<number[] | null> {
+/** Runs a select of whole numbers named `key`, and returns the first `limit` of them. */
+export async function firstKeys(db: Db, select: RawBuilder<unknown>, limit: number): Promise<number[]> {
   // One string is far cheaper for the driver to hand over than a row for each key.
-  const { rows } = await sql<{ keys: string | null }>`
-    select case when count(*) <= ${sql.lit(max)} then coalesce(string_agg(cast("key" as text), ','), '') end as "keys"
-    from (${select} limit ${sql.lit(max + 1)}) as "found"`.execute(db);
-  const keys = rows[0]?.keys ?? null;
-  return keys === null ? null : (JSON.parse(`[${keys}]`) as number[]);
+  const { rows } = await sql<{ keys: string | null }>`select string_agg(cast("key" as text), ',') as "keys"
+    from (${select} limit ${sql.lit(limit)}) as "found"`.execute(db);
+  return JSON.parse(`[${rows[0]?.keys ?? ''}]`) as number[];
 }

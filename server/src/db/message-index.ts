@@ -5,7 +5,7 @@ import type { SearchTerm } from '@rqa/domain/search';
 import { sql, type AliasedRawBuilder, type RawBuilder, type SqlBool } from 'kysely';
 import { isPostgres, type Db } from './connection.ts';
 import { allOf, asList, isInList } from './expressions.ts';
-import { keysIfFew } from './index-scans.ts';
+import { firstKeys } from './index-scans.ts';
 import { ftsOwner, ftsQuery, matchesSearch } from './search-index.ts';
 
 /** Up to this many messages, reading them all costs no more than asking the index. */
@@ -28,8 +28,8 @@ export async function matchesInThread(
   const matches = matchesSearch(db, { terms, column: TEXT });
   if (isPostgres(db) || thread.lastSeq <= MAX_READ_WHOLE) return matches;
   const query = `${ftsQuery({ terms })} AND ${ftsOwner(thread.id)}`;
-  const seqs = await keysIfFew(db, sql`select "seq" as "key" ${fromIndex(query)}`, MAX_CANDIDATES);
-  return allOf(seqs && isInList(db, 'seq', asList(db, seqs)), matches);
+  const seqs = await firstKeys(db, sql`select "seq" as "key" ${fromIndex(query)}`, MAX_CANDIDATES + 1);
+  return allOf(seqs.length <= MAX_CANDIDATES && isInList(db, 'seq', asList(db, seqs)), matches);
 }
 
 /** The newest matches in all threads that are older than message `beforeId`. A higher `position` is newer. */

@@ -55,16 +55,17 @@ function indexedTermsOf(search: TextSearch): SearchTerm[] {
     .slice(0, MAX_INDEXED_TERMS);
 }
 
+/** The start of a reference is in a whole year's rows, which slows a lookup, so only its number is looked up. */
+const ftsText = (needle: string): string =>
+  `searchText:"${needle.replace(/^[qo]?20\d\d(?=\d{5}$)/, '').replaceAll('"', '""')}"`;
+
 export const ftsOwner = (id: string): string => `owners:"${id.slice(-8)}"`;
 
 /** An FTS5 query that finds at least the rows that match. It is empty if no term would narrow it. */
 export function ftsQuery(search: TextSearch): string {
   const group = (operator: string, queries: string[]): string => `(${queries.join(` ${operator} `)})`;
   const occurs = (needle: string): string =>
-    group('OR', [
-      `searchText:"${needle.replaceAll('"', '""')}"`,
-      ...ownerIdsWith(search, needle).map(ftsOwner),
-    ]);
+    group('OR', [ftsText(needle), ...ownerIdsWith(search, needle).map(ftsOwner)]);
   return indexedTermsOf(search)
     .map((term) =>
       group(

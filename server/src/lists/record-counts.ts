@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/connection.ts';
 import { allOf, isOneOf, type Condition } from '../db/expressions.ts';
-import { keysIfFew } from '../db/index-scans.ts';
+import { firstKeys } from '../db/index-scans.ts';
 import { partitionsOf, scanCandidates, scanSortIndex } from './scans.ts';
 import type { Selection } from './selection.ts';
 
@@ -36,11 +36,23 @@ function countUpToCap(db: Db, selection: Selection, status: string, cap: number)
 
 /** The number of selected rows in each status, counting no further than `cap`. A status with none may be left out. */
 export async function countRecords(db: Db, selection: Selection, cap: number): Promise<StatusCount[]> {
+  const candidates = selection.search?.candidates;
   const serials =
-    selection.search?.candidates && (await keysIfFew(db, selection.search.candidates, MAX_CANDIDATES));
-  const selects = serials
-    ? [sql`select "status", count(*) as "count" ${scanCandidates(db, selection, serials)} group by "status"`]
-    : selection.statuses.map((status) => countUpToCap(db, selection, status, cap));
-  const { rows } = await sql<StatusCount>`${sql.join(selects, sql` union all `)}`.execute(db);
-  return rows.map(({ status, count }) => ({ status, count: Math.min(count, cap) }));
+    candidates && (await firstKeys(db, sql`${candidates} order by "key" desc`, MAX_CANDIDATES + 1));
+  const amongCandidates = serials?.length
+    ? await sql<StatusCount>`select "status", count(*) as "count"
+        ${scanCandidates(db, selection, serials)} group by "status"`.execute(db)
+    : { rows: [] };
+
+  // If there are more candidates than were read, only a status that has reached the cap is settled.
+  const readAll = serials && serials.length <= MAX_CANDIDATES;
+  const settled = amongCandidates.rows.filter(({ count }) => readAll || count >= cap);
+  const unsettled = readAll
+    ? []
+    : selection.statuses.filter((each) => !settled.some(({ status }) => status === each));
+  const selects = unsettled.map((status) => countUpToCap(db, selection, status, cap));
+  const scanned = selects.length
+    ? await sql<StatusCount>`${sql.join(selects, sql` union all `)}`.execute(db)
+    : { rows: [] };
+  return [...settled, ...scanned.rows].map(({ status, count }) => ({ status, count: Math.min(count, cap) }));
 }

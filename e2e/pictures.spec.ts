@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Request } from '@playwright/test';
 
 import { upload } from '../server/test/support/files.ts';
 import { cameraPhoto, plainImage } from '../server/test/support/images.ts';
@@ -88,18 +88,27 @@ test('pictures that hang take two connections, end on leaving, and keep no decis
   company,
 }) => {
   const chat = await chatWith(company, tenOf(fixture('photo.jpg')));
-  let hanging = 0;
-  await app.route(/size=thumb/, () => void hanging++);
-  app.on('requestfailed', (request) => request.url().includes('size=thumb') && hanging--);
+  const { url: fileUrl } = await upload(chat.store, fixture('photo.jpg'), 'design.jpg');
+  await chat.store.post(`/partner/quotations/${chat.quotation.id}/documents`, {
+    kind: 'design_sheet',
+    fileUrl,
+  });
+  const hanging = new Set<Request>();
+  const hangingUrls = () => [...hanging].map((request) => new URL(request.url()).pathname);
+  await app.route(/size=thumb/, (route) => void hanging.add(route.request()));
+  app.on('requestfailed', (request) => hanging.delete(request));
   await app.goto(`/app/quotations/${chat.quotation.id}`);
+  await expect.poll(hangingUrls).toEqual([fileUrl]);
   await button(app, /^Chat/).tap();
   const picture = button(app, 'Open 10.jpg');
   await expect(picture).toBeVisible();
-  await expect.poll(() => hanging).toBe(2);
+  // The quotation's screen is covered, not closed.
+  await expect.poll(hangingUrls).not.toContain(fileUrl);
+  await expect.poll(hangingUrls).toHaveLength(2);
   const { height } = (await picture.boundingBox())!;
 
   await button(app, 'Back').tap();
-  await expect.poll(() => hanging).toBe(0);
+  await expect.poll(hangingUrls).toEqual([fileUrl]);
   await button(app, 'Approve').tap();
   await button(app, 'Confirm approval').tap();
   await expect

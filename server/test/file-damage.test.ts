@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { pathOfFile } from '../src/files/disk.ts';
 import { addMissingChecksums } from '../src/files/integrity.ts';
+import { PREVIEWS_FOLDER } from '../src/files/previews.ts';
 import { download, upload } from './support/files.ts';
 import { fixture } from './support/file-fixtures.ts';
 import { runCommand, scratchFolder, startProcess } from './support/process.ts';
@@ -46,6 +47,16 @@ test('a damaged or missing file is named as such, and works again once it is put
   writeFileSync(path, PICTURE);
   expect((await download(company.admin, url)).content).toEqual(PICTURE);
   expect((await download(company.admin, `${url}?size=thumb`)).status).toBe(200);
+});
+
+test('a damaged preview is made again', async () => {
+  const { url } = await storedPicture();
+  const { content } = await download(company.admin, `${url}?size=thumb`);
+  const path = join(company.server.context.filesDir, PREVIEWS_FOLDER, `${idOf(url)}.thumb`);
+  for (const damaged of [Buffer.alloc(content.length), content.subarray(0, -10)]) {
+    writeFileSync(path, damaged);
+    expect((await download(company.admin, `${url}?size=thumb`)).content).toEqual(content);
+  }
 });
 
 test('files from an earlier release get previews and checksums, but damage is never recorded as right', async () => {

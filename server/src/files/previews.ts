@@ -73,6 +73,13 @@ async function makePreview(
   return preview;
 }
 
+/** Null if it has not been made, or was zeroed or cut short on disk: a WebP states its own length. */
+async function readPreview(path: string): Promise<Buffer | null> {
+  const preview = await readFile(path).catch(() => null);
+  if (!preview || preview.equals(NO_PREVIEW)) return preview;
+  return preview.length > 8 && preview.readUInt32LE(4) === preview.length - 8 ? preview : null;
+}
+
 let queue: Promise<unknown> = Promise.resolve();
 
 /** One preview is made at a time, which bounds the memory and leaves the other cores to requests. */
@@ -89,9 +96,9 @@ export async function previewOf(context: Context, file: FileRecord, size: Previe
   if (!isImage(file)) throw noPreview('Only an image has a preview');
   const path = join(context.filesDir, PREVIEWS_FOLDER, `${file.id}.${size}`);
   // Read again in the queue, since an earlier request may have made it meanwhile.
-  const preview = await readFile(path).catch(() =>
-    enqueue(() => readFile(path).catch(() => makePreview(context, file, size, path))),
-  );
-  if (preview.length === 0) throw noPreview('This image is damaged, or too large to preview');
+  const preview =
+    (await readPreview(path)) ??
+    (await enqueue(async () => (await readPreview(path)) ?? makePreview(context, file, size, path)));
+  if (preview.equals(NO_PREVIEW)) throw noPreview('This image is damaged, or too large to preview');
   return preview;
 }

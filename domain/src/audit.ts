@@ -34,5 +34,8 @@ export const AUDIT_PHRASES = {
   'key.revoke': 'revoked a key',
   'staff.invite': 'invited the admin',
   'staff.update': 'changed the admin',
+  'company.time_zone': 'set the time zone',
+  'company.restore': 'restored a backup',
+  'company.confirm_access': 'confirmed the keys and admins',
 } as const;
 export type AuditAction = keyof typeof AUDIT_PHRASES;

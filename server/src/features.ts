@@ -4,6 +4,8 @@ import { authRoutes } from './auth/routes.ts';
 import { forgetOldSignIns } from './auth/sign-ins.ts';
 import { chatEvents } from './chat/events.ts';
 import { chatRoutes } from './chat/routes.ts';
+import { refreshCompany } from './company/company.ts';
+import { companyRoutes } from './company/routes.ts';
 import type { Chore } from './core/chores.ts';
 import { dashboardRoutes } from './dashboard/routes.ts';
 import { documentRoutes } from './documents/routes.ts';
@@ -31,6 +33,7 @@ export const ROUTES: ((router: Router) => void | Promise<void>)[] = [
   unitRoutes,
   keyRoutes,
   staffRoutes,
+  companyRoutes,
   quotationRoutes,
   partnerQuotationRoutes,
   documentRoutes,
@@ -47,6 +50,7 @@ export const ROUTES: ((router: Router) => void | Promise<void>)[] = [
 export const SOCKET_EVENTS: SocketEvent[] = chatEvents;
 
 export const CHORES: Chore[] = [
+  refreshCompany,
   remindOfWaiting,
   expireIdempotencyKeys,
   forgetOldCodes,

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { runBackup, runRestore } from './commands/backup.ts';
+import { runAfterRestore, runBackup, runRestore } from './commands/backup.ts';
 import { runDemo } from './commands/demo.ts';
 import { runMoveToPostgres } from './commands/move-to-postgres.ts';
 import { runRestoreAccess } from './commands/restore-access.ts';
@@ -13,7 +13,7 @@ Settings are environment variables:
   DATABASE_URL         use this PostgreSQL database instead of SQLite
   ADMIN_EMAIL          the first super admin, while there is no admin
   SMTP_URL, MAIL_FROM  how to send sign-in codes; without them codes are printed
-  TIME_ZONE            the company's time zone (this machine's)
+  TIME_ZONE            overrides the company's stored time zone
   RATE_LIMIT           requests a minute for each caller (1200)
   TRUST_PROXY          addresses of reverse proxies whose X-Forwarded-For is believed
   WEB_DIR              serve the web app from this folder`;
@@ -34,6 +34,10 @@ program
   .argument('<folder>')
   .description('copy a backup into a DATA_DIR that has no database')
   .action(runRestore);
+program
+  .command('after-restore')
+  .description('make a database safe to use after pg_restore, or after a restore by other means')
+  .action(runAfterRestore);
 program
   .command('move-to-postgres')
   .description('move the SQLite database into the empty one at DATABASE_URL')

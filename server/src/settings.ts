@@ -37,10 +37,7 @@ const settingsSchema = z
       .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host:465' })
       .optional(),
     MAIL_FROM: z.string().regex(/.@./, 'must hold an e-mail address').optional(),
-    TIME_ZONE: z
-      .string()
-      .refine(isTimeZone, 'must be a time zone such as Asia/Kolkata')
-      .default(Intl.DateTimeFormat().resolvedOptions().timeZone),
+    TIME_ZONE: z.string().refine(isTimeZone, 'must be a time zone such as Asia/Kolkata').optional(),
     RATE_LIMIT: wholeNumber(1, 1e12).default(1200),
     TRUST_PROXY: z
       .string()

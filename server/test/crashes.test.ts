@@ -1,8 +1,9 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { Agent, request } from 'node:http';
+import { connect } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 import fc from 'fast-check';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import type { Client } from './support/client.ts';
 import { pdfForm, say } from './support/company-data.ts';
 import { freshDatabase } from './support/database.ts';
@@ -84,7 +85,7 @@ test(
   },
 );
 
-test('SIGTERM finishes the request in hand', async () => {
+test('SIGTERM finishes the request in hand, and does not wait for its keep-alive connection', async () => {
   const server = await startProcess(await newInstallation());
   const { admin, store } = await server.foundCompany();
   const { socket } = await admin.connect();
@@ -93,7 +94,11 @@ test('SIGTERM finishes the request in hand', async () => {
     'content-type': 'application/json',
     expect: '100-continue',
   };
-  const slow = request(`${server.url}/partner/quotations`, { method: 'POST', headers });
+  const slow = request(`${server.url}/partner/quotations`, {
+    method: 'POST',
+    headers,
+    agent: new Agent({ keepAlive: true }),
+  });
   await once(slow, 'continue');
 
   const ended = server.end('SIGTERM');
@@ -102,4 +107,45 @@ test('SIGTERM finishes the request in hand', async () => {
   const [answer] = await once(slow, 'response');
   expect(answer.resume().statusCode).toBe(200);
   expect(await ended).toMatchObject({ status: 0 });
+});
+
+describe('SIGTERM ends the server in good order despite', () => {
+  const opening = (...lines: string[]) => [...lines, 'Host: test', '', ''].join('\r\n');
+  const SENT = {
+    'a connection that sends nothing': () => '',
+    'a WebSocket that never answers': () =>
+      opening(
+        'GET /socket.io/?EIO=4&transport=websocket HTTP/1.1',
+        'Connection: Upgrade',
+        'Upgrade: websocket',
+        'Sec-WebSocket-Version: 13',
+        `Sec-WebSocket-Key: ${btoa('sixteen letters.')}`,
+      ),
+    'a half-sent upload': (token?: string) =>
+      opening(
+        'POST /files HTTP/1.1',
+        `Authorization: Bearer ${token}`,
+        'Content-Type: multipart/form-data; boundary=x',
+        'Content-Length: 100000',
+      ) + '--x\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1.4',
+  };
+
+  // The program gives up with status 1 after nine seconds, so status 0 also shows that it was in time.
+  test.each(Object.entries(SENT))('%s', async (_, bytesFor) => {
+    const server = await startProcess(await newInstallation());
+    const { store } = await server.foundCompany();
+    const client = connect({
+      host: '127.0.0.1',
+      port: Number(new URL(server.url).port),
+      allowHalfOpen: true,
+    });
+    onTestFinished(() => void client.destroy());
+    await once(
+      client.on('error', () => {}),
+      'connect',
+    );
+    client.write(bytesFor(store.token));
+    await store.get('/partner/quotations');
+    expect(await server.end('SIGTERM')).toMatchObject({ status: 0 });
+  });
 });

@@ -11,7 +11,7 @@ export const auditEvent = z.object({
   actorRole: z.enum(AUTHOR_ROLES),
   action: z.enum(Object.keys(AUDIT_PHRASES) as AuditAction[]),
   /** A document's events belong to its quotation, and a key's to its store or unit. */
-  subjectType: z.enum(['quotation', 'order', 'store', 'unit', 'admin']),
+  subjectType: z.enum(['quotation', 'order', 'store', 'unit', 'admin', 'company']),
   subjectId: z.string(),
   /** The subject's reference, code or e-mail. */
   subjectRef: z.string(),

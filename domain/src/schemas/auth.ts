@@ -10,7 +10,12 @@ export const signInCode = z
   .regex(/^\d{6}$/, 'Enter the six-digit code');
 
 export const codeRequestBody = z.object({ email });
-export const verifyBody = z.object({ email, code: signInCode });
+export const verifyBody = z.object({
+  email,
+  code: signInCode,
+  /** The device's. A new company takes its first super admin's. */
+  timeZone: z.string().max(100).optional(),
+});
 export const refreshBody = z.object({ refreshToken: z.string().max(200) });
 
 export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() });
@@ -19,6 +24,8 @@ export type TokenPair = z.infer<typeof tokenPair>;
 export interface AccessClaims {
   sub: string;
   role: AdminRole;
+  /** The sign-in's id. */
+  sid: string;
   exp: number;
 }
 
@@ -29,5 +36,7 @@ export const profile = z.object({
   role: z.enum(ADMIN_ROLES),
   /** The company's, in which "today" is reckoned. */
   timeZone: z.string(),
+  /** For a super admin: the keys and admins have not been confirmed since a restore. */
+  accessUnconfirmed: z.boolean().optional(),
 });
 export type Profile = z.infer<typeof profile>;

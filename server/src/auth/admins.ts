@@ -1,10 +1,16 @@
 import type { AdminCaller } from '../core/caller.ts';
-import type { Context } from '../core/context.ts';
+import { callAs, type Call, type Context } from '../core/context.ts';
 import { newId } from '../core/ids.ts';
 import type { AdminRow } from '../db/tables/people.ts';
 
 export async function hasAdmins({ db }: Context): Promise<boolean> {
   return (await db.selectFrom('admins').select('id').limit(1).executeTakeFirst()) !== undefined;
+}
+
+/** For what is done from the command line, so that the audit trail names an actor. */
+export function asOperator(context: Context): Call<AdminCaller> {
+  const operator = { id: 'operator', name: 'Server operator', email: '', signInId: '' };
+  return callAs(context, { kind: 'admin', role: 'super_admin', ...operator });
 }
 
 /** Adds an admin without an invitation. An existing admin with this e-mail is left unchanged. */

@@ -1,7 +1,8 @@
 import { createHmac, randomInt } from 'node:crypto';
 import type { TokenPair } from '@rqa/domain/schemas/auth';
 import { WORDING } from '@rqa/domain/wording';
-import type { Context } from '../core/context.ts';
+import { adoptDeviceZone } from '../company/time-zone.ts';
+import { callAs, type Context } from '../core/context.ts';
 import { DAY, HOUR, MINUTE } from '../core/durations.ts';
 import { accessDisabled, invalidFields, Refusal, tooFast } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
@@ -99,7 +100,7 @@ export async function sendSignInCode(context: Context, email: string, address: s
 
 export async function signInWithCode(
   context: Context,
-  { email, code }: { email: string; code: string },
+  { email, code, timeZone }: { email: string; code: string; timeZone?: string | undefined },
   address: string,
 ): Promise<TokenPair> {
   const tokens = await write(context, async (tx) => {
@@ -116,7 +117,10 @@ export async function signInWithCode(
       .set({ guessesLeft: isRight ? 0 : issued.guessesLeft - 1 })
       .where((row) => row.and({ adminId: admin.id, number: issued.number }))
       .execute();
-    if (isRight) return startSignIn(tx, admin);
+    if (isRight) {
+      await adoptDeviceZone({ ...tx, ...callAs(tx, { ...admin, kind: 'admin', signInId: '' }) }, timeZone);
+      return startSignIn(tx, admin);
+    }
 
     await tx.db
       .insertInto('wrongGuesses')

@@ -1,5 +1,6 @@
 import { codeRequestBody, profile, refreshBody, tokenPair, verifyBody } from '@rqa/domain/schemas/auth';
 import { z } from 'zod';
+import { readCompany } from '../company/company.ts';
 import { addressOf } from '../http/access.ts';
 import type { Router } from '../http/router.ts';
 import { sendSignInCode, signInWithCode } from './codes.ts';
@@ -48,6 +49,14 @@ export function authRoutes(router: Router): void {
     summary: 'Read the signed-in admin',
     access: 'admin',
     answer: profile,
-    handle: async ({ caller, timeZone }) => ({ ...caller, timeZone }),
+    handle: async (call) => {
+      // Read afresh, since the app may hear of a change before this server does.
+      const { timeZone, accessUnconfirmed } = await readCompany(call.db);
+      return {
+        ...call.caller,
+        timeZone: call.timeZoneSetting ?? timeZone ?? call.timeZone,
+        accessUnconfirmed: call.caller.role === 'super_admin' && accessUnconfirmed === 1,
+      };
+    },
   });
 }

@@ -1,7 +1,7 @@
 import type { TokenPair } from '@rqa/domain/schemas/auth';
 import type { Context } from '../core/context.ts';
 import { DAY } from '../core/durations.ts';
-import { accessDisabled, signInRequired } from '../core/errors.ts';
+import { accessDisabled, Refusal, signInRequired } from '../core/errors.ts';
 import { newId, randomToken, sha256 } from '../core/ids.ts';
 import { write, type Writing } from '../core/write.ts';
 import { lockRows } from '../db/expressions.ts';
@@ -60,6 +60,14 @@ function findToken({ db, now }: Context, refreshToken: string): Promise<Tables['
     .executeTakeFirst();
 }
 
+/** A restore removes every token, so it is the reason for as long as one from before it could have lasted. */
+function unknownTokenRefusal({ company: { restoredAt }, now }: Context): Refusal {
+  const restored = restoredAt !== null && now() < restoredAt + REFRESH_LIFETIME;
+  return restored
+    ? new Refusal(401, 'restored', 'The server was restored from a backup. Sign in again.')
+    : signInRequired();
+}
+
 /**
  * Two kinds of token are valid: the one used last, whose reply may have been lost, and its successors.
  * Any other means that two parties hold this sign-in's tokens, so it is ended.
@@ -67,7 +75,7 @@ function findToken({ db, now }: Context, refreshToken: string): Promise<Tables['
 export async function rotateTokens(context: Context, refreshToken: string): Promise<TokenPair> {
   const tokens = await write(context, async (tx) => {
     const token = await findToken(tx, refreshToken);
-    if (!token) return null;
+    if (!token) throw unknownTokenRefusal(tx);
     const signIn = await tx.db
       .selectFrom('signIns')
       .selectAll()

@@ -1,31 +1,47 @@
 import { resolve } from 'node:path';
 import { copyData } from '../operations/copy-data.ts';
+import { noteKind, openCompany, requireOwnSqlite } from '../operations/installation.ts';
 import { printedProgress } from '../operations/progress.ts';
-import { readSettings } from '../settings.ts';
+import { lockDataFolder } from '../operations/server-lock.ts';
+import { readSettings, type Settings } from '../settings.ts';
 
-function sqliteDataFolder(): string {
-  const { DATA_DIR, DATABASE_URL } = readSettings(process.env);
-  if (DATABASE_URL) {
-    throw new Error(
-      'DATABASE_URL is set. Use pg_dump and pg_restore for the database, and copy the files folder.',
-    );
-  }
-  return DATA_DIR;
+function sqliteSettings(): Settings {
+  const settings = readSettings(process.env);
+  if (!settings.DATABASE_URL) return settings;
+  throw new Error(
+    'DATABASE_URL is set. Use pg_dump, pg_restore and after-restore for the database, and copy the files folder.',
+  );
 }
 
-async function copyAndReport(from: string, to: string, success: string): Promise<void> {
-  const damaged = await copyData(from, to, printedProgress());
+function report(damaged: string[], copiedTo: string, success: string): void {
   if (damaged.length > 0) {
-    throw new Error(`All else is in ${to}, but these files are missing or damaged:\n${damaged.join('\n')}`);
+    throw new Error(
+      `All else is in ${copiedTo}, but these files are missing or damaged:\n${damaged.join('\n')}`,
+    );
   }
   console.log(success);
 }
 
-export function runBackup(folder: string): Promise<void> {
-  return copyAndReport(sqliteDataFolder(), resolve(folder), `The backup is in ${resolve(folder)}.`);
+export async function runBackup(folder: string): Promise<void> {
+  const [{ DATA_DIR }, backup] = [sqliteSettings(), resolve(folder)];
+  requireOwnSqlite(DATA_DIR);
+  report(await copyData(DATA_DIR, backup, printedProgress()), backup, `The backup is in ${backup}.`);
 }
 
-export function runRestore(folder: string): Promise<void> {
-  const dataDir = sqliteDataFolder();
-  return copyAndReport(resolve(folder), dataDir, `Restored into ${dataDir}. The server can be started.`);
+export async function runRestore(folder: string): Promise<void> {
+  const settings = sqliteSettings();
+  const { DATA_DIR } = settings;
+  lockDataFolder(DATA_DIR);
+  const damaged = await copyData(resolve(folder), DATA_DIR, printedProgress());
+  noteKind(DATA_DIR, 'sqlite');
+  // The copy is marked as a backup, so opening it finishes the restore.
+  await (await openCompany(settings)).db.destroy();
+  report(damaged, DATA_DIR, `Restored into ${DATA_DIR}. The server can be started.`);
+}
+
+export async function runAfterRestore(): Promise<void> {
+  const settings = readSettings(process.env);
+  if (!settings.DATABASE_URL) lockDataFolder(settings.DATA_DIR);
+  await (await openCompany(settings, { restored: true })).db.destroy();
+  console.log('The server can be started.');
 }

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Db } from '../db/connection.ts';
+import type { CompanyRow } from '../db/tables/company.ts';
 import type { Idempotency } from '../idempotency/keys.ts';
 import type { Mailer } from '../mail/mailer.ts';
 import type { Hub } from '../realtime/hub.ts';
@@ -14,7 +15,11 @@ export interface Context {
   mailer: Mailer;
   /** Milliseconds since 1970. Tests and the demo's history bring their own clock. */
   now: () => number;
-  timeZone: string;
+  /** This server's copy of the company's row. It follows every change. */
+  company: CompanyRow;
+  /** The zone in force: the setting's if there is one, and otherwise the company's. */
+  readonly timeZone: string;
+  timeZoneSetting: string | undefined;
   /** Where uploaded files are kept. */
   filesDir: string;
   /** Signs tokens, codes and links. */

@@ -17,11 +17,14 @@ export interface Connection {
   pool: Pool | null;
 }
 
-export function connect(location: DatabaseLocation): Connection {
+/** A server limits its waits for the database. Migrations and moves take as long as they need. */
+export type Waits = 'limited' | 'unlimited';
+
+export function connect(location: DatabaseLocation, waits: Waits = 'unlimited'): Connection {
   if ('sqlitePath' in location) {
-    return { db: new Kysely({ dialect: sqliteDialect(location.sqlitePath) }), pool: null };
+    return { db: new Kysely({ dialect: sqliteDialect(location.sqlitePath, waits) }), pool: null };
   }
-  const pool = postgresPool(location.postgresUrl);
+  const pool = postgresPool(location.postgresUrl, waits);
   return { db: new Kysely({ dialect: postgresDialect(pool) }), pool };
 }
 

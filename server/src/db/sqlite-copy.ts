@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
+import { markAsBackup } from './backup-mark.ts';
 
 const PAGES_A_STEP = 2000;
 
@@ -8,7 +9,13 @@ export function openExisting(path: string): Sqlite.Database {
   return new Sqlite(path, { timeout: 10_000 });
 }
 
-/** Copies one moment of a database that a server may be writing to, into a single checked file. */
+export function requireCompanyIn(source: Sqlite.Database): void {
+  const migrated = source.prepare("select 1 from sqlite_schema where name = 'admins'").get();
+  if (!migrated || !source.prepare('select 1 from "admins"').get())
+    throw new Error(`There is no company in ${source.name}.`);
+}
+
+/** Copies one moment of a database that a server may be writing to, into one checked file, marked as a backup. */
 export async function copySqlite(
   source: Sqlite.Database,
   path: string,
@@ -29,5 +36,6 @@ export async function copySqlite(
   copy.pragma('journal_mode = DELETE');
   const verdict = copy.pragma('quick_check', { simple: true });
   if (verdict !== 'ok') throw new Error(`The database at ${source.name} is damaged: ${String(verdict)}`);
+  markAsBackup(copy);
   return copy;
 }

@@ -10,6 +10,8 @@ import {
   type SqliteDialectConfig,
 } from 'kysely';
 import { LruMap } from 'toad-cache';
+import { createPrivately } from '../data-folder.ts';
+import type { Waits } from './connection.ts';
 
 const CACHED_STATEMENTS = 500;
 
@@ -57,7 +59,8 @@ function withStatementCache(file: Sqlite.Database): SqliteDatabase {
   };
 }
 
-export function sqliteDialect(path: string): Dialect {
+export function sqliteDialect(path: string, waits: Waits): Dialect {
+  if (path !== ':memory:') createPrivately(path);
   const database = new Sqlite(path, { timeout: 10_000 });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
@@ -66,5 +69,7 @@ export function sqliteDialect(path: string): Dialect {
   database.pragma('temp_store = MEMORY');
   // Decisions keep changing the same index pages, and a longer log copies each back fewer times.
   database.pragma('wal_autocheckpoint = 8000');
+  // SQLite waits for a lock by stopping the whole process, so a server's writes do their waiting in `transact`.
+  if (waits === 'limited') database.pragma('busy_timeout = 5');
   return new ImmediateDialect({ database: withStatementCache(database) });
 }

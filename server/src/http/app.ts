@@ -71,7 +71,12 @@ export async function createHttpApp(
   readJsonBodies(app);
 
   // Callers prove who they are with a header, never a cookie, so other origins gain nothing by being let in.
-  await app.register(cors, { origin: '*', methods: ['GET', 'POST', 'PATCH'], maxAge: 86_400 });
+  await app.register(cors, {
+    origin: '*',
+    methods: ['GET', 'POST', 'PATCH'],
+    exposedHeaders: ['last-restore'],
+    maxAge: 86_400,
+  });
   const addSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
@@ -99,6 +104,7 @@ export async function createHttpApp(
 
   app.addHook('preValidation', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    if (context.company.restoredAt) reply.header('last-restore', context.company.restoredAt);
     if (request.method !== 'GET') request.body ??= {};
     // `?storeId=` is how forms and scripts say "no filter".
     request.query = Object.fromEntries(

@@ -78,7 +78,7 @@ export async function settleKey(call: Call, { key, ageMs }: SettleBody): Promise
   });
   if (found?.requestHash) return { outcome: 'done', recordId: found.recordId };
   // The key of a write from before this moment may have been stored and since lost.
-  const horizon = now - KEY_LIFETIME;
+  const horizon = Math.max(now - KEY_LIFETIME, call.company.restoredAt ?? 0);
   return { outcome: now - ageMs > horizon ? 'never' : 'unknown', recordId: null };
 }
 

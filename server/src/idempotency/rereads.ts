@@ -1,4 +1,5 @@
 import { thread } from '@rqa/domain/schemas/chat';
+import { accessReview, timeZoneBody } from '@rqa/domain/schemas/company';
 import { partnerKey, staffMember, store, unit } from '@rqa/domain/schemas/directory';
 import { quoteDocument } from '@rqa/domain/schemas/files';
 import { orderDetail } from '@rqa/domain/schemas/orders';
@@ -7,6 +8,8 @@ import { partnerOrder } from '@rqa/domain/schemas/partner-orders';
 import { partnerQuotation, quotationDetail } from '@rqa/domain/schemas/quotations';
 import type { z } from 'zod';
 import { readThread } from '../chat/threads.ts';
+import { readAccessReview } from '../company/access-review.ts';
+import { readTimeZones } from '../company/time-zone.ts';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { Refusal } from '../core/errors.ts';
@@ -33,6 +36,8 @@ const REREADS = new Map<z.ZodType | undefined, Reread>([
   [staffMember, readMember],
   [partnerKey, readKey],
   [thread, readThread],
+  [timeZoneBody, async (call) => readTimeZones(call)],
+  [accessReview, readAccessReview],
   [unreadTotal, (call) => countUnread(call as Call<AdminCaller>)],
 ]);
 

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { chmod, copyFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { dataFolder } from '../data-folder.ts';
-import { copySqlite, openExisting } from '../db/sqlite-copy.ts';
+import { dataFolder, preparePrivateFolder } from '../data-folder.ts';
+import { copySqlite, openExisting, requireCompanyIn } from '../db/sqlite-copy.ts';
 import { syncToDisk } from '../files/disk.ts';
 import { damageOf, type ExpectedFile } from '../files/integrity.ts';
 import type { Progress } from './progress.ts';
@@ -23,8 +23,9 @@ export async function copyData(fromFolder: string, toFolder: string, progress: P
 
   const source = openExisting(from.database);
   const partial = `${to.database}.partial`;
-  await mkdir(to.files, { recursive: true, mode: 0o700 });
-  await rm(`${partial}-journal`, { force: true });
+  requireCompanyIn(source);
+  preparePrivateFolder(toFolder);
+  for (const leftover of [partial, `${partial}-journal`]) await rm(leftover, { force: true });
   await writeFile(partial, '', { mode: 0o600 });
   const copy = await copySqlite(source, partial, (done, all) => progress('Database', done, all));
   source.close();
@@ -37,6 +38,7 @@ export async function copyData(fromFolder: string, toFolder: string, progress: P
     const path = join(from.files, id);
     if (!(await damageOf(path, file))) {
       await copyFile(path, join(to.files, id));
+      await chmod(join(to.files, id), 0o600);
       await syncToDisk(join(to.files, id));
     } else {
       damaged.push(path);

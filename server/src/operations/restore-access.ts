@@ -1,15 +1,14 @@
-import { provisionAdmin } from '../auth/admins.ts';
+import { asOperator, provisionAdmin } from '../auth/admins.ts';
 import { audit } from '../audit/audit-log.ts';
-import { callAs, type Context } from '../core/context.ts';
+import type { Context } from '../core/context.ts';
 import { describeEdit } from '../core/directory.ts';
 import { lockRecord, saveRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
 
 /** Makes this e-mail an active super admin, new or not, and lifts its sign-in limits. */
 export function restoreAccess(context: Context, email: string): Promise<void> {
-  return write(context, async (anonymous) => {
-    const admin = await provisionAdmin(anonymous, { email, role: 'super_admin' });
-    const tx = { ...anonymous, ...callAs(anonymous, { ...admin, id: 'operator', name: 'Server operator' }) };
+  return write(asOperator(context), async (tx) => {
+    const admin = await provisionAdmin(tx, { email, role: 'super_admin' });
     const before = await lockRecord(tx, 'admins', admin.id);
     const { note, ...states } = describeEdit(
       before,

@@ -5,6 +5,7 @@ import type { Hub } from './hub.ts';
 
 const CHANNEL = 'socket.io#/';
 const WATCH_MS = 1000;
+const PING_MS = 5000;
 // PostgreSQL refuses a notification of 8,000 bytes, which the adapter's own threshold lets through.
 const LARGEST_NOTIFICATION = 7500;
 
@@ -21,7 +22,7 @@ export async function joinOtherServers(hub: Hub, pool: pg.Pool, log: FastifyBase
   await new Promise<void>((listening, failed) => {
     // The adapter never gives a broken connection back, so it listens on one from outside the pool.
     const connect = async (): Promise<pg.Client> => {
-      const listener = new pg.Client({ ...pool.options, keepAlive: true });
+      const listener = new pg.Client(pool.options);
       listener.on('error', (err) => log.warn({ err }, 'Lost the connection for events from other servers'));
       try {
         await listener.connect();
@@ -30,6 +31,9 @@ export async function joinOtherServers(hub: Hub, pool: pg.Pool, log: FastifyBase
         failed(error);
         throw error;
       }
+      // A silent connection looks like one with no events. Ending it makes the adapter connect again.
+      const ping = setInterval(() => listener.query('select').catch(() => listener.end()), PING_MS).unref();
+      listener.once('end', () => clearInterval(ping));
       // By then the adapter has taken the connection over.
       setImmediate(() => {
         makeClientsCatchUp();

@@ -6,6 +6,7 @@ import type { Caller } from '../core/caller.ts';
 /** What the servers on one database tell each other. */
 interface PeerEvents {
   'events:lost': () => void;
+  'company:changed': () => void;
 }
 
 interface SocketData {

@@ -194,6 +194,10 @@ export const ACCESS_TABLE: AccessRow[] = [
   row('POST /keys/:id/revoke', superAdmins, async ({ server, superAdmin, store }) => ({
     id: (await server.addKey(superAdmin, 'store', store.id)).keyId,
   })),
+  row('GET /company/time-zone', superAdmins),
+  row('POST /company/time-zone', superAdmins, () => ({ body: { timeZone: 'Asia/Kolkata' } })),
+  row('GET /company/access', superAdmins),
+  row('POST /company/access/confirm', superAdmins, () => ({ body: { restoredAt: null } })),
   row('GET /staff', superAdmins),
   row('POST /staff', superAdmins, () => ({ body: invitation() })),
   row(

@@ -1,4 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
+import Sqlite from 'better-sqlite3';
+import { dataFolder } from '../../src/data-folder.ts';
+import { dataTablesOf } from '../../src/db/sqlite-to-postgres.ts';
 import { seedDemo } from '../../src/demo/demo.ts';
 import { openContext } from '../../src/server.ts';
 import { readSettings } from '../../src/settings.ts';
@@ -19,6 +22,14 @@ export async function fillWithSamples(DATA_DIR: string): Promise<string> {
   const company = await seedDemo(context);
   await context.db.destroy();
   return company.superAdmin.email;
+}
+
+/** The rows of a SQLite data folder, by table, whatever tables its migrations have made. */
+export function rowsOfEveryTable(DATA_DIR: string): Record<string, object[]> {
+  const file = new Sqlite(dataFolder(DATA_DIR).database);
+  const tables = dataTablesOf(file).map((name) => [name, file.prepare(`select * from "${name}"`).all()]);
+  file.close();
+  return Object.fromEntries(tables);
 }
 
 async function digestOf(admin: Client, url: string) {

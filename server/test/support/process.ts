@@ -56,6 +56,7 @@ export async function startProcess(
   return {
     pid: program.child.pid!,
     end: (signal: NodeJS.Signals) => program.end(signal),
+    program,
     url,
     anonymous: new Client(url),
     signIn,

@@ -19,7 +19,7 @@ const PATIENCE_MS = 50_000;
 export class Program {
   readonly child: ChildProcess;
   readonly ended: Promise<{ status: number | null; output: string }>;
-  private output = '';
+  output = '';
   private closed = false;
   private readonly codesTaken = new Map<string, number>();
 
@@ -77,9 +77,9 @@ export class Program {
   }
 
   /** An address may do this ten times an hour. */
-  async signIn(email: string): Promise<TokenPair> {
+  async signIn(email: string, timeZone?: string): Promise<TokenPair> {
     const anonymous = new Client(await this.address());
     await anonymous.post('/auth/request-code', { email });
-    return anonymous.post('/auth/verify', { email, code: await this.nextCode(email) });
+    return anonymous.post('/auth/verify', { email, timeZone, code: await this.nextCode(email) });
   }
 }

@@ -12,6 +12,7 @@ import * as lineBasis from './010-line-basis.ts';
 import * as closingAndNotes from './011-closing-and-notes.ts';
 import * as searchText from './013-search-text.ts';
 import * as fileChecksums from './014-file-checksums.ts';
+import * as company from './017-company.ts';
 
 /** Run in name order. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   '011-closing-and-notes': closingAndNotes,
   '013-search-text': searchText,
   '014-file-checksums': fileChecksums,
+  '017-company': company,
 };

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { blankLine } from '../src/form-lines.ts';
 import { priceLines } from '../src/lines.ts';
 import { withPercentChange } from '../src/repricing.ts';
+import { correctionsTo } from '../src/revision-corrections.ts';
 import { editsIn, orphanedLines, valuesFor } from '../src/revision-edits.ts';
 import { alreadySent, previewerFor, sumUp } from '../src/revision-preview.ts';
 import { secondLooksAt } from '../src/second-looks.ts';
@@ -125,4 +126,22 @@ test('a draft counts as sent only when the next revision is this admin’s and t
   expect(alreadySent(edits, after('91', 'me'), 'me')).toBe(false);
   expect(alreadySent(edits, after('90', 'other'), 'me')).toBe(false);
   expect(alreadySent(edits, { ...TERMS, revisions: [FIRST] }, 'me')).toBe(false);
+});
+
+test('what is edited after sending becomes a draft over the revision that was sent', () => {
+  const sent = edited(({ lines }) => {
+    lines[0].unitPrice = '90';
+    lines[1].removed = true;
+    lines.push({ ...blankLine('d'), description: 'Box', unitPrice: '45' });
+  });
+  const saved = { ...previewerFor(FIRST, TERMS)(sent).value, number: 2 };
+  expect(correctionsTo(saved, sent, structuredClone(sent))).toBeNull();
+
+  // Every edit is taken back.
+  expect(correctionsTo(saved, sent, valuesFor(FIRST))).toMatchObject({
+    base: 2,
+    changed: [{ key: 'a', text: { unitPrice: '100.00' } }],
+    added: [{ key: 'b' }],
+    removed: ['d'],
+  });
 });

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { draftDiscarded } from './drafts';
+
 /** The record that a write changes. A record that does not exist yet has an id such as `new-stores`. */
 export interface WriteSubject {
   type: 'quotation' | 'order' | 'stores' | 'units' | 'staff';
@@ -57,6 +59,13 @@ export const pendingWritesSlice = createSlice({
       delete writes[key];
     },
   },
+  // "Not sent" goes once the admin has discarded what was not sent.
+  extraReducers: (builder) =>
+    builder.addCase(draftDiscarded, (writes, { payload: name }) => {
+      for (const write of Object.values(writes)) {
+        if (!isUnsettled(write) && name in write.drafts) delete writes[write.key];
+      }
+    }),
 });
 
 export const { writeStarted, writeChanged, remainderChanged, writeRemoved } = pendingWritesSlice.actions;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { DAY, MINUTE } from '../src/core/durations.ts';
+import { sha256 } from '../src/core/ids.ts';
 import { migrate } from '../src/db/migrate.ts';
 import { expireIdempotencyKeys } from '../src/idempotency/keys.ts';
 import { ACCESS_TABLE, targetOf } from './support/access-table.ts';
@@ -58,6 +59,26 @@ describe('Idempotency-Key', () => {
 
     const rows = await company.server.context.db.selectFrom('idempotencyKeys').selectAll().execute();
     for (const row of rows) expect(JSON.stringify(row).length).toBeLessThan(220);
+  });
+
+  test('a key stored by version 0.1.0, which hashed the checked body, is still honoured', async () => {
+    const { server, store } = company;
+    const { id, revisions } = await submitted(company);
+    const lines = [{ description: 'Ring', quantity: 1, unitPrice: '150.00' }];
+    const checked = {
+      customerLabel: 'Meera',
+      type: 'jewellery',
+      requirements: 'Size 12',
+      requestedDate: '2099-01-01',
+      currency: 'INR',
+      lines,
+    };
+    const requestHash = sha256(
+      JSON.stringify(['old', revisions[0].authorId, 'POST', '/partner/quotations', checked]),
+    );
+    const row = { requestHash, recordId: id, createdAt: server.context.now() };
+    await server.context.db.insertInto('idempotencyKeys').values(row).execute();
+    expect((await store.post('/partner/quotations', checked, keyed('old'))).id).toBe(id);
   });
 
   test('a key lasts 30 days, and after that settles as unknown', async () => {

@@ -10,13 +10,18 @@ import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/theme';
 import { useDraftHandle } from '@/hooks/actions/useDraft';
 import { useRevision } from '@/hooks/quotations/useRevision';
+import { useRevisionDraft } from '@/hooks/quotations/useRevisionDraft';
 import { revisionOf } from '@/utils/quotationFacts';
 
-/** Says so when a draft made on an older revision has been applied to this one, and shows how the two differ. */
+/** Says that the form starts from a draft. If that was made on an older revision, shows how the two differ. */
 export function CarriedEditsNotice({ quotation }: { quotation: QuotationDetail }): ReactElement | null {
   const [edits] = useState(useDraftHandle<RevisionEdits>('revision', quotation.id).read);
   const base = useRevision(quotation, edits?.base ?? quotation.currentRevision);
-  if (!edits || edits.base >= quotation.currentRevision) return null;
+  const { unsent } = useRevisionDraft(quotation);
+  if (!edits) return null;
+  if (edits.base >= quotation.currentRevision) {
+    return unsent ? <Notice icon="create-outline" message="Your unsent edits have been restored." /> : null;
+  }
   const [earlier, later] = [base.revision, revisionOf(quotation)];
   const gone = earlier ? orphanedLines(edits, earlier, later) : [];
   const exceptions = gone.map(({ description }) => description).join(', ');

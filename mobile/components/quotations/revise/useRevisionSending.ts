@@ -29,9 +29,16 @@ export function useRevisionSending(
     if (problems[0]) onProblemAt(problems[0][0]);
   });
   const { refusal } = action;
+  const clearRefusal = useEffectEvent(action.clearRefusal);
   useEffect(() => {
-    if (refusal) showAtFields(refusal.fields);
-  }, [refusal]);
+    if (refusal?.kind !== 'refused') return;
+    showAtFields(refusal.fields);
+    // It was about the form as it was sent, so the next edit clears it.
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ type }) => type === 'change' && clearRefusal(),
+    });
+  }, [refusal, form]);
 
   return {
     action,

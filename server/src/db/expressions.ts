@@ -27,13 +27,6 @@ export function isInList(
   return sql`${sql.ref(column)} = any(cast((select cast(${list} as ${array})) as ${array}))`;
 }
 
-/** A list of numbers as a table, whose column is `value`. */
-export function listAsTable(db: Db, list: unknown): RawBuilder<unknown> {
-  return isPostgres(db)
-    ? sql`unnest(cast(${list} as bigint[])) as "list" ("value")`
-    : sql`json_each(${list})`;
-}
-
 export function asList(db: Db, values: readonly (string | number)[]): unknown {
   return isPostgres(db) ? values : JSON.stringify(values);
 }

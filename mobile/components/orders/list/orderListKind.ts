@@ -14,6 +14,6 @@ export const ORDER_LIST: ListKind = {
   sorts: [
     { value: 'newest', label: 'Newest', detail: 'The latest confirmation first' },
     { value: 'due', label: 'Promised date', detail: 'The earliest first' },
-    { value: 'total', label: 'Total', detail: 'The largest first' },
+    { value: 'total', label: 'Total', detail: 'The largest first, in each currency' },
   ],
 };

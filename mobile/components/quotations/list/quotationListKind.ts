@@ -15,6 +15,6 @@ export const QUOTATION_LIST: ListKind = {
     { value: 'newest', label: 'Newest', detail: 'The latest submission first' },
     { value: 'waiting', label: 'Longest waiting', detail: 'Undecided ones first' },
     { value: 'due', label: 'Due date', detail: 'The earliest first' },
-    { value: 'total', label: 'Total', detail: 'The largest first' },
+    { value: 'total', label: 'Total', detail: 'The largest first, in each currency' },
   ],
 };

@@ -51,7 +51,7 @@ export function RecordListScreen<Row extends { id: string }>({
       <View style={styles.controls}>
         <SearchRow
           label={`Search ${kind.name}`}
-          placeholder="Reference, customer or store"
+          placeholder="Reference, name or item"
           maxLength={LIMITS.label}
           value={list.choices.search}
           onChangeText={(search) => list.change({ search })}

@@ -39,6 +39,8 @@ export function serveThread(bodies: string[] = [], id = 't1') {
     lastSeq: messages.length,
     lastReadSeq: messages.length,
     unreadCount: 0,
+    firstUnreadSeq: null,
+    lastMessage: null,
   });
   bodies.forEach((body) => append({ body }));
 

@@ -205,15 +205,23 @@ describe('rooms', () => {
     for (const { socket } of [joined, left, owner, other])
       await socket.emitWithAck('thread:leave', { threadId });
 
-    const activity = [{ threadId, subjectType: 'quotation', subjectId, seq: 1, authorId: store.keyId }];
+    const activity = {
+      threadId,
+      subjectType: 'quotation',
+      subjectId,
+      seq: 1,
+      authorId: store.keyId,
+      authorRole: 'store',
+    };
+    const forAdmins = { ...activity, row: expect.objectContaining({ id: threadId, lastSeq: 1 }) };
     const heard = [joined, left, owner, other].map(({ received }) => [
       received('message:new').length,
       received('thread:activity'),
     ]);
     expect(heard).toEqual([
-      [1, activity],
-      [0, activity],
-      [0, activity],
+      [1, [forAdmins]],
+      [0, [forAdmins]],
+      [0, [activity]],
       [0, []],
     ]);
   });

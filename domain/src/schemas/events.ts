@@ -1,5 +1,5 @@
 import type { AuditAction } from '../audit.ts';
-import type { Message, OutgoingMessage, Thread } from './chat.ts';
+import type { Message, OutgoingMessage, Thread, ThreadSummary } from './chat.ts';
 import type { ErrorAnswer } from './common.ts';
 import type { OrderSummary } from './orders.ts';
 import type { InboxEntry } from './overview.ts';
@@ -22,7 +22,10 @@ export type RecordChange = ChangeOf<'quotation', QuotationSummary> | ChangeOf<'o
 
 /** Tells every admin and the thread's store or unit of a new message, even outside the thread's room. */
 export type ThreadActivity = Pick<Thread, 'subjectType' | 'subjectId'> &
-  Pick<Message, 'threadId' | 'seq' | 'authorId'>;
+  Pick<Message, 'threadId' | 'seq' | 'authorId' | 'authorRole'> & {
+    /** Admins get the thread's list row too, without their personal read state. */
+    row?: Omit<ThreadSummary, 'lastReadSeq' | 'unreadCount'>;
+  };
 
 export type Acknowledgement<Answer> = Answer | { error: ErrorAnswer };
 
@@ -32,6 +35,8 @@ export interface ServerEvents {
   'record:changed': (change: RecordChange) => void;
   'message:new': (message: Message) => void;
   'thread:activity': (activity: ThreadActivity) => void;
+  /** To all of one admin's devices, when their read mark has moved. */
+  'thread:read': (thread: Thread) => void;
   'notification:new': (entry: InboxEntry) => void;
   /** This admin opened a record, which marked its notifications read. `count` are still unread. */
   'notification:read': (read: { subjectId: string; count: number }) => void;

@@ -94,7 +94,7 @@ export const orderSummary = quotationSummary
     carrier: z.string().nullable(),
     trackingRef: z.string().nullable(),
     confirmedBy: z.string(),
-    /** Over all of the order's threads. */
+    /** Over all of the order's threads and its quotation's. */
     unreadCount: z.int(),
   });
 export type OrderSummary = z.infer<typeof orderSummary>;
@@ -119,6 +119,8 @@ export type ProductionUpdate = z.infer<typeof productionUpdate>;
 /** Its lists are oldest first. */
 export const orderDetail = orderSummary.extend({
   quotationRef: z.string(),
+  quotationThreadId: z.string(),
+  quotationUnreadCount: z.int(),
   requirements: z.string(),
   cancelReason: z.string().nullable(),
   lines: z.array(quoteLine),

@@ -3,18 +3,38 @@ import {
   messageQuery,
   newMessageBody,
   partnerThread,
+  partnerThreadQuery,
   readMarkBody,
   thread,
+  threadQuery,
+  threadSummary,
+  unreadThreads,
 } from '@rqa/domain/schemas/chat';
-import { idParams, pageOf, pageQuery } from '@rqa/domain/schemas/common';
+import { idParams, pageOf } from '@rqa/domain/schemas/common';
 import { messageHit, messageSearchQuery } from '@rqa/domain/schemas/message-search';
 import type { Router } from '../http/router.ts';
 import { listMessages } from './read-messages.ts';
 import { searchMessages } from './search-messages.ts';
+import { markThreadRead, readThread } from './read-thread.ts';
 import { sendMessage } from './send-message.ts';
-import { listOwnThreads, markThreadRead, readThread } from './threads.ts';
+import { listOwnThreads, listThreads, listUnreadThreadIds } from './thread-lists.ts';
 
 export function chatRoutes(router: Router): void {
+  router.get('/threads', {
+    summary: 'List the threads that have messages, latest first',
+    access: 'admin',
+    query: threadQuery,
+    answer: pageOf(threadSummary),
+    handle: (call, { query }) => listThreads(call, query),
+  });
+
+  router.get('/threads/unread', {
+    summary: 'List the ids of the latest 100 threads with unread messages',
+    access: 'admin',
+    answer: unreadThreads,
+    handle: (call) => listUnreadThreadIds(call),
+  });
+
   router.get('/threads/:id', {
     summary: 'Read a thread, with how far the admin has read it',
     access: 'admin_or_partner',
@@ -61,7 +81,7 @@ export function chatRoutes(router: Router): void {
   router.get('/partner/threads', {
     summary: "List the store's or unit's own threads",
     access: 'partner',
-    query: pageQuery,
+    query: partnerThreadQuery,
     answer: pageOf(partnerThread),
     handle: (call, { query }) => listOwnThreads(call, query),
   });

@@ -9,7 +9,7 @@ import { postToThread } from './post-message.ts';
 import { messageWithClientId } from './read-messages.ts';
 import { visibleThread } from './threads.ts';
 
-/** A thread has one partner, whose retry may come with a newer key. */
+/** A partner is matched by role, not id: a thread has only one, and its retry may use a newer key. */
 function isFromCaller({ authorId, authorRole }: Message, caller: Caller): boolean {
   return caller.kind === 'admin' ? authorId === caller.id : authorRole === caller.kind;
 }
@@ -30,7 +30,7 @@ async function refuseReplacedUnit({ db, caller }: Call, thread: ThreadRow): Prom
 export function sendMessage(call: Call, outgoing: OutgoingMessage): Promise<Message> {
   const { threadId, body, attachmentUrl, clientId } = outgoing;
   return write({ ...call, idempotency: null }, async (tx) => {
-    const thread = await visibleThread(tx, threadId, 'hold');
+    const thread = await visibleThread(tx, threadId, 'lock');
     const stored = await messageWithClientId(tx, threadId, clientId);
     if (stored) {
       if (isFromCaller(stored, tx.caller)) return stored;

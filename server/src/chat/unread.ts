@@ -16,6 +16,12 @@ export function lastReadIn(threadColumn: string, adminId: Bindable<string> | und
   ), 0)`;
 }
 
+function unreadMessagesIn(threadColumn: string, adminId: Bindable<string>): RawBuilder<unknown> {
+  return sql`select "messages"."seq" from "messages"
+    where "messages"."threadId" = ${sql.ref(threadColumn)} and "messages"."authorId" <> ${adminId}
+      and "messages"."seq" > ${lastReadIn(threadColumn, adminId)}`;
+}
+
 /** How many of other people's messages lie past that mark, up to the count cap. With no admin it is 0. */
 export function unreadCountIn(
   threadColumn: string,
@@ -23,9 +29,15 @@ export function unreadCountIn(
 ): RawBuilder<number> {
   if (!adminId) return sql`0`;
   return sql`(select count(*) from (
-    select 1 from "messages"
-    where "messages"."threadId" = ${sql.ref(threadColumn)} and "messages"."authorId" <> ${adminId}
-      and "messages"."seq" > ${lastReadIn(threadColumn, adminId)}
-    limit ${sql.lit(LIMITS.countCap)}
+    ${unreadMessagesIn(threadColumn, adminId)} limit ${sql.lit(LIMITS.countCap)}
   ) as "unread")`;
+}
+
+/** The number of the first of those messages, or null. */
+export function firstUnreadIn(
+  threadColumn: string,
+  adminId: Bindable<string> | undefined,
+): RawBuilder<number | null> {
+  if (!adminId) return sql`null`;
+  return sql`(${unreadMessagesIn(threadColumn, adminId)} order by "messages"."seq" limit 1)`;
 }

@@ -7,7 +7,7 @@ import { unreadTotal } from '@rqa/domain/schemas/overview';
 import { partnerOrder } from '@rqa/domain/schemas/partner-orders';
 import { partnerQuotation, quotationDetail } from '@rqa/domain/schemas/quotations';
 import type { z } from 'zod';
-import { readThread } from '../chat/threads.ts';
+import { readThread } from '../chat/read-thread.ts';
 import { readAccessReview } from '../company/access-review.ts';
 import { readTimeZones } from '../company/time-zone.ts';
 import type { AdminCaller } from '../core/caller.ts';

@@ -1,7 +1,7 @@
 import { instruction, productionUpdate, type OrderDetail } from '@rqa/domain/schemas/orders';
 import { selectTimeline } from '../audit/audit-log.ts';
 import { selectThreadsAbout } from '../chat/threads.ts';
-import { readerOf } from '../chat/unread.ts';
+import { readerOf, unreadCountIn } from '../chat/unread.ts';
 import type { Caller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
@@ -33,7 +33,13 @@ const findOrder = preparedSelects((db, { id, readerId, readingUnitId }: Placehol
   return {
     orders: selectOrders(db, readerId)
       .select(['cancelReason', quotation.select('quotations.ref').as('quotationRef')])
-      .$narrowType<{ quotationRef: string }>()
+      .select(quotation.select('quotations.threadId').as('quotationThreadId'))
+      .select(
+        quotation
+          .select(unreadCountIn('quotations.threadId', readerId).as('count'))
+          .as('quotationUnreadCount'),
+      )
+      .$narrowType<{ quotationRef: string; quotationThreadId: string; quotationUnreadCount: number }>()
       .where('orders.id', '=', id),
     // What is to be made: the quotation's approved revision.
     ...selectRevisions(

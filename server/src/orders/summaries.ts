@@ -35,7 +35,8 @@ export function selectOrders(
 ): SelectQueryBuilder<Tables, 'orders' | 'stores', OrderSummary> {
   const inAllThreads = sql<number>`cast(coalesce(sum(${unreadCountIn('threads.id', readerId)}), 0) as bigint)`;
   const unread = sql<number>`(
-    select ${atMost(db, inAllThreads, LIMITS.countCap)} from "threads" where "threads"."subjectId" = "orders"."id")`;
+    select ${atMost(db, inAllThreads, LIMITS.countCap)} from "threads"
+    where "threads"."subjectId" in ("orders"."id", "orders"."quotationId"))`;
   return db
     .selectFrom('orders')
     .innerJoin('stores', 'stores.id', 'orders.storeId')

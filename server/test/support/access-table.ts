@@ -270,6 +270,8 @@ export const ACCESS_TABLE: AccessRow[] = [
     body: { kind: 'other', fileUrl: (await upload(world.store)).url },
   })),
   row('GET /partner/orders', { allowed: PARTNERS }),
+  row('GET /threads', admins),
+  row('GET /threads/unread', admins),
   row('GET /partner/threads', { allowed: PARTNERS }),
   row(
     'GET /partner/orders/:id',

@@ -10,6 +10,7 @@ import * as noDueSpans from './008-no-due-spans.ts';
 import * as idempotencyKeys from './009-idempotency-keys.ts';
 import * as lineBasis from './010-line-basis.ts';
 import * as closingAndNotes from './011-closing-and-notes.ts';
+import * as threadList from './012-thread-list.ts';
 import * as searchText from './013-search-text.ts';
 import * as fileChecksums from './014-file-checksums.ts';
 import * as company from './017-company.ts';
@@ -27,6 +28,7 @@ export const migrations: Record<string, Migration> = {
   '009-idempotency-keys': idempotencyKeys,
   '010-line-basis': lineBasis,
   '011-closing-and-notes': closingAndNotes,
+  '012-thread-list': threadList,
   '013-search-text': searchText,
   '014-file-checksums': fileChecksums,
   '017-company': company,

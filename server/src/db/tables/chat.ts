@@ -1,4 +1,5 @@
 import type { AuthorRole } from '@rqa/domain/roles';
+import type { Generated } from 'kysely';
 import type { PartyKind } from './people.ts';
 
 export interface ThreadRow {
@@ -11,11 +12,13 @@ export interface ThreadRow {
   /** The store or unit on the other side. */
   partyId: string;
   lastSeq: number;
+  /** 0 until the first message. */
+  lastMessageAt: number;
   createdAt: number;
 }
 
 export interface ChatTables {
-  threads: ThreadRow;
+  threads: Omit<ThreadRow, 'lastMessageAt'> & { lastMessageAt: Generated<number> };
   messages: {
     id: string;
     threadId: string;
@@ -30,6 +33,8 @@ export interface ChatTables {
     clientId: string;
     createdAt: number;
   };
+  /** A row for each thread and admin, from a message that the admin has not read until all are read. */
+  unreadThreads: { threadId: string; adminId: string; lastMessageAt: number };
   readMarks: { threadId: string; adminId: string; seq: number };
   files: {
     id: string;

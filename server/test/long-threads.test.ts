@@ -1,5 +1,6 @@
 import { searchMatcher, searchText } from '@rqa/domain/search';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { searchMessages } from '../src/chat/search-messages.ts';
 import { newId } from '../src/core/ids.ts';
@@ -7,7 +8,7 @@ import { type Db } from '../src/db/connection.ts';
 import { insertRows } from '../src/db/inserts.ts';
 import { MAX_READ_WHOLE } from '../src/db/message-index.ts';
 import { migrate } from '../src/db/migrate.ts';
-import { databaseAt } from './support/database.ts';
+import { databaseAt, onPostgres } from './support/database.ts';
 import { withCompany } from './support/server.ts';
 
 const LENGTH = MAX_READ_WHOLE + 50;
@@ -72,6 +73,19 @@ test.each(['gold', 'opening', '% "clo', 'રસીદ', 'lately', 'no. 10', '99'
       }),
       { seed: 3, numRuns: 6, examples: [[undefined, undefined]] },
     );
+  },
+);
+
+test.runIf(onPostgres)(
+  'PostgreSQL keeps no plan of a search, since it would not suit the next word',
+  async () => {
+    const { rows } = await company.server.context.db.connection().execute(async (db) => {
+      await db.selectFrom('threads').select('id').where('id', '=', threadId).execute();
+      await searchMessages({ db }, { q: 'gold', limit: 10 });
+      return sql<{ statement: string }>`select "statement" from pg_prepared_statements`.execute(db);
+    });
+    expect(rows).not.toEqual([]);
+    expect(rows.filter(({ statement }) => statement.includes('"matches"'))).toEqual([]);
   },
 );
 

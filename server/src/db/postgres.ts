@@ -41,7 +41,8 @@ function statementNamer(): (text: string) => string | undefined {
   const names = new Map<string, string>();
   let characters = 0;
   return (text) => {
-    if (!names.has(text) && characters < MOST_NAMED_CHARACTERS) {
+    // A search is planned each time: a common word suits a scan, and a rare one the trigram index.
+    if (!names.has(text) && !text.includes(' like ') && characters < MOST_NAMED_CHARACTERS) {
       names.set(text, `s${names.size}`);
       characters += text.length;
     }

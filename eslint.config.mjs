@@ -57,7 +57,11 @@ export default defineConfig(
     'test-results/',
     'bench/.cache/',
   ]),
-  { files: ['mobile/**/*.{js,ts,tsx}'], extends: [expo], settings: { 'import/ignore': ['node_modules'] } },
+  {
+    files: ['{mobile,desk}/**/*.{js,ts,tsx}'],
+    extends: [expo],
+    settings: { 'import/ignore': ['node_modules'] },
+  },
   {
     files: ['**/*.{js,mjs,ts,tsx}'],
     extends: [typescript.configs.eslintRecommended],
@@ -112,6 +116,16 @@ export default defineConfig(
         regex: '^(?!\\./[^.]|kysely$)',
         message: 'A migration stands alone: it uses only Kysely and this folder.',
       },
+    ],
+  ),
+  banImports(
+    ['desk/**'],
+    [
+      {
+        regex: '^@rqa/(server|mobile)|/(server|mobile)/',
+        message: 'The desk knows only the domain and the partner API.',
+      },
+      { regex: '^@rqa/domain/schemas/', allowTypeImports: true, message: 'Only types: zod is heavy.' },
     ],
   ),
   banImports(['mobile/*.{ts,tsx}'], APP_BANS),

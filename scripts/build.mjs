@@ -1,4 +1,4 @@
-// Builds dist/server and dist/web, each only when its sources have changed.
+// Builds dist/server, dist/desk and dist/web, each only when its sources have changed.
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { readFile, rename, rm, writeFile } from 'node:fs/promises';
@@ -89,13 +89,39 @@ async function exportWeb(folder) {
   run(`npx expo export --platform web --output-dir "${folder}"`, join(ROOT, 'mobile'));
   const sources = filesUnder(join(ROOT, 'mobile')).filter((file) => /\.tsx?$/.test(file));
   await writeFile(join(folder, 'icons.woff2'), await subsetIconFont(sources));
-  const compressible = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((file) =>
-    /\.(js|css|html|svg|ico)$/.test(file),
-  );
+  for (const script of filesUnder(folder).filter((file) => file.endsWith('.js'))) {
+    await writeFile(script, COMPILE_HINT + (await readFile(script, 'utf8')));
+  }
+  await precompress(folder);
+}
+
+/**
+ * @param {string} folder
+ * @returns {Promise<void>}
+ */
+async function bundleDesk(folder) {
+  const { build } = await import('esbuild');
+  await build({
+    entryPoints: { main: 'src/main.tsx', desk: 'src/desk.css', index: 'index.html' },
+    absWorkingDir: join(ROOT, 'desk'),
+    outdir: folder,
+    loader: { '.html': 'copy' },
+    bundle: true,
+    minify: true,
+    format: 'esm',
+    target: 'es2022',
+  });
+  await precompress(folder);
+}
+
+/**
+ * @param {string} folder
+ * @returns {Promise<void>}
+ */
+async function precompress(folder) {
+  const compressible = filesUnder(folder).filter((file) => /\.(js|css|html|svg|ico)$/.test(file));
   await Promise.all(
-    compressible.map(async (file) => {
-      const path = join(folder, file);
-      if (file.endsWith('.js')) await writeFile(path, COMPILE_HINT + (await readFile(path, 'utf8')));
+    compressible.map(async (path) => {
       const bytes = await readFile(path);
       const params = { [constants.BROTLI_PARAM_QUALITY]: 11 };
       await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
@@ -105,4 +131,5 @@ async function exportWeb(folder) {
 }
 
 await buildIfChanged('server', 'server/src', bundleServer);
+await buildIfChanged('desk', 'desk', bundleDesk);
 await buildIfChanged('web', 'mobile', exportWeb);

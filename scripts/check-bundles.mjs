@@ -1,5 +1,5 @@
-// Exports the Android and iOS bundles, which catches imports that only the web accepts, and holds the two sizes
-// that decide how soon the app starts.
+// Exports the Android and iOS bundles, which catches imports that only the web accepts, and holds the sizes
+// that decide how soon the app and the desk start.
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -38,4 +38,12 @@ hold(
   'JavaScript before the first row, gzipped',
   scripts.reduce((sum, [, path]) => sum + statSync(join(web, `${path}.gz`)).size, 0),
   450_000,
+);
+hold(
+  'The desk, gzipped',
+  ['main.js', 'desk.css'].reduce(
+    (sum, file) => sum + statSync(join(ROOT, 'dist/desk', `${file}.gz`)).size,
+    0,
+  ),
+  130_000,
 );

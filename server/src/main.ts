@@ -16,7 +16,7 @@ Settings are environment variables:
   TIME_ZONE            overrides the company's stored time zone
   RATE_LIMIT           requests a minute for each caller (1200)
   TRUST_PROXY          addresses of reverse proxies whose X-Forwarded-For is believed
-  WEB_DIR              serve the web app from this folder`;
+  WEB_DIR, DESK_DIR    serve the web app, or the desk, from this folder`;
 
 const program = new Command('retail-quotation-admin')
   .description('The server of Retail Quotation Admin, with its web app')

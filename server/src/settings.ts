@@ -45,6 +45,7 @@ const settingsSchema = z
       .pipe(z.array(proxyAddress))
       .optional(),
     WEB_DIR: folder.prefault(fileURLToPath(new URL('../web', import.meta.url))),
+    DESK_DIR: folder.prefault(fileURLToPath(new URL('../desk', import.meta.url))),
   })
   .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
     path: ['MAIL_FROM'],

@@ -29,6 +29,7 @@ const unitRow = orderSummary
   .extend({ audience: z.literal('unit') });
 
 export const partnerOrderSummary = z.discriminatedUnion('audience', [storeRow, unitRow]);
+export type PartnerOrderSummary = z.infer<typeof partnerOrderSummary>;
 
 export const partnerOrder = z.discriminatedUnion('audience', [
   storeRow.extend({
@@ -51,6 +52,7 @@ export const partnerOrder = z.discriminatedUnion('audience', [
     ),
   }),
 ]);
+export type PartnerOrder = z.infer<typeof partnerOrder>;
 
 /** No sort, since it would let a unit work out totals. */
 export const partnerOrdersQuery = orderListQuery.pick({

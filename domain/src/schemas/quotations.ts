@@ -20,7 +20,7 @@ import {
   person,
   requiredText,
 } from './common.ts';
-import { quoteDocument } from './files.ts';
+import { newDocumentBody, quoteDocument } from './files.ts';
 import { officeNote } from './office-notes.ts';
 
 const lineKey = requiredText(64, 'A line key cannot be empty');
@@ -74,6 +74,8 @@ export const submissionBody = z.object({
     .toUpperCase()
     .refine((code) => currencyCodes().includes(code), 'Use an ISO 4217 currency code, such as INR'),
   lines: typedLines,
+  /** Attached in the same write, so that a sketch is there when the quotation is first opened. */
+  documents: boundedList(newDocumentBody, LIMITS.submittedDocuments, 'documents').optional(),
 });
 export type SubmissionBody = z.infer<typeof submissionBody>;
 
@@ -208,6 +210,7 @@ export const quotationDetail = quotationSummary.extend({
 export type QuotationDetail = z.infer<typeof quotationDetail>;
 
 export const partnerQuotationSummary = quotationSummary.omit({ reviewer: true, unreadCount: true });
+export type PartnerQuotationSummary = z.infer<typeof partnerQuotationSummary>;
 export const partnerQuotation = quotationDetail.omit({
   reviewer: true,
   unreadCount: true,

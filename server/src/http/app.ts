@@ -16,7 +16,7 @@ import { guardRoutes } from './access.ts';
 import { answerFor } from './error-answers.ts';
 import { readJsonBodies } from './json-body.ts';
 import { createRouter, type Router } from './router.ts';
-import { serveWebBuild } from './web-build.ts';
+import { serveWebBuilds } from './web-build.ts';
 
 const CONTENT_POLICY = {
   defaultSrc: ["'self'"],
@@ -130,6 +130,6 @@ export async function createHttpApp(
     handle: async () => (description ??= new RawJson(Buffer.from(JSON.stringify(app.swagger())))),
   });
   for (const addRoutes of features) await addRoutes(router);
-  await serveWebBuild(app, settings.WEB_DIR);
+  await serveWebBuilds(app, { app: settings.WEB_DIR, desk: settings.DESK_DIR });
   return app;
 }

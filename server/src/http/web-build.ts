@@ -6,10 +6,12 @@ import { Refusal } from '../core/errors.ts';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
 
-/** Serves the app's web build under /app/. A path with no extension is a screen, and gets index.html. */
-export async function serveWebBuild(app: FastifyInstance, root: string): Promise<void> {
+/** Serves the admins' app under /app/ and the desk under /desk/. A path with no extension gets the page itself. */
+export async function serveWebBuilds(
+  app: FastifyInstance,
+  roots: { app: string; desk: string },
+): Promise<void> {
   await app.register(staticFiles, {
-    root,
     serve: false,
     preCompressed: true,
     cacheControl: false,
@@ -24,13 +26,16 @@ export async function serveWebBuild(app: FastifyInstance, root: string): Promise
   });
 
   const options = { config: { access: 'public', rateLimit: false }, schema: { hide: true } } as const;
-  for (const url of ['/', '/app']) app.get(url, options, (_request, reply) => reply.redirect('/app/'));
-  app.get<{ Params: { '*': string } }>('/app/*', options, (request, reply) => {
-    const path = request.params['*'];
-    if (extname(path)) return reply.sendFile(path);
-    if (!existsSync(join(root, 'index.html'))) {
-      throw new Refusal(404, 'not_found', 'The web app has not been built. Run `npm run build`.');
-    }
-    return reply.sendFile('index.html');
-  });
+  app.get('/', options, (_request, reply) => reply.redirect('/app/'));
+  for (const [name, root] of Object.entries(roots)) {
+    app.get(`/${name}`, options, (_request, reply) => reply.redirect(`/${name}/`));
+    app.get<{ Params: { '*': string } }>(`/${name}/*`, options, (request, reply) => {
+      const path = request.params['*'];
+      if (extname(path)) return reply.sendFile(path, root);
+      if (!existsSync(join(root, 'index.html'))) {
+        throw new Refusal(404, 'not_found', `The web ${name} has not been built. Run \`npm run build\`.`);
+      }
+      return reply.sendFile('index.html', root);
+    });
+  }
 }

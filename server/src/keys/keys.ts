@@ -1,8 +1,9 @@
 import type { Page } from '@rqa/domain/schemas/common';
 import type { IssuedKey, PartnerKey } from '@rqa/domain/schemas/directory';
+import type { PartnerProfile } from '@rqa/domain/schemas/partner-profile';
 import { audit, type AuditEntry } from '../audit/audit-log.ts';
 import { KEY_PREFIX } from '../auth/identify.ts';
-import type { AdminCaller } from '../core/caller.ts';
+import type { AdminCaller, PartnerCaller } from '../core/caller.ts';
 import type { Call, Context } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
 import { newId, randomToken, sha256 } from '../core/ids.ts';
@@ -34,6 +35,19 @@ export async function listKeys(context: Context, party: Party, page: PageRequest
 
 export function readKey({ db }: Context, id: string): Promise<PartnerKey> {
   return db.selectFrom('partnerKeys').select(SHOWN_COLUMNS).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+export async function readPartnerProfile({
+  db,
+  caller,
+  timeZone,
+}: Call<PartnerCaller>): Promise<PartnerProfile> {
+  const party = await db
+    .selectFrom(`${caller.kind}s`)
+    .select(['name', 'active'])
+    .where('id', '=', caller.partyId)
+    .executeTakeFirstOrThrow();
+  return { ...caller, partyName: party.name, active: party.active === 1, timeZone };
 }
 
 export function issueKey(call: Call<AdminCaller>, party: Party, label: string): Promise<IssuedKey> {

@@ -1,7 +1,8 @@
 import { idParams, pageOf, pageQuery } from '@rqa/domain/schemas/common';
 import { issuedKey, newKeyBody, partnerKey } from '@rqa/domain/schemas/directory';
+import { partnerProfile } from '@rqa/domain/schemas/partner-profile';
 import type { Router } from '../http/router.ts';
-import { issueKey, listKeys, revokeKey } from './keys.ts';
+import { issueKey, listKeys, readPartnerProfile, revokeKey } from './keys.ts';
 
 export function keyRoutes(router: Router): void {
   for (const kind of ['store', 'unit'] as const) {
@@ -23,6 +24,13 @@ export function keyRoutes(router: Router): void {
       handle: (call, { params, body }) => issueKey(call, { kind, id: params.id }, body.label),
     });
   }
+
+  router.get('/partner/me', {
+    summary: 'Read whose key this is',
+    access: 'partner',
+    answer: partnerProfile,
+    handle: readPartnerProfile,
+  });
 
   router.post('/keys/:id/revoke', {
     summary: 'Revoke a key and close its sockets',

@@ -10,6 +10,7 @@ import { nextReference } from '../core/references.ts';
 import { write, type Writing } from '../core/write.ts';
 import { toFlag } from '../db/columns.ts';
 import type { StoreRow } from '../db/tables/people.ts';
+import { addDocument } from '../documents/attach.ts';
 import { notifyAdmins } from '../notifications/notify.ts';
 import { lockStoreShared } from '../stores/stores.ts';
 import { lockForMove, moveQuotation, reportQuotation } from './moves.ts';
@@ -78,6 +79,9 @@ export function submitQuotation(call: Call<PartnerCaller>, body: SubmissionBody)
 
     const quotation = await reportQuotation(tx, id, { action: 'quotation.submit', from: null });
     await announceSubmission(tx, quotation, `${store.name} submitted`);
+    for (const document of body.documents ?? []) {
+      quotation.documents.push(await addDocument(tx, quotation, document));
+    }
     return quotation;
   });
 }

@@ -159,9 +159,16 @@ const directoryRows = (['store', 'unit'] as const).flatMap((kind) => {
 
 /** Who may use each route and socket event. It is written from the product's rules, never read from the server. */
 export const ACCESS_TABLE: AccessRow[] = [
-  ...['GET /', 'GET /app', 'GET /app/*', 'OPTIONS *', 'GET /health', 'GET /openapi.json'].map((name) =>
-    row(name, anyone),
-  ),
+  ...[
+    'GET /',
+    'GET /app',
+    'GET /app/*',
+    'GET /desk',
+    'GET /desk/*',
+    'OPTIONS *',
+    'GET /health',
+    'GET /openapi.json',
+  ].map((name) => row(name, anyone)),
   row('POST /auth/request-code', anyone, async (world) => ({ body: { email: await newEmail(world) } })),
   row('POST /auth/verify', anyone, async (world) => {
     const email = await newEmail(world);
@@ -272,6 +279,7 @@ export const ACCESS_TABLE: AccessRow[] = [
   row('GET /partner/orders', { allowed: PARTNERS }),
   row('GET /threads', admins),
   row('GET /threads/unread', admins),
+  row('GET /partner/me', { allowed: PARTNERS }),
   row('GET /partner/threads', { allowed: PARTNERS }),
   row(
     'GET /partner/orders/:id',

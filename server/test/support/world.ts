@@ -46,7 +46,7 @@ export function withWorld(): World {
   const WEB_DIR = mkdtempSync(join(tmpdir(), 'rqa-web-'));
   beforeAll(async () => {
     writeFileSync(join(WEB_DIR, 'index.html'), '<p>The app</p>');
-    world.server = await startTestServer({ WEB_DIR });
+    world.server = await startTestServer({ WEB_DIR, DESK_DIR: WEB_DIR });
     Object.assign(world, await castOf(world.server));
   });
   afterAll(async () => {

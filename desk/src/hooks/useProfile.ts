@@ -1,0 +1,9 @@
+import type { PartnerProfile } from '@rqa/domain/schemas/partner-profile';
+import { createContext, useContext } from 'react';
+
+export const ProfileContext = createContext<PartnerProfile | null>(null);
+
+/** Whose key this is. For use inside `KeyGate`. */
+export function useProfile(): PartnerProfile {
+  return useContext(ProfileContext) as PartnerProfile;
+}

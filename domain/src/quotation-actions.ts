@@ -1,4 +1,10 @@
-import { QUOTE_STATUS_LABELS, quoteMoveProblem, type QuoteMove, type QuoteStatus } from './quotation-flow.ts';
+import {
+  awaitsDecision,
+  QUOTE_STATUS_LABELS,
+  quoteMoveProblem,
+  type QuoteMove,
+  type QuoteStatus,
+} from './quotation-flow.ts';
 
 /** The actions that correct a slip or end a dead deal. None of them changes the status. */
 export const SECOND_THOUGHTS = ['amend', 'close', 'reopen', 'restart'] as const;
@@ -40,4 +46,9 @@ export function quoteActionProblem(quotation: QuoteStanding, action: QuoteAction
 /** Sending a revision is an amendment while the store still has the last one. */
 export function revisingAction({ status }: Pick<QuoteStanding, 'status'>): 'revise' | 'amend' {
   return status === 'revision_requested' ? 'amend' : 'revise';
+}
+
+/** Whether a revision can still be written for it, now or once it is opened. */
+export function takesRevision(quotation: QuoteStanding): boolean {
+  return awaitsDecision(quotation.status) || !quoteActionProblem(quotation, 'amend');
 }

@@ -12,7 +12,8 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   QuotationFilters: undefined;
-  Quotation: { id: string };
+  /** `within` names the screen whose filters narrow Next and Skip. */
+  Quotation: { id: string; within?: 'quotations' | 'dashboard' };
   Revise: { id: string };
   /** Revision numbers. */
   Compare: { id: string; from?: number; to?: number };

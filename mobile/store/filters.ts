@@ -14,6 +14,7 @@ export interface ListChoices {
   from: string | null;
   to: string | null;
   overdue: boolean;
+  closed: boolean;
   search: string;
   sort: QuoteSort;
 }
@@ -26,6 +27,7 @@ export const NO_CHOICES: ListChoices = {
   from: null,
   to: null,
   overdue: false,
+  closed: false,
   search: '',
   sort: 'newest',
 };
@@ -55,12 +57,13 @@ export const filtersSlice = createSlice({
 export const { choicesChanged, choicesReplaced } = filtersSlice.actions;
 
 /** The query string for these choices. Defaults are left out, so that equal choices share a cache entry. */
-export function toListParams({ statuses, search, sort, overdue, ...plain }: ListChoices): ListParams {
+export function toListParams({ statuses, search, sort, overdue, closed, ...plain }: ListChoices): ListParams {
   const params = {
     ...plain,
     status: [...statuses].sort().join(','),
     q: search.trim(),
     overdue: overdue ? 'true' : null,
+    closed: closed ? 'true' : null,
     sort: sort === NO_CHOICES.sort ? null : sort,
   };
   return Object.fromEntries(Object.entries(params).filter(([, value]) => value));

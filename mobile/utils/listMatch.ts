@@ -16,20 +16,24 @@ function searchFieldsOf(record: ListedRecord): SearchFields {
   const { ref, customerLabel, storeName, storeCode, requirements, lines = [] } = record;
   return [
     ...[ref, customerLabel, storeName, storeCode, requirements],
+    'firstItem' in record ? record.firstItem : null,
     ...lines.flatMap(({ description, metal, stoneType }) => [description, metal, stoneType]),
     ...('unitId' in record ? [record.unitName, record.trackingRef] : []),
   ];
 }
 
+const isClosed = (record: ListedRecord): boolean => 'closedAt' in record && record.closedAt !== null;
+
 /** The server's filters and search, applied to the fields that the device holds. The server has the last word. */
 export function matcherFor(
-  { statuses, storeId, unitId, type, from, to, overdue, search }: ListChoices,
+  { statuses, storeId, unitId, type, from, to, overdue, closed, search }: ListChoices,
   timeZone: string,
   today: string,
 ): (record: ListedRecord) => boolean {
   const matchesSearch = searchMatcher(search);
   return (record) =>
     (statuses.length === 0 || statuses.includes(record.status)) &&
+    (closed ? isClosed(record) : statuses.length === 0 || !isClosed(record)) &&
     (!storeId || record.storeId === storeId) &&
     (!unitId || ('unitId' in record && record.unitId === unitId)) &&
     (!overdue || ('unitId' in record && isOverdue(record, today))) &&

@@ -7,7 +7,7 @@ import type { StackProps } from '@/navigation/routes';
 export function QuotationRoute({ route: { params } }: StackProps<'Quotation'>): ReactElement {
   return (
     <QuotationLoader key={params.id} id={params.id} title="Quotation">
-      {(quotation) => <QuotationReview quotation={quotation} />}
+      {(quotation) => <QuotationReview quotation={quotation} within={params.within} />}
     </QuotationLoader>
   );
 }

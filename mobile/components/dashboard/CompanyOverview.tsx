@@ -45,7 +45,7 @@ export function CompanyOverview(): ReactElement {
         (isBare(data) && !narrowed ? (
           <NothingYet />
         ) : (
-          <WaitingHero count={data.counts.submitted + data.counts.underReview} storeId={storeId} />
+          <WaitingHero count={data.counts.submitted + data.counts.underReview} />
         ))}
       {!data && !error && <LoadingState cards={1} />}
       {(data || narrowed || !error) && (

@@ -17,8 +17,12 @@ interface RecordCardProps {
   date: string;
   /** Shows the date in red. Say why in words too. */
   overdue?: boolean;
+  /** After the date, such as how long it has waited. */
+  wait?: ReactNode;
   amount: string;
-  /** Pills and IconTexts under the customer: type, waiting time, unread messages. */
+  /** Pills beside the reference: a draft, unread messages. */
+  marks?: ReactNode;
+  /** Pills and IconTexts under the customer. */
   children?: ReactNode;
   onPress: () => void;
   testID?: string;
@@ -32,7 +36,9 @@ export function RecordCard({
   store,
   date,
   overdue,
+  wait,
   amount,
+  marks,
   children,
   onPress,
   testID,
@@ -40,9 +46,10 @@ export function RecordCard({
   return (
     <Card onPress={onPress} testID={testID} style={styles.card}>
       <Row spread>
-        <AppText variant="cardTitle" tone="accent">
+        <AppText variant="cardTitle" tone="accent" style={styles.first}>
           {reference}
         </AppText>
+        {marks}
         <Pill {...status} />
       </Row>
       <Hairline />
@@ -54,11 +61,12 @@ export function RecordCard({
       </Row>
       {children ? <Row>{children}</Row> : null}
       <Hairline />
-      <Row spread>
+      <Row>
         <IconText icon="calendar-outline" tone={overdue ? 'reject' : 'muted'}>
           {date}
         </IconText>
-        <AppText variant="cardTitle" tone="accent" figures>
+        {wait}
+        <AppText variant="cardTitle" tone="accent" figures style={styles.last}>
           {amount}
         </AppText>
       </Row>
@@ -66,4 +74,9 @@ export function RecordCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: space.md, gap: space.sm } });
+const styles = StyleSheet.create({
+  // Five rows fit a phone's screen.
+  card: { paddingVertical: space.sm - 2, gap: space.xxs + 1 },
+  first: { marginRight: 'auto' },
+  last: { marginLeft: 'auto' },
+});

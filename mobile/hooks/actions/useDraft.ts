@@ -8,6 +8,9 @@ import { useAppSelector } from '@/hooks/device/useAppStore';
 export type DraftKind =
   | 'revision'
   | 'rejection'
+  | 'closing'
+  | 'restart'
+  | 'note'
   | 'message'
   | 'attachment'
   | 'assignment'

@@ -19,8 +19,7 @@ export const cacheKeys = {
     /** Refetched shortly after any quotation's status changes. */
     tallies: ['quotations', 'tally'] as const,
     counts: (params: ListParams) => ['quotations', 'tally', 'counts', params] as const,
-    queue: (params: ListParams, currentId?: string) =>
-      ['quotations', 'tally', 'queue', params, currentId] as const,
+    queue: (params: ListParams, currentId?: string) => ['quotations', 'queue', params, currentId] as const,
     revision: (id: string, number: number) => ['quotations', 'revision', id, number] as const,
     pastPrices: (id: string, lineKey: string) => ['quotations', 'pastPrices', id, lineKey] as const,
   },
@@ -49,7 +48,11 @@ export const cacheKeys = {
     keys: (id: string) => ['units', 'keys', id] as const,
     every: ['units', 'every'] as const,
   },
-  staff: { all: ['staff'] as const, every: ['staff', 'every'] as const },
+  staff: {
+    all: ['staff'] as const,
+    every: ['staff', 'every'] as const,
+    colleagues: ['staff', 'colleagues'] as const,
+  },
   notifications: {
     all: ['notifications'] as const,
     inbox: ['notifications', 'inbox'] as const,

@@ -13,9 +13,10 @@ import { afterFirstScreen } from '@/services/device/firstScreen';
 import { pushGateway } from '@/services/realtime/pushGateway';
 import type { Unsubscribe } from '@/utils/signal';
 
+import { useServerEvent } from '@/hooks/cache/useServerEvent';
 import { useAppActive } from '@/hooks/device/useAppActive';
 import { useAppSelector } from '@/hooks/device/useAppStore';
-import { addToInbox, useOpenEntry } from './useInbox';
+import { addToInbox, showSubjectRead, useOpenEntry } from './useInbox';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
 
 /** For as long as the sign-in lasts: feeds the inbox, raises alerts, and opens the one that is tapped. */
@@ -23,6 +24,7 @@ export function useAlerts(): void {
   const adminId = useSignedInAdmin().id;
   const silenced = useAppSelector((state) => state.silenced);
   const openEntry = useOpenEntry();
+  useServerEvent('notification:read', showSubjectRead);
   const onTap = useEffectEvent((entry: InboxEntry) => entry.adminId === adminId && openEntry(entry));
 
   useEffect(() => {

@@ -33,6 +33,11 @@ export function addToInbox(entry: InboxEntry): void {
   editQuery<UnreadTotal>(keys.unread, ({ count }) => ({ count: Math.min(count + 1, LIMITS.countCap) }));
 }
 
+/** Opening a quotation, on any device, has marked its notifications read. */
+export function showSubjectRead({ subjectId, count }: { subjectId: string; count: number }): void {
+  showAsRead((entry) => entry.subjectId === subjectId, { count });
+}
+
 export function useInbox(): Paged<InboxEntry> {
   return usePagedQuery({ queryKey: keys.inbox, fetchPage: fetchInboxPage, watched: useInView() });
 }

@@ -17,9 +17,11 @@ export type RevisionRequest = Decision<Omit<RevisionBody, 'updatedAt'>>;
 /** Opening a quotation for review raises its `updatedAt` but leaves its content, so it is no conflict. */
 function changesSince(seen: QuotationDetail, latest: QuotationDetail): AuditEvent[] | null {
   const decidedMeanwhile = awaitsDecision(seen.status) && !awaitsDecision(latest.status);
-  if (!decidedMeanwhile && seen.currentRevision === latest.currentRevision) return null;
+  const same = seen.currentRevision === latest.currentRevision && seen.closedAt === latest.closedAt;
+  if (same && !decidedMeanwhile) return null;
   return eventsSince(seen, latest).filter(
-    ({ action }) => action.startsWith('quotation.') && action !== 'quotation.open',
+    ({ action }) =>
+      action.startsWith('quotation.') && action !== 'quotation.open' && action !== 'quotation.note',
   );
 }
 

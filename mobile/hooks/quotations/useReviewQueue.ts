@@ -1,75 +1,110 @@
-import { UNDECIDED_STATUSES } from '@rqa/domain/quotation-flow';
-import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
-import { queryOptions, useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { awaitsDecision } from '@rqa/domain/quotation-flow';
+import type { ReviewQueue } from '@rqa/domain/schemas/review-queue';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { queryClient } from '@/config/queryClient';
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
+import { refreshQueries } from '@/hooks/cache/recordCache';
+import { useServerEvent } from '@/hooks/cache/useServerEvent';
+import { useAppSelector } from '@/hooks/device/useAppStore';
 import { useInView } from '@/hooks/device/useInView';
-import { fetchQuotationPage, fetchStatusCounts } from '@/services/api/quotations';
+import type { StackParams } from '@/navigation/routes';
+import type { ApiFailure } from '@/services/api/failure';
+import type { ListParams } from '@/services/api/paging';
+import { fetchQueue } from '@/services/api/quotations';
+import { showToast } from '@/services/device/toasts';
 import { appStore } from '@/store/appStore';
-import { toListParams, type ListChoices } from '@/store/filters';
-import { quotationSkipped } from '@/store/skipped';
+import { NO_CHOICES, toListParams, type ListChoices } from '@/store/filters';
+import { quotationLeftQueue, quotationSkipped } from '@/store/skipped';
 
 import { prefetchQuotation } from './quotationQueries';
 
-export interface ReviewQueue {
-  waiting: number;
-  /** More wait than were counted. */
-  capped: boolean;
-  /** A search or a filter narrows the queue. */
-  narrowed: boolean;
-  longestWaiting: QuotationSummary | undefined;
-  nextId: string | undefined;
+/** The screen whose filters narrow the queue. It travels in the route, so any other way in gets the whole queue. */
+export type QueueScope = NonNullable<StackParams['Quotation']['within']>;
+
+/** A status never narrows the queue, since opening a quotation changes its status. */
+function queueFilters({ search, storeId, type, from, to }: ListChoices = NO_CHOICES): ListParams {
+  return toListParams({ ...NO_CHOICES, search, storeId, type, from, to });
 }
 
-/** The undecided quotations within these filters. The longest wait comes next, and skipped ones come last. */
-async function fetchQueue(choices: ListChoices, currentId?: string): Promise<ReviewQueue> {
-  const { skipped } = appStore.getState();
-  const chosen = UNDECIDED_STATUSES.filter((status) => choices.statuses.includes(status));
-  const statuses = chosen.length > 0 ? chosen : UNDECIDED_STATUSES;
-  const params = toListParams({ ...choices, statuses, sort: 'waiting' });
-  const { status, sort, ...others } = params;
-  const [{ items }, { counts, cap }] = await Promise.all([
-    fetchQuotationPage(params, { limit: skipped.length + 2 }),
-    fetchStatusCounts(others),
-  ]);
-
-  const [nextId] = items
-    .map(({ id }) => id)
-    .filter((id) => id !== currentId)
-    .sort((a, b) => skipped.indexOf(a) - skipped.indexOf(b));
-  if (nextId) prefetchQuotation(nextId);
-  return {
-    nextId,
-    longestWaiting: items[0],
-    waiting: statuses.reduce((sum, each) => sum + counts[each], 0),
-    capped: statuses.some((each) => counts[each] === cap),
-    narrowed: Object.keys(others).length > 0 || statuses.length < UNDECIDED_STATUSES.length,
-  };
+/** The route of a quotation that is reached from this screen. */
+export function reviewRoute(id: string, scope: QueueScope | undefined): StackParams['Quotation'] {
+  const filters = queueFilters(scope && appStore.getState().filters[scope]);
+  return Object.keys(filters).length > 0 ? { id, within: scope } : { id };
 }
 
-interface QueueHandle {
+export interface QueueHandle {
+  /** Leaves out the quotation on screen. */
   queue: ReviewQueue | undefined;
-  isPending: boolean;
-  /** Refetches the queue if anything has changed since it was loaded. */
-  latest(): Promise<ReviewQueue | undefined>;
+  error: ApiFailure | null;
+  narrowed: boolean;
+  /** `openNext` is waiting for the server. */
+  busy: boolean;
+  retry(): void;
+  /** Opens the next quotation, or says why not. */
+  openNext(): Promise<void>;
+  /** Sends the quotation on screen to the back. */
+  skip(): void;
 }
 
-export function useReviewQueue(choices: ListChoices, currentId?: string): QueueHandle {
+/**
+ * Start review, Next and Skip. The server names the next quotation when the screen opens, and its detail is fetched
+ * ahead, so moving on needs no request. It is asked again only when somebody else changes the queue.
+ */
+export function useReviewQueue(scope: QueueScope | undefined, currentId?: string): QueueHandle {
+  const navigation = useNavigation();
+  const filters = queueFilters(useAppSelector((state) => scope && state.filters[scope]));
+  const [busy, setBusy] = useState(false);
+  const inView = useInView();
   const options = queryOptions({
-    queryKey: cacheKeys.quotations.queue(toListParams(choices), currentId),
-    queryFn: () => fetchQueue(choices, currentId),
+    queryKey: cacheKeys.quotations.queue(filters, currentId),
+    async queryFn() {
+      const skipped = appStore.getState().skipped.join(',');
+      const queue = await fetchQueue({
+        ...filters,
+        ...(currentId && { except: currentId }),
+        ...(skipped && { skipped }),
+      });
+      if (queue.next) prefetchQuotation(queue.next.id);
+      return queue;
+    },
+    refetchOnMount: 'always',
     ...(currentId && { gcTime: 0, meta: { transient: true } }),
   });
-  const { data: queue, isPending } = useQuery({ ...options, subscribed: useInView() });
-  return { queue, isPending, latest: () => queryClient.fetchQuery(options).catch(() => queue) };
-}
+  // A quotation's queue stays current behind the revise form; the dashboard's catches up on return.
+  const { data: queue, error, refetch } = useQuery({ ...options, subscribed: inView || !!currentId });
 
-export function useSkipping(id: string): UseMutationResult<ReviewQueue, Error, void> {
-  return useMutation({
-    mutationFn() {
-      appStore.dispatch(quotationSkipped(id));
-      return fetchQueue(appStore.getState().filters.quotations, id);
-    },
+  const mayBeNext = (id: string): boolean => id !== currentId && (!queue || id === queue.next?.id);
+  useServerEvent('status:changed', (change) => {
+    if (change.subjectType !== 'quotation') return;
+    const { subjectId, from, to } = change;
+    if (!awaitsDecision(to)) appStore.dispatch(quotationLeftQueue(subjectId));
+    const joinedOrLeft = (from !== null && awaitsDecision(from)) !== awaitsDecision(to);
+    if ((joinedOrLeft && subjectId !== currentId) || mayBeNext(subjectId)) refreshQueries(options.queryKey);
   });
+  useServerEvent('quotation:viewed', ({ subjectId }) => {
+    if (mayBeNext(subjectId)) refreshQueries(options.queryKey);
+  });
+
+  return {
+    queue,
+    error,
+    narrowed: Object.keys(filters).length > 0,
+    busy,
+    retry: () => void refetch(),
+    async openNext() {
+      setBusy(true);
+      const latest = await queryClient.fetchQuery(options).catch(({ message }: ApiFailure) => {
+        showToast('error', 'Could not find the next quotation', { detail: message });
+      });
+      setBusy(false);
+      if (!latest || !navigation.isFocused()) return;
+      if (!latest.next) return showToast('info', 'Nothing else waits');
+      const route = reviewRoute(latest.next.id, scope);
+      navigation.dispatch(StackActions[currentId ? 'replace' : 'push']('Quotation', route));
+    },
+    skip: () => void (currentId && appStore.dispatch(quotationSkipped(currentId))),
+  };
 }

@@ -1,4 +1,4 @@
-import { awaitsDecision } from '@rqa/domain/quotation-flow';
+import { takesRevision } from '@rqa/domain/quotation-actions';
 import type { RevisionEdits } from '@rqa/domain/revision-edits';
 import { alreadySent } from '@rqa/domain/revision-preview';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
@@ -20,6 +20,5 @@ export function useRevisionDraft(quotation: QuotationDetail): { unsent: boolean 
     if (sent) discard();
   }, [sent, discard]);
   const held = useIsHeld(quotation.id);
-  const open = awaitsDecision(quotation.status) || quotation.status === 'revision_requested';
-  return { unsent: edited && !sent && !held && open };
+  return { unsent: edited && !sent && !held && takesRevision(quotation) };
 }

@@ -12,7 +12,10 @@ export interface PageRequest {
 
 /** The query string of the quotation and order lists; `status` is comma-separated. */
 export type ListParams = Partial<
-  Record<'status' | 'storeId' | 'unitId' | 'type' | 'from' | 'to' | 'q' | 'sort' | 'overdue', string>
+  Record<
+    'status' | 'storeId' | 'unitId' | 'type' | 'from' | 'to' | 'q' | 'sort' | 'overdue' | 'closed',
+    string
+  >
 >;
 
 export function apiPage<Item>(

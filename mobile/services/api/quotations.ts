@@ -1,4 +1,5 @@
 import type { LoadedVersion, Page, ReasonBody } from '@rqa/domain/schemas/common';
+import type { Colleague, OfficeNoteBody } from '@rqa/domain/schemas/office-notes';
 import type { ConfirmOrderBody, OrderDetail } from '@rqa/domain/schemas/orders';
 import type {
   PastPrice,
@@ -8,6 +9,7 @@ import type {
   RevisionBody,
   StatusCounts,
 } from '@rqa/domain/schemas/quotations';
+import type { ReviewQueue } from '@rqa/domain/schemas/review-queue';
 
 import { apiGet, apiPath, apiPost } from './client';
 import { apiPage, type ListParams, type PageRequest } from './paging';
@@ -18,6 +20,14 @@ export function fetchQuotationPage(params: ListParams, page: PageRequest): Promi
 
 export function fetchStatusCounts(params: ListParams, signal?: AbortSignal): Promise<StatusCounts> {
   return apiGet('/quotations/counts', params, signal);
+}
+
+export function fetchQueue(params: ListParams): Promise<ReviewQueue> {
+  return apiGet('/quotations/queue', params);
+}
+
+export function fetchColleagues(signal?: AbortSignal): Promise<{ items: Colleague[] }> {
+  return apiGet('/colleagues', undefined, signal);
 }
 
 export function fetchQuotation(id: string, signal?: AbortSignal): Promise<QuotationDetail> {
@@ -36,7 +46,7 @@ export function fetchPastPrices(
   return apiGet(apiPath`/quotations/${id}/past-prices`, { lineKey }, signal);
 }
 
-export function openQuotation(id: string, key: string): Promise<QuotationDetail> {
+export function openQuotation(id: string, key?: string): Promise<QuotationDetail> {
   return apiPost(apiPath`/quotations/${id}/open`, {}, key);
 }
 
@@ -50,6 +60,22 @@ export function rejectQuotation(id: string, body: ReasonBody, key: string): Prom
 
 export function reviseQuotation(id: string, body: RevisionBody, key: string): Promise<QuotationDetail> {
   return apiPost(apiPath`/quotations/${id}/revise`, body, key);
+}
+
+export function closeQuotation(id: string, body: ReasonBody, key: string): Promise<QuotationDetail> {
+  return apiPost(apiPath`/quotations/${id}/close`, body, key);
+}
+
+export function reopenQuotation(id: string, body: LoadedVersion, key: string): Promise<QuotationDetail> {
+  return apiPost(apiPath`/quotations/${id}/reopen`, body, key);
+}
+
+export function restartQuotation(id: string, body: ReasonBody, key: string): Promise<QuotationDetail> {
+  return apiPost(apiPath`/quotations/${id}/restart`, body, key);
+}
+
+export function addOfficeNote(id: string, body: OfficeNoteBody, key: string): Promise<QuotationDetail> {
+  return apiPost(apiPath`/quotations/${id}/notes`, body, key);
 }
 
 export function confirmOrder(id: string, body: ConfirmOrderBody, key: string): Promise<OrderDetail> {

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { OrderDetail } from '@rqa/domain/schemas/orders';
 import type { ReactElement } from 'react';
 
-import { LineCard } from '@/components/shared/records/LineCard';
+import { LineTable } from '@/components/shared/records/LineTable';
 import { Card } from '@/components/ui/Card';
-import { FoldedList } from '@/components/ui/FoldedList';
 import { IconRow } from '@/components/ui/IconRow';
 import { Note } from '@/components/ui/Note';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -14,9 +13,7 @@ export function OrderedGoods({ order }: { order: OrderDetail }): ReactElement {
   return (
     <>
       <SectionHeading title="Goods" />
-      <FoldedList items={order.lines} noun="lines">
-        {(line, index) => <LineCard key={line.key} line={line} number={index + 1} terms={order} />}
-      </FoldedList>
+      <LineTable lines={order.lines} terms={order} />
       <Card>
         <Note label="Requirements">{order.requirements || 'None given'}</Note>
         <IconRow

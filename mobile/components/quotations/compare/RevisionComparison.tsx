@@ -4,13 +4,12 @@ import { AUTHOR_ROLE_LABELS } from '@rqa/domain/roles';
 import type { QuotationDetail, QuoteRevision } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
 
-import { LineCard } from '@/components/shared/records/LineCard';
+import { LineTable } from '@/components/shared/records/LineTable';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FactRow } from '@/components/ui/FactRow';
 import { Field } from '@/components/ui/Field';
-import { FoldedList } from '@/components/ui/FoldedList';
 import { Note } from '@/components/ui/Note';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -103,9 +102,7 @@ function RevisionInFull({
         {revision.note ? <Note label="Note">{revision.note}</Note> : null}
         {revision.requirements ? <Note label="Requirements">{revision.requirements}</Note> : null}
       </Card>
-      <FoldedList items={revision.lines} noun="lines">
-        {(line, index) => <LineCard key={line.key} line={line} number={index + 1} terms={quotation} />}
-      </FoldedList>
+      <LineTable lines={revision.lines} terms={quotation} />
     </>
   );
 }

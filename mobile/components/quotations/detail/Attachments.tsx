@@ -1,28 +1,39 @@
 import { DOCUMENT_KIND_LABELS } from '@rqa/domain/documents';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FileTile } from '@/components/shared/files/FileTile';
+import { Thumbnail } from '@/components/shared/files/Thumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Row } from '@/components/ui/Row';
+import { space } from '@/constants/theme';
 
-export function Attachments({ quotation: { documents } }: { quotation: QuotationDetail }): ReactElement {
+const STATE_TONES = { pending: 'muted', verified: 'approve', rejected: 'reject' } as const;
+
+export function Attachments({
+  quotation: { documents },
+}: {
+  quotation: QuotationDetail;
+}): ReactElement | null {
+  if (documents.length === 0) return null;
   return (
-    <>
-      <SectionHeading title="Attachments" />
-      <Card>
-        {documents.length === 0 && <AppText tone="muted">The store has attached nothing.</AppText>}
+    <Card testID="attachments" style={styles.card}>
+      <Row role="group" aria-label="Attachments">
         {documents.map(({ id, kind, state, fileUrl, name, mime, sizeBytes }) => (
-          <View key={id}>
-            <AppText variant="label" tone="secondary">
-              {DOCUMENT_KIND_LABELS[kind]} · {state}
-            </AppText>
-            <FileTile url={fileUrl} name={name} mime={mime} sizeBytes={sizeBytes} />
-          </View>
+          <Row key={id} style={styles.item}>
+            <Thumbnail file={{ url: fileUrl, name, mime, sizeBytes }} side={52} />
+            <View>
+              <AppText variant="label">{DOCUMENT_KIND_LABELS[kind]}</AppText>
+              <AppText variant="meta" tone={STATE_TONES[state]}>
+                {state}
+              </AppText>
+            </View>
+          </Row>
         ))}
-      </Card>
-    </>
+      </Row>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.sm }, item: { minWidth: '48%' } });

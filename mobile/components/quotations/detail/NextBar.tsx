@@ -1,51 +1,58 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS } from '@rqa/domain/limits';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useListChoices } from '@/hooks/lists/useListChoices';
-import { useReviewQueue, type ReviewQueue } from '@/hooks/quotations/useReviewQueue';
+import { useSignedInAdmin } from '@/hooks/auth/useSession';
+import type { QueueHandle } from '@/hooks/quotations/useReviewQueue';
 import type { Decision } from '@/utils/quotationFacts';
 
 import { ActionRow } from './ActionRow';
 
-function queueText({ waiting, capped, narrowed }: ReviewQueue): string {
-  const count = waiting === 0 ? 'None' : `${waiting.toLocaleString('en-IN')}${capped ? '+' : ''}`;
-  return `${count} still ${waiting === 1 ? 'waits' : 'wait'}${narrowed ? ' in your filters' : ''}.`;
+function queueText({ queue, error, narrowed }: QueueHandle): string {
+  if (error) return 'Could not load the queue.';
+  if (!queue) return '';
+  const { waiting } = queue;
+  const count = waiting === 0 ? 'None' : waiting.toLocaleString('en-IN');
+  const more = waiting === LIMITS.queueCount ? '+' : '';
+  return `${count}${more} still ${waiting === 1 ? 'waits' : 'wait'}${narrowed ? ' in your filters' : ''}.`;
 }
 
-/** Takes the decision buttons' place, so that Next lies where Approve was. */
-export function NextBar({
-  quotation,
-  decision,
-}: {
+function OnwardButton({ queue }: { queue: QueueHandle }): ReactElement {
+  const navigation = useNavigation();
+  if (queue.error) return <Button label="Retry" icon="refresh" variant="outline" onPress={queue.retry} />;
+  if (queue.queue?.next === null)
+    return <Button label="Done" variant="outline" onPress={() => navigation.goBack()} />;
+  return <Button label="Next" icon="arrow-forward" busy={queue.busy} onPress={() => void queue.openNext()} />;
+}
+
+interface NextBarProps {
   quotation: QuotationDetail;
   decision: Decision;
-}): ReactElement {
-  const navigation = useNavigation();
-  const { queue, isPending } = useReviewQueue(useListChoices('quotations').choices, quotation.id);
-  const nextId = queue?.nextId;
+  queue: QueueHandle;
+  /** The decision buttons were on screen until this decision came. */
+  replacesButtons: boolean;
+}
+
+/** Next lies where Approve was, unless a colleague decided under the admin's thumb: then the news lies there. */
+export function NextBar({ quotation, decision, queue, replacesButtons }: NextBarProps): ReactElement {
+  const own = decision.actorId === useSignedInAdmin().id;
+  const notice = (
+    <Notice
+      kind={decision.kind}
+      icon={own ? decision.icon : 'people'}
+      testID="queue"
+      title={`${decision.verdict}${own ? '' : ` by ${decision.actorName}`}. ${queueText(queue)}`}
+    />
+  );
+  const button = <OnwardButton queue={queue} />;
+  const [above, besideChat] = replacesButtons && !own ? [button, notice] : [notice, button];
   return (
     <>
-      <Notice
-        kind={decision.kind}
-        icon="checkmark-circle"
-        testID="queue"
-        title={`${decision.verdict}. ${queue ? queueText(queue) : ''}`}
-      />
-      <ActionRow quotation={quotation}>
-        {nextId || isPending ? (
-          <Button
-            label="Next"
-            icon="arrow-forward"
-            busy={isPending}
-            onPress={() => navigation.dispatch(StackActions.replace('Quotation', { id: nextId }))}
-          />
-        ) : (
-          <Button label="Done" variant="outline" onPress={() => navigation.goBack()} />
-        )}
-      </ActionRow>
+      {above}
+      <ActionRow quotation={quotation}>{besideChat}</ActionRow>
     </>
   );
 }

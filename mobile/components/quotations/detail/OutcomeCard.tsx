@@ -1,44 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
 import { missingDocumentsProblem } from '@rqa/domain/documents';
+import { QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { Note } from '@/components/ui/Note';
-import { dayAndTimeText } from '@/utils/instants';
+import { useNow } from '@/hooks/device/useClock';
+import { dayAndTimeText, elapsedText } from '@/utils/instants';
 import type { Decision } from '@/utils/quotationFacts';
 
 const LOOKS = {
-  success: { icon: 'checkmark-circle', tone: 'approve', hue: 'green' },
-  warning: { icon: 'create', tone: 'revise', hue: 'amber' },
-  danger: { icon: 'close-circle', tone: 'reject', hue: 'red' },
+  success: { tone: 'approve', hue: 'green' },
+  warning: { tone: 'revise', hue: 'amber' },
+  danger: { tone: 'reject', hue: 'red' },
+  info: { tone: 'secondary', hue: 'grey' },
 } as const;
 
 /** Who decided, when and why, and where the quotation goes from here. */
 export function OutcomeCard({
   quotation,
   decision,
+  children,
 }: {
   quotation: QuotationDetail;
   decision: Decision;
+  /** The buttons that go back on it. */
+  children: ReactNode;
 }): ReactElement {
   const navigation = useNavigation();
-  const { id, status, orderId } = quotation;
-  const { icon, tone, hue } = LOOKS[decision.kind];
+  const { id, status, closedAt, revisedAt, orderId } = quotation;
+  const now = useNow();
+  const { tone, hue } = LOOKS[decision.kind];
   return (
     <Card testID="outcome">
-      <IconText icon={icon} variant="cardTitle" tone={tone}>
+      <IconText icon={decision.icon} variant="cardTitle" tone={tone}>
         {decision.verdict} by {decision.actorName}
       </IconText>
       <AppText variant="meta" tone="muted">
         {dayAndTimeText(decision.at)} · Revision {decision.revision}
-        {status === 'revision_requested' && ' · Waiting for the store'}
+        {closedAt !== null && ` · Was ${QUOTE_STATUS_LABELS[status]}`}
+        {status === 'revision_requested' &&
+          !closedAt &&
+          ` · Waiting for the store for ${elapsedText(revisedAt, now)}`}
       </AppText>
       {decision.note ? <Note hue={hue}>{decision.note}</Note> : null}
-      {status === 'approved' && (
+      {status === 'approved' && !closedAt && (
         <>
           <AppText tone="secondary">
             {missingDocumentsProblem(quotation.requiredKinds, quotation.documents)
@@ -61,6 +71,7 @@ export function OutcomeCard({
           onPress={() => navigation.navigate('Order', { id: orderId })}
         />
       )}
+      {children}
     </Card>
   );
 }

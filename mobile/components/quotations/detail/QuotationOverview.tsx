@@ -1,9 +1,9 @@
 import { showDate } from '@rqa/domain/calendar';
 import { showMoney } from '@rqa/domain/money';
-import { awaitsDecision, GOODS_LABELS, QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
+import { awaitsDecision, GOODS_LABELS } from '@rqa/domain/quotation-flow';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -13,10 +13,10 @@ import { IconText } from '@/components/ui/IconText';
 import { Note } from '@/components/ui/Note';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
-import { QUOTE_STATUS_HUES } from '@/constants/quoteStatusHues';
+import { space } from '@/constants/theme';
 import { useToday } from '@/hooks/device/useClock';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
-import { daysAwayText } from '@/utils/quotationFacts';
+import { daysAwayText, statusPillOf } from '@/utils/quotationFacts';
 
 const SHORT_NAME = 60;
 const SHORT_REQUIREMENTS = /^.{0,160}$/;
@@ -33,28 +33,30 @@ export function QuotationOverview({ quotation }: { quotation: QuotationDetail })
   const waiting = awaitsDecision(status);
 
   return (
-    <Card testID="overview">
-      <View>
-        <Row spread>
-          <AppText variant="reference" selectable>
-            {quotation.ref}
-          </AppText>
-          <Pill label={QUOTE_STATUS_LABELS[status]} hue={QUOTE_STATUS_HUES[status]} />
-        </Row>
+    <Card testID="overview" style={styles.card}>
+      <Row spread>
+        <AppText variant="reference" selectable>
+          {quotation.ref}
+        </AppText>
+        <Pill {...statusPillOf(quotation)} />
+      </Row>
+      <Row spread>
+        <IconText icon="person-outline" variant="strong" tone="text" numberOfLines={upTo(2)}>
+          {customerLabel}
+        </IconText>
+        <IconText icon="storefront-outline" tone="secondary" numberOfLines={upTo(2)}>
+          {quotation.storeCode} · {storeName}
+        </IconText>
+      </Row>
+      <Hairline />
+      <Row spread>
+        <AppText variant="heading" tone="accent" figures selectable>
+          {showMoney(quotation.total, quotation.currency)}
+        </AppText>
         <AppText variant="meta" tone="muted">
           {GOODS_LABELS[quotation.type]} · Revision {quotation.currentRevision}
         </AppText>
-      </View>
-      <IconText icon="person-outline" variant="strong" tone="text" numberOfLines={upTo(2)}>
-        {customerLabel}
-      </IconText>
-      <IconText icon="storefront-outline" variant="body" tone="secondary" numberOfLines={upTo(2)}>
-        {quotation.storeCode} · {storeName}
-      </IconText>
-      <Hairline />
-      <AppText variant="heading" tone="accent" figures selectable>
-        {showMoney(quotation.total, quotation.currency)}
-      </AppText>
+      </Row>
       <Row spread>
         <IconText icon="calendar-outline" tone={waiting && requestedDate <= today ? 'reject' : 'secondary'}>
           Due {showDate(requestedDate)}, {daysAwayText(today, requestedDate)}
@@ -84,3 +86,5 @@ export function QuotationOverview({ quotation }: { quotation: QuotationDetail })
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.md, gap: space.sm - 2 } });

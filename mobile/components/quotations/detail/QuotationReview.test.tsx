@@ -49,6 +49,8 @@ const submitted = {
   currentRevision: 1,
   unreadCount: 2,
   updatedAt: 1,
+  closedAt: null,
+  notes: [],
   documents: [],
   requiredKinds: [],
   timeline: [],
@@ -68,6 +70,7 @@ const approval = {
 async function showQuotation() {
   httpStandIn.on('GET /quotations/q1', () => submitted);
   httpStandIn.on('POST /quotations/q1/open', () => opened);
+  httpStandIn.on('GET /quotations/queue', () => ({ next: null, waiting: 0, waitingSince: null }));
   await renderSignedIn(
     <QuotationLoader id="q1" title="Quotation">
       {(quotation) => <QuotationReview quotation={quotation} />}

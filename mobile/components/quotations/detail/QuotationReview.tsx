@@ -11,40 +11,53 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useCanWrite } from '@/hooks/actions/usePendingWrite';
 import { useOnline } from '@/hooks/device/useOnline';
 import { useOpening, useQuotation } from '@/hooks/quotations/useQuotationReview';
+import { useReviewQueue, type QueueScope } from '@/hooks/quotations/useReviewQueue';
+import { useVisit } from '@/hooks/quotations/useVisit';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
 import { decisionOn } from '@/utils/quotationFacts';
 
-import { ApproveSheet } from './ApproveSheet';
 import { Attachments } from './Attachments';
 import { DecisionBar } from './DecisionBar';
 import { DraftNotice } from './DraftNotice';
 import { NextBar } from './NextBar';
+import { OfficeNotes } from './OfficeNotes';
 import { OutcomeCard } from './OutcomeCard';
 import { PricedLines } from './PricedLines';
 import { QuotationOverview } from './QuotationOverview';
-import { RejectSheet } from './RejectSheet';
+import { QuotationSheet, type SheetName } from './QuotationSheet';
+import { RestartLinks } from './RestartLinks';
 import { ResubmissionChanges } from './ResubmissionChanges';
 import { RevisionHistory } from './RevisionHistory';
+import { SecondThoughts } from './SecondThoughts';
 import { SharePdfButton } from './SharePdfButton';
 import { SkipButton } from './SkipButton';
 
-export function QuotationReview({ quotation }: { quotation: QuotationDetail }): ReactElement {
-  const { id, status } = quotation;
+interface QuotationReviewProps {
+  quotation: QuotationDetail;
+  within?: QueueScope;
+}
+
+export function QuotationReview({ quotation, within }: QuotationReviewProps): ReactElement {
+  const { id, status, notes } = quotation;
   const { refetch, error } = useQuotation(id);
   const online = useOnline();
   const pastFirstPaint = useDeferredValue(true, false);
   const opening = useOpening(quotation, pastFirstPaint);
+  useVisit(quotation, pastFirstPaint);
+  const queue = useReviewQueue(within, id);
   const admin = useSignedInAdmin();
   const decision = decisionOn(quotation);
-  const [sheet, setSheet] = useState<'approve' | 'reject' | null>(null);
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const [showedButtons, setShowedButtons] = useState(false);
+  if (!decision && !showedButtons) setShowedButtons(true);
   const canWrite = useCanWrite(id);
   // The record may show this admin's decision before its reply comes.
   const decidedHere = decision?.actorId === admin.id;
-  if (sheet && (decidedHere || opening.problem)) setSheet(null);
+  if ((sheet === 'approve' || sheet === 'reject') && (decidedHere || opening.problem)) setSheet(null);
 
   const loadProblem = opening.problem ?? (online && error?.message);
   const retry = opening.problem ? opening.retry : () => void refetch();
-  const sheetProps = { quotation, onClose: () => setSheet(null) };
+  const officeNotes = <OfficeNotes notes={notes} onAdd={() => setSheet('note')} />;
 
   return (
     <>
@@ -59,7 +72,7 @@ export function QuotationReview({ quotation }: { quotation: QuotationDetail }): 
             actions={
               <>
                 <SharePdfButton quotation={quotation} />
-                {!decision && <SkipButton id={id} />}
+                {!decision && <SkipButton queue={queue} />}
               </>
             }
           />
@@ -71,7 +84,12 @@ export function QuotationReview({ quotation }: { quotation: QuotationDetail }): 
               <Notice kind="warning" message={loadProblem} action={{ label: 'Retry', onPress: retry }} />
             )}
             {decision ? (
-              <NextBar quotation={quotation} decision={decision} />
+              <NextBar
+                quotation={quotation}
+                decision={decision}
+                queue={queue}
+                replacesButtons={showedButtons}
+              />
             ) : (
               <DecisionBar
                 quotation={quotation}
@@ -83,21 +101,28 @@ export function QuotationReview({ quotation }: { quotation: QuotationDetail }): 
         }
       >
         <QuotationOverview quotation={quotation} />
-        {decision && <OutcomeCard quotation={quotation} decision={decision} />}
+        {decision && (
+          <OutcomeCard quotation={quotation} decision={decision}>
+            <SecondThoughts quotation={quotation} onAsk={setSheet} />
+          </OutcomeCard>
+        )}
+        <RestartLinks quotation={quotation} />
         <DraftNotice quotation={quotation} />
+        {/* A colleague's note is read before the prices are. */}
+        {notes.length > 0 && officeNotes}
         {quotation.resubmitted && awaitsDecision(status) && <ResubmissionChanges quotation={quotation} />}
         <PricedLines quotation={quotation} firstPaint={!pastFirstPaint} />
         {pastFirstPaint && (
           <>
             <Attachments quotation={quotation} />
+            {notes.length === 0 && officeNotes}
             <RevisionHistory quotation={quotation} />
             <SectionHeading title="Timeline" />
             <AuditTimeline events={quotation.timeline} />
           </>
         )}
       </ScrollScreen>
-      {sheet === 'approve' && <ApproveSheet {...sheetProps} />}
-      {sheet === 'reject' && <RejectSheet {...sheetProps} />}
+      {sheet && <QuotationSheet name={sheet} quotation={quotation} onClose={() => setSheet(null)} />}
     </>
   );
 }

@@ -30,7 +30,8 @@ export function ResubmissionChanges({ quotation }: { quotation: QuotationDetail 
     other_goods: `The store kept ${whose} prices, but changed the goods`,
     other_numbers: `The store did not take ${whose} numbers`,
   };
-  const comparison = { id: quotation.id, from: asked.number - 1, to: answer.number };
+  const earlierOffers = quotation.revisions.slice(0, -1).filter(({ authorRole }) => authorRole === 'store');
+  const comparison = { id: quotation.id, from: earlierOffers.at(-1)?.number ?? 1, to: answer.number };
 
   return (
     <>

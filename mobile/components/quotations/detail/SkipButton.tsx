@@ -1,29 +1,21 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useOnline } from '@/hooks/device/useOnline';
-import { useSkipping } from '@/hooks/quotations/useReviewQueue';
-import { showToast } from '@/services/device/toasts';
+import type { QueueHandle } from '@/hooks/quotations/useReviewQueue';
 
 /** For a quotation that cannot be decided yet, which would otherwise be every Next. */
-export function SkipButton({ id }: { id: string }): ReactElement {
-  const navigation = useNavigation();
-  const skipping = useSkipping(id);
-  const skip = (): void =>
-    skipping.mutate(undefined, {
-      onSuccess: ({ nextId }) =>
-        nextId
-          ? navigation.dispatch(StackActions.replace('Quotation', { id: nextId }))
-          : showToast('info', 'Nothing else waits'),
-      onError: ({ message }) => showToast('error', message),
-    });
+export function SkipButton({ queue }: { queue: QueueHandle }): ReactElement {
+  const skip = (): void => {
+    queue.skip();
+    void queue.openNext();
+  };
   return (
     <IconButton
       icon="play-skip-forward-outline"
       label="Skip for now"
       variant="square"
-      busy={skipping.isPending}
+      busy={queue.busy}
       disabled={!useOnline()}
       onPress={skip}
     />

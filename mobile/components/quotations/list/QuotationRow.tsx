@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { showDate } from '@rqa/domain/calendar';
 import { showMoney } from '@rqa/domain/money';
-import { awaitsDecision, GOODS_LABELS, QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
+import { takesRevision } from '@rqa/domain/quotation-actions';
+import { awaitsDecision, GOODS_LABELS } from '@rqa/domain/quotation-flow';
 import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
 import { memo, useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { UnreadPill } from '@/components/shared/lists/UnreadPill';
 import { PendingPill } from '@/components/shared/records/PendingNotice';
+import { AppText } from '@/components/ui/AppText';
 import { IconText } from '@/components/ui/IconText';
 import { Pill } from '@/components/ui/Pill';
 import { RecordCard } from '@/components/ui/RecordCard';
-import { QUOTE_STATUS_HUES } from '@/constants/quoteStatusHues';
+import { space } from '@/constants/theme';
+import { useHasDraft } from '@/hooks/actions/useDraft';
 import { prefetchQuotation } from '@/hooks/quotations/quotationQueries';
+import { reviewRoute } from '@/hooks/quotations/useReviewQueue';
 import { elapsedText } from '@/utils/instants';
+import { statusPillOf } from '@/utils/quotationFacts';
+
+import { StoreAnswerMark } from './StoreAnswerMark';
 
 const LONG_WAIT_MS = 24 * 60 * 60 * 1000;
 /** A row that is scrolled past sooner costs no request. */
@@ -25,6 +33,17 @@ interface QuotationRowProps {
   adminId: string;
 }
 
+/** Whose turn it is, and since when. */
+function waitOf({
+  status,
+  closedAt,
+  waitingSince,
+  revisedAt,
+}: QuotationSummary): { label: string; since: number } | null {
+  if (awaitsDecision(status)) return { label: 'Waiting', since: waitingSince };
+  return status === 'revision_requested' && !closedAt ? { label: 'With store', since: revisedAt } : null;
+}
+
 export const QuotationRow = memo(function QuotationRow({
   quotation,
   now,
@@ -32,8 +51,10 @@ export const QuotationRow = memo(function QuotationRow({
   adminId,
 }: QuotationRowProps): ReactElement {
   const navigation = useNavigation();
-  const { id, status, reviewer, waitingSince, requestedDate } = quotation;
+  const { id, status, reviewer, requestedDate, firstItem, lineCount } = quotation;
   const undecided = awaitsDecision(status);
+  const waitingFor = waitOf(quotation);
+  const hasDraft = useHasDraft('revision', id) && takesRevision(quotation);
   const pastDue = undecided && requestedDate < today;
   // One that is likely to be opened is fetched ahead, so that it shows at once on a poor connection.
   useEffect(() => {
@@ -46,31 +67,52 @@ export const QuotationRow = memo(function QuotationRow({
     <RecordCard
       testID="quotation-row"
       reference={quotation.ref}
-      status={{ label: QUOTE_STATUS_LABELS[status], hue: QUOTE_STATUS_HUES[status] }}
+      status={statusPillOf(quotation)}
       customer={quotation.customerLabel}
       store={quotation.storeName}
       date={`${pastDue ? 'Was due' : 'Due'} ${showDate(requestedDate)}`}
       overdue={pastDue}
       amount={showMoney(quotation.total, quotation.currency)}
+      wait={
+        waitingFor && (
+          <AppText variant="meta" tone={now - waitingFor.since >= LONG_WAIT_MS ? 'revise' : 'muted'}>
+            {waitingFor.label} {elapsedText(waitingFor.since, now)}
+          </AppText>
+        )
+      }
+      marks={
+        <>
+          <PendingPill id={id} />
+          {hasDraft && <Pill label="Draft" hue="violet" />}
+          <UnreadPill count={quotation.unreadCount} />
+        </>
+      }
       onPress={() => {
         prefetchQuotation(id);
-        navigation.navigate('Quotation', { id });
+        navigation.navigate('Quotation', reviewRoute(id, 'quotations'));
       }}
     >
-      <PendingPill id={id} />
-      <Pill label={GOODS_LABELS[quotation.type]} />
-      {undecided && quotation.resubmitted && <Pill label="Resubmitted" hue="violet" />}
-      {undecided && (
-        <IconText icon="time-outline" tone={now - waitingSince >= LONG_WAIT_MS ? 'revise' : 'muted'}>
-          Waiting {elapsedText(waitingSince, now)}
+      <View style={styles.goods}>
+        <IconText icon="diamond-outline" tone="secondary" numberOfLines={1}>
+          {GOODS_LABELS[quotation.type]} · {firstItem}
         </IconText>
-      )}
+        {lineCount > 1 && (
+          <AppText variant="meta" tone="muted" style={styles.more}>
+            +{lineCount - 1}
+          </AppText>
+        )}
+      </View>
+      <StoreAnswerMark quotation={quotation} />
       {undecided && reviewer && (
         <IconText icon="eye-outline" numberOfLines={1}>
           {reviewer.id === adminId ? 'You' : reviewer.name}
         </IconText>
       )}
-      <UnreadPill count={quotation.unreadCount} />
     </RecordCard>
   );
+});
+
+const styles = StyleSheet.create({
+  goods: { flexDirection: 'row', gap: space.xs, flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0 },
+  more: { flexShrink: 0 },
 });

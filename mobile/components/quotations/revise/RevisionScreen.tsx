@@ -1,3 +1,4 @@
+import { revisingAction, takesRevision } from '@rqa/domain/quotation-actions';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useRef, useState, type ReactElement } from 'react';
 
@@ -33,13 +34,13 @@ export function RevisionScreen({ latest, action, unread }: RevisionScreenProps):
   useCorrections(editor);
   const [repricing, setRepricing] = useState<RepricingStep | null>(null);
   // An outdated form can still be sent, to be told why not.
-  const sendable = outdated || (latest.status === 'under_review' && !unread);
+  const sendable = outdated || (takesRevision(latest) && !unread);
 
   return (
     <Screen
       header={
         <StackHeader
-          title="Revise quotation"
+          title={revisingAction(seen) === 'amend' ? 'Amend revision' : 'Revise quotation'}
           subtitle={seen.ref}
           offlineDetail="Your edits are saved on this device"
           actions={<DiscardEditsButton id={seen.id} />}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { takesRevision } from '@rqa/domain/quotation-actions';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
 
@@ -18,7 +19,7 @@ export function SendingProblem({ action, latest, unread }: SendingProblemProps):
   const navigation = useNavigation();
   const decision = decisionOn(latest);
   if (action.busy || action.held || action.missed) return <ActionNotice action={action} />;
-  if (decision) {
+  if (decision && (unread || !takesRevision(latest))) {
     return (
       <Notice
         kind="warning"

@@ -10,7 +10,7 @@ import type { ListKind } from './listKind';
 
 /** A removable chip for each filter in force. */
 export function useActiveFilters(kind: ListKind, { choices, change }: ChoicesHandle): ActiveFilter[] {
-  const { statuses, storeId, unitId, type, from, to, overdue } = choices;
+  const { statuses, storeId, unitId, type, from, to, overdue, closed } = choices;
   const store = useAllStores(storeId !== null).data?.find(({ id }) => id === storeId);
   const unit = useAllUnits(unitId !== null).data?.find(({ id }) => id === unitId);
 
@@ -19,6 +19,7 @@ export function useActiveFilters(kind: ListKind, { choices, change }: ChoicesHan
     ['unitId', unitId && (unit?.name ?? 'One unit')],
     ['type', type && GOODS_LABELS[type]],
     ['overdue', overdue && 'Overdue'],
+    ['closed', closed && 'Closed'],
     ['from', from && `From ${showDate(from)}`],
     ['to', to && `To ${showDate(to)}`],
   ];

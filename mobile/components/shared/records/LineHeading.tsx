@@ -13,14 +13,20 @@ interface LineHeadingProps {
   children?: ReactNode;
 }
 
+export function LineNumber({ number }: { number: number }): ReactElement {
+  return (
+    <View style={styles.tile}>
+      <AppText variant="label" tone="accent">
+        {number}
+      </AppText>
+    </View>
+  );
+}
+
 export function LineHeading({ number, title, titleLines, detail, children }: LineHeadingProps): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={styles.tile}>
-        <AppText variant="label" tone="accent">
-          {number}
-        </AppText>
-      </View>
+      <LineNumber number={number} />
       <View style={styles.words}>
         <AppText variant="strong" numberOfLines={titleLines}>
           {title}

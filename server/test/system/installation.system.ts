@@ -30,7 +30,7 @@ test(
     npm(home, 'install', process.env.INSTALL_FROM === 'git' ? `git+file://${ROOT}` : packed());
     const command = join(home, 'node_modules/.bin/retail-quotation-admin');
     expect(execFileSync(command, ['--help'], { encoding: 'utf8' })).toMatch(
-      /start[^]*demo[^]*backup[^]*restore[^]*move-to-postgres[^]*restore-access/,
+      /start[^]*demo[^]*backup[^]*restore[^]*after-restore[^]*move-to-postgres[^]*restore-access/,
     );
 
     const server = await startProcess({}, [command, 'start'], home);

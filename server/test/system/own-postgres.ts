@@ -1,10 +1,10 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 import { PATIENTLY, scratchFolder } from '../support/process.ts';
+import { freePort } from './ports.ts';
 
 const output = (program: string, ...args: string[]) =>
   execFileSync(program, args, { encoding: 'utf8' }).trim();
@@ -22,11 +22,7 @@ export async function ownPostgres() {
     { uid, cwd: folder },
   );
 
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const port = String((probe.address() as AddressInfo).port);
-  await once(probe.close(), 'close');
-
+  const port = await freePort();
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   let stop = async () => {};
   async function start() {
@@ -44,5 +40,10 @@ export async function ownPostgres() {
   }
   await start();
   onTestFinished(() => stop());
-  return { url, start, stop: () => stop() };
+
+  function createDatabase(name: string, options = ''): string {
+    output(program('psql'), url, '-c', `create database ${name} ${options}`);
+    return url.replace(/postgres$/, name);
+  }
+  return { url, createDatabase, start, stop: () => stop() };
 }

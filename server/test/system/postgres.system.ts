@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { everythingSeenBy, fillWithSamples, pdfForm, say } from '../support/company-data.ts';
+import { connect } from '../../src/db/connection.ts';
+import {
+  everythingSeenBy,
+  fillWithSamples,
+  pdfForm,
+  rowsOfEveryTable,
+  say,
+} from '../support/company-data.ts';
 import { PATIENTLY, runCommand, scratchFolder, startProcess } from '../support/process.ts';
 import { submission, submitted } from '../support/quotations.ts';
 import { ownPostgres } from './own-postgres.ts';
@@ -142,6 +150,17 @@ test('a PostgreSQL restart gives a clear error, then both servers recover with n
   for (const server of [one, two]) expect(await server.end('SIGTERM')).toMatchObject({ status: 0 });
 });
 
+async function countsOfEveryTable(postgresUrl: string) {
+  const { db } = connect({ postgresUrl });
+  const counts = {};
+  for (const { name } of await db.introspection.getTables()) {
+    if (name === 'socket_io_attachments') continue;
+    counts[name] = (await sql`select count(*) from ${sql.id(name)}`.execute(db)).rows[0].count;
+  }
+  await db.destroy();
+  return counts;
+}
+
 test('move-to-postgres carries everything over, once, and only with the server stopped', async () => {
   const DATA_DIR = scratchFolder();
   const email = await fillWithSamples(DATA_DIR);
@@ -155,11 +174,15 @@ test('move-to-postgres carries everything over, once, and only with the server s
     output: expect.stringContaining('Stop the server'),
   });
   await onSqlite.end('SIGTERM');
+  const rowsBefore = rowsOfEveryTable(DATA_DIR);
   expect(await runCommand(['move-to-postgres'], settings)).toMatchObject({
     status: 0,
     output: expect.stringContaining('quotations: 100%'),
   });
   expect(existsSync(join(DATA_DIR, 'database.sqlite'))).toBe(false);
+  expect(await countsOfEveryTable(settings.DATABASE_URL)).toEqual(
+    Object.fromEntries(Object.entries(rowsBefore).map(([table, rows]) => [table, rows.length])),
+  );
 
   const moved = await startProcess(settings);
   expect(await everythingSeenBy(moved.as(admin))).toEqual(before);

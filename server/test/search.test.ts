@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { SEARCH_CASES } from '../../domain/test/search-cases.ts';
+import { newId } from '../src/core/ids.ts';
+import { insertRows } from '../src/db/inserts.ts';
+import { MAX_COUNTED } from '../src/lists/record-counts.ts';
 import { say } from './support/chat.ts';
 import type { Client } from './support/client.ts';
 import { upload } from './support/files.ts';
@@ -49,8 +52,9 @@ describe('a quotation', () => {
     const lines = [{ ...RING, description: 'Drop earrings', metal: '22K', stoneType: 'Emerald' }];
     const opened = await underReview(company, { requirements: 'For Diwali', lines });
     const { id, updatedAt, ref, storeCode } = opened;
+    await admin.post(`/quotations/${id}/notes`, { text: 'Slow payer' });
     const steady = [`rao ${storeCode}`, `${storeCode}/asha`, ref.replace(/-0+/, '-'), '#1'];
-    const typed = [...steady, 'diwali', 'emerald 22k', 'jhumka', 'holi', 'goldsmith'];
+    const typed = [...steady, 'diwali', 'emerald 22k', 'jhumka', 'holi', 'goldsmith', 'payer'];
     expect(await finding(admin, '/quotations', opened, typed)).toEqual([...steady, 'diwali', 'emerald 22k']);
 
     const revision = { updatedAt, lines: [{ ...RING, description: 'Jhumka' }], note: 'Ask the goldsmith' };
@@ -60,6 +64,25 @@ describe('a quotation', () => {
     await store.post(`/partner/quotations/${id}/resubmit`, { ...revised, requirements: 'For Holi' });
     expect(await finding(store, '/partner/quotations', opened, typed)).toEqual([...steady, 'jhumka', 'holi']);
     expect(await search(await company.server.addStore(admin), '/partner/quotations', 'jhumka')).toEqual([]);
+  });
+});
+
+describe('counts under a very common word', () => {
+  const company = withCompany();
+
+  test('include the old matches of a status that has few', async () => {
+    const { db } = company.server.context;
+    await submitted(company);
+    const { serial, ...first } = await db.selectFrom('quotations').selectAll().executeTakeFirstOrThrow();
+    const statuses = [...Array(MAX_COUNTED + 5).fill('rejected'), 'submitted'];
+    await insertRows(
+      db,
+      'quotations',
+      statuses.map((status, index) => ({ ...first, id: newId(), ref: `R${index}`, status })),
+    );
+
+    const { counts, cap } = await company.admin.get('/quotations/counts?q=asha');
+    expect(counts).toMatchObject({ submitted: 2, rejected: cap, approved: 0 });
   });
 });
 

@@ -6,7 +6,7 @@ import { partitionsOf, scanCandidates, scanSortIndex } from './scans.ts';
 import type { Selection } from './selection.ts';
 
 /** Counting scans much further than a page does, so more candidates are worth reading. */
-const MAX_CANDIDATES = 2000;
+export const MAX_COUNTED = 2000;
 
 interface StatusCount {
   status: string;
@@ -38,14 +38,14 @@ function countUpToCap(db: Db, selection: Selection, status: string, cap: number)
 export async function countRecords(db: Db, selection: Selection, cap: number): Promise<StatusCount[]> {
   const candidates = selection.search?.candidates;
   const serials =
-    candidates && (await firstKeys(db, sql`${candidates} order by "key" desc`, MAX_CANDIDATES + 1));
+    candidates && (await firstKeys(db, sql`${candidates} order by "key" desc`, MAX_COUNTED + 1));
   const amongCandidates = serials?.length
     ? await sql<StatusCount>`select "status", count(*) as "count"
         ${scanCandidates(db, selection, serials)} group by "status"`.execute(db)
     : { rows: [] };
 
   // If there are more candidates than were read, only a status that has reached the cap is settled.
-  const readAll = serials && serials.length <= MAX_CANDIDATES;
+  const readAll = serials && serials.length <= MAX_COUNTED;
   const settled = amongCandidates.rows.filter(({ count }) => readAll || count >= cap);
   const unsettled = readAll
     ? []

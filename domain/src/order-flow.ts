@@ -39,7 +39,9 @@ const ORDER_MOVES = {
   instruct: { verb: 'add an instruction to', from: BEFORE_DISPATCH_STAGES },
   report: { verb: 'report progress on', from: WITH_UNIT_STAGES },
   advance: { verb: 'advance', from: ['assigned', 'in_production', 'qc'] },
+  rework: { verb: 'record rework on', from: ['qc'] },
   dispatch: { verb: 'dispatch', from: ['ready'] },
+  shipment: { verb: 'correct the shipment of', from: ['dispatched', 'completed'] },
   complete: { verb: 'complete', from: ['dispatched'] },
   cancel: { verb: 'cancel', from: BEFORE_DISPATCH_STAGES },
 } satisfies Record<string, { verb: string; from: readonly OrderStage[] }>;
@@ -65,6 +67,16 @@ export function isOverdue(
   return (
     order.productionDue !== null && today > order.productionDue && BEFORE_READY_STAGES.includes(order.status)
   );
+}
+
+/** The day promised to the store has gone by, and the goods have not left. */
+export function isPastPromise(order: { status: OrderStage; promisedDate: string }, today: string): boolean {
+  return today > order.promisedDate && BEFORE_DISPATCH_STAGES.includes(order.status);
+}
+
+/** The order is still with a unit that has been deactivated. */
+export function isWithInactiveUnit(order: { status: OrderStage; unitActive: boolean | null }): boolean {
+  return order.unitActive === false && WITH_UNIT_STAGES.includes(order.status);
 }
 
 /** True when the admin has to accept that production ends after the promised date. */

@@ -9,7 +9,7 @@ const chosenDate = z.string().nullable().pipe(z.string('Choose a date').pipe(cal
 
 export const confirmationForm = z.object({ promisedDate: chosenDate });
 
-export const assignmentForm = assignBody.pick({ instruction: true }).extend({
+export const assignmentForm = assignBody.pick({ instruction: true, documentIds: true }).extend({
   unitId: z.string().min(1, 'Choose a unit'),
   productionDue: chosenDate,
 });

@@ -6,6 +6,7 @@ import { AUTHOR_ROLES } from '../roles.ts';
 import { WORDING } from '../wording.ts';
 import { auditEvent } from './audit.ts';
 import {
+  boundedList,
   calendarDate,
   commaSeparated,
   freeText,
@@ -16,15 +17,22 @@ import {
   requiredText,
 } from './common.ts';
 import { unit } from './directory.ts';
+import { quoteDocument } from './files.ts';
 import { listFilters, quotationSummary, quoteLine } from './quotations.ts';
 
-export const confirmOrderBody = loadedVersion.extend({ promisedDate: calendarDate.optional() });
+export const confirmOrderBody = loadedVersion.extend({
+  promisedDate: calendarDate.optional(),
+  /** How many documents the admin has seen. An upload leaves `updatedAt` alone, so this is what reveals one. */
+  documentCount: z.int().nonnegative().optional(),
+});
 export type ConfirmOrderBody = z.infer<typeof confirmOrderBody>;
 
 export const assignBody = loadedVersion.extend({
   unitId: id,
   productionDue: calendarDate,
   instruction: freeText(LIMITS.note).trim().optional(),
+  /** The quotation's documents that the unit may open. */
+  documentIds: boundedList(id, LIMITS.pageSize, 'documents').optional(),
   acceptLate: z.boolean().optional(),
 });
 export type AssignBody = z.infer<typeof assignBody>;
@@ -88,6 +96,9 @@ export const orderSummary = quotationSummary
     status: z.enum(ORDER_STAGES),
     unitId: z.string().nullable(),
     unitName: z.string().nullable(),
+    unitActive: z.boolean().nullable(),
+    /** The latest percentage reported for the present stage. */
+    percent: z.int().nullable(),
     unitThreadId: z.string().nullable(),
     promisedDate: z.string(),
     productionDue: z.string().nullable(),
@@ -113,6 +124,8 @@ export const productionUpdate = authored.extend({
   stage: z.enum(PRODUCTION_STAGES),
   percent: z.int(),
   note: z.string(),
+  /** The quality check starts again from here, and `note` says why. */
+  rework: z.boolean(),
 });
 export type ProductionUpdate = z.infer<typeof productionUpdate>;
 
@@ -124,6 +137,9 @@ export const orderDetail = orderSummary.extend({
   requirements: z.string(),
   cancelReason: z.string().nullable(),
   lines: z.array(quoteLine),
+  /** The quotation's. */
+  documents: z.array(quoteDocument),
+  sharedDocumentIds: z.array(z.string()),
   instructions: z.array(instruction),
   updates: z.array(productionUpdate),
   timeline: z.array(auditEvent),

@@ -1,12 +1,22 @@
 import { z } from 'zod';
 
 import type { LineField } from '../line-fields.ts';
+import { reasonBody } from './common.ts';
+import { quoteDocument } from './files.ts';
 import { orderDetail, orderListQuery, orderSummary, productionUpdate } from './orders.ts';
 import { quoteLine } from './quotations.ts';
 
 // Each side is shown only the fields that are named here, so a field added to an order stays private.
 
-const FOR_BOTH = { id: true, ref: true, type: true, status: true, createdAt: true, updatedAt: true } as const;
+const FOR_BOTH = {
+  id: true,
+  ref: true,
+  type: true,
+  status: true,
+  percent: true,
+  createdAt: true,
+  updatedAt: true,
+} as const;
 
 type HiddenFromUnits = 'unitPrice' | 'basis';
 
@@ -38,6 +48,9 @@ export const partnerOrder = z.discriminatedUnion('audience', [
   }),
   unitRow.extend({
     ...orderDetail.pick({ requirements: true, instructions: true, updates: true }).shape,
+    documents: z.array(
+      quoteDocument.pick({ id: true, kind: true, fileUrl: true, name: true, mime: true, sizeBytes: true }),
+    ),
     lines: z.array(
       quoteLine
         .pick({
@@ -53,6 +66,8 @@ export const partnerOrder = z.discriminatedUnion('audience', [
   }),
 ]);
 export type PartnerOrder = z.infer<typeof partnerOrder>;
+
+export const unitReworkBody = reasonBody.pick({ reason: true });
 
 /** No sort, since it would let a unit work out totals. */
 export const partnerOrdersQuery = orderListQuery.pick({

@@ -101,8 +101,14 @@ export const listFilters = z.object({
 });
 export type ListFilters = z.infer<typeof listFilters>;
 
+export const quotationFilters = listFilters.extend({
+  /** Only approved quotations with an upload that has no verdict yet. */
+  toCheck: z.stringbool().optional(),
+});
+export type QuotationFilters = z.infer<typeof quotationFilters>;
+
 export const quotationListQuery = pageQuery.extend({
-  ...listFilters.shape,
+  ...quotationFilters.shape,
   status: commaSeparated(QUOTE_STATUSES).optional(),
   closed: z.stringbool().optional(),
   sort: z.enum(QUOTE_SORTS).default('newest'),
@@ -170,6 +176,8 @@ export const quotationSummary = z.object({
   /** The description of its first line. */
   firstItem: z.string(),
   lineCount: z.int(),
+  /** Uploads with no verdict yet. Counted only while it is approved and not closed. */
+  documentsToCheck: z.int(),
   /** A closed quotation keeps its status, and takes no action until it is reopened. */
   closedAt: instant.nullable(),
   closeReason: z.string().nullable(),

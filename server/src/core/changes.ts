@@ -43,7 +43,9 @@ const TOLD_TO_STORES = new Set<AuditAction>([
   'order.dates',
   'order.report',
   'order.advance',
+  'order.rework',
   'order.dispatch',
+  'order.shipment',
   'order.complete',
   'order.cancel',
 ]);

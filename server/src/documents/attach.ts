@@ -8,6 +8,7 @@ import { newId } from '../core/ids.ts';
 import { write, type Writing } from '../core/write.ts';
 import { insertRows } from '../db/inserts.ts';
 import { usableFileAt } from '../files/access.ts';
+import { notifyAdmins } from '../notifications/notify.ts';
 import { lockQuotation, reportQuotation } from '../quotations/moves.ts';
 
 export async function addDocument(
@@ -46,6 +47,16 @@ export function attachDocument(
     const quotation = await lockQuotation(tx, quotationId);
     const ended = documentsEndedAs(quotation);
     refuseIf(ended && `Cannot add a document to this quotation: its status is ${ended}`);
-    return addDocument(tx, quotation, body);
+    const document = await addDocument(tx, quotation, body);
+    if (quotation.status === 'approved') {
+      await notifyAdmins(tx, {
+        category: 'pending_approval',
+        subjectType: 'quotation',
+        subjectId: quotationId,
+        ref: quotation.ref,
+        text: `${tx.caller.name} uploaded a document for ${quotation.customerLabel}: ${DOCUMENT_KIND_LABELS[body.kind]}`,
+      });
+    }
+    return document;
   });
 }

@@ -1,5 +1,5 @@
 import type { QuoteDocument } from '@rqa/domain/schemas/files';
-import type { SelectQueryBuilder } from 'kysely';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 import type { Context } from '../core/context.ts';
 import type { Db } from '../db/connection.ts';
 import type { Bindable } from '../db/prepared.ts';
@@ -11,7 +11,7 @@ type StoredDocument = Omit<QuoteDocument, 'fileUrl'> & { fileId: string };
 /** Oldest first. */
 export function selectDocuments(
   db: Db,
-  quotationId: Bindable<string>,
+  quotationId: Bindable<string> | Expression<string>,
 ): SelectQueryBuilder<Tables, 'documents' | 'files', StoredDocument> {
   return db
     .selectFrom('documents')

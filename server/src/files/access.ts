@@ -29,12 +29,28 @@ async function wasSentTo({ db }: Context, fileId: string, partyId: string): Prom
   return message !== undefined;
 }
 
-/** Admins may use any file; a store or unit, those it uploaded or was sent. Any other answers 404. */
+async function isSharedWith({ db }: Context, fileId: string, unitId: string): Promise<boolean> {
+  const order = await db
+    .selectFrom('documents')
+    .innerJoin('orders', 'orders.quotationId', 'documents.quotationId')
+    .innerJoin('sharedDocuments', (join) =>
+      join.onRef('orderId', '=', 'orders.id').onRef('documentId', '=', 'documents.id'),
+    )
+    .select('orders.id')
+    .where('fileId', '=', fileId)
+    .where('unitId', '=', unitId)
+    .limit(1)
+    .executeTakeFirst();
+  return order !== undefined;
+}
+
+/** Admins may use any file; a store or unit, those it uploaded, was sent or has on an order. Any other answers 404. */
 export async function usableFile(call: Call, id: string): Promise<FileRecord> {
   const { caller } = call;
   const file = await readFileRecord(call, id);
   if (caller.kind === 'admin' || file.partyId === caller.partyId) return file;
   if (await wasSentTo(call, id, caller.partyId)) return file;
+  if (caller.kind === 'unit' && (await isSharedWith(call, id, caller.partyId))) return file;
   throw notFound('file');
 }
 

@@ -17,6 +17,7 @@ import { readDocument } from '../documents/read.ts';
 import { readKey } from '../keys/keys.ts';
 import { countUnread } from '../notifications/inbox.ts';
 import { readOrder } from '../orders/detail.ts';
+import { readPartnerOrder } from '../orders/partner-view.ts';
 import { readQuotation } from '../quotations/detail.ts';
 import { readMember } from '../staff/staff.ts';
 import { readStore } from '../stores/stores.ts';
@@ -29,7 +30,7 @@ const REREADS = new Map<z.ZodType | undefined, Reread>([
   [quotationDetail, readQuotation],
   [partnerQuotation, readQuotation],
   [orderDetail, readOrder],
-  [partnerOrder, readOrder],
+  [partnerOrder, readPartnerOrder],
   [quoteDocument, readDocument],
   [store, readStore],
   [unit, readUnit],

@@ -8,6 +8,8 @@ const CONDITIONS = {
   createdFrom: (value) => sql`"createdAt" >= ${value}`,
   createdBefore: (value) => sql`"createdAt" < ${value}`,
   dueBefore: (value) => sql`"productionDue" < ${value}`,
+  toCheck: () =>
+    sql`exists (select 1 from "documents" where "quotationId" = "quotations"."id" and "state" = 'pending')`,
 } satisfies Record<string, (value: unknown) => RawBuilder<unknown>>;
 
 export type Filters = Partial<Record<keyof typeof CONDITIONS, unknown>>;

@@ -16,6 +16,8 @@ import { storedCount } from '../lists/record-counts.ts';
 import { toUnit } from '../units/units.ts';
 import { changeOrder, lockOrder, type OrderEvent } from './moves.ts';
 import { lateAcceptance, storeInstruction } from './planning.ts';
+import { restartCheck } from './rework.ts';
+import { shareDocuments } from './sharing.ts';
 
 /** The active units that can make this order, least loaded first. */
 export async function eligibleUnitsFor({ db }: Call<AdminCaller>, orderId: string): Promise<EligibleUnit[]> {
@@ -75,6 +77,9 @@ export function assignUnit(call: Call<AdminCaller>, id: string, body: AssignBody
     const unit = await lockUnitFor(tx, locked, body.unitId);
     const further = lateAcceptance({ ...locked, productionDue }, body.acceptLate);
     if (body.instruction) further.push(await storeInstruction(tx, id, body.instruction));
+    further.push(...(await shareDocuments(tx, locked, body.documentIds ?? [])));
+    if (locked.status === 'qc')
+      further.push(await restartCheck(tx, id, 'The order changed unit during its check'));
 
     const due = `production due ${showDate(productionDue)}`;
     let event: OrderEvent = { action: 'order.assign', note: `${unit.name}, ${due}` };

@@ -5,7 +5,7 @@ import type { ConfirmOrderBody, OrderDetail } from '@rqa/domain/schemas/orders';
 import { startThread } from '../chat/new-thread.ts';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
-import { refuseIf } from '../core/errors.ts';
+import { refuseIf, staleWrite } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { nextReference } from '../core/references.ts';
 import { write } from '../core/write.ts';
@@ -26,6 +26,7 @@ export function confirmOrder(
     const quotation = await lockForMove(tx, quotationId, body.updatedAt, 'convert');
     const { customerLabel, type, currency, total, totalHundredths } = quotation;
     const documents = await selectDocuments(tx.db, quotationId).execute();
+    if ((body.documentCount ?? documents.length) !== documents.length) throw staleWrite();
     refuseIf(missingDocumentsProblem(requiredDocumentsOf(store)[type], documents));
 
     const id = newId();

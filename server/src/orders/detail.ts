@@ -5,9 +5,11 @@ import { readerOf, unreadCountIn } from '../chat/unread.ts';
 import type { Caller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { notFound } from '../core/errors.ts';
+import { jsonBoolean } from '../db/json.ts';
 import type { Placeholders } from '../db/prepared.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
 import { preparedSelects } from '../db/prepared-selects.ts';
+import { selectDocuments, toDocument } from '../documents/read.ts';
 import { latestOf, selectRevisions, toRevisions } from '../quotations/revisions.ts';
 import { selectOrders } from './summaries.ts';
 
@@ -28,7 +30,11 @@ const findOrder = preparedSelects((db, { id, readerId, readingUnitId }: Placehol
     .selectFrom('orders')
     .innerJoin('quotations', 'quotations.id', 'orders.quotationId')
     .where('orders.id', '=', id);
-  const updates = db.selectFrom('productionUpdates').select(productionUpdate.keyof().options);
+  const quotationId = db.selectFrom('orders').select('quotationId').where('id', '=', id).$asScalar();
+  const updates = db
+    .selectFrom('productionUpdates')
+    .select(productionUpdate.omit({ rework: true }).keyof().options)
+    .select((row) => jsonBoolean(db, row.ref('rework')).as('rework'));
   const ownKeys = db.selectFrom('partnerKeys').select('id');
   return {
     orders: selectOrders(db, readerId)
@@ -42,11 +48,9 @@ const findOrder = preparedSelects((db, { id, readerId, readingUnitId }: Placehol
       .$narrowType<{ quotationRef: string; quotationThreadId: string; quotationUnreadCount: number }>()
       .where('orders.id', '=', id),
     // What is to be made: the quotation's approved revision.
-    ...selectRevisions(
-      db,
-      db.selectFrom('orders').select('quotationId').where('id', '=', id).$asScalar(),
-      quotation.select('currentRevision').$asScalar(),
-    ),
+    ...selectRevisions(db, quotationId, quotation.select('currentRevision').$asScalar()),
+    documents: selectDocuments(db, quotationId),
+    shared: db.selectFrom('sharedDocuments').select('documentId').where('orderId', '=', id),
     instructions: db
       .selectFrom('instructions')
       .select(instruction.keyof().options)
@@ -75,5 +79,14 @@ export async function readOrder({ db, caller }: Call, id: string): Promise<Order
   const [order] = orders;
   if (!order || !maySeeOrder(caller, order)) throw notFound('order');
   const { requirements, lines } = latestOf(toRevisions(found));
-  return Object.assign(order, { requirements, lines, instructions, updates, timeline, threads });
+  return Object.assign(order, {
+    requirements,
+    lines,
+    documents: found.documents.map(toDocument),
+    sharedDocumentIds: found.shared.map(({ documentId }) => documentId),
+    instructions,
+    updates,
+    timeline,
+    threads,
+  });
 }

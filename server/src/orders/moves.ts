@@ -68,3 +68,17 @@ export async function changeOrder(
   if ('trackingRef' in changes) await refreshSearchText(tx.db, 'orders', locked.id);
   return reportOrder(tx, locked, events);
 }
+
+/** "Carrier: DTDC → Sequel", for each labelled field that differs. Empty if none does. */
+export function describeChanges<Field extends string>(
+  labels: Record<Field, string>,
+  before: Record<NoInfer<Field>, string | null>,
+  after: Record<NoInfer<Field>, string | null>,
+  show = (value: string): string => value,
+): string {
+  const shown = (value: string | null): string => (value === null ? 'none' : show(value));
+  return (Object.keys(labels) as Field[])
+    .filter((field) => after[field] !== before[field])
+    .map((field) => `${labels[field]}: ${shown(before[field])} → ${shown(after[field])}`)
+    .join('; ');
+}

@@ -1,27 +1,24 @@
-import { gramsOf, isShownToUnit } from '@rqa/domain/basis';
 import { idParams, pageOf } from '@rqa/domain/schemas/common';
-import { progressBody, type OrderDetail } from '@rqa/domain/schemas/orders';
-import { partnerOrder, partnerOrdersQuery, partnerOrderSummary } from '@rqa/domain/schemas/partner-orders';
-import type { z } from 'zod';
+import { progressBody } from '@rqa/domain/schemas/orders';
+import {
+  partnerOrder,
+  partnerOrdersQuery,
+  partnerOrderSummary,
+  unitReworkBody,
+} from '@rqa/domain/schemas/partner-orders';
 import type { PartnerCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import type { PartyKind } from '../db/tables/people.ts';
 import type { Router } from '../http/router.ts';
 import { mapPage } from '../lists/paging.ts';
-import { readOrder } from './detail.ts';
 import { listOrders } from './list.ts';
+import { partnerViewOf, readPartnerOrder } from './partner-view.ts';
 import { reportProgress } from './progress.ts';
+import { recordRework } from './rework.ts';
 
 /** The answer's schema chooses by `audience` which fields this side gets. */
 function shownTo<Order>({ caller }: Call<PartnerCaller>, order: Order): Order & { audience: PartyKind } {
   return { ...order, audience: caller.kind };
-}
-
-/** A unit gets the weights to work to, and never a price. */
-function detailShownTo(call: Call<PartnerCaller>, order: OrderDetail): z.input<typeof partnerOrder> {
-  if (call.caller.kind === 'store') return { ...order, audience: 'store' };
-  const goods = order.lines.filter(isShownToUnit);
-  return { ...order, audience: 'unit', lines: goods.map((line) => ({ ...line, grams: gramsOf(line) })) };
 }
 
 export function partnerOrderRoutes(router: Router): void {
@@ -39,7 +36,7 @@ export function partnerOrderRoutes(router: Router): void {
     access: 'partner',
     params: idParams,
     answer: partnerOrder,
-    handle: async (call, { params }) => detailShownTo(call, await readOrder(call, params.id)),
+    handle: (call, { params }) => readPartnerOrder(call, params.id),
   });
 
   router.post('/partner/orders/:id/updates', {
@@ -49,6 +46,15 @@ export function partnerOrderRoutes(router: Router): void {
     body: progressBody,
     answer: partnerOrder,
     handle: async (call, { params, body }) =>
-      detailShownTo(call, await reportProgress(call, params.id, body)),
+      partnerViewOf(call, await reportProgress(call, params.id, body)),
+  });
+
+  router.post('/partner/orders/:id/rework', {
+    summary: 'Say that the goods failed their quality check, which starts again',
+    access: 'unit',
+    params: idParams,
+    body: unitReworkBody,
+    answer: partnerOrder,
+    handle: async (call, { params, body }) => partnerViewOf(call, await recordRework(call, params.id, body)),
   });
 }

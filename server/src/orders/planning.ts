@@ -1,27 +1,43 @@
 import { showDate } from '@rqa/domain/calendar';
 import { breaksPromise } from '@rqa/domain/order-flow';
 import type { DatesBody, InstructionBody, OrderDetail } from '@rqa/domain/schemas/orders';
+import { postToThread } from '../chat/post-message.ts';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { invalidFields, refuseIf } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { write, type Writing } from '../core/write.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
-import { changeOrder, lockOrder, type OrderEvent } from './moves.ts';
+import { changeOrder, describeChanges, lockOrder, type OrderEvent } from './moves.ts';
 
 type Dates = Pick<OrderRow, 'productionDue' | 'promisedDate'>;
 
 const DATE_LABELS = { productionDue: 'Production due', promisedDate: 'Promised' } as const;
 
-const shown = (date: string | null): string => (date === null ? 'none' : showDate(date));
-
 /** Refuses production that ends after the promised date, unless the admin accepts it. An acceptance is audited. */
 export function lateAcceptance({ productionDue, promisedDate }: Dates, acceptLate = false): OrderEvent[] {
-  if (!breaksPromise(productionDue, promisedDate)) return [];
-  const conflict = `${shown(productionDue)} is after the promised date, ${shown(promisedDate)}`;
+  if (!productionDue || !breaksPromise(productionDue, promisedDate)) return [];
+  const conflict = `${showDate(productionDue)} is after the promised date, ${showDate(promisedDate)}`;
   if (!acceptLate)
     throw invalidFields({ productionDue: conflict, acceptLate: 'Confirm to go ahead with these dates' });
   return [{ action: 'order.accept_late', note: conflict }];
+}
+
+/** The unit hears only of the production date, and the store only of the promised one. */
+async function tellOfDates(
+  tx: Writing,
+  before: OrderRow,
+  { productionDue, promisedDate }: Dates,
+): Promise<void> {
+  const { ref, threadId, unitThreadId } = before;
+  if (unitThreadId && productionDue && productionDue !== before.productionDue) {
+    await postToThread(tx, unitThreadId, {
+      body: `Production of ${ref} is now due ${showDate(productionDue)}.`,
+    });
+  }
+  if (promisedDate !== before.promisedDate) {
+    await postToThread(tx, threadId, { body: `${ref} is now promised for ${showDate(promisedDate)}.` });
+  }
 }
 
 export function changeDates(call: Call<AdminCaller>, id: string, body: DatesBody): Promise<OrderDetail> {
@@ -29,18 +45,11 @@ export function changeDates(call: Call<AdminCaller>, id: string, body: DatesBody
     const locked = await lockOrder(tx, id, body.updatedAt, 'dates');
     const { productionDue = locked.productionDue, promisedDate = locked.promisedDate } = body;
     const dates = { productionDue, promisedDate };
-    const note = (['productionDue', 'promisedDate'] as const)
-      .filter((field) => dates[field] !== locked[field])
-      .map((field) => `${DATE_LABELS[field]}: ${shown(locked[field])} → ${shown(dates[field])}`)
-      .join('; ');
+    const note = describeChanges(DATE_LABELS, locked, dates, showDate);
     if (!note) refuseIf('Change at least one of the dates');
-    return changeOrder(
-      tx,
-      locked,
-      dates,
-      { action: 'order.dates', note },
-      ...lateAcceptance(dates, body.acceptLate),
-    );
+    const acceptance = lateAcceptance(dates, body.acceptLate);
+    await tellOfDates(tx, locked, dates);
+    return changeOrder(tx, locked, dates, { action: 'order.dates', note }, ...acceptance);
   });
 }
 

@@ -5,13 +5,14 @@ import {
   type ProductionStage,
 } from '@rqa/domain/order-flow';
 import type { LoadedVersion, ReasonBody } from '@rqa/domain/schemas/common';
-import type { AdvanceBody, DispatchBody, OrderDetail, ProgressBody } from '@rqa/domain/schemas/orders';
+import type { AdvanceBody, OrderDetail, ProgressBody } from '@rqa/domain/schemas/orders';
+import { postToThread } from '../chat/post-message.ts';
 import type { AdminCaller, PartnerCaller } from '../core/caller.ts';
 import type { Call } from '../core/context.ts';
 import { invalidFields } from '../core/errors.ts';
-import { newId } from '../core/ids.ts';
 import { write } from '../core/write.ts';
 import { changeOrder, lockOrder, reportOrder, type OrderEvent } from './moves.ts';
+import { storeUpdate } from './updates.ts';
 
 type AdminCall = Call<AdminCaller>;
 
@@ -34,11 +35,7 @@ export function reportProgress(
     const locked = await lockOrder(tx, id, undefined, 'report');
     if (stage !== locked.status) requireNextStage(locked.status, stage, 'stage');
 
-    const author = { authorId: tx.caller.id, authorName: tx.caller.name, authorRole: tx.caller.kind };
-    await tx.db
-      .insertInto('productionUpdates')
-      .values({ ...author, id: newId(), orderId: id, stage, percent, note, createdAt: tx.now() })
-      .execute();
+    await storeUpdate(tx, id, { stage, percent, note, rework: false });
 
     const progress = `${ORDER_STAGE_LABELS[stage]}, ${percent}%`;
     const event: OrderEvent = {
@@ -73,21 +70,6 @@ export function advanceOrder(
   });
 }
 
-export function dispatchOrder(call: AdminCall, id: string, body: DispatchBody): Promise<OrderDetail> {
-  return write(call, async (tx) => {
-    const locked = await lockOrder(tx, id, body.updatedAt, 'dispatch');
-    const shipment = { carrier: body.carrier, trackingRef: body.trackingRef || null };
-    const note = Object.values(shipment).filter(Boolean).join(', ');
-    const text = `The order for ${locked.customerLabel} was dispatched: ${note}`;
-    return changeOrder(
-      tx,
-      locked,
-      { ...shipment, status: 'dispatched' },
-      { action: 'order.dispatch', note, alert: { category: 'dispatch', text } },
-    );
-  });
-}
-
 export function completeOrder(call: AdminCall, id: string, body: LoadedVersion): Promise<OrderDetail> {
   return write(call, async (tx) => {
     const locked = await lockOrder(tx, id, body.updatedAt, 'complete');
@@ -102,6 +84,10 @@ export function cancelOrder(
 ): Promise<OrderDetail> {
   return write(call, async (tx) => {
     const locked = await lockOrder(tx, id, updatedAt, 'cancel');
+    if (locked.unitThreadId) {
+      const body = `${locked.ref} is cancelled. Please stop work on it.`;
+      await postToThread(tx, locked.unitThreadId, { body });
+    }
     return changeOrder(
       tx,
       locked,

@@ -21,7 +21,9 @@ import { confirmOrder } from './confirm.ts';
 import { readOrder } from './detail.ts';
 import { listOrders } from './list.ts';
 import { addInstruction, changeDates } from './planning.ts';
-import { advanceOrder, cancelOrder, completeOrder, dispatchOrder } from './progress.ts';
+import { advanceOrder, cancelOrder, completeOrder } from './progress.ts';
+import { recordRework } from './rework.ts';
+import { correctShipment, dispatchOrder } from './shipment.ts';
 
 export function orderRoutes(router: Router): void {
   router.get('/orders', {
@@ -74,7 +76,9 @@ export function orderRoutes(router: Router): void {
   action('/orders/:id/dates', 'Change the production or promised date', datesBody, changeDates);
   action('/orders/:id/instructions', 'Add an instruction for the unit', instructionBody, addInstruction);
   action('/orders/:id/advance', 'Move production on by one stage', advanceBody, advanceOrder);
+  action('/orders/:id/rework', 'Start the quality check again', reasonBody, recordRework);
   action('/orders/:id/dispatch', 'Mark a ready order dispatched', dispatchBody, dispatchOrder);
+  action('/orders/:id/shipment', 'Correct the carrier or tracking reference', dispatchBody, correctShipment);
   action('/orders/:id/complete', 'Mark a dispatched order completed', loadedVersion, completeOrder);
   action('/orders/:id/cancel', 'Cancel an order that is not yet dispatched', reasonBody, cancelOrder);
 }

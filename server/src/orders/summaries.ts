@@ -4,6 +4,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { unreadCountIn } from '../chat/unread.ts';
 import type { Db } from '../db/connection.ts';
 import { atMost } from '../db/expressions.ts';
+import { jsonBoolean } from '../db/json.ts';
 import type { Bindable } from '../db/prepared.ts';
 import type { Tables } from '../db/tables/index.ts';
 
@@ -29,6 +30,11 @@ const OWN_COLUMNS = [
   'confirmedBy',
 ] as const;
 
+const LATEST_PERCENT = sql<number | null>`(
+  select case when "stage" = "orders"."status" then "percent" end from "productionUpdates" as "updates"
+  where "orderId" = "orders"."id" order by "updates"."createdAt" desc, "updates"."id" desc limit 1)`;
+
+/** Selects list rows. `unitActive` is a JSON value, so the rows must be read as JSON. */
 export function selectOrders(
   db: Db,
   readerId: Bindable<string> | undefined,
@@ -42,6 +48,12 @@ export function selectOrders(
     .innerJoin('stores', 'stores.id', 'orders.storeId')
     .select(OWN_COLUMNS)
     .select(['stores.name as storeName', 'stores.code as storeCode'])
-    .select((row) => row.selectFrom('units').select('name').whereRef('id', '=', 'unitId').as('unitName'))
-    .select(unread.as('unreadCount'));
+    .select((row) => {
+      const unit = row.selectFrom('units').whereRef('id', '=', 'unitId');
+      return [
+        unit.select('name').as('unitName'),
+        unit.select((found) => jsonBoolean(db, found.ref('units.active')).as('active')).as('unitActive'),
+      ];
+    })
+    .select([LATEST_PERCENT.as('percent'), unread.as('unreadCount')]);
 }

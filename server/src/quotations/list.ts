@@ -2,7 +2,7 @@ import { LIMITS } from '@rqa/domain/limits';
 import { QUOTE_STATUSES, type QuoteSort } from '@rqa/domain/quotation-flow';
 import type { Page } from '@rqa/domain/schemas/common';
 import type {
-  ListFilters,
+  QuotationFilters,
   QuotationListQuery,
   QuotationSummary,
   StatusCounts,
@@ -33,7 +33,9 @@ const EVERY_STATUS = [...QUOTE_STATUSES, ...CLOSED_STATUSES];
 export function storedStatusesFor({
   status,
   closed,
-}: Pick<QuotationListQuery, 'status' | 'closed'>): StoredStatus[] {
+  toCheck,
+}: Pick<QuotationListQuery, 'status' | 'closed' | 'toCheck'>): StoredStatus[] {
+  if (toCheck) return storedStatusesFor({ status, closed }).filter((stored) => stored === 'approved');
   const named = status?.length ? status : undefined;
   if (closed) return named?.map(closedStatus) ?? CLOSED_STATUSES;
   return named ?? (closed === false ? [...QUOTE_STATUSES] : EVERY_STATUS);
@@ -47,18 +49,22 @@ export function listQuotations(
   const storeId = call.caller.kind === 'admin' ? query.storeId : call.caller.partyId;
   return findPage(
     call,
-    { ...query, statuses: storedStatusesFor(query), storeId },
+    { ...query, statuses: storedStatusesFor(query), storeId, filters: { toCheck: query.toCheck } },
     ORDERINGS[query.sort],
     query,
   );
 }
 
-/** Exact by store and type. A search or a date range needs rows to be read, so those counts are capped. */
-export async function countQuotations(call: Call, filters: ListFilters): Promise<StatusCounts> {
+/** Exact by store and type. Any other filter needs rows to be read, so those counts are capped. */
+export async function countQuotations(call: Call, filters: QuotationFilters): Promise<StatusCounts> {
   const { db } = call;
-  const { storeId, type, from, to } = filters;
-  const selection = await selectionOf(call, 'quotations', { statuses: EVERY_STATUS, ...filters });
-  const cap = from || to || selection.search ? LIMITS.countCap : null;
+  const { storeId, type, from, to, toCheck } = filters;
+  const selection = await selectionOf(call, 'quotations', {
+    ...filters,
+    statuses: storedStatusesFor({ toCheck }),
+    filters: { toCheck },
+  });
+  const cap = from || to || toCheck || selection.search ? LIMITS.countCap : null;
   const found = cap
     ? await countRecords(db, selection, cap)
     : await db

@@ -1,7 +1,7 @@
 import { idParams, loadedVersion, pageOf, reasonBody } from '@rqa/domain/schemas/common';
 import { colleague, officeNoteBody } from '@rqa/domain/schemas/office-notes';
 import {
-  listFilters,
+  quotationFilters,
   pastPrice,
   pastPricesQuery,
   quotationDetail,
@@ -37,7 +37,7 @@ export function quotationRoutes(router: Router): void {
   router.get('/quotations/counts', {
     summary: 'Count quotations by status',
     access: 'admin',
-    query: listFilters,
+    query: quotationFilters,
     answer: statusCounts,
     handle: (call, { query }) => countQuotations(call, query),
   });

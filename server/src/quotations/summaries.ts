@@ -52,6 +52,20 @@ export function selectSummaries(
         .then(jsonBoolean(db, row.ref('tookNumbers').$notNull()))
         .end()
         .as('tookNumbers'),
+      row
+        .case()
+        .when('quotations.status', '=', 'approved')
+        .then(
+          row
+            .selectFrom('documents')
+            .select(({ fn }) => fn.countAll<number>().as('count'))
+            .whereRef('quotationId', '=', 'quotations.id')
+            .where('state', '=', 'pending')
+            .$asScalar(),
+        )
+        .else(row.lit(0))
+        .end()
+        .as('documentsToCheck'),
       unreadCountIn('quotations.threadId', readerId).as('unreadCount'),
     ]);
 }

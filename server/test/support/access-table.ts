@@ -129,6 +129,17 @@ async function fileSentToUnit(world: World) {
   return { id: idOfFile(url) };
 }
 
+async function fileSharedWithUnit(world: World) {
+  const order = await orderAt('assigned', { ...world, unit: world.replacedUnit });
+  const [{ id, fileUrl }] = order.documents;
+  await act(world.admin, order, 'assign', {
+    unitId: world.unit.id,
+    productionDue: '2099-12-01',
+    documentIds: [id],
+  });
+  return { id: idOfFile(fileUrl) };
+}
+
 const fileRows = ['GET /files/:id', 'GET /files/:id/link'].flatMap((name) => [
   row(
     name,
@@ -137,6 +148,12 @@ const fileRows = ['GET /files/:id', 'GET /files/:id/link'].flatMap((name) => [
     "a store's document",
   ),
   row(name, sharedWith('unit'), fileSentToUnit, 'a file sent to the unit'),
+  row(
+    name,
+    { allowed: [...ADMINS, 'store', 'unit'], hiddenFrom: ['otherStore', 'replacedUnit'] },
+    fileSharedWithUnit,
+    "a store's document that is shared with the unit",
+  ),
 ]);
 
 const directoryRows = (['store', 'unit'] as const).flatMap((kind) => {
@@ -265,6 +282,12 @@ export const ACCESS_TABLE: AccessRow[] = [
     admins,
     on(at('ready'), () => ({ carrier: 'Sequel' })),
   ),
+  row('POST /orders/:id/rework', admins, on(at('qc'), reason)),
+  row(
+    'POST /orders/:id/shipment',
+    admins,
+    on(at('dispatched'), () => ({ carrier: 'Sequel', trackingRef: 'SQ1' })),
+  ),
   row('POST /orders/:id/complete', admins, on(at('dispatched'))),
   row('POST /orders/:id/cancel', admins, on(at('assigned'), reason)),
 
@@ -290,6 +313,11 @@ export const ACCESS_TABLE: AccessRow[] = [
     'POST /partner/orders/:id/updates',
     { allowed: ['unit'], hiddenFrom: ['replacedUnit'] },
     on(handedOver, () => ({ stage: 'in_production', percent: 10 })),
+  ),
+  row(
+    'POST /partner/orders/:id/rework',
+    { allowed: ['unit'], hiddenFrom: ['replacedUnit'] },
+    on(at('qc'), reason),
   ),
 
   row('POST /idempotency-keys/settle', anyCaller, () => ({ body: { key: unique(), ageMs: 0 } })),

@@ -13,6 +13,7 @@ import * as closingAndNotes from './011-closing-and-notes.ts';
 import * as threadList from './012-thread-list.ts';
 import * as searchText from './013-search-text.ts';
 import * as fileChecksums from './014-file-checksums.ts';
+import * as reworkAndSharing from './015-rework-and-sharing.ts';
 import * as company from './017-company.ts';
 
 /** Run in name order. A released migration never changes. */
@@ -31,5 +32,6 @@ export const migrations: Record<string, Migration> = {
   '012-thread-list': threadList,
   '013-search-text': searchText,
   '014-file-checksums': fileChecksums,
+  '015-rework-and-sharing': reworkAndSharing,
   '017-company': company,
 };

@@ -2,6 +2,7 @@ import type { DocumentKind, DocumentState } from '@rqa/domain/documents';
 import type { OrderStage } from '@rqa/domain/order-flow';
 import type { Instruction, ProductionUpdate } from '@rqa/domain/schemas/orders';
 import type { Selectable } from 'kysely';
+import type { Flag } from '../columns.ts';
 import type { ListedColumns } from './quotations.ts';
 
 export interface OrderTables {
@@ -31,7 +32,9 @@ export interface OrderTables {
   /** Kept by triggers. `unitId` is '' for orders with no unit. */
   orderCounts: { status: OrderStage; unitId: string; storeId: string; count: number };
   instructions: Instruction;
-  productionUpdates: ProductionUpdate;
+  productionUpdates: Omit<ProductionUpdate, 'rework'> & { rework: Flag };
+  /** The documents that the order's present unit may open. */
+  sharedDocuments: { orderId: string; documentId: string };
 }
 
 export type OrderRow = Selectable<OrderTables['orders']>;

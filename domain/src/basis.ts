@@ -64,11 +64,13 @@ export function readBasis(typed: TypedBasis, terms: QuoteTerms, above: TotalsAbo
   return Object.keys(fields).length > 0 ? { ok: false, fields } : { ok: true, value: basis as Basis };
 }
 
+const [ZERO, HUNDREDTH] = [new Big(0), new Big('0.01')];
+
 export function percentOf(percent: string, amounts: readonly string[]): Big {
   return amounts
-    .reduce((sum, amount) => sum.plus(amount), new Big(0))
+    .reduce((sum, amount) => sum.plus(amount), ZERO)
     .times(percent)
-    .times('0.01');
+    .times(HUNDREDTH);
 }
 
 /** The whole line's amount, unrounded. Null when the weight or a line that it needs is missing. */

@@ -10,6 +10,7 @@ import {
   priceInOrder,
   priceLine,
   type QuoteTerms,
+  recalculated,
   type TypedLine,
 } from './lines.ts';
 
@@ -136,12 +137,18 @@ export function pricerFor(terms: QuoteTerms): (lines: readonly FormLine[]) => Pr
     const remaining = lines.filter((line) => !line.removed);
 
     const result = priceInOrder(remaining, (typed, above) => {
-      const line = { ...typed, of: typed.of.filter((key) => !removed.has(key)) };
-      const inputs = line.of.map((key) => String(above.get(key))).join();
+      const of = typed.of.filter((key) => !removed.has(key));
+      const line = of.length === typed.of.length ? typed : { ...typed, of };
+      const inputs = of.map((key) => String(above.get(key))).join();
       let cached = cache.get(line.key);
-      if (!cached || cached.inputs !== inputs || editedFields(line, cached.line).length > 0) {
-        cached = { line, inputs, priced: priceFormLine(line, terms, above) };
+      if (!cached || editedFields(line, cached.line).length > 0) {
+        // A copy, since a form may edit its lines in place.
+        cached = { line: { ...line, of }, inputs, priced: priceFormLine(line, terms, above) };
         cache.set(line.key, cached);
+      } else if (cached.inputs !== inputs) {
+        const value = cached.priced.ok && recalculated(cached.priced.value, above);
+        cached.priced = value ? { ok: true, value } : priceFormLine(line, terms, above);
+        cached.inputs = inputs;
       }
       byKey.set(line.key, cached.priced);
       return cached.priced;

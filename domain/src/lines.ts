@@ -34,6 +34,7 @@ function optional(text: string | null | undefined): string | null {
   return text && !isBlank(text) ? text.trim() : null;
 }
 
+const AMOUNT_LIMIT = new Big(LIMITS.amount);
 const NO_LINES: TotalsAbove = new Map();
 
 interface Price {
@@ -101,7 +102,7 @@ export function priceLine(line: TypedLine, terms: QuoteTerms, above = NO_LINES):
 
   const { unitPrice, basis } = price.value;
   const lineTotal = lineTotalOf(quantity.value, unitPrice);
-  if (new Big(lineTotal).gte(LIMITS.amount)) fields.unitPrice = `The line total ${AMOUNT_LIMIT_MESSAGE}`;
+  if (AMOUNT_LIMIT.lte(lineTotal)) fields.unitPrice = `The line total ${AMOUNT_LIMIT_MESSAGE}`;
   if (Object.keys(fields).length > 0) return { ok: false, fields };
 
   return {
@@ -117,6 +118,15 @@ export function priceLine(line: TypedLine, terms: QuoteTerms, above = NO_LINES):
       lineTotal,
     },
   };
+}
+
+/** Works a priced line out again from new totals above it. Null when that needs the full checks of `priceLine`. */
+export function recalculated(line: PricedLine, above: TotalsAbove): PricedLine | null {
+  const amount = line.basis && amountFrom(line.basis, line.caratWeight, above);
+  if (!amount) return null;
+  const unitPrice = unitPriceOf(amount, line.quantity);
+  const lineTotal = lineTotalOf(line.quantity, unitPrice);
+  return AMOUNT_LIMIT.gt(lineTotal) ? { ...line, unitPrice, lineTotal } : null;
 }
 
 export type PricedLines<Key> = Checked<{ lines: (PricedLine & { key: Key })[]; total: string }>;
@@ -144,7 +154,7 @@ export function priceInOrder<Line extends { key?: string | undefined }>(
   });
 
   const total = sumOf(lines.map((line) => line.lineTotal));
-  if (new Big(total).gte(LIMITS.amount)) fields.lines = `The total ${AMOUNT_LIMIT_MESSAGE}`;
+  if (AMOUNT_LIMIT.lte(total)) fields.lines = `The total ${AMOUNT_LIMIT_MESSAGE}`;
   return Object.keys(fields).length > 0 ? { ok: false, fields } : { ok: true, value: { lines, total } };
 }
 

@@ -3,13 +3,14 @@ import Big from 'big.js';
 const SYMBOLS: Record<string, string> = { INR: '₹', USD: '$', EUR: '€', GBP: '£' };
 
 export function lineTotalOf(quantity: number, unitPrice: string): string {
-  return new Big(unitPrice).times(quantity).toFixed(2, Big.roundHalfUp);
+  const price = new Big(unitPrice);
+  return (quantity === 1 ? price : price.times(quantity)).toFixed(2, Big.roundHalfUp);
 }
 
 /** Spreads a whole line's amount over its pieces: rounded to two decimals, then divided to four. */
 export function unitPriceOf(amount: Big, quantity: number): string {
-  const rounded = amount.round(2, Big.roundHalfUp);
-  return padDecimals((quantity === 1 ? rounded : rounded.div(quantity)).toFixed(4, Big.roundHalfUp));
+  if (quantity === 1) return amount.toFixed(2, Big.roundHalfUp);
+  return padDecimals(amount.round(2, Big.roundHalfUp).div(quantity).toFixed(4, Big.roundHalfUp));
 }
 
 export function sumOf(amounts: readonly string[]): string {

@@ -50,6 +50,9 @@ function choiceAddingUp(amounts: readonly number[], least: number, below: number
   return null;
 }
 
+/** Cached, since every line of a revision may ask for those above it. */
+const hundredths = new WeakMap<readonly KeyedLine[], number[]>();
+
 /** The keys of the lines above of which a plain line is, to the paisa, the percentage that it names. */
 export function matchedLines(key: string, lines: readonly KeyedLine[]): string[] | null {
   const index = lines.findIndex((line) => line.key === key);
@@ -61,7 +64,8 @@ export function matchedLines(key: string, lines: readonly KeyedLine[]): string[]
   const bound = (half: string): number =>
     new Big(line.lineTotal).plus(half).times(10_000).div(percent).round(0, Big.roundUp).toNumber();
   const above = lines.slice(0, index);
-  const totals = above.map(({ lineTotal }) => toHundredths(lineTotal));
-  const chosen = choiceAddingUp(totals, bound('-0.005'), bound('0.005'));
+  const totals = hundredths.get(lines) ?? lines.map(({ lineTotal }) => toHundredths(lineTotal));
+  hundredths.set(lines, totals);
+  const chosen = choiceAddingUp(totals.slice(0, index), bound('-0.005'), bound('0.005'));
   return chosen && above.flatMap((other, place) => (chosen.includes(place) ? [other.key] : []));
 }

@@ -87,6 +87,16 @@ describe('a basis', () => {
     });
   });
 
+  test('is checked again when a line above it becomes too large, or unreadable', () => {
+    const price = pricerFor(JEWELLERY);
+    const form = revisionOf(CHAIN).lines.map(toFormLine);
+    form[1].percent = '900';
+    const problemsAt = (rate) => price(form.with(0, { ...form[0], rate })).result.fields;
+    expect(['12800', '100000000000', '', '12800'].map((rate) => Object.keys(problemsAt(rate) ?? {}))).toEqual(
+      [[], ['lines.1.unitPrice'], ['lines.0.rate'], []],
+    );
+  });
+
   test('is put into words', () => {
     const [{ lines }, parcel] = [revisionOf(CHAIN), revisionOf(PARCEL, STONES).lines];
     expect([...lines, ...parcel].map((line) => pricingText(line, lines, 'INR'))).toEqual([

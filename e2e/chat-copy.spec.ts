@@ -127,6 +127,20 @@ test('the whole thread copies with the pages never loaded, and not at all while 
   );
 });
 
+test('offline, the whole thread is refused even if the device held all of it before', async ({
+  app,
+  company,
+}) => {
+  const chat = await newChat(company);
+  await chat.say('First');
+  await openLive(app, chat.path);
+  await goOffline(app);
+  await chat.say('Unfetched');
+  await longPress(bubble(app, 'First'));
+  await button(app, 'Whole thread').tap();
+  await expect(sheet(app)).toContainText(/Nothing was copied.*Offline/);
+});
+
 test('with no clipboard API, as over plain HTTP, Copy still works; when the browser refuses, it says so', async ({
   app,
   company,

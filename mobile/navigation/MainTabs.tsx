@@ -3,7 +3,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import { MenuPanel, type MenuEntry } from '@/components/ui/MenuPanel';
-import { useUnreadTotal } from '@/hooks/notifications/useInbox';
+import { useUnreadChatCount } from '@/hooks/chat/useChats';
 import { useIsSuperAdmin } from '@/hooks/auth/useSession';
 
 import { DETACH_COVERED_TABS, HiddenWhenCovered } from './covering';
@@ -23,11 +23,11 @@ const MENU: MenuEntry<StackName>[] = [
 function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const [menuOpen, setMenuOpen] = useState(false);
   const isSuperAdmin = useIsSuperAdmin();
-  const unread = useUnreadTotal();
+  const unread = useUnreadChatCount();
   const tabs = state.routes.map(({ key, name }) => ({
     key,
     label: name,
-    count: name === 'Notifications' ? unread : 0,
+    count: name === 'Chats' ? unread : 0,
     icon: TAB_SCREENS[name as TabName].icon,
     activeIcon: TAB_SCREENS[name as TabName].activeIcon,
   }));

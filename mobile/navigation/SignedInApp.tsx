@@ -2,11 +2,13 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 
+import { MessageBanner } from '@/components/chat/MessageBanner';
 import { color } from '@/constants/theme';
 import { useSettling } from '@/hooks/actions/usePendingWrite';
 import { useAlerts } from '@/hooks/notifications/useAlerts';
 import { useLiveUpdates } from '@/hooks/cache/useLiveUpdates';
 import { useOnline } from '@/hooks/device/useOnline';
+import { useChatUpdates } from '@/hooks/chat/useChats';
 import { useOutboxSender } from '@/hooks/chat/useOutbox';
 import { afterFirstScreen } from '@/services/device/firstScreen';
 
@@ -29,6 +31,7 @@ const THEME: Theme = {
 function BackgroundWork(): null {
   useLiveUpdates();
   useAlerts();
+  useChatUpdates();
   useOutboxSender();
   useSettling();
   const online = useOnline();
@@ -65,6 +68,7 @@ export function SignedInApp(): ReactElement {
           />
         ))}
       </Stack.Navigator>
+      <MessageBanner />
     </NavigationContainer>
   );
 }

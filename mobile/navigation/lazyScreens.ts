@@ -13,6 +13,7 @@ export { ReviseRoute } from '@/app/quotations/ReviseRoute';
 export { CompareRoute } from '@/app/quotations/CompareRoute';
 export { NotificationsRoute } from '@/app/notifications/NotificationsRoute';
 export { ChatRoute } from '@/app/chat/ChatRoute';
+export { ChatsRoute } from '@/app/chat/ChatsRoute';
 export { StoresRoute } from '@/app/directory/StoresRoute';
 export { StoreFormRoute } from '@/app/directory/StoreFormRoute';
 export { UnitsRoute } from '@/app/directory/UnitsRoute';

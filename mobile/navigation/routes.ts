@@ -5,8 +5,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParams = {
   Dashboard: undefined;
   Quotations: undefined;
+  Chats: undefined;
   Orders: undefined;
-  Notifications: undefined;
 };
 
 export type StackParams = {
@@ -23,8 +23,9 @@ export type StackParams = {
   Order: { id: string };
   /** The order's id. */
   AssignUnit: { id: string };
-  /** The thread's id. */
-  Chat: { id: string };
+  /** The thread's id. To open at a search hit: its number, and the text searched for. */
+  Chat: { id: string; seq?: number; q?: string };
+  Notifications: undefined;
   Stores: undefined;
   /** With no id, a new one. */
   StoreForm: { id?: string } | undefined;

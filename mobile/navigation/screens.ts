@@ -32,13 +32,13 @@ export const TAB_SCREENS: { [Name in TabName]: TabScreen<Name> } = {
     icon: 'document-text-outline',
     activeIcon: 'document-text',
   },
-  Orders: { component: lazyScreen('OrdersRoute'), path: 'orders', icon: 'cube-outline', activeIcon: 'cube' },
-  Notifications: {
-    component: lazyScreen('NotificationsRoute'),
-    path: 'notifications',
-    icon: 'notifications-outline',
-    activeIcon: 'notifications',
+  Chats: {
+    component: lazyScreen('ChatsRoute'),
+    path: 'chats',
+    icon: 'chatbubbles-outline',
+    activeIcon: 'chatbubbles',
   },
+  Orders: { component: lazyScreen('OrdersRoute'), path: 'orders', icon: 'cube-outline', activeIcon: 'cube' },
 };
 
 export const STACK_SCREENS: { [Name in StackName]: StackScreen<Name> } = {
@@ -86,7 +86,18 @@ export const STACK_SCREENS: { [Name in StackName]: StackScreen<Name> } = {
     title: 'Assign unit',
     under: 'Order',
   },
-  Chat: { component: lazyScreen('ChatRoute'), path: 'threads/:id', title: 'Chat' },
+  Chat: {
+    component: lazyScreen('ChatRoute'),
+    path: 'threads/:id',
+    title: 'Chat',
+    under: 'Chats',
+    parse: { seq: Number },
+  },
+  Notifications: {
+    component: lazyScreen('NotificationsRoute'),
+    path: 'notifications',
+    title: 'Notifications',
+  },
   Stores: { component: lazyScreen('StoresRoute'), path: 'stores', title: 'Stores' },
   StoreForm: {
     component: lazyScreen('StoreFormRoute'),

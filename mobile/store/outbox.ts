@@ -1,6 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { StoredFile } from '@rqa/domain/schemas/files';
 
 import type { LocalFile } from '@/services/storage/storedFiles';
+
+/** A file on this device, or a forwarded one that the server already has. */
+export type OutgoingFile = LocalFile | StoredFile;
 
 export interface QueuedMessage {
   clientId: string;
@@ -8,16 +12,19 @@ export interface QueuedMessage {
   body: string;
   /** Rises with each message even if the clock is set back, so it is also their order. */
   queuedAt: number;
-  file: LocalFile | null;
+  file: OutgoingFile | null;
   /** Set once the file is on the server, so that a retry does not upload it again. */
   attachmentUrl: string | null;
   /** Why it will not be tried again until the admin says so. */
   refusal: string | null;
+  /** True until it is first handed to the connection. After that the server may have it, answered or not. */
+  untried?: boolean;
 }
 
 type Outbox = Record<string, QueuedMessage>;
-type Written = Omit<QueuedMessage, 'attachmentUrl' | 'refusal'>;
-type Change = Pick<QueuedMessage, 'clientId'> & Partial<Pick<QueuedMessage, 'attachmentUrl' | 'refusal'>>;
+type Written = Omit<QueuedMessage, 'attachmentUrl' | 'refusal' | 'untried'>;
+type Change = Pick<QueuedMessage, 'clientId'> &
+  Partial<Pick<QueuedMessage, 'attachmentUrl' | 'refusal' | 'untried'>>;
 
 /** Messages that the server has not acknowledged, by `clientId`. */
 export const outboxSlice = createSlice({
@@ -29,7 +36,8 @@ export const outboxSlice = createSlice({
         payload.queuedAt,
         ...Object.values(outbox).map((earlier) => earlier.queuedAt + 1),
       );
-      outbox[payload.clientId] = { ...payload, queuedAt, attachmentUrl: null, refusal: null };
+      const attachmentUrl = payload.file && 'url' in payload.file ? payload.file.url : null;
+      outbox[payload.clientId] = { ...payload, queuedAt, attachmentUrl, refusal: null, untried: true };
     },
     queuedMessageChanged(outbox, { payload }: PayloadAction<Change>) {
       const queued = outbox[payload.clientId];

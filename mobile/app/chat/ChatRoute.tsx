@@ -4,5 +4,6 @@ import { Conversation } from '@/components/chat/Conversation';
 import type { StackProps } from '@/navigation/routes';
 
 export function ChatRoute({ route: { params } }: StackProps<'Chat'>): ReactElement {
-  return <Conversation key={params.id} threadId={params.id} />;
+  const { id, seq, q } = params;
+  return <Conversation key={`${id}/${seq}`} threadId={id} openAt={seq || undefined} searchText={q} />;
 }

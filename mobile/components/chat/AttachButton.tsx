@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { IconRow } from '@/components/ui/IconRow';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { pickFile, pickPhoto } from '@/services/device/pickers';
 import { fileSizeText } from '@/utils/fileSize';
@@ -11,9 +12,12 @@ import { fileSizeText } from '@/utils/fileSize';
 type Picker = typeof pickFile;
 
 export function AttachButton({
+  attached,
   busy,
   onChoose,
 }: {
+  /** The name of the file that the message already has. */
+  attached: string | undefined;
   busy: boolean;
   onChoose: (pick: Picker) => void;
 }): ReactElement {
@@ -32,6 +36,12 @@ export function AttachButton({
     <>
       <IconButton icon="attach" label="Attach" variant="round" busy={busy} onPress={() => setOpen(true)} />
       <Sheet visible={open} title="Attach" onClose={() => setOpen(false)} onHidden={openPicker}>
+        {attached !== undefined && (
+          <Notice
+            kind="warning"
+            message={`A new file replaces ${attached}. To send both, send this message first.`}
+          />
+        )}
         <View>
           <IconRow
             icon="image-outline"

@@ -41,6 +41,12 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
   return (
     <>
       {attachFailure ? <Notice kind="danger" message={attachFailure} /> : null}
+      {file?.replaced !== undefined && (
+        <Notice
+          kind="warning"
+          message={`A message holds one file, so this one has replaced ${file.replaced}.`}
+        />
+      )}
       {file && (
         <FileSummary
           {...file}
@@ -61,7 +67,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
         </View>
       )}
       <View style={styles.row}>
-        <AttachButton busy={composer.preparing} onChoose={composer.attach} />
+        <AttachButton attached={file?.name} busy={composer.preparing} onChoose={composer.attach} />
         <View
           style={[
             inputLook.box,

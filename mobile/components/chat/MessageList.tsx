@@ -1,167 +1,105 @@
-import { unbrokenUpTo } from '@rqa/domain/message-runs';
-import type { Thread } from '@rqa/domain/schemas/chat';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { space } from '@/constants/theme';
-import type { MessageWindow } from '@/hooks/chat/useMessages';
+import { AppText } from '@/components/ui/AppText';
+import { color, radius, space } from '@/constants/theme';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
-import { useReadMark, type UnreadSpan } from '@/hooks/chat/useThread';
+import type { MessageWindow } from '@/hooks/chat/useMessages';
+import type { Sight } from '@/hooks/chat/useReading';
+import type { UnreadSpan } from '@/hooks/chat/useThread';
+import { dayHeading } from '@/utils/instants';
 
-import { isDivider, unreadLabel, withDividers, type ChatEntry, type ChatRow } from './chatRows';
+import { AnchoredScrollView } from './AnchoredScrollView';
+import { isDivider, withDividers, type ChatEntry, type ChatRow } from './chatRows';
 import { DividerRow } from './DividerRow';
-import { JumpButton } from './JumpButton';
 import { ListEdge } from './ListEdge';
 import { MessageRow } from './MessageRow';
-import { useFollowing } from './useFollowing';
 import type { MessageChoice } from './useMessageChoice';
-
-export interface MessageListHandle {
-  showNewest(): void;
-}
+import { useThreadScroll, type ScrollSight } from './useThreadScroll';
 
 interface MessageListProps {
-  /** Undefined until the unread range is recorded, so that nothing is marked read before that. */
-  thread: Thread | undefined;
   messages: MessageWindow;
   unsent: ChatEntry[];
   unread: UnreadSpan | undefined;
+  /** The text searched for, while stepping through its hits. */
+  search: string | undefined;
   choice: MessageChoice;
   /** Whether the search results hide the list. */
   covered: boolean;
-  ref: Ref<MessageListHandle>;
+  sight: Sight | null;
+  onSight: (sight: Sight | null) => void;
 }
 
-/** Points drawn beyond the screen: few while at the end, so that the chat opens quickly. */
-const DRAW_AHEAD = { atEnd: 40, scrolling: 500 };
-const CONTEXT_ABOVE = 64;
+/** Pictures load only within this many messages of the screen. */
+const PICTURES_AHEAD = 3;
 
-const keyOf = (row: ChatRow): string => (isDivider(row) ? row.key : row.clientId);
-const seqOf = (row: ChatRow): number => (isDivider(row) ? Infinity : (row.seq ?? Infinity));
-const typeOf = (row: ChatRow): string => (isDivider(row) ? 'divider' : row.attachment ? 'file' : 'text');
+const seqOf = (row: ChatRow | undefined): number | null => (!row || isDivider(row) ? null : row.seq);
 
 /** Opens at the newest message, or at the one jumped to. Each jump needs a new `key`. */
-export function MessageList({
-  thread,
-  messages,
-  unsent,
-  unread,
-  choice,
-  covered,
-  ref,
-}: MessageListProps): ReactElement {
-  const { shown, older, newer, place, jumpTo } = messages;
+export function MessageList(props: MessageListProps): ReactElement {
+  const { messages, unsent, unread, search, choice, covered, sight, onSight } = props;
+  const { shown, older, newer, place, setFollowing } = messages;
   const { openMenu, toggle, selection } = choice;
   const adminId = useSignedInAdmin().id;
-  const list = useRef<FlashListRef<ChatRow>>(null);
+  const hasEnd = !newer.hasMore;
+  const rows = [...withDividers(shown, unread), ...(hasEnd ? unsent : [])];
+  const [day, setDay] = useState<string | null>(null);
 
-  const reachesEnd = !newer.hasMore;
-  const stored = useMemo(() => withDividers(shown, unread, adminId), [shown, unread, adminId]);
-  const rows = useMemo(() => (reachesEnd ? [...stored, ...unsent] : stored), [stored, unsent, reachesEnd]);
-  const opensAtEnd = place.seq === null;
-  const {
-    following: atNewest,
-    onScroll,
-    stayAtEnd,
-    follow,
-  } = useFollowing(opensAtEnd, reachesEnd, () =>
-    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
-  );
-
-  // Not `initialScrollIndex`, with which FlashList 2.0 leaves the later rows at their guessed places.
-  const [placed, setPlaced] = useState(opensAtEnd);
-  const goToPlace = async (): Promise<void> => {
-    const view = list.current;
-    if (opensAtEnd || !view) return;
-    const index = rows.findIndex((row) => seqOf(row) === place.seq);
-    await view.scrollToIndex({ index, viewOffset: -CONTEXT_ABOVE });
-    // Content that fits the screen never scrolls, so no scroll event would say that its end is in sight.
-    if (view.getFirstItemOffset() + view.getChildContainerDimensions().height <= view.getWindowSize().height)
-      follow();
-    setPlaced(true);
+  const noteSight = ({ indexes, following, nearStart, nearEnd }: ScrollSight): void => {
+    const onScreen = indexes.flatMap((index) => rows[index] ?? []);
+    const seqs = onScreen.flatMap((row) => seqOf(row) ?? []);
+    onSight(seqs.length > 0 ? { first: Math.min(...seqs), last: Math.max(...seqs) } : null);
+    setFollowing(following);
+    // The day floats over the list unless its own divider is at the top.
+    const top = onScreen.find((row) => !isDivider(row) || row.divides === 'day');
+    setDay(top && !isDivider(top) ? dayHeading(top.createdAt) : null);
+    if (nearStart && !older.failure) older.load();
+    if (nearEnd && !newer.failure) newer.load();
   };
+  const target = place.seq === null ? null : rows.findIndex((row) => seqOf(row) === place.seq);
+  const { props: scroll, markRef, placed } = useThreadScroll({ rows, target, hasEnd, onSight: noteSight });
 
-  // FlashList opens with the last message alone. A second render, before that is painted, fills the screen above it.
-  const [laidOut, setLaidOut] = useState(false);
-  const afterLayout = (): void => {
-    setLaidOut(true);
-    stayAtEnd();
-  };
-
-  useReadMark(thread, shown, atNewest && !covered);
-
-  const latest = messages.latest.data ?? [];
-  const [seenUpTo, setSeenUpTo] = useState(unbrokenUpTo(latest));
-  if (atNewest && seenUpTo !== unbrokenUpTo(latest)) setSeenUpTo(unbrokenUpTo(latest));
-  const arrivals = latest.filter(({ seq, authorId }) => seq > seenUpTo && authorId !== adminId).length;
-
-  const newest = latest.at(-1);
-  const cameLive = newest && unread && newest.seq > unread.lastSeq && newest.authorId !== adminId;
-  useAnnouncement(cameLive ? `${newest.authorName}: ${newest.body}` : undefined);
-
-  const showNewest = (): void => {
-    if (!atNewest) void jumpTo(null);
-  };
-  useImperativeHandle(ref, () => ({ showNewest }));
-
-  // The earliest message that has been on screen, which tells whether unread ones still lie above.
-  const [earliestSeen, setEarliestSeen] = useState(Infinity);
-  const unreadFrom = place.serial === 0 && unread?.unreadCount ? unread.lastReadSeq + 1 : Infinity;
-  const noteViewable = ({ viewableItems }: { viewableItems: { item: ChatRow }[] }): void => {
-    setEarliestSeen((earliest) => Math.min(earliest, ...viewableItems.map(({ item }) => seqOf(item))));
-  };
-  const unreadAbove = earliestSeen !== Infinity && unreadFrom < earliestSeen;
+  const isNear = (seq: number | null): boolean =>
+    seq === null ||
+    (sight !== null && seq >= sight.first - PICTURES_AHEAD && seq <= sight.last + PICTURES_AHEAD);
 
   return (
-    <GestureHandlerRootView
-      style={[styles.fill, covered && styles.covered]}
-      aria-hidden={covered}
-      onLayout={stayAtEnd}
-    >
-      <FlashList
-        ref={list}
-        data={rows}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        renderItem={({ item }) =>
-          isDivider(item) ? (
-            <DividerRow divider={item} />
+    <GestureHandlerRootView style={[styles.fill, covered && styles.covered]} aria-hidden={covered}>
+      <AnchoredScrollView
+        {...scroll}
+        testID="thread"
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        style={!placed && styles.unplaced}
+        contentContainerStyle={styles.content}
+      >
+        <ListEdge edge={older} side="older" />
+        {rows.map((row) =>
+          isDivider(row) ? (
+            <DividerRow key={row.key} divider={row} />
           ) : (
             <MessageRow
-              entry={item}
-              own={item.authorId === adminId}
-              found={item.seq !== null && item.seq === place.seq}
-              selected={selection?.has(item.clientId)}
+              key={row.clientId}
+              entry={row}
+              own={row.authorId === adminId}
+              near={row.attachment !== null && isNear(row.seq)}
+              search={search}
+              markRef={search !== undefined && row.seq === place.seq ? markRef : undefined}
+              selected={selection?.has(row.clientId)}
               onMenu={openMenu}
               onToggle={toggle}
             />
-          )
-        }
-        drawDistance={!laidOut ? 0 : atNewest ? DRAW_AHEAD.atEnd : DRAW_AHEAD.scrolling}
-        onCommitLayoutEffect={laidOut ? undefined : afterLayout}
-        onLoad={goToPlace}
-        maintainVisibleContentPosition={{ startRenderingFromBottom: opensAtEnd }}
-        onScroll={onScroll}
-        onContentSizeChange={stayAtEnd}
-        onViewableItemsChanged={noteViewable}
-        onStartReached={placed ? older.load : undefined}
-        onStartReachedThreshold={1}
-        onEndReached={newer.load}
-        ListHeaderComponent={<ListEdge edge={older} side="older" />}
-        ListFooterComponent={reachesEnd ? null : <ListEdge edge={newer} side="newer" />}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        contentContainerStyle={styles.content}
-        testID="thread"
-      />
-      {unread && unreadAbove && (
-        <JumpButton to="unread" label={unreadLabel(unread)} onPress={() => void jumpTo(unreadFrom)} />
-      )}
-      {!atNewest && (
-        <JumpButton to="newest" label={arrivals > 0 ? `${arrivals} new` : 'Newest'} onPress={showNewest} />
+          ),
+        )}
+        {!hasEnd && <ListEdge edge={newer} side="newer" />}
+      </AnchoredScrollView>
+      {day && (
+        <View style={styles.day}>
+          <AppText testID="day-in-view" variant="caps" tone="secondary">
+            {day}
+          </AppText>
+        </View>
       )}
     </GestureHandlerRootView>
   );
@@ -171,5 +109,19 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Hidden, not unmounted: the scroll position stays, and the Tab key skips the list.
   covered: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} }),
-  content: { paddingBottom: space.xs },
+  // A phone scrolls a frame after it lays out. A browser does both before painting.
+  unplaced: Platform.select({ web: {}, default: { opacity: 0 } }),
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: space.xs },
+  day: {
+    position: 'absolute',
+    top: space.xs,
+    alignSelf: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xxs,
+    backgroundColor: color.card,
+    borderWidth: 1,
+    borderColor: color.rule,
+    borderRadius: radius.round,
+    pointerEvents: 'none',
+  },
 });

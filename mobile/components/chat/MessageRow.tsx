@@ -1,33 +1,35 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { color, size, space } from '@/constants/theme';
 
-import { Bubble } from './Bubble';
+import { Bubble, type BubbleProps } from './Bubble';
 import type { ChatEntry } from './chatRows';
 import { MenuTrigger } from './MenuTrigger';
 
-interface MessageRowProps {
-  entry: ChatEntry;
-  own: boolean;
-  /** The one that a search led to. */
-  found: boolean;
+interface MessageRowProps extends Omit<BubbleProps, 'onMenu'> {
   /** Undefined unless the admin is selecting. */
   selected: boolean | undefined;
   onMenu: (entry: ChatEntry) => void;
   onToggle: (entry: ChatEntry) => void;
 }
 
-export function MessageRow({ entry, own, found, selected, onMenu, onToggle }: MessageRowProps): ReactElement {
+export const MessageRow = memo(function MessageRow({
+  selected,
+  onMenu,
+  onToggle,
+  ...bubble
+}: MessageRowProps): ReactElement {
+  const { entry, own } = bubble;
   const side = own && styles.own;
   if (selected === undefined) {
     const openMenu = (): void => onMenu(entry);
     return (
       <View style={[styles.row, side]}>
         <MenuTrigger entry={entry} onMenu={openMenu}>
-          <Bubble entry={entry} own={own} found={found} onMenu={openMenu} />
+          <Bubble {...bubble} onMenu={openMenu} />
         </MenuTrigger>
       </View>
     );
@@ -40,7 +42,7 @@ export function MessageRow({ entry, own, found, selected, onMenu, onToggle }: Me
       style={[styles.row, side, selected && styles.selected]}
     >
       <View style={styles.bubble}>
-        <Bubble entry={entry} own={own} found={false} />
+        <Bubble {...bubble} />
       </View>
       <View style={styles.tick}>
         <Icon
@@ -51,7 +53,7 @@ export function MessageRow({ entry, own, found, selected, onMenu, onToggle }: Me
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

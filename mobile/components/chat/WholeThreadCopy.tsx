@@ -30,7 +30,7 @@ export function WholeThreadCopy({ thread, unsent, onCopied }: WholeThreadCopyPro
   if (failure) {
     const message =
       failure.kind === 'offline'
-        ? 'Some messages are not on this device. Go online, or use Select messages for the ones you see.'
+        ? 'Offline, this device cannot know that it has every message. Go online, or use Select messages for the ones you see.'
         : failure.message;
     return (
       <Notice

@@ -37,31 +37,18 @@ export function unsentEntries(queued: QueuedMessage[], stored: Messages, admin: 
       authorName: admin.name,
       authorRole: 'admin',
       attachment: file,
-      attachmentUrl: null,
+      attachmentUrl: file && 'url' in file ? file.url : null,
       createdAt: queuedAt,
     }));
 }
 
-export function unreadLabel({ unreadCount }: UnreadSpan): string {
+export function unreadLabel({ unreadCount }: Pick<UnreadSpan, 'unreadCount'>): string {
   return `${unreadCount > 99 ? '99+' : unreadCount} unread`;
-}
-
-function firstUnread(
-  messages: Messages,
-  unread: UnreadSpan | undefined,
-  adminId: string,
-): Message | undefined {
-  // The first unread message may be older than those loaded.
-  if (!unread?.unreadCount || (messages[0]?.seq ?? 1) > unread.lastReadSeq + 1) return undefined;
-  return messages.find(
-    ({ seq, authorId }) => seq > unread.lastReadSeq && seq <= unread.lastSeq && authorId !== adminId,
-  );
 }
 
 const dayOf = ({ createdAt }: Message): string => new Date(createdAt).toDateString();
 
-export function withDividers(messages: Messages, unread: UnreadSpan | undefined, adminId: string): ChatRow[] {
-  const unreadFrom = firstUnread(messages, unread, adminId);
+export function withDividers(messages: Messages, unread: UnreadSpan | undefined): ChatRow[] {
   return messages.flatMap((message, index) => {
     const rows: ChatRow[] = [];
     const previous = messages[index - 1];
@@ -69,7 +56,7 @@ export function withDividers(messages: Messages, unread: UnreadSpan | undefined,
     if (previous ? dayOf(previous) !== dayOf(message) : message.seq === 1) {
       rows.push({ divides: 'day', key: `day-${message.seq}`, label: dayHeading(message.createdAt) });
     }
-    if (unread && message === unreadFrom)
+    if (message.seq === unread?.firstUnreadSeq)
       rows.push({ divides: 'unread', key: 'unread', label: unreadLabel(unread) });
     return [...rows, message];
   });

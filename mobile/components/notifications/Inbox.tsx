@@ -1,9 +1,7 @@
-import { useScrollToTop } from '@react-navigation/native';
 import type { InboxEntry } from '@rqa/domain/schemas/overview';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { TabHeader } from '@/components/shared/frames/TabHeader';
+import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -34,9 +32,7 @@ export function Inbox(): ReactElement {
   const unread = useUnreadTotal();
   const markAll = useMarkAllRead();
   const lines = underDayHeadings(inbox.items, useNow());
-  const list = useRef<FlashListRef<Line>>(null);
   const [atTop, setAtTop] = useState(true);
-  useScrollToTop(list);
 
   const refetch = (): Promise<boolean> => {
     refreshQueries(cacheKeys.notifications.unread);
@@ -44,9 +40,8 @@ export function Inbox(): ReactElement {
   };
 
   return (
-    <Screen header={<TabHeader title="Notifications" />}>
+    <Screen header={<StackHeader title="Notifications" />}>
       <PagedList
-        ref={list}
         testID="inbox"
         items={lines}
         source={{ ...inbox, refetch }}
@@ -55,7 +50,6 @@ export function Inbox(): ReactElement {
         renderItem={(line) =>
           typeof line === 'string' ? <SectionHeading title={line} /> : <InboxRow entry={line} />
         }
-        underTabBar
         summary={
           <Button
             label="Mark all read"

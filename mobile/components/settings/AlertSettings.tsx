@@ -1,4 +1,4 @@
-import { ALERT_CATEGORIES, ALERT_LABELS } from '@rqa/domain/alerts';
+import { ALERT_LABELS, ALERT_SWITCHES } from '@rqa/domain/alerts';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -19,7 +19,7 @@ export function AlertSettings(): ReactElement {
       <SectionHeading title="Alerts" />
       <PermissionHint />
       <RowsCard>
-        {ALERT_CATEGORIES.map((category) => (
+        {ALERT_SWITCHES.map((category) => (
           <ToggleRow
             key={category}
             {...ALERT_LOOKS[category]}
@@ -30,7 +30,8 @@ export function AlertSettings(): ReactElement {
         ))}
       </RowsCard>
       <AppText variant="meta" tone="muted">
-        Alerts come only while the app is open. The inbox records every notification, silenced or not.
+        Alerts come only while the app is open. Silenced or not, notifications stay in the inbox, and messages
+        in Chats.
       </AppText>
     </>
   );

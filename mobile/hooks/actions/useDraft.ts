@@ -31,17 +31,19 @@ export interface DraftHandle<Value> {
   discard(): void;
 }
 
+export function draftHandle<Value>(kind: DraftKind, subjectId: string): DraftHandle<Value> {
+  const name = `${kind}:${subjectId}`;
+  return {
+    draftName: name,
+    read: () => appStore.getState().drafts[name] as Value | undefined,
+    save: (value) => void appStore.dispatch(draftSaved({ name, value })),
+    discard: () => void appStore.dispatch(draftDiscarded(name)),
+  };
+}
+
 /** A draft that does not re-render its owner, for a form that holds its own state. */
 export function useDraftHandle<Value>(kind: DraftKind, subjectId: string): DraftHandle<Value> {
-  return useMemo(() => {
-    const name = `${kind}:${subjectId}`;
-    return {
-      draftName: name,
-      read: () => appStore.getState().drafts[name] as Value | undefined,
-      save: (value) => void appStore.dispatch(draftSaved({ name, value })),
-      discard: () => void appStore.dispatch(draftDiscarded(name)),
-    };
-  }, [kind, subjectId]);
+  return useMemo(() => draftHandle<Value>(kind, subjectId), [kind, subjectId]);
 }
 
 /** Whether there is one that passes `test`. Re-renders only when that changes, and not at each key. */

@@ -29,9 +29,18 @@ export const cacheKeys = {
   },
   threads: {
     all: ['threads'] as const,
+    details: ['threads', 'detail'] as const,
     detail: (id: string) => ['threads', 'detail', id] as const,
     messages: (id: string) => ['threads', 'messages', id] as const,
+    searches: (id: string) => ['threads', 'search', id] as const,
     search: (id: string, text: string) => ['threads', 'search', id, text] as const,
+  },
+  chats: {
+    lists: ['chats', 'list'] as const,
+    list: (unreadOnly: boolean) => ['chats', 'list', { unreadOnly }] as const,
+    unread: ['chats', 'unread'] as const,
+    searches: ['chats', 'search'] as const,
+    search: (text: string) => ['chats', 'search', text] as const,
   },
   dashboard: {
     /** Refetched shortly after any quotation or order changes. */

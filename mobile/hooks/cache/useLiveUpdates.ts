@@ -1,5 +1,4 @@
-import type { Thread } from '@rqa/domain/schemas/chat';
-import type { RecordChange, ThreadActivity } from '@rqa/domain/schemas/events';
+import type { RecordChange } from '@rqa/domain/schemas/events';
 import { useEffect } from 'react';
 
 import { queryClient } from '@/config/queryClient';
@@ -8,7 +7,7 @@ import type { Unsubscribe } from '@/utils/signal';
 import { onServerEvent, onSocketConnect } from '@/services/realtime/socket';
 
 import { cacheKeys, keysOfSubject } from './cacheKeys';
-import { editQuery, editUnreadCount, refreshQueries, showRowChange, type RecordRow } from './recordCache';
+import { refreshQueries, showRowChange, type RecordRow } from './recordCache';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
 
 /** A burst of changes costs one refetch of the counts. */
@@ -23,21 +22,7 @@ function showChange({ subjectType, subjectId, updatedAt, row }: RecordChange, is
   if (!alreadyShown) refreshQueries(detailKey);
 }
 
-function countUnread({ subjectType, subjectId }: ThreadActivity): void {
-  editUnreadCount(subjectType, subjectId, (count) => count + 1);
-  // An order's detail also counts each of its threads.
-  if (subjectType === 'order') refreshQueries(cacheKeys.orders.detail(subjectId));
-}
-
-/** Lets an offline copy of the whole thread say that its newest messages are missing. */
-function noteThreadLength({ threadId, seq }: ThreadActivity): void {
-  editQuery<Thread>(cacheKeys.threads.detail(threadId), (thread) => ({
-    ...thread,
-    lastSeq: Math.max(thread.lastSeq, seq),
-  }));
-}
-
-function followServer(adminId: string): Unsubscribe {
+function followServer(): Unsubscribe {
   let tallyTimer: ReturnType<typeof setTimeout> | undefined;
   const onChange = (change: RecordChange, isStatusChange: boolean): void => {
     showChange(change, isStatusChange);
@@ -51,10 +36,6 @@ function followServer(adminId: string): Unsubscribe {
   const stops = [
     onServerEvent('status:changed', (change) => onChange(change, true)),
     onServerEvent('record:changed', (change) => onChange(change, false)),
-    onServerEvent('thread:activity', (activity) => {
-      noteThreadLength(activity);
-      if (activity.authorId !== adminId) countUnread(activity);
-    }),
     onSocketConnect(() => refreshQueries([])),
     // What failed is repeated at once, in case the socket takes longer to come back.
     onReachabilityChange((reachable) => {
@@ -74,5 +55,5 @@ function followServer(adminId: string): Unsubscribe {
 /** Keeps the cache in step with the server: by events while connected, and by a catch-up after each connect. */
 export function useLiveUpdates(): void {
   const adminId = useSignedInAdmin().id;
-  useEffect(() => followServer(adminId), [adminId]);
+  useEffect(followServer, [adminId]);
 }

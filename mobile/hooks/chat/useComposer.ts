@@ -2,10 +2,11 @@ import { LIMITS } from '@rqa/domain/limits';
 import { isBlank, textProblem } from '@rqa/domain/text';
 import { useMutation } from '@tanstack/react-query';
 
-import { deleteLocalFile, type LocalFile } from '@/services/storage/storedFiles';
 import { prepareAttachment, type PickedFile } from '@/services/device/pickers';
+import type { OutgoingFile } from '@/store/outbox';
 
 import { useDraft } from '@/hooks/actions/useDraft';
+import { attachToDraft, deleteIfLocal, type AttachmentDraft } from './composerDrafts';
 import { queueMessage } from './useOutbox';
 
 export interface ComposerState {
@@ -13,7 +14,7 @@ export interface ComposerState {
   setText(text: string): void;
   /** Why the text cannot be sent as it stands. */
   problem: string | null;
-  file: LocalFile | undefined;
+  file: AttachmentDraft | undefined;
   attach(pick: () => Promise<PickedFile | null>): void;
   preparing: boolean;
   attachFailure: string | undefined;
@@ -23,24 +24,18 @@ export interface ComposerState {
   send(): boolean;
 }
 
+const withoutNotice = ({ replaced, ...file }: AttachmentDraft): OutgoingFile => file;
+
 /** The message being written. Its text and its attachment are both drafts, so they survive a restart. */
 export function useComposer(threadId: string): ComposerState {
   const textDraft = useDraft<string>('message', threadId);
-  const fileDraft = useDraft<LocalFile>('attachment', threadId);
+  const fileDraft = useDraft<AttachmentDraft>('attachment', threadId);
   const text = textDraft.value ?? '';
   const problem = textProblem(text, LIMITS.message);
 
-  const dropAttachment = (): void => {
-    const file = fileDraft.read();
-    fileDraft.discard();
-    if (file) deleteLocalFile(file.id).catch(() => undefined);
-  };
   const preparation = useMutation({
     mutationFn: prepareAttachment,
-    onSuccess(file) {
-      dropAttachment();
-      fileDraft.save(file);
-    },
+    onSuccess: (file) => attachToDraft(threadId, file),
   });
   // Separate from the preparation, since a browser does not always say that its picker was closed.
   const picking = useMutation({
@@ -61,7 +56,8 @@ export function useComposer(threadId: string): ComposerState {
     attachFailure: (picking.error ?? preparation.error)?.message,
     detach() {
       forgetFailure();
-      dropAttachment();
+      deleteIfLocal(fileDraft.read());
+      fileDraft.discard();
     },
     canSend,
     send() {
@@ -69,7 +65,7 @@ export function useComposer(threadId: string): ComposerState {
       const [typed = '', file = null] = [textDraft.read(), fileDraft.read()];
       const body = isBlank(typed) ? file?.name : typed;
       if (!canSend || body === undefined) return false;
-      queueMessage(threadId, body, file);
+      queueMessage(threadId, body, file && withoutNotice(file));
       textDraft.discard();
       fileDraft.discard();
       forgetFailure();

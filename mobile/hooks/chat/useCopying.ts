@@ -5,7 +5,7 @@ import { transcriptOf, type TranscriptEntry } from '@rqa/domain/transcript';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { fetchMessages } from '@/services/api/chat';
+import { fetchMessages, fetchThread } from '@/services/api/chat';
 import type { ApiFailure } from '@/services/api/failure';
 import { writeClipboard } from '@/services/device/clipboard';
 import { playHaptic } from '@/services/device/haptics';
@@ -33,14 +33,15 @@ export function transcriptText(thread: Thread, entries: readonly TranscriptEntry
   return transcriptOf(thread, entries, { timeZone, show: dayAndTimeText });
 }
 
-/** Every message from the first. A thread that the device holds whole needs no connection. */
+/** Every message from the first. It always asks the server, since only that knows where the thread ends. */
 async function fetchWholeThread(
   thread: Thread,
   signal: AbortSignal,
   onPercent: (percent: number) => void,
 ): Promise<Messages> {
+  const stored = await fetchThread(thread.id);
   const known = knownMessages(thread.id) ?? [];
-  const lastSeq = Math.max(thread.lastSeq, known.at(-1)?.seq ?? 0);
+  const lastSeq = Math.max(stored.lastSeq, known.at(-1)?.seq ?? 0);
   const missingUpTo = unbrokenUpTo(known) === lastSeq ? (known[0]?.seq ?? 1) - 1 : lastSeq;
 
   // Numbers have no gaps, so each page's start is known without waiting for the one before.

@@ -1,27 +1,47 @@
-import type { Message } from '@rqa/domain/schemas/chat';
-import { foldText } from '@rqa/domain/text';
+import type { Message, Thread } from '@rqa/domain/schemas/chat';
+import type { MessageHit } from '@rqa/domain/schemas/message-search';
+import { searchMatcher } from '@rqa/domain/search';
 
-import { fetchMessages } from '@/services/api/chat';
-
+import { queryClient } from '@/config/queryClient';
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
-import { knownMessages } from './messageCache';
-import { useOnline } from '@/hooks/device/useOnline';
 import { usePagedQuery, type Paged } from '@/hooks/cache/usePagedQuery';
+import { useInView } from '@/hooks/device/useInView';
+import { fetchMessageHits, fetchMessages } from '@/services/api/chat';
 
-function matchesOnDevice(threadId: string, needle: string): Message[] {
+import { knownMessages } from './messageCache';
+
+/** A message, with the name of its chat when several chats are searched. */
+export type FoundMessage = Message & Partial<Pick<MessageHit, 'ref' | 'partyName' | 'customerLabel'>>;
+
+function matchesOnDevice(threadId: string, text: string): Message[] {
+  const matches = searchMatcher(text);
   return (knownMessages(threadId) ?? [])
-    .filter(({ body, attachment }) => foldText(`${body}\n${attachment?.name ?? ''}`).includes(needle))
+    .filter(({ body, attachment }) => matches([body, attachment?.name]))
     .reverse();
 }
 
-/** Newest first. Offline it looks through the messages that the device holds. */
-export function useMessageSearch(threadId: string, text: string): Paged<Message> {
-  const online = useOnline();
-  const found = usePagedQuery({
-    queryKey: cacheKeys.threads.search(threadId, text),
-    fetchPage: (page) => fetchMessages(threadId, { q: text }, page),
+function matchesInEveryChat(text: string): FoundMessage[] {
+  return queryClient
+    .getQueriesData<Thread>({ queryKey: cacheKeys.threads.details })
+    .flatMap(([, thread]) => {
+      if (!thread) return [];
+      const { id, ref, partyName, deal } = thread;
+      const customerLabel = deal?.quotation.customerLabel;
+      return matchesOnDevice(id, text).map((message) => ({ ...message, ref, partyName, customerLabel }));
+    })
+    .sort((a, b) => b.createdAt - a.createdAt);
+}
+
+/** Searches one chat, or with null all of them, newest first. Offline it looks through what the device holds. */
+export function useMessageSearch(threadId: string | null, text: string): Paged<FoundMessage> {
+  const found = usePagedQuery<FoundMessage>({
+    queryKey: threadId ? cacheKeys.threads.search(threadId, text) : cacheKeys.chats.search(text),
+    fetchPage: (page) =>
+      threadId ? fetchMessages(threadId, { q: text }, page) : fetchMessageHits(text, page),
     transient: true,
+    watched: useInView(),
   });
-  if (online) return found;
-  return { ...found, items: matchesOnDevice(threadId, foldText(text)), isPending: false, hasNextPage: false };
+  if (!found.isPaused) return found;
+  const items = threadId ? matchesOnDevice(threadId, text) : matchesInEveryChat(text);
+  return { ...found, items, isPending: false, hasNextPage: false };
 }

@@ -1,23 +1,54 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { newId } from '@/utils/ids';
-import type { LocalFile } from '@/services/storage/storedFiles';
 import { showToast } from '@/services/device/toasts';
 import { appStore } from '@/store/appStore';
-import { messageQueued, queuedIn, queuedMessageChanged, type QueuedMessage } from '@/store/outbox';
+import {
+  messageLeftOutbox,
+  messageQueued,
+  queuedIn,
+  queuedMessageChanged,
+  type OutgoingFile,
+  type QueuedMessage,
+} from '@/store/outbox';
 
-import { startSending, messageRefused } from './outboxSender';
+import { addToComposer } from './composerDrafts';
+import { startSending } from './outboxSender';
 import { useAppSelector } from '@/hooks/device/useAppStore';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
 
-export function queueMessage(threadId: string, body: string, file: LocalFile | null): void {
+export function queueMessage(threadId: string, body: string, file: OutgoingFile | null): void {
   appStore.dispatch(messageQueued({ clientId: newId(), threadId, body, file, queuedAt: Date.now() }));
 }
 
 export function retryMessage(clientId: string): void {
   appStore.dispatch(queuedMessageChanged({ clientId, refusal: null }));
+}
+
+/** Stops sending the message, and puts it back into the composer. */
+export function withdrawMessage(clientId: string): void {
+  const queued = appStore.getState().outbox[clientId];
+  if (!queued) return;
+  appStore.dispatch(messageLeftOutbox(clientId));
+  addToComposer(queued.threadId, queued.body, queued.file);
+  if (queued.untried) showToast('success', 'Withdrawn', { detail: 'It is back in the message box.' });
+  else
+    showToast('info', 'It will not be sent again', {
+      detail: 'It may have arrived already. If so, it will show in the chat.',
+    });
+}
+
+/** The chats that hold a message which failed, until it is retried or discarded. */
+export function useFailedThreadIds(): string[] {
+  return useAppSelector(
+    ({ outbox }) => [
+      ...new Set(
+        Object.values(outbox).flatMap(({ threadId, refusal }) => (refusal === null ? [] : threadId)),
+      ),
+    ],
+    shallowEqual,
+  );
 }
 
 export function useQueuedMessages(threadId: string): QueuedMessage[] {
@@ -32,19 +63,8 @@ export function useUploadPercent(clientId: string): number | undefined {
   return useAppSelector(({ uploads }) => uploads[clientId]);
 }
 
-/** Runs the outbox for as long as the sign-in lasts. A refusal shows a toast, since its chat may be closed. */
+/** Runs the outbox for as long as the sign-in lasts. */
 export function useOutboxSender(): void {
   const adminId = useSignedInAdmin().id;
-  const navigation = useNavigation();
   useEffect(startSending, [adminId]);
-  useEffect(
-    () =>
-      messageRefused.listen(({ threadId }) =>
-        showToast('error', 'A message was not sent', {
-          detail: 'It is kept in its chat, with the reason.',
-          onPress: () => navigation.navigate('Chat', { id: threadId }),
-        }),
-      ),
-    [navigation],
-  );
 }

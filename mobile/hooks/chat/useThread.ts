@@ -1,29 +1,33 @@
-import { useIsFocused } from '@react-navigation/native';
-import { unbrokenUpTo } from '@rqa/domain/message-runs';
-import type { Thread } from '@rqa/domain/schemas/chat';
+import type { Deal, Thread } from '@rqa/domain/schemas/chat';
+import type { RecordChange } from '@rqa/domain/schemas/events';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { queryClient } from '@/config/queryClient';
-import { fetchThread, postReadMark } from '@/services/api/chat';
+import { fetchThread } from '@/services/api/chat';
 import { askSocket, onServerEvent, onSocketConnect } from '@/services/realtime/socket';
 
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
-import { catchUpTo, latestMessagesQuery, type Messages } from './messageCache';
-import { editUnreadCount, refreshQueries } from '@/hooks/cache/recordCache';
-import { useAppActive } from '@/hooks/device/useAppActive';
-import { useOnline } from '@/hooks/device/useOnline';
-import { useSignedInAdmin } from '@/hooks/auth/useSession';
+import { catchUpTo, latestMessagesQuery } from './messageCache';
+import { refreshQueries } from '@/hooks/cache/recordCache';
 
 /** What had not been read when the thread was opened. It does not change while the thread is open. */
-export type UnreadSpan = Pick<Thread, 'lastReadSeq' | 'lastSeq' | 'unreadCount'>;
+export type UnreadSpan = Pick<Thread, 'firstUnreadSeq' | 'lastSeq' | 'unreadCount'>;
 
 function followThread(threadId: string): () => void {
   const join = async (): Promise<void> => {
     const answer = await askSocket('thread:join', { threadId });
     if (answer && !('error' in answer)) catchUpTo(threadId, answer.lastSeq);
   };
+  // The header shows the record's status and total.
+  const onChange = ({ subjectId }: RecordChange): void => {
+    const key = cacheKeys.threads.detail(threadId);
+    const deal = queryClient.getQueryData<Thread>(key)?.deal;
+    if (subjectId === deal?.quotation.id || subjectId === deal?.order?.id) refreshQueries(key);
+  };
   const stops = [
+    onServerEvent('status:changed', onChange),
+    onServerEvent('record:changed', onChange),
     onSocketConnect(join),
     // This event reaches every admin, so the thread stays live even if the join was lost.
     onServerEvent('thread:activity', (activity) => {
@@ -66,37 +70,12 @@ export function useThread(id: string): { query: UseQueryResult<Thread>; unread: 
   return { query, unread };
 }
 
-function showReadMark(thread: Thread): void {
-  const key = cacheKeys.threads.detail(thread.id);
-  const known = queryClient.getQueryData<Thread>(key);
-  if (known && known.lastReadSeq > thread.lastReadSeq) return;
-  queryClient.setQueryData(key, thread);
-  if (thread.subjectType === 'quotation') {
-    editUnreadCount('quotation', thread.subjectId, () => thread.unreadCount);
-  } else {
-    // An order's count adds up several threads, so only the server knows what is left.
-    refreshQueries(cacheKeys.orders.detail(thread.subjectId));
-    refreshQueries(cacheKeys.orders.lists);
-  }
+/** For naming a chat: it is fetched only if the device does not have it. */
+export function useThreadFacts(id: string): Thread | undefined {
+  return useQuery({ ...threadQuery(id), refetchOnMount: false }).data;
 }
 
-/** Tells the server how far the admin has read, but only while the newest message is on screen. */
-export function useReadMark(thread: Thread | undefined, messages: Messages, newestInSight: boolean): void {
-  const adminId = useSignedInAdmin().id;
-  const focused = useIsFocused();
-  const active = useAppActive();
-  const online = useOnline();
-
-  const upTo = unbrokenUpTo(messages);
-  const anyUnread =
-    thread !== undefined &&
-    upTo > thread.lastReadSeq &&
-    (thread.unreadCount > 0 ||
-      messages.some(({ seq, authorId }) => seq > thread.lastReadSeq && authorId !== adminId));
-  const threadId = anyUnread && newestInSight && focused && active && online ? thread.id : null;
-
-  useEffect(() => {
-    // A mark that fails is made again with the next message, reconnect or visit.
-    if (threadId) postReadMark(threadId, upTo).then(showReadMark, () => undefined);
-  }, [threadId, upTo]);
+/** Such a unit can read its chat, but not write. */
+export function isReplacedUnit({ id, audience }: Pick<Thread, 'id' | 'audience'>, { order }: Deal): boolean {
+  return audience === 'unit' && order?.unitThreadId !== id;
 }

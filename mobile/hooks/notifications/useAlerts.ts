@@ -1,5 +1,4 @@
 import { ALERT_CATEGORIES } from '@rqa/domain/alerts';
-import type { InboxEntry } from '@rqa/domain/schemas/overview';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import {
@@ -8,12 +7,14 @@ import {
   readAlertPermission,
   withdrawAlerts,
   type AlertPermission,
+  type DeviceAlert,
 } from '@/services/device/deviceAlerts';
 import { afterFirstScreen } from '@/services/device/firstScreen';
 import { pushGateway } from '@/services/realtime/pushGateway';
 import type { Unsubscribe } from '@/utils/signal';
 
 import { useServerEvent } from '@/hooks/cache/useServerEvent';
+import { useOpenChat } from '@/hooks/chat/useOpenChat';
 import { useAppActive } from '@/hooks/device/useAppActive';
 import { useAppSelector } from '@/hooks/device/useAppStore';
 import { addToInbox, showSubjectRead, useOpenEntry } from './useInbox';
@@ -25,7 +26,12 @@ export function useAlerts(): void {
   const silenced = useAppSelector((state) => state.silenced);
   const openEntry = useOpenEntry();
   useServerEvent('notification:read', showSubjectRead);
-  const onTap = useEffectEvent((entry: InboxEntry) => entry.adminId === adminId && openEntry(entry));
+  const openChat = useOpenChat();
+  const onTap = useEffectEvent((alert: DeviceAlert) => {
+    if (alert.adminId !== adminId) return;
+    if ('threadId' in alert) openChat({ id: alert.threadId });
+    else openEntry(alert);
+  });
 
   useEffect(() => {
     pushGateway.setCategories(ALERT_CATEGORIES.filter((category) => !silenced[category]));

@@ -1,5 +1,12 @@
-import type { Message, OutgoingMessage, Thread } from '@rqa/domain/schemas/chat';
+import type {
+  Message,
+  OutgoingMessage,
+  Thread,
+  ThreadSummary,
+  UnreadThreads,
+} from '@rqa/domain/schemas/chat';
 import type { Page } from '@rqa/domain/schemas/common';
+import type { MessageHit } from '@rqa/domain/schemas/message-search';
 
 import { apiGet, apiPath, apiPost } from './client';
 import { apiPage, type PageRequest } from './paging';
@@ -8,6 +15,18 @@ interface MessageRange {
   afterSeq?: number;
   beforeSeq?: number;
   q?: string;
+}
+
+export function fetchThreadPage(unreadOnly: boolean, page: PageRequest): Promise<Page<ThreadSummary>> {
+  return apiPage('/threads', page, unreadOnly ? { unread: true } : {});
+}
+
+export function fetchUnreadThreads(signal: AbortSignal): Promise<UnreadThreads> {
+  return apiGet('/threads/unread', { signal });
+}
+
+export function fetchMessageHits(q: string, page: PageRequest): Promise<Page<MessageHit>> {
+  return apiPage('/messages', page, { q });
 }
 
 export function fetchThread(id: string): Promise<Thread> {

@@ -12,6 +12,16 @@ export type AlertPermission = 'granted' | 'unasked' | 'denied' | 'unsupported';
 /** A phone may ask for the permission unprompted; a browser only after a tap. */
 export const MAY_ASK_UNPROMPTED: boolean = true;
 
+export interface MessageAlert {
+  id: string;
+  adminId: string;
+  threadId: string;
+  title: string;
+  text: string;
+}
+
+export type DeviceAlert = InboxEntry | MessageAlert;
+
 const CHANNEL_ID = 'office';
 const ANDROID_13 = 33;
 
@@ -33,13 +43,17 @@ export async function readAlertPermission(): Promise<AlertPermission> {
 /** Sets up notifications, and asks for the permission unless the admin has already answered. */
 export async function prepareAlerts(): Promise<AlertPermission> {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
+    handleNotification: async ({ request }) => {
+      // This runs only while the app is in front, where a message has the app's own banner.
+      const shouldShowBanner = !request.content.data?.threadId;
       // Android shows no banner for a silent notification.
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+      return {
+        shouldShowBanner,
+        shouldShowList: true,
+        shouldPlaySound: shouldShowBanner,
+        shouldSetBadge: false,
+      };
+    },
   });
   // Android shows its permission prompt only once a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -50,21 +64,23 @@ export async function prepareAlerts(): Promise<AlertPermission> {
   return permission === 'unasked' ? toPermission(await Notifications.requestPermissionsAsync()) : permission;
 }
 
-export async function raiseAlert(entry: InboxEntry): Promise<void> {
+export async function raiseAlert(alert: DeviceAlert): Promise<void> {
+  const [identifier, title] =
+    'threadId' in alert ? [alert.threadId, alert.title] : [alert.subjectId, alert.ref];
   await Notifications.scheduleNotificationAsync({
-    // A later alert about the same record takes the earlier one's place.
-    identifier: entry.subjectId,
-    content: { title: entry.ref, body: entry.text, data: entry },
+    // A later alert about the same record or chat takes the earlier one's place.
+    identifier,
+    content: { title, body: alert.text, data: { ...alert } },
     trigger: { channelId: CHANNEL_ID },
   });
 }
 
 /** Includes the tap that started the app. */
-export function onAlertTapped(listener: (entry: InboxEntry) => void): Unsubscribe {
+export function onAlertTapped(listener: (alert: DeviceAlert) => void): Unsubscribe {
   const deliver = (tap: Notifications.NotificationResponse | null): void => {
     if (!tap) return;
     Notifications.clearLastNotificationResponse();
-    listener(tap.notification.request.content.data as InboxEntry);
+    listener(tap.notification.request.content.data as unknown as DeviceAlert);
   };
   deliver(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(deliver);

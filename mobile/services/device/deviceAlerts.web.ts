@@ -1,11 +1,9 @@
-import type { InboxEntry } from '@rqa/domain/schemas/overview';
-
-import type { AlertPermission } from './deviceAlerts';
+import type { AlertPermission, DeviceAlert } from './deviceAlerts';
 import { createSignal } from '@/utils/signal';
 
 export const MAY_ASK_UNPROMPTED = false;
 
-const taps = createSignal<InboxEntry>();
+const taps = createSignal<DeviceAlert>();
 const shown = new Map<string, Notification>();
 
 export async function readAlertPermission(): Promise<AlertPermission> {
@@ -19,11 +17,12 @@ export async function prepareAlerts(): Promise<AlertPermission> {
   return readAlertPermission();
 }
 
-export async function raiseAlert(entry: InboxEntry): Promise<void> {
+export async function raiseAlert(entry: DeviceAlert): Promise<void> {
+  const [subject, title] = 'threadId' in entry ? [entry.threadId, entry.title] : [entry.subjectId, entry.ref];
   // The tag makes several open tabs show one alert.
-  const alert = new Notification(entry.ref, { body: entry.text, tag: entry.id });
-  shown.get(entry.subjectId)?.close();
-  shown.set(entry.subjectId, alert);
+  const alert = new Notification(title, { body: entry.text, tag: entry.id });
+  shown.get(subject)?.close();
+  shown.set(subject, alert);
   alert.onclick = () => {
     window.focus();
     alert.close();

@@ -6,6 +6,7 @@ import {
   raiseAlert,
   readAlertPermission,
   type AlertPermission,
+  type DeviceAlert,
 } from '@/services/device/deviceAlerts';
 import type { Unsubscribe } from '@/utils/signal';
 import { onServerEvent } from './socket';
@@ -19,20 +20,22 @@ export interface PushGateway {
   setCategories(categories: readonly AlertCategory[]): void;
 }
 
+/** The inbox or the list of chats has the news too, so an alert that the device refuses loses nothing. */
+export function raiseAlertIfAllowed(alert: DeviceAlert): void {
+  readAlertPermission()
+    .then((permission) => (permission === 'granted' ? raiseAlert(alert) : undefined))
+    .catch(() => undefined);
+}
+
 /** Fed by the app's own socket, with no vendor, so it receives nothing while the app is closed. */
 export function createLocalPushGateway(): PushGateway {
   let alerting: readonly AlertCategory[] = ALERT_CATEGORIES;
   const handlers = new Set<(entry: InboxEntry) => void>();
   let stopListening: Unsubscribe | null = null;
 
-  const alertOf = async (entry: InboxEntry): Promise<void> => {
-    if (alerting.includes(entry.category) && (await readAlertPermission()) === 'granted')
-      await raiseAlert(entry);
-  };
   const receive = (entry: InboxEntry): void => {
     handlers.forEach((handler) => handler(entry));
-    // The inbox has the entry, so an alert that the device refuses loses nothing.
-    alertOf(entry).catch(() => undefined);
+    if (alerting.includes(entry.category)) raiseAlertIfAllowed(entry);
   };
 
   return {

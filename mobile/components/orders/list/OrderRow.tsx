@@ -6,6 +6,7 @@ import { GOODS_LABELS } from '@rqa/domain/quotation-flow';
 import type { OrderSummary } from '@rqa/domain/schemas/orders';
 import { memo, type ReactElement } from 'react';
 
+import { UnsentPill } from '@/components/chat/UnsentMarks';
 import { UnreadPill } from '@/components/shared/lists/UnreadPill';
 import { PendingPill } from '@/components/shared/records/PendingNotice';
 import { IconText } from '@/components/ui/IconText';
@@ -47,6 +48,7 @@ export const OrderRow = memo(function OrderRow({
           {unitName}
         </IconText>
       )}
+      <UnsentPill threadIds={[order.threadId, order.unitThreadId]} />
       <UnreadPill count={order.unreadCount} />
     </RecordCard>
   );

@@ -2,6 +2,7 @@ import { awaitsDecision } from '@rqa/domain/quotation-flow';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 
+import { UnsentNotices } from '@/components/chat/UnsentMarks';
 import { AuditTimeline } from '@/components/shared/records/AuditTimeline';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { PendingNotice } from '@/components/shared/records/PendingNotice';
@@ -107,6 +108,7 @@ export function QuotationReview({ quotation, within }: QuotationReviewProps): Re
           </OutcomeCard>
         )}
         <RestartLinks quotation={quotation} />
+        <UnsentNotices threadIds={[quotation.threadId]} />
         <DraftNotice quotation={quotation} />
         {/* A colleague's note is read before the prices are. */}
         {notes.length > 0 && officeNotes}

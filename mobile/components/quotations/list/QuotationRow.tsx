@@ -7,6 +7,7 @@ import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
 import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UnsentPill } from '@/components/chat/UnsentMarks';
 import { UnreadPill } from '@/components/shared/lists/UnreadPill';
 import { PendingPill } from '@/components/shared/records/PendingNotice';
 import { AppText } from '@/components/ui/AppText';
@@ -84,6 +85,7 @@ export const QuotationRow = memo(function QuotationRow({
         <>
           <PendingPill id={id} />
           {hasDraft && <Pill label="Draft" hue="violet" />}
+          <UnsentPill threadIds={[quotation.threadId]} />
           <UnreadPill count={quotation.unreadCount} />
         </>
       }

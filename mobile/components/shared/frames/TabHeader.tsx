@@ -15,11 +15,7 @@ export function TabHeader(
   const online = useOnline();
   return (
     <>
-      <BrandHeader
-        {...props}
-        unread={unread}
-        onBellPress={() => navigation.navigate('Tabs', { screen: 'Notifications' })}
-      />
+      <BrandHeader {...props} unread={unread} onBellPress={() => navigation.navigate('Notifications')} />
       {!online && <OfflineBanner />}
     </>
   );

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { ChatList } from '@/components/chat/list/ChatList';
+
+export function ChatsRoute(): ReactElement {
+  return <ChatList />;
+}

@@ -50,7 +50,7 @@ test('Chats and its badge follow new messages with no request, filter the unread
   await expect(chatsTab(app)).toHaveAccessibleName('Chats, 1 unread');
   expect(requests).toEqual([]);
 
-  await expectStored(app, 'wants to cancel');
+  await expectStored(app, JSON.stringify({ threadIds: [first.threadId] }));
   const unblock = await blockServer(app);
   await app.reload();
   await expect(rows(app)).toHaveCount(3);

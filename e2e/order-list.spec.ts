@@ -36,7 +36,7 @@ test('orders are marked, searched, and filtered by unit and by overdue', async (
   await app.getByLabel('Search orders').fill('');
 
   await app.getByRole('button', { name: /^Filter/ }).tap();
-  await app.getByRole('checkbox', { name: 'Overdue' }).tap();
+  await app.getByRole('switch', { name: 'Overdue only' }).tap();
   await expectAccessible(app);
   await button(app, 'Apply').tap();
   await expectOrders(app, [overdue]);

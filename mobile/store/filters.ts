@@ -15,6 +15,7 @@ export interface ListChoices {
   to: string | null;
   overdue: boolean;
   closed: boolean;
+  toCheck: boolean;
   search: string;
   sort: QuoteSort;
 }
@@ -28,6 +29,7 @@ export const NO_CHOICES: ListChoices = {
   to: null,
   overdue: false,
   closed: false,
+  toCheck: false,
   search: '',
   sort: 'newest',
 };
@@ -57,12 +59,21 @@ export const filtersSlice = createSlice({
 export const { choicesChanged, choicesReplaced } = filtersSlice.actions;
 
 /** The query string for these choices. Defaults are left out, so that equal choices share a cache entry. */
-export function toListParams({ statuses, search, sort, overdue, closed, ...plain }: ListChoices): ListParams {
+export function toListParams({
+  statuses,
+  search,
+  sort,
+  overdue,
+  closed,
+  toCheck,
+  ...plain
+}: ListChoices): ListParams {
   const params = {
     ...plain,
     status: [...statuses].sort().join(','),
     q: search.trim(),
     overdue: overdue ? 'true' : null,
+    toCheck: toCheck ? 'true' : null,
     closed: closed ? 'true' : null,
     sort: sort === NO_CHOICES.sort ? null : sort,
   };

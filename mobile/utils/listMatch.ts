@@ -26,7 +26,7 @@ const isClosed = (record: ListedRecord): boolean => 'closedAt' in record && reco
 
 /** The server's filters and search, applied to the fields that the device holds. The server has the last word. */
 export function matcherFor(
-  { statuses, storeId, unitId, type, from, to, overdue, closed, search }: ListChoices,
+  { statuses, storeId, unitId, type, from, to, overdue, closed, toCheck, search }: ListChoices,
   timeZone: string,
   today: string,
 ): (record: ListedRecord) => boolean {
@@ -37,6 +37,7 @@ export function matcherFor(
     (!storeId || record.storeId === storeId) &&
     (!unitId || ('unitId' in record && record.unitId === unitId)) &&
     (!overdue || ('unitId' in record && isOverdue(record, today))) &&
+    (!toCheck || ('documentsToCheck' in record && record.documentsToCheck > 0)) &&
     (!type || record.type === type) &&
     (!from || dateIn(timeZone, record.createdAt) >= from) &&
     (!to || dateIn(timeZone, record.createdAt) <= to) &&

@@ -1,16 +1,19 @@
 import { showDate } from '@rqa/domain/calendar';
-import { ORDER_STAGE_LABELS } from '@rqa/domain/order-flow';
+import { ORDER_STAGE_LABELS, orderMoveProblem } from '@rqa/domain/order-flow';
 import type { PartnerOrder } from '@rqa/domain/schemas/partner-orders';
+import { unitLineDetails } from '@rqa/domain/unit-view';
 import type { ReactElement, ReactNode } from 'react';
 import { Link } from 'wouter';
 
 import { useRecord } from '../api/queries.ts';
 import { ChatLink } from '../chat/ChatLink.tsx';
 import { PricedLines } from '../quotations/PricedLines.tsx';
+import { FileLink } from '../ui/FileLink.tsx';
 import { LineTable } from '../ui/LineTable.tsx';
 import { Loaded } from '../ui/Loaded.tsx';
 import { Facts, momentText, Quoted, Section, StatusPill } from '../ui/Parts.tsx';
 import { ProgressForm } from './ProgressForm.tsx';
+import { ReworkForm } from './ReworkForm.tsx';
 
 type OrderFor<Audience> = Extract<PartnerOrder, { audience: Audience }>;
 
@@ -21,6 +24,7 @@ function Summary({ order, children }: { order: PartnerOrder; children: ReactNode
         <h1 className="reference">{order.ref}</h1>
         <StatusPill status={order.status} label={ORDER_STAGE_LABELS[order.status]} />
       </div>
+      <Facts facts={{ Progress: order.percent === null ? null : `${order.percent}%` }} />
       {children}
     </div>
   );
@@ -35,7 +39,9 @@ function Progress({ order }: { order: PartnerOrder }): ReactElement {
           <div key={update.id}>
             <p className="row">
               <strong>
-                {ORDER_STAGE_LABELS[update.stage]}, {update.percent}%
+                {'rework' in update && update.rework
+                  ? 'Rework'
+                  : `${ORDER_STAGE_LABELS[update.stage]}, ${update.percent}%`}
               </strong>
               <span className="meta">{momentText(update.createdAt)}</span>
             </p>
@@ -76,18 +82,18 @@ function StoreOrder({ order }: { order: OrderFor<'store'> }): ReactElement {
 }
 
 function UnitOrder({ order }: { order: OrderFor<'unit'> }): ReactElement {
-  const lines = order.lines.map(({ key, description, quantity, metal, stoneType, caratWeight, grams }) => ({
-    key,
-    description,
-    details: [metal, grams && `${grams} g`, stoneType, caratWeight && `${caratWeight} ct`].map(
-      (text) => text ?? '',
-    ),
-    total: `× ${quantity}`,
+  const lines = order.lines.map((line) => ({
+    ...line,
+    details: [unitLineDetails(line)],
+    total: `× ${line.quantity}`,
   }));
+  const checking = orderMoveProblem(order.status, 'rework') === null;
+  const rework = checking && order.updates.filter((update) => update.rework).at(-1);
   return (
     <>
       <Summary order={order}>
         <Facts facts={{ Due: order.productionDue && showDate(order.productionDue) }} />
+        {rework && <Quoted label={`Rework, recorded by ${rework.authorName}`} text={rework.note} />}
         <Quoted label="Requirements" text={order.requirements} />
         {order.instructions.map(({ id, authorName, createdAt, text }) => (
           <Quoted key={id} label={`Instruction from ${authorName}, ${momentText(createdAt)}`} text={text} />
@@ -97,7 +103,17 @@ function UnitOrder({ order }: { order: OrderFor<'unit'> }): ReactElement {
       <Section title="To make">
         <LineTable lines={lines} />
       </Section>
+      {order.documents.length > 0 && (
+        <Section title="Files">
+          <div className="card">
+            {order.documents.map((document) => (
+              <FileLink key={document.id} file={{ ...document, url: document.fileUrl }} />
+            ))}
+          </div>
+        </Section>
+      )}
       <ProgressForm order={order} />
+      {checking && <ReworkForm orderId={order.id} />}
       <Progress order={order} />
     </>
   );

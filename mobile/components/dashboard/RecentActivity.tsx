@@ -1,4 +1,4 @@
-import { AUDIT_PHRASES } from '@rqa/domain/audit';
+import { auditSentence } from '@rqa/domain/audit-sentence';
 import type { AuditEvent } from '@rqa/domain/schemas/audit';
 import type { ReactElement } from 'react';
 
@@ -16,11 +16,11 @@ export function RecentActivity({ events }: { events: readonly AuditEvent[] }): R
     <>
       <SectionHeading title="Recent activity" />
       <RowsCard testID="activity" empty="Nothing has happened yet.">
-        {events.map(({ id, actorName, action, subjectType, subjectId, subjectRef, at }) => (
+        {events.map(({ id, subjectType, subjectId, subjectRef, at, ...event }) => (
           <IconRow
             key={id}
             icon={subjectType === 'order' ? 'cube-outline' : 'document-text-outline'}
-            label={`${actorName} ${AUDIT_PHRASES[action]}`}
+            label={auditSentence(event)}
             detail={`${subjectRef} · ${agoText(at, now)}`}
             maxLines={3}
             onPress={() =>

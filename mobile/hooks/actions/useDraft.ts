@@ -15,6 +15,7 @@ export type DraftKind =
   | 'attachment'
   | 'assignment'
   | 'instruction'
+  | 'rework'
   | 'dispatch'
   | 'invitation'
   | 'adminName'

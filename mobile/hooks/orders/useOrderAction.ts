@@ -13,7 +13,9 @@ const LABELS: Record<keyof OrderBodies, string> = {
   dates: 'Change of dates',
   instructions: 'Instruction',
   advance: 'Change of stage',
+  rework: 'Rework',
   dispatch: 'Dispatch',
+  shipment: 'Shipment correction',
   complete: 'Completion',
   cancel: 'Cancellation',
 };

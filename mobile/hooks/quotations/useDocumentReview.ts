@@ -12,7 +12,7 @@ import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { refreshQueries, showSavedRecord } from '@/hooks/cache/recordCache';
 import type { ActionLink } from '@/hooks/actions/useWrite';
 import { useQuotation } from './useQuotationReview';
-import { useVersionedAction, type VersionedAction } from '@/hooks/actions/useVersionedAction';
+import { eventsSince, useVersionedAction, type VersionedAction } from '@/hooks/actions/useVersionedAction';
 
 function showSavedDocument(saved: QuoteDocument): void {
   const queryKey = cacheKeys.quotations.detail(saved.quotationId);
@@ -78,10 +78,14 @@ export function confirmationProblem(quotation: QuotationDetail): string | null {
   return quoteActionProblem(quotation, 'convert') ?? missingDocumentsProblem(requiredKinds, documents);
 }
 
+/** Neither an upload nor a verdict raises the quotation's `updatedAt`, but both matter to whoever is confirming it. */
+const versionWithDocuments = ({ updatedAt, documents }: QuotationDetail): string =>
+  [updatedAt, ...documents.map((document) => document.updatedAt)].join();
+
 export function useOrderConfirmation(
   quotation: QuotationDetail,
   link: ActionLink,
-): VersionedAction<QuotationDetail, { promisedDate: string }> {
+): VersionedAction<QuotationDetail, { promisedDate: string; documentCount: number }> {
   const { refetch } = useQuotation(quotation.id);
   return useVersionedAction({
     ...link,
@@ -90,6 +94,8 @@ export function useOrderConfirmation(
     latest: quotation,
     refetch: async () => (await refetch()).data,
     ruleProblem: confirmationProblem,
+    changesSince: (seen, latest) =>
+      versionWithDocuments(seen) === versionWithDocuments(latest) ? null : eventsSince(seen, latest),
     send: (body, key) => confirmOrder(quotation.id, body, key),
     onSaved(order: OrderDetail) {
       showSavedRecord('order', order);

@@ -19,7 +19,9 @@ export interface OrderBodies {
   dates: DatesBody;
   instructions: InstructionBody;
   advance: AdvanceBody;
+  rework: ReasonBody;
   dispatch: DispatchBody;
+  shipment: DispatchBody;
   complete: LoadedVersion;
   cancel: ReasonBody;
 }

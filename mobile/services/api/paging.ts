@@ -13,7 +13,17 @@ export interface PageRequest {
 /** The query string of the quotation and order lists; `status` is comma-separated. */
 export type ListParams = Partial<
   Record<
-    'status' | 'storeId' | 'unitId' | 'type' | 'from' | 'to' | 'q' | 'sort' | 'overdue' | 'closed',
+    | 'status'
+    | 'storeId'
+    | 'unitId'
+    | 'type'
+    | 'from'
+    | 'to'
+    | 'q'
+    | 'sort'
+    | 'overdue'
+    | 'closed'
+    | 'toCheck',
     string
   >
 >;

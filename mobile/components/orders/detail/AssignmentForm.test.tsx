@@ -6,6 +6,7 @@ import { renderSignedIn } from '@/test/render';
 
 import { AssignmentForm } from './AssignmentForm';
 
+const [RECEIPT, SKETCH] = ['019a0000-0000-7000-8000-000000000001', '019a0000-0000-7000-8000-000000000002'];
 const order: any = {
   id: 'o1',
   ref: 'O-2027-00001',
@@ -16,6 +17,14 @@ const order: any = {
   promisedDate: '2027-03-31',
   updatedAt: 7,
   timeline: [],
+  lines: [],
+  instructions: [],
+  updates: [],
+  sharedDocumentIds: [],
+  documents: [
+    { id: RECEIPT, kind: 'sales_receipt', name: 'bill.pdf', state: 'verified', mime: 'application/pdf' },
+    { id: SKETCH, kind: 'design_sheet', name: 'sketch.pdf', state: 'pending', mime: 'application/pdf' },
+  ],
 };
 
 async function fillIn(due: Date, onAssigned: () => void) {
@@ -42,7 +51,14 @@ test('a late date from the phone’s picker is sent only once it is accepted', a
   fireEvent.press(sendButton());
   await waitFor(() => expect(onAssigned).toHaveBeenCalled());
   expect(httpStandIn.sent('POST /orders/o1/assign').map(({ body }) => body)).toEqual([
-    { unitId: 'u1', productionDue: '2027-04-01', instruction: '', acceptLate: true, updatedAt: 7 },
+    {
+      unitId: 'u1',
+      productionDue: '2027-04-01',
+      instruction: '',
+      documentIds: [SKETCH],
+      acceptLate: true,
+      updatedAt: 7,
+    },
   ]);
 });
 

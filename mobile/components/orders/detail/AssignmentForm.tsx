@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { showDate } from '@rqa/domain/calendar';
 import { assignmentForm } from '@rqa/domain/schemas/order-forms';
 import type { OrderDetail } from '@rqa/domain/schemas/orders';
+import { suggestedDocumentIds } from '@rqa/domain/unit-view';
 import { useRef, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -11,6 +12,7 @@ import { FormText } from '@/components/shared/records/FormText';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
 import { usePastDateQuestion } from '@/components/shared/records/usePastDateQuestion';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { ScrollHandle } from '@/components/ui/ScrollArea';
@@ -20,8 +22,10 @@ import { useEligibleUnits } from '@/hooks/orders/orderQueries';
 import { useDraftForm } from '@/hooks/actions/useDraftForm';
 import { useOrderAction } from '@/hooks/orders/useOrderAction';
 
+import { FileChoice } from './FileChoice';
 import { OrderStanding } from './OrderStanding';
 import { UnitChoice } from './UnitChoice';
+import { UnitPreview } from './UnitPreview';
 import { useLateQuestion } from './useLateQuestion';
 
 const resolver = zodResolver(assignmentForm);
@@ -38,12 +42,15 @@ export function AssignmentForm({
     unitId: '',
     productionDue: order.productionDue,
     instruction: '',
+    documentIds: suggestedDocumentIds(order.documents, order.sharedDocumentIds),
   });
   const { control } = form;
   const action = useOrderAction(order, 'assign', { form, afterSaved: onAssigned });
   const { seen } = action;
   const units = useEligibleUnits(order.id);
   const unit = useController({ control, name: 'unitId' });
+  const files = useController({ control, name: 'documentIds' });
+  const documentIds = files.field.value ?? [];
   const productionDue = useWatch({ control, name: 'productionDue' });
   const late = useLateQuestion(productionDue, seen.promisedDate);
   const past = usePastDateQuestion(productionDue, order.productionDue);
@@ -83,6 +90,7 @@ export function AssignmentForm({
           label="Production due"
           hint={`Promised to the store for ${showDate(seen.promisedDate)}`}
         />
+        {seen.status === 'qc' && <AppText>A new unit starts the quality check again, at 0%.</AppText>}
         {past.question}
         {late.question}
       </Card>
@@ -103,6 +111,10 @@ export function AssignmentForm({
           multiline
         />
       </Card>
+      <SectionHeading title="Files to share" />
+      <FileChoice documents={order.documents} value={documentIds} onChange={files.field.onChange} />
+      <SectionHeading title="What the unit will see" />
+      <UnitPreview order={order} documentIds={documentIds} />
     </ScrollScreen>
   );
 }

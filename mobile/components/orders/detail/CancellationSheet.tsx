@@ -22,6 +22,9 @@ export function CancellationSheet({ order, onClose }: OrderSheetProps): ReactEle
     >
       <OrderStanding order={action.seen} />
       <AppText>Cancelling is final, and the quotation cannot be ordered again.</AppText>
+      <AppText>
+        The store reads the reason.{action.seen.unitId && ' The unit is told to stop work, but not why.'}
+      </AppText>
     </ReasonSheet>
   );
 }

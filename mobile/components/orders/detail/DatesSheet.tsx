@@ -42,9 +42,21 @@ export function DatesSheet({ order, onClose }: OrderSheetProps): ReactElement {
     >
       <OrderStanding order={action.seen} />
       <RestoredNotice form={form} action={action} />
-      {hasUnit && <FormDate control={control} name="productionDue" label="Production due" />}
+      {hasUnit && (
+        <FormDate
+          control={control}
+          name="productionDue"
+          label="Production due"
+          hint="The unit is told of a change."
+        />
+      )}
       {pastDue.question}
-      <FormDate control={control} name="promisedDate" label="Promised date" />
+      <FormDate
+        control={control}
+        name="promisedDate"
+        label="Promised date"
+        hint="The store is told of a change."
+      />
       {pastPromise.question}
       {late.question}
     </ActionSheet>

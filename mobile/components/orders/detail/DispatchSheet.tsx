@@ -13,18 +13,33 @@ import { OrderStanding } from './OrderStanding';
 
 const resolver = zodResolver(dispatchForm);
 
-export function DispatchSheet({ order, onClose }: OrderSheetProps): ReactElement {
-  const form = useDraftForm('dispatch', order.id, resolver, { carrier: '', trackingRef: '' });
-  const action = useOrderAction(order, 'dispatch', { form, afterSaved: onClose });
+const WORDS = {
+  dispatch: {
+    title: 'Mark dispatched',
+    confirmLabel: 'Confirm dispatch',
+    hint: 'Optional. You can add it later.',
+  },
+  shipment: {
+    title: 'Correct the shipment',
+    confirmLabel: 'Save shipment',
+    hint: 'The store sees the correction.',
+  },
+};
+
+function CarrierSheet({
+  order,
+  onClose,
+  move,
+}: OrderSheetProps & { move: keyof typeof WORDS }): ReactElement {
+  const form = useDraftForm('dispatch', order.id, resolver, {
+    carrier: order.carrier ?? '',
+    trackingRef: order.trackingRef ?? '',
+  });
+  const action = useOrderAction(order, move, { form, afterSaved: onClose });
   const send = form.handleSubmit((fields) => action.submit(fields));
+  const { hint, ...words } = WORDS[move];
   return (
-    <ActionSheet
-      title="Mark dispatched"
-      action={action}
-      confirmLabel="Confirm dispatch"
-      onConfirm={() => void send()}
-      onClose={onClose}
-    >
+    <ActionSheet {...words} action={action} onConfirm={() => void send()} onClose={onClose}>
       <OrderStanding order={action.seen} />
       <RestoredNotice form={form} action={action} />
       <FormText control={form.control} name="carrier" label="Carrier" autoCapitalize="words" />
@@ -32,10 +47,18 @@ export function DispatchSheet({ order, onClose }: OrderSheetProps): ReactElement
         control={form.control}
         name="trackingRef"
         label="Tracking reference"
-        hint="Optional"
+        hint={hint}
         autoCapitalize="characters"
         autoCorrect={false}
       />
     </ActionSheet>
   );
+}
+
+export function DispatchSheet(props: OrderSheetProps): ReactElement {
+  return <CarrierSheet {...props} move="dispatch" />;
+}
+
+export function ShipmentSheet(props: OrderSheetProps): ReactElement {
+  return <CarrierSheet {...props} move="shipment" />;
 }

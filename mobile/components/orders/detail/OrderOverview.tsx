@@ -1,7 +1,6 @@
 import { showMoney } from '@rqa/domain/money';
 import { ORDER_STAGE_LABELS } from '@rqa/domain/order-flow';
 import { GOODS_LABELS } from '@rqa/domain/quotation-flow';
-import type { OrderDetail } from '@rqa/domain/schemas/orders';
 import type { ReactElement } from 'react';
 
 import { OrderMarks } from '@/components/orders/list/OrderMarks';
@@ -12,12 +11,19 @@ import { Hairline } from '@/components/ui/Hairline';
 import { IconText } from '@/components/ui/IconText';
 import { Note } from '@/components/ui/Note';
 import { Pill } from '@/components/ui/Pill';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { ORDER_STAGE_HUES } from '@/constants/orderStageHues';
 import { useToday } from '@/hooks/device/useClock';
 
-export function OrderOverview({ order }: { order: OrderDetail }): ReactElement {
-  const { status, carrier, cancelReason } = order;
+import { MoveButton } from './MoveButton';
+import type { OrderPartProps } from './orderSheets';
+
+export function OrderOverview(props: OrderPartProps): ReactElement {
+  const { order } = props;
+  const { status, percent, carrier, cancelReason } = order;
+  const rework = status === 'qc' && order.updates.filter((update) => update.rework).at(-1);
+  const button = { ...props, variant: 'outline', compact: true } as const;
   const today = useToday();
   return (
     <Card testID="order-overview">
@@ -43,11 +49,19 @@ export function OrderOverview({ order }: { order: OrderDetail }): ReactElement {
           <OrderMarks order={order} today={today} />
         </Row>
       </Row>
+      {percent !== null && <ProgressBar label={ORDER_STAGE_LABELS[status]} percent={percent} />}
+      {rework && (
+        <Note label={`Rework, recorded by ${rework.authorName}`} hue="amber">
+          {rework.note}
+        </Note>
+      )}
+      <MoveButton {...button} move="rework" label="Record rework" icon="refresh" />
       {carrier !== null && (
         <>
           <Hairline />
           <FactRow label="Carrier" value={carrier} />
           <FactRow label="Tracking reference" value={order.trackingRef || 'None given'} />
+          <MoveButton {...button} move="shipment" label="Correct the shipment" icon="create-outline" />
         </>
       )}
       {cancelReason !== null && (

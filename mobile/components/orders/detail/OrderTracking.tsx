@@ -16,7 +16,7 @@ import { AdvanceSheet } from './AdvanceSheet';
 import { CancellationSheet } from './CancellationSheet';
 import { CompletionSheet } from './CompletionSheet';
 import { DatesSheet } from './DatesSheet';
-import { DispatchSheet } from './DispatchSheet';
+import { DispatchSheet, ShipmentSheet } from './DispatchSheet';
 import { InstructionSheet } from './InstructionSheet';
 import { MoveButton } from './MoveButton';
 import { OrderChats } from './OrderChats';
@@ -24,6 +24,8 @@ import { OrderedGoods } from './OrderedGoods';
 import { OrderOverview } from './OrderOverview';
 import type { OrderSheetName, OrderSheetProps } from './orderSheets';
 import { ProductionPlan } from './ProductionPlan';
+import { ReworkSheet } from './ReworkSheet';
+import { SharedFiles } from './SharedFiles';
 import { StageTimeline } from './StageTimeline';
 import { WorkLog } from './WorkLog';
 
@@ -33,7 +35,9 @@ const SHEETS: Record<OrderSheetName, ComponentType<OrderSheetProps>> = {
   dates: DatesSheet,
   instruct: InstructionSheet,
   advance: AdvanceSheet,
+  rework: ReworkSheet,
   dispatch: DispatchSheet,
+  shipment: ShipmentSheet,
   complete: CompletionSheet,
   cancel: CancellationSheet,
 };
@@ -83,13 +87,14 @@ export function OrderTracking({ order }: { order: OrderDetail }): ReactElement {
             action={{ label: 'Retry', onPress: () => void refetch() }}
           />
         )}
-        <OrderOverview order={order} />
+        <OrderOverview {...part} />
         <OrderChats order={order} />
         <ProductionPlan {...part} />
         <StageTimeline order={order} />
         {pastFirstPaint && (
           <>
             <WorkLog {...part} />
+            <SharedFiles order={order} />
             <OrderedGoods order={order} />
             <SectionHeading title="History" />
             <AuditTimeline events={order.timeline} />

@@ -1,5 +1,5 @@
 import { daysBetween, showDate } from '@rqa/domain/calendar';
-import { isOverdue, orderMoveProblem } from '@rqa/domain/order-flow';
+import { isOverdue, isPastPromise, isWithInactiveUnit, orderMoveProblem } from '@rqa/domain/order-flow';
 import { counted } from '@rqa/domain/text';
 import type { ReactElement } from 'react';
 
@@ -21,20 +21,29 @@ function marginText(days: number): string {
 /** Who makes the order, and its production date against the promised one. */
 export function ProductionPlan(props: OrderPartProps): ReactElement {
   const { status, unitName, productionDue, promisedDate } = props.order;
-  const overdue = isOverdue(props.order, useToday());
+  const today = useToday();
+  const overdue = isOverdue(props.order, today);
   const margin = productionDue === null ? null : daysBetween(productionDue, promisedDate);
   const button = { ...props, variant: 'outline', compact: true } as const;
   return (
     <>
       <SectionHeading title="Production" />
       <Card testID="production-plan">
-        <FactRow label="Unit" value={unitName ?? 'None'} />
+        <FactRow
+          label="Unit"
+          value={unitName ?? 'None'}
+          tone={isWithInactiveUnit(props.order) ? 'reject' : undefined}
+        />
         <FactRow
           label="Production due"
           value={productionDue ? showDate(productionDue) : 'Not set'}
           tone={overdue ? 'reject' : undefined}
         />
-        <FactRow label="Promised date" value={showDate(promisedDate)} />
+        <FactRow
+          label="Promised date"
+          value={showDate(promisedDate)}
+          tone={isPastPromise(props.order, today) ? 'reject' : undefined}
+        />
         {orderMoveProblem(status, 'dates') === null && (
           <>
             {margin !== null && (

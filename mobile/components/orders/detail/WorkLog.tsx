@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Note } from '@/components/ui/Note';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { Timeline } from '@/components/ui/Timeline';
+import { Timeline, type TimelineStep } from '@/components/ui/Timeline';
 import { dayAndTimeText } from '@/utils/instants';
 
 import { MoveButton } from './MoveButton';
@@ -17,9 +17,10 @@ const byline = (entry: { authorName: string; createdAt: number }): string =>
 /** What the unit has reported, newest first, and what it has been told. */
 export function WorkLog(props: OrderPartProps): ReactElement {
   const { updates, instructions } = props.order;
-  const reports = [...updates].reverse().map((update) => ({
+  const reports = [...updates].reverse().map((update): TimelineStep => ({
     key: update.id,
-    title: `${ORDER_STAGE_LABELS[update.stage]} · ${update.percent}%`,
+    title: update.rework ? 'Rework' : `${ORDER_STAGE_LABELS[update.stage]} · ${update.percent}%`,
+    hue: update.rework ? 'amber' : 'accent',
     meta: byline(update),
     note: update.note,
   }));

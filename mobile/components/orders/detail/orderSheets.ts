@@ -1,6 +1,7 @@
 import type { OrderDetail } from '@rqa/domain/schemas/orders';
 
-export type OrderSheetName = 'dates' | 'instruct' | 'advance' | 'dispatch' | 'complete' | 'cancel';
+export type OrderSheetName =
+  'dates' | 'instruct' | 'advance' | 'rework' | 'dispatch' | 'shipment' | 'complete' | 'cancel';
 
 export interface OrderSheetProps {
   order: OrderDetail;

@@ -1,4 +1,4 @@
-import { isOverdue } from '@rqa/domain/order-flow';
+import { isOverdue, isPastPromise, isWithInactiveUnit } from '@rqa/domain/order-flow';
 import type { OrderSummary } from '@rqa/domain/schemas/orders';
 import type { ReactElement } from 'react';
 
@@ -10,6 +10,8 @@ export function OrderMarks({ order, today }: { order: OrderSummary; today: strin
     <>
       {order.status === 'confirmed' && <Pill label="Needs a unit" hue="amber" icon="construct-outline" />}
       {isOverdue(order, today) && <Pill label="Overdue" hue="red" icon="alarm-outline" />}
+      {isPastPromise(order, today) && <Pill label="Past promised date" hue="red" icon="calendar-outline" />}
+      {isWithInactiveUnit(order) && <Pill label="Unit deactivated" hue="amber" icon="warning" />}
     </>
   );
 }

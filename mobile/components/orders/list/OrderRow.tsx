@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { showDate } from '@rqa/domain/calendar';
 import { showMoney } from '@rqa/domain/money';
-import { isOverdue, ORDER_STAGE_LABELS } from '@rqa/domain/order-flow';
+import { isOverdue, isPastPromise, ORDER_STAGE_LABELS } from '@rqa/domain/order-flow';
 import { GOODS_LABELS } from '@rqa/domain/quotation-flow';
 import type { OrderSummary } from '@rqa/domain/schemas/orders';
 import { memo, type ReactElement } from 'react';
@@ -24,7 +24,7 @@ export const OrderRow = memo(function OrderRow({
   today: string;
 }): ReactElement {
   const navigation = useNavigation();
-  const { id, status, unitName } = order;
+  const { id, status, percent, unitName } = order;
   const missedDate = isOverdue(order, today) ? order.productionDue : null;
   return (
     <RecordCard
@@ -36,12 +36,13 @@ export const OrderRow = memo(function OrderRow({
       date={
         missedDate ? `Production was due ${showDate(missedDate)}` : `Promised ${showDate(order.promisedDate)}`
       }
-      overdue={missedDate !== null}
+      overdue={missedDate !== null || isPastPromise(order, today)}
       amount={showMoney(order.total, order.currency)}
       onPress={() => navigation.navigate('Order', { id })}
     >
       <PendingPill id={id} />
       <Pill label={GOODS_LABELS[order.type]} />
+      {percent !== null && <Pill label={`${percent}% done`} hue="blue" />}
       <OrderMarks order={order} today={today} />
       {unitName !== null && (
         <IconText icon="construct-outline" numberOfLines={1}>

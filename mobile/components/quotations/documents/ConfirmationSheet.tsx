@@ -12,6 +12,7 @@ import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
 import { usePastDateQuestion } from '@/components/shared/records/usePastDateQuestion';
 import { AppText } from '@/components/ui/AppText';
 import { FactRow } from '@/components/ui/FactRow';
+import { Notice } from '@/components/ui/Notice';
 import { useDraftForm } from '@/hooks/actions/useDraftForm';
 import { useOrderConfirmation } from '@/hooks/quotations/useDocumentReview';
 
@@ -30,7 +31,10 @@ export function ConfirmationSheet({ quotation, onConfirmed, onClose }: Confirmat
   const action = useOrderConfirmation(quotation, { form, afterSaved: onConfirmed });
   const { seen } = action;
   const past = usePastDateQuestion(useWatch({ control: form.control, name: 'promisedDate' }));
-  const confirm = form.handleSubmit((fields) => action.submit(fields));
+  const confirm = form.handleSubmit((fields) =>
+    action.submit({ ...fields, documentCount: seen.documents.length }),
+  );
+  const unchecked = seen.documents.filter(({ state }) => state === 'pending').map(({ name }) => name);
   return (
     <ActionSheet
       title={`Make ${seen.ref} an order?`}
@@ -48,6 +52,14 @@ export function ConfirmationSheet({ quotation, onConfirmed, onClose }: Confirmat
         {seen.customerLabel} · {seen.storeName}
       </AppText>
       <FactRow label="Total" value={showMoney(seen.total, seen.currency)} total />
+      {unchecked.length > 0 && (
+        <Notice
+          kind="warning"
+          title="Not checked yet"
+          message={`${unchecked.join(', ')}. No document can be verified once the order is made.`}
+          action={{ label: 'Check first', onPress: onClose }}
+        />
+      )}
       <RestoredNotice form={form} action={action} />
       <FormDate
         control={form.control}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { DOCUMENT_KIND_LABELS, DOCUMENT_KINDS, documentsEndedAs } from '@rqa/domain/documents';
+import { showMoney } from '@rqa/domain/money';
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import { Fragment, useState, type ReactElement } from 'react';
 
@@ -10,6 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FactRow } from '@/components/ui/FactRow';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
@@ -32,6 +34,7 @@ export function DocumentValidation({ quotation, onConfirmed }: DocumentValidatio
   const canWrite = useCanWrite(id);
   const { refetch } = useQuotation(id);
   const [confirming, setConfirming] = useState(false);
+  const total = showMoney(quotation.total, quotation.currency);
   const problem = confirmationProblem(quotation);
 
   const groups = DOCUMENT_KINDS.map((kind) => ({
@@ -57,6 +60,7 @@ export function DocumentValidation({ quotation, onConfirmed }: DocumentValidatio
         }
         footer={
           <>
+            <FactRow label="Total due" value={total} total testID="total-due" />
             {!confirming && <PendingNotice id={id} />}
             {problem !== null && <Notice kind={orderId ? 'success' : 'warning'} message={problem} />}
             <ActionRow quotation={quotation}>
@@ -98,6 +102,7 @@ export function DocumentValidation({ quotation, onConfirmed }: DocumentValidatio
                 key={document.id}
                 document={document}
                 quotationRef={quotation.ref}
+                caption={`${total} due from ${quotation.customerLabel}`}
                 reviewable={!documentsEndedAs(quotation)}
               />
             ))}

@@ -28,10 +28,13 @@ const STATE_PILLS: Record<DocumentState, { label: string; hue: Hue }> = {
 export function UploadReview({
   document,
   quotationRef,
+  caption,
   reviewable,
 }: {
   document: QuoteDocument;
   quotationRef: string;
+  /** What to check the file against, shown with it in the viewer. */
+  caption: string;
   reviewable: boolean;
 }): ReactElement {
   const { fileUrl, name, mime, sizeBytes, state, rejectReason } = document;
@@ -52,7 +55,7 @@ export function UploadReview({
           <Pill {...STATE_PILLS[state]} />
         </Row>
       </Row>
-      <FileTile url={fileUrl} name={name} mime={mime} sizeBytes={sizeBytes} />
+      <FileTile url={fileUrl} name={name} mime={mime} sizeBytes={sizeBytes} caption={caption} />
       {rejectReason !== null && (
         <Note label="Reason" hue="red">
           {rejectReason}

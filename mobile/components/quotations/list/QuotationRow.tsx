@@ -4,6 +4,7 @@ import { showMoney } from '@rqa/domain/money';
 import { takesRevision } from '@rqa/domain/quotation-actions';
 import { awaitsDecision, GOODS_LABELS } from '@rqa/domain/quotation-flow';
 import type { QuotationSummary } from '@rqa/domain/schemas/quotations';
+import { counted } from '@rqa/domain/text';
 import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -52,7 +53,7 @@ export const QuotationRow = memo(function QuotationRow({
   adminId,
 }: QuotationRowProps): ReactElement {
   const navigation = useNavigation();
-  const { id, status, reviewer, requestedDate, firstItem, lineCount } = quotation;
+  const { id, status, reviewer, requestedDate, firstItem, lineCount, documentsToCheck } = quotation;
   const undecided = awaitsDecision(status);
   const waitingFor = waitOf(quotation);
   const hasDraft = useHasDraft('revision', id) && takesRevision(quotation);
@@ -105,6 +106,13 @@ export const QuotationRow = memo(function QuotationRow({
         )}
       </View>
       <StoreAnswerMark quotation={quotation} />
+      {documentsToCheck > 0 && (
+        <Pill
+          label={`${counted(documentsToCheck, 'document')} to check`}
+          hue="amber"
+          icon="document-text-outline"
+        />
+      )}
       {undecided && reviewer && (
         <IconText icon="eye-outline" numberOfLines={1}>
           {reviewer.id === adminId ? 'You' : reviewer.name}

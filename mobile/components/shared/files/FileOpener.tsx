@@ -12,12 +12,13 @@ import { ImageViewer } from './ImageViewer';
 
 interface FileOpenerProps {
   file: ShownFile;
+  caption?: string;
   onLongPress?: () => void;
   children: ReactNode;
 }
 
 /** A tap opens an image full screen, and a PDF in the browser. */
-export function FileOpener({ file, onLongPress, children }: FileOpenerProps): ReactElement {
+export function FileOpener({ file, caption, onLongPress, children }: FileOpenerProps): ReactElement {
   // The file itself, since a list may give this row to another one while the viewer is open.
   const [viewed, setViewed] = useState<ShownFile | null>(null);
   const { open, opening } = useFileOpening((detail) =>
@@ -35,7 +36,7 @@ export function FileOpener({ file, onLongPress, children }: FileOpenerProps): Re
         {children}
         {opening && <ActivityIndicator aria-hidden color={color.accent} style={StyleSheet.absoluteFill} />}
       </Touchable>
-      {viewed && <ImageViewer file={viewed} onClose={() => setViewed(null)} />}
+      {viewed && <ImageViewer file={viewed} caption={caption} onClose={() => setViewed(null)} />}
     </>
   );
 }

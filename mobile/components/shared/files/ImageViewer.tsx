@@ -41,8 +41,14 @@ function OriginalButton({ url, sizeBytes }: { url: string; sizeBytes: number }):
   );
 }
 
+interface ImageViewerProps {
+  file: ShownFile;
+  caption?: string;
+  onClose: () => void;
+}
+
 /** Shows the screen-size preview, and the thumbnail until that has come. */
-export function ImageViewer({ file, onClose }: { file: ShownFile; onClose: () => void }): ReactElement {
+export function ImageViewer({ file, caption, onClose }: ImageViewerProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const thumb = usePicture(file, 'thumb');
   const view = usePicture(file, 'view');
@@ -124,6 +130,11 @@ export function ImageViewer({ file, onClose }: { file: ShownFile; onClose: () =>
           )}
         </View>
         <View style={styles.foot}>
+          {caption && (
+            <AppText variant="cardTitle" tone="inverse" align="center" numberOfLines={3}>
+              {caption}
+            </AppText>
+          )}
           {!view.uri && thumb.uri && view.failure && (
             <Notice
               title="This is only a small copy"

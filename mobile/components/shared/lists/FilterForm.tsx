@@ -14,6 +14,7 @@ import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SideBySide } from '@/components/ui/SideBySide';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useToday } from '@/hooks/device/useClock';
 import { useListChoices } from '@/hooks/lists/useListChoices';
 import { NO_CHOICES, type ListChoices } from '@/store/filters';
@@ -90,16 +91,25 @@ export function FilterForm({ kind }: { kind: ListKind }): ReactElement {
                 onPress={() => toggle(status)}
               />
             ))}
-            {kind.inProduction && (
-              <Chip
-                role="checkbox"
-                label="Overdue"
-                selected={draft.overdue}
-                onPress={() => edit({ overdue: !draft.overdue })}
-              />
-            )}
           </ChipRow>
         </Field>
+      </Card>
+      <Card variant="rows">
+        {kind.inProduction ? (
+          <ToggleRow
+            label="Overdue only"
+            detail="Past the production date, and not yet Ready"
+            value={draft.overdue}
+            onChange={(overdue) => edit({ overdue })}
+          />
+        ) : (
+          <ToggleRow
+            label="Documents to check only"
+            detail="Approved, with an upload that nobody has verified or rejected"
+            value={draft.toCheck}
+            onChange={(toCheck) => edit({ toCheck })}
+          />
+        )}
       </Card>
       <Card>
         <SiteSelect site="Store" value={draft.storeId} onChange={(storeId) => edit({ storeId })} />

@@ -10,7 +10,7 @@ import type { ListKind } from './listKind';
 
 /** A removable chip for each filter in force. */
 export function useActiveFilters(kind: ListKind, { choices, change }: ChoicesHandle): ActiveFilter[] {
-  const { statuses, storeId, unitId, type, from, to, overdue, closed } = choices;
+  const { statuses, storeId, unitId, type, from, to, overdue, closed, toCheck } = choices;
   const store = useAllStores(storeId !== null).data?.find(({ id }) => id === storeId);
   const unit = useAllUnits(unitId !== null).data?.find(({ id }) => id === unitId);
 
@@ -20,6 +20,7 @@ export function useActiveFilters(kind: ListKind, { choices, change }: ChoicesHan
     ['type', type && GOODS_LABELS[type]],
     ['overdue', overdue && 'Overdue'],
     ['closed', closed && 'Closed'],
+    ['toCheck', toCheck && 'Documents to check'],
     ['from', from && `From ${showDate(from)}`],
     ['to', to && `To ${showDate(to)}`],
   ];

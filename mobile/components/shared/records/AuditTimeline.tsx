@@ -1,4 +1,5 @@
-import { AUDIT_PHRASES, type AuditAction } from '@rqa/domain/audit';
+import type { AuditAction } from '@rqa/domain/audit';
+import { auditSentence } from '@rqa/domain/audit-sentence';
 import { AUTHOR_ROLE_LABELS } from '@rqa/domain/roles';
 import type { AuditEvent } from '@rqa/domain/schemas/audit';
 import type { ReactElement } from 'react';
@@ -14,14 +15,15 @@ const HUES: Partial<Record<AuditAction, Hue>> = {
   'quotation.reject': 'red',
   'document.reject': 'red',
   'order.accept_late': 'amber',
+  'order.rework': 'amber',
   'order.cancel': 'red',
 };
 
 /** Who did what to a quotation or an order, oldest first. */
 export function AuditTimeline({ events }: { events: readonly AuditEvent[] }): ReactElement {
-  const steps = events.map(({ id, actorName, actorRole, action, revision, note, at }) => ({
+  const steps = events.map(({ id, actorName, actorRole, action, to, revision, note, at }) => ({
     key: id,
-    title: `${actorName} ${AUDIT_PHRASES[action]}`,
+    title: auditSentence({ actorName, action, to }),
     meta: [AUTHOR_ROLE_LABELS[actorRole], dayAndTimeText(at), revision && `Revision ${revision}`]
       .filter(Boolean)
       .join(' · '),

@@ -1,4 +1,4 @@
-import { AUDIT_PHRASES } from '@rqa/domain/audit';
+import { auditSentence } from '@rqa/domain/audit-sentence';
 import type { AuditEvent } from '@rqa/domain/schemas/audit';
 import { WORDING } from '@rqa/domain/wording';
 import type { ReactElement } from 'react';
@@ -17,7 +17,7 @@ const EVENTS_NAMED = 3;
 export function ConflictNotice({ events = [], onReload }: ConflictNoticeProps): ReactElement {
   const story = events
     .slice(-EVENTS_NAMED)
-    .map(({ actorName, action, at }) => `${actorName} ${AUDIT_PHRASES[action]} at ${timeText(at)}.`)
+    .map((event) => `${auditSentence(event)} at ${timeText(event.at)}.`)
     .join(' ');
   return (
     <Notice

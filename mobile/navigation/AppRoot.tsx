@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 
+import { lazyScreen } from '@/components/shared/frames/lazy';
 import { fetchFirstData } from '@/hooks/cache/firstData';
 import { useAppSelector } from '@/hooks/device/useAppStore';
 import { startSession } from '@/store/sessionLifecycle';
 
 import { CrashBoundary } from './CrashBoundary';
-import { lazyScreen } from './lazy';
 import { Providers } from './Providers';
 import { SignedInApp } from './SignedInApp';
 import { forgetStartingLink } from './startingLink';

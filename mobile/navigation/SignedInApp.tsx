@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 
+import { loadLazyScript } from '@/components/shared/frames/lazy';
 import { MessageBanner } from '@/components/chat/MessageBanner';
 import { color } from '@/constants/theme';
 import { useSettling } from '@/hooks/actions/usePendingWrite';
@@ -14,7 +15,6 @@ import { afterFirstScreen } from '@/services/device/firstScreen';
 
 import { HiddenWhenCovered, STACK_COVERING } from './covering';
 import { CrashBoundary } from './CrashBoundary';
-import { loadLazyScreens } from './lazy';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import type { StackParams } from './routes';
@@ -36,7 +36,7 @@ function BackgroundWork(): null {
   useSettling();
   const online = useOnline();
   // Fetched ahead, so that every screen opens at once, and opens offline too.
-  useEffect(() => afterFirstScreen(() => void loadLazyScreens().catch(() => undefined)), [online]);
+  useEffect(() => afterFirstScreen(() => void loadLazyScript().catch(() => undefined)), [online]);
   return null;
 }
 

@@ -1,4 +1,4 @@
-// Everything that the first screen does not need. It is one chunk on purpose: Expo moves whatever two
+// Everything but the dashboard, the quotations list, a quotation and its approval. It is one chunk on purpose: Expo moves whatever two
 // lazy chunks share, such as zod, into a script that loads before the first paint.
 export { SignInRoute } from '@/app/auth/SignInRoute';
 export { AssignUnitRoute } from '@/app/orders/AssignUnitRoute';
@@ -8,7 +8,6 @@ export { OrdersRoute } from '@/app/orders/OrdersRoute';
 export { DocumentsRoute } from '@/app/quotations/DocumentsRoute';
 export { QuotationFiltersRoute } from '@/app/quotations/QuotationFiltersRoute';
 export { SettingsRoute } from '@/app/settings/SettingsRoute';
-export { QuotationRoute } from '@/app/quotations/QuotationRoute';
 export { ReviseRoute } from '@/app/quotations/ReviseRoute';
 export { CompareRoute } from '@/app/quotations/CompareRoute';
 export { NotificationsRoute } from '@/app/notifications/NotificationsRoute';
@@ -19,3 +18,9 @@ export { StoreFormRoute } from '@/app/directory/StoreFormRoute';
 export { UnitsRoute } from '@/app/directory/UnitsRoute';
 export { UnitFormRoute } from '@/app/directory/UnitFormRoute';
 export { StaffRoute } from '@/app/directory/StaffRoute';
+
+// The quotation screen's parts that need a form or a picture library.
+export { NoteSheet } from '@/components/quotations/detail/NoteSheet';
+export { RejectSheet } from '@/components/quotations/detail/RejectSheet';
+export { CloseSheet, ReopenSheet, RestartSheet } from '@/components/quotations/detail/SecondThoughtSheets';
+export { Thumbnail } from '@/components/shared/files/Thumbnail';

@@ -1,10 +1,11 @@
 import type { ComponentType } from 'react';
 
+import { lazyScreen } from '@/components/shared/frames/lazy';
 import { DashboardRoute } from '@/app/dashboard/DashboardRoute';
+import { QuotationRoute } from '@/app/quotations/QuotationRoute';
 import { QuotationsRoute } from '@/app/quotations/QuotationsRoute';
 import type { IconName } from '@/components/ui/Icon';
 
-import { lazyScreen } from './lazy';
 import type { StackName, StackProps, TabName, TabProps } from './routes';
 
 interface TabScreen<Name extends TabName> {
@@ -49,7 +50,7 @@ export const STACK_SCREENS: { [Name in StackName]: StackScreen<Name> } = {
     under: 'Quotations',
   },
   Quotation: {
-    component: lazyScreen('QuotationRoute'),
+    component: QuotationRoute,
     path: 'quotations/:id',
     title: 'Quotation',
     under: 'Quotations',

@@ -3,7 +3,7 @@ import type { QuoteStanding } from '@rqa/domain/quotation-actions';
 import { awaitsDecision, QUOTE_STATUS_LABELS } from '@rqa/domain/quotation-flow';
 import type { AuditEvent } from '@rqa/domain/schemas/audit';
 import type { QuotationDetail, QuoteRevision } from '@rqa/domain/schemas/quotations';
-import { isWhole } from '@rqa/domain/short-form';
+import { wholeRevision } from '@rqa/domain/short-form';
 import { counted } from '@rqa/domain/text';
 
 import { QUOTE_STATUS_HUES } from '@/constants/quoteStatusHues';
@@ -36,9 +36,8 @@ export function statusPillOf({ status, closedAt }: QuoteStanding): { label: stri
 
 /** The current revision or the one before it. `useRevision` loads any other. */
 export function revisionOf(quotation: QuotationDetail, number = quotation.currentRevision): QuoteRevision {
-  const revision = quotation.revisions[number - 1];
-  if (!revision || !isWhole(revision))
-    throw new RangeError(`${quotation.ref} was loaded without revision ${number}`);
+  const revision = wholeRevision(quotation, number);
+  if (!revision) throw new RangeError(`${quotation.ref} was loaded without revision ${number}`);
   return revision;
 }
 

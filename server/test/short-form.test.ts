@@ -1,3 +1,4 @@
+import { wholeRevision } from '@rqa/domain/short-form';
 import { expect, test } from 'vitest';
 import type { Json } from './support/client.ts';
 import { RING, underReview } from './support/quotations.ts';
@@ -20,9 +21,9 @@ async function haggledOver(lineCount: number): Promise<Json> {
 }
 
 test.each([
-  [3, [3, 3, 3, 3, 3]],
-  [30, [0, 0, 30, 30, 30]],
-  [200, [0, 0, 0, 200, 200]],
+  [3, [3, 3, 3, 3, 0]],
+  [30, [0, 0, 30, 30, 0]],
+  [200, [0, 0, 0, 200, 0]],
 ])('with %i lines, a read and a decision answer in short only when asked to', async (lineCount, expected) => {
   const whole = await haggledOver(lineCount);
   const path = `/quotations/${whole.id}`;
@@ -30,6 +31,7 @@ test.each([
 
   const { body: short } = await company.admin.send('GET', path, undefined, SHORT);
   expect(lineCounts(short)).toEqual(expected);
+  expect(wholeRevision(short, 5)).toEqual(whole.revisions[4]);
   expect({ ...short, revisions: [] }).toEqual({ ...whole, revisions: [] });
   expect(lineCounts(await company.admin.post(`${path}/approve`, whole, SHORT))).toEqual(expected);
   expect(await company.admin.get(`${path}/revisions/1`)).toEqual(whole.revisions[0]);

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 
 import { queryClient } from '@/config/queryClient';
 import { onReachabilityChange } from '@/services/realtime/connectivity';
+import { appStore } from '@/store/appStore';
+import { writeTo } from '@/store/pendingWrites';
 import type { Unsubscribe } from '@/utils/signal';
 import { onServerEvent, onSocketConnect } from '@/services/realtime/socket';
 
@@ -12,14 +14,28 @@ import { useSignedInAdmin } from '@/hooks/auth/useSession';
 
 /** A burst of changes costs one refetch of the counts. */
 const TALLY_DELAY_MS = 500;
+/** How long after its event a write's reply is waited for. */
+const REPLY_DELAY_MS = 2_000;
+
+/** Opening a quotation is a mutation; every other write is in the store. */
+function isBeingWritten(id: string): boolean {
+  return (
+    queryClient.isMutating() > 0 || writeTo(appStore.getState().pendingWrites, { id })?.state === 'sending'
+  );
+}
 
 function showChange({ subjectType, subjectId, updatedAt, row }: RecordChange, isStatusChange: boolean): void {
   if (row) showRowChange(subjectType, row);
   const detailKey = keysOfSubject[subjectType].detail(subjectId);
-  // The admin's own action has already brought this version. A document's change may not raise the version.
-  const alreadyShown =
-    isStatusChange && queryClient.getQueryData<RecordRow>(detailKey)?.updatedAt === updatedAt;
-  if (!alreadyShown) refreshQueries(detailKey);
+  // A document's change may not raise the version.
+  if (!isStatusChange) return refreshQueries(detailKey);
+  const refreshIfBehind = (): void => {
+    if ((queryClient.getQueryData<RecordRow>(detailKey)?.updatedAt ?? 0) < updatedAt)
+      refreshQueries(detailKey);
+  };
+  // The event of the admin's own write often overtakes its reply, which brings the same version.
+  if (isBeingWritten(subjectId)) setTimeout(refreshIfBehind, REPLY_DELAY_MS);
+  else refreshIfBehind();
 }
 
 function followServer(): Unsubscribe {

@@ -1,5 +1,5 @@
 import type { QuotationDetail, QuoteRevision } from '@rqa/domain/schemas/quotations';
-import { isWhole } from '@rqa/domain/short-form';
+import { wholeRevision } from '@rqa/domain/short-form';
 import { useQuery } from '@tanstack/react-query';
 
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
@@ -13,8 +13,9 @@ export interface LoadingRevision {
 }
 
 /** Any revision, with its lines: from the quotation's short form if that has them, or else from the server. */
-export function useRevision({ id, revisions }: QuotationDetail, number: number): LoadingRevision {
-  const included = revisions.find((revision) => revision.number === number && isWhole(revision));
+export function useRevision(quotation: QuotationDetail, number: number): LoadingRevision {
+  const { id } = quotation;
+  const included = wholeRevision(quotation, number);
   const { data, error, refetch } = useQuery({
     queryKey: cacheKeys.quotations.revision(id, number),
     queryFn: ({ signal }) => fetchRevision(id, number, signal),

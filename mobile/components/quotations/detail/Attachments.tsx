@@ -3,11 +3,19 @@ import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Thumbnail } from '@/components/shared/files/Thumbnail';
+import { lazyComponent } from '@/components/shared/frames/lazy';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { space } from '@/constants/theme';
+import { color, radius, space } from '@/constants/theme';
+
+const SIDE = 52;
+const Thumbnail = lazyComponent('Thumbnail', ({ retry }) => (
+  <View style={styles.blank}>
+    {retry && <IconButton icon="refresh" label="Load the picture" onPress={retry} />}
+  </View>
+));
 
 const STATE_TONES = { pending: 'muted', verified: 'approve', rejected: 'reject' } as const;
 
@@ -22,7 +30,7 @@ export function Attachments({
       <Row role="group" aria-label="Attachments">
         {documents.map(({ id, kind, state, fileUrl, name, mime, sizeBytes }) => (
           <Row key={id} style={styles.item}>
-            <Thumbnail file={{ url: fileUrl, name, mime, sizeBytes }} side={52} />
+            <Thumbnail file={{ url: fileUrl, name, mime, sizeBytes }} side={SIDE} />
             <View>
               <AppText variant="label">{DOCUMENT_KIND_LABELS[kind]}</AppText>
               <AppText variant="meta" tone={STATE_TONES[state]}>
@@ -36,4 +44,15 @@ export function Attachments({
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: space.sm }, item: { minWidth: '48%' } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.sm },
+  item: { minWidth: '48%' },
+  blank: {
+    width: SIDE,
+    height: SIDE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+    backgroundColor: color.hairline,
+  },
+});

@@ -1,10 +1,9 @@
 import type { QuotationDetail } from '@rqa/domain/schemas/quotations';
 import type { ReactElement } from 'react';
 
+import { lazySheet } from '@/components/shared/frames/lazy';
+
 import { ApproveSheet } from './ApproveSheet';
-import { NoteSheet } from './NoteSheet';
-import { RejectSheet } from './RejectSheet';
-import { CloseSheet, ReopenSheet, RestartSheet } from './SecondThoughtSheets';
 
 export interface QuotationSheetProps {
   quotation: QuotationDetail;
@@ -13,11 +12,11 @@ export interface QuotationSheetProps {
 
 const SHEETS = {
   approve: ApproveSheet,
-  reject: RejectSheet,
-  close: CloseSheet,
-  reopen: ReopenSheet,
-  restart: RestartSheet,
-  note: NoteSheet,
+  reject: lazySheet('RejectSheet'),
+  close: lazySheet('CloseSheet'),
+  reopen: lazySheet('ReopenSheet'),
+  restart: lazySheet('RestartSheet'),
+  note: lazySheet('NoteSheet'),
 };
 
 export type SheetName = keyof typeof SHEETS;

@@ -34,6 +34,14 @@ test('a resubmitted sample has its revisions and past prices', async () => {
   expect(prices.items.length).toBeGreaterThan(1);
 });
 
+test('the sample company has had second thoughts, and a note names its super admin', async () => {
+  const actions = (await admin.all('/audit?limit=100')).map(({ action }) => action);
+  for (const action of ['amend', 'close', 'reopen', 'restart'])
+    expect(actions).toContain(`quotation.${action}`);
+  const unread = (await admin.all('/notifications')).filter(({ read }) => !read);
+  expect(unread.map(({ text }) => text).join()).toContain('Arjun Nair named you in a note');
+});
+
 test('the API describes itself', async () => {
   const { paths } = await server.anonymous.get('/openapi.json');
   expect(paths['/quotations/{id}/approve'].post.requestBody).toBeDefined();

@@ -129,6 +129,7 @@ test('dates can be changed, with a question when the promise would be broken', a
   await app.getByLabel('Promised date').fill(daysFromToday(-2));
   await expect(button(app, 'Save dates')).toBeDisabled();
   await app.getByLabel('Promised date').fill(daysFromToday(5));
+  await app.getByRole('switch', { name: /anyway/ }).tap();
   await expectAccessible(app);
   await button(app, 'Save dates').tap();
 

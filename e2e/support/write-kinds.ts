@@ -27,6 +27,14 @@ async function underReview(company: Company): Promise<[string, string]> {
   return [`/app/quotations/${id}`, 'A solitaire ring'];
 }
 
+const decided =
+  (move: 'approve' | 'revise', closed = false) =>
+  async (company: Company): Promise<[string, string]> => {
+    const { id, updatedAt } = await company.decide((await company.submit()).id, move);
+    if (closed) await company.admin.post(`/quotations/${id}/close`, { updatedAt, reason: 'No answer' });
+    return [`/app/quotations/${id}`, 'A solitaire ring'];
+  };
+
 async function withDocument(company: Company): Promise<[string, string]> {
   const { id } = await company.submit();
   await company.decide(id, 'approve');
@@ -72,6 +80,45 @@ export const WRITE_KINDS: WriteKind[] = [
     typed: { 'Unit price, line 1': '120000', Note: 'Gold has fallen' },
     confirm: 'Send revision',
     shows: '₹1,20,000.00',
+  },
+  {
+    action: 'quotation.amend',
+    prepare: decided('revise'),
+    open: 'Amend',
+    typed: { 'Unit price, line 1': '120000', Note: 'Gold has fallen' },
+    confirm: 'Send revision',
+    shows: '₹1,20,000.00',
+  },
+  {
+    action: 'quotation.close',
+    prepare: decided('approve'),
+    open: 'Close quotation',
+    typed: { Reason: 'Moved away' },
+    confirm: 'Confirm closing',
+    shows: /^Reopen$/,
+  },
+  {
+    action: 'quotation.reopen',
+    prepare: decided('approve', true),
+    open: 'Reopen',
+    confirm: 'Confirm reopening',
+    shows: 'Close quotation',
+  },
+  {
+    action: 'quotation.restart',
+    prepare: decided('approve'),
+    open: 'Start again',
+    typed: { Reason: 'New rates' },
+    confirm: 'Make the new quotation',
+    shows: /Q-\d+-00002/,
+  },
+  {
+    action: 'quotation.note',
+    prepare: underReview,
+    open: 'Add note',
+    typed: { Note: 'Ask about the stone' },
+    confirm: 'Save note',
+    shows: 'Ask about the stone',
   },
   { action: 'document.verify', prepare: withDocument, confirm: 'Verify receipt.pdf', shows: /^Verified$/ },
   {

@@ -5,7 +5,7 @@ import { ThreadList } from './chat/ThreadList.tsx';
 import { ThreadPage } from './chat/ThreadPage.tsx';
 import { useUnreadThreads } from './chat/useUnread.ts';
 import { useLiveConnection } from './hooks/useLiveConnection.ts';
-import { useProfile } from './hooks/useProfile.ts';
+import { usePartner } from './hooks/usePartner.ts';
 import { OrderList } from './orders/OrderList.tsx';
 import { OrderPage } from './orders/OrderPage.tsx';
 import { NewQuotation } from './quotations/NewQuotation.tsx';
@@ -30,7 +30,7 @@ function Tab({ to, label, count = 0 }: { to: string; label: string; count?: numb
 }
 
 export function Desk(): ReactElement {
-  const { kind, name, partyName } = useProfile();
+  const { kind, name, partyName } = usePartner();
   const { down } = useLiveConnection();
   const unread = useUnreadThreads();
   const isStore = kind === 'store';

@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { onStorageChange, readStored, storedText, writeStored } from '../api/storage.ts';
-import { useProfile } from './useProfile.ts';
+import { usePartner } from './usePartner.ts';
 
 export interface Stored<Value> {
   value: Value | null;
@@ -12,7 +12,7 @@ export interface Stored<Value> {
 
 /** State that outlasts a reload, apart for each store or unit that uses this browser. */
 export function useStored<Value>(name: string): Stored<Value> {
-  const entry = `${useProfile().partyId}.${name}`;
+  const entry = `${usePartner().partyId}.${name}`;
   const text = useSyncExternalStore(onStorageChange, () => storedText(entry));
   return useMemo(
     () => ({

@@ -5,7 +5,7 @@ import type { StoredFile } from '@rqa/domain/schemas/files';
 import type { ReactElement } from 'react';
 import { useLocation } from 'wouter';
 
-import { useProfile } from '../hooks/useProfile.ts';
+import { usePartner } from '../hooks/usePartner.ts';
 import { useStored } from '../hooks/useStored.ts';
 import { useWrite } from '../hooks/useWrite.ts';
 import { Choice, Input } from '../ui/Field.tsx';
@@ -32,7 +32,7 @@ const BLANK: Draft = {
 
 export function NewQuotation(): ReactElement {
   const [, navigate] = useLocation();
-  const { active } = useProfile();
+  const { active } = usePartner();
   const uploading = useIsUploading();
   const draft = useStored<Draft>('draft:quotation');
   const values = draft.value ?? BLANK;

@@ -6,7 +6,7 @@ import { showMoney } from '@rqa/domain/money';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 
-import { useProfile } from '../hooks/useProfile.ts';
+import { usePartner } from '../hooks/usePartner.ts';
 import type { Write } from '../hooks/useWrite.ts';
 import { Input, TextArea } from '../ui/Field.tsx';
 import { Notice } from '../ui/Notice.tsx';
@@ -39,7 +39,7 @@ export function QuotationForm(props: QuotationFormProps): ReactElement {
   const { requestedDate, requirements, lines } = values;
   const { type, currency } = terms;
   const [openedAt] = useState(Date.now);
-  const today = dateIn(useProfile().timeZone, openedAt);
+  const today = dateIn(usePartner().timeZone, openedAt);
   const [attempted, setAttempted] = useState(false);
 
   const { result, byKey } = useMemo(() => pricerFor({ type, currency }), [type, currency])(lines);

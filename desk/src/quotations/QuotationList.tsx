@@ -11,7 +11,7 @@ import { Input } from '../ui/Field.tsx';
 import { Loaded, MoreButton } from '../ui/Loaded.tsx';
 import { Section } from '../ui/Parts.tsx';
 import { RecordRow } from '../ui/RecordRow.tsx';
-import { QuotationStatus } from './QuotationStatus.tsx';
+import { QuotationPill } from './QuotationPill.tsx';
 
 const FIRST_GROUPS: [QuoteStatus, string][] = [
   ['revision_requested', 'Needs your answer'],
@@ -51,7 +51,7 @@ function Group({
                   key={row.id}
                   href={`/quotations/${row.id}`}
                   reference={row.ref}
-                  pill={<QuotationStatus quotation={row} />}
+                  pill={<QuotationPill quotation={row} />}
                   unread={unread.has(row.threadId)}
                   title={row.customerLabel}
                   detail={`Wanted by ${showDate(row.requestedDate)}`}

@@ -11,7 +11,7 @@ import { Loaded } from '../ui/Loaded.tsx';
 import { Facts, momentText, Quoted, Section } from '../ui/Parts.tsx';
 import { Documents } from './Documents.tsx';
 import { PricedLines } from './PricedLines.tsx';
-import { QuotationStatus } from './QuotationStatus.tsx';
+import { QuotationPill } from './QuotationPill.tsx';
 import { RevisionAnswer } from './RevisionAnswer.tsx';
 
 function Summary({ quotation }: { quotation: PartnerQuotation }): ReactElement {
@@ -20,7 +20,7 @@ function Summary({ quotation }: { quotation: PartnerQuotation }): ReactElement {
     <div className="card">
       <div className="row">
         <h1 className="reference">{quotation.ref}</h1>
-        <QuotationStatus quotation={quotation} />
+        <QuotationPill quotation={quotation} />
       </div>
       <Facts
         facts={{

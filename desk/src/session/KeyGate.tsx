@@ -4,7 +4,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Refused } from '../api/http.ts';
 import { acceptKey, currentKey, hasEarlierKey, onDeviceForgotten, returnToEarlierKey } from '../api/key.ts';
 import { PROFILE_PATH, useRecord } from '../api/queries.ts';
-import { ProfileContext } from '../hooks/useProfile.ts';
+import { ProfileContext } from '../hooks/usePartner.ts';
 import { Loaded } from '../ui/Loaded.tsx';
 import { ForgetDevice } from './ForgetDevice.tsx';
 

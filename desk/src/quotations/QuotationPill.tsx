@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { StatusPill } from '../ui/Parts.tsx';
 
-export function QuotationStatus({ quotation }: { quotation: PartnerQuotationSummary }): ReactElement {
+export function QuotationPill({ quotation }: { quotation: PartnerQuotationSummary }): ReactElement {
   const { status, closedAt } = quotation;
   return closedAt === null ? (
     <StatusPill status={status} label={QUOTE_STATUS_LABELS[status]} />

@@ -4,6 +4,6 @@ import { createContext, useContext } from 'react';
 export const ProfileContext = createContext<PartnerProfile | null>(null);
 
 /** Whose key this is. For use inside `KeyGate`. */
-export function useProfile(): PartnerProfile {
+export function usePartner(): PartnerProfile {
   return useContext(ProfileContext) as PartnerProfile;
 }

@@ -181,6 +181,22 @@ export const WRITE_KINDS: WriteKind[] = [
     shows: 'Mark completed',
   },
   {
+    action: 'order.rework',
+    prepare: order('qc'),
+    open: 'Record rework',
+    typed: { Reason: 'Stone is loose' },
+    confirm: 'Confirm rework',
+    shows: 'Rework, recorded by',
+  },
+  {
+    action: 'order.shipment',
+    prepare: order('dispatched'),
+    open: 'Correct the shipment',
+    typed: { 'Tracking reference': 'SQ4471' },
+    confirm: 'Save shipment',
+    shows: 'none → SQ4471',
+  },
+  {
     action: 'order.complete',
     prepare: order('dispatched'),
     open: 'Mark completed',

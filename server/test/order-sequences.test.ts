@@ -19,6 +19,8 @@ function expectedAfter(status: string, move: string, stage: string): string | nu
   if (move === 'advance') return stage === next ? stage : null;
   if (move === 'updates') return stage === next || stage === status ? stage : null;
   if (move === 'dispatch') return status === 'ready' ? 'dispatched' : null;
+  if (move === 'rework') return status === 'qc' ? status : null;
+  if (move === 'shipment') return status === 'dispatched' || status === 'completed' ? status : null;
   if (move === 'complete') return status === 'dispatched' ? 'completed' : null;
   return upTo('ready', status) ? 'cancelled' : null;
 }
@@ -27,6 +29,7 @@ const step = fc.record({
   move: fc.oneof(
     { weight: 6, arbitrary: fc.constantFrom('advance', 'updates') },
     { weight: 6, arbitrary: fc.constantFrom('assign', 'dates', 'instructions', 'dispatch', 'complete') },
+    { weight: 2, arbitrary: fc.constantFrom('rework', 'shipment') },
     { weight: 1, arbitrary: fc.constant('cancel') },
   ),
   stage: fc.constantFrom('in_production', 'qc', 'ready'),
@@ -49,7 +52,7 @@ test('no sequence of actions skips a stage, reopens an order, or changes a statu
           unitId: other.id,
           productionDue: `2099-01-${10 + index}`,
           text: 'Polish',
-          carrier: 'Sequel',
+          carrier: `Carrier ${index}`,
           reason: 'Withdrawn',
         };
         const reply = await (move === 'updates'
@@ -64,7 +67,8 @@ test('no sequence of actions skips a stage, reopens an order, or changes a statu
           continue;
         }
         expect([reply.status, order.status]).toEqual([200, expected]);
-        expect(order.timeline).toHaveLength(before.timeline.length + 1);
+        const alsoRework = move === 'assign' && before.status === 'qc';
+        expect(order.timeline).toHaveLength(before.timeline.length + (alsoRework ? 2 : 1));
         if (expected !== before.status) {
           expect(order.timeline.at(-1)).toMatchObject({ from: before.status, to: expected });
           expect(order.updatedAt).toBeGreaterThan(before.updatedAt);

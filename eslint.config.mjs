@@ -114,7 +114,7 @@ export default defineConfig(
     [
       {
         regex: '^(?!\\./[^.]|kysely$)',
-        message: 'A migration stands alone: it uses only Kysely and this folder.',
+        message: 'A migration stands alone: it uses only Node, Kysely and this folder.',
       },
     ],
   ),

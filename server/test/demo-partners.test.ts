@@ -47,6 +47,15 @@ test("a store answers an admin's messages once", async () => {
   await expect.poll(roles, PATIENTLY).toEqual(['admin', 'admin', 'store']);
 });
 
+test('the store that a person plays is left to them', async () => {
+  const [played, simulated] = [await openSample('isha kulkarni'), await openSample('karthik')];
+  for (const { threadId } of [played, simulated]) await say(admin, threadId, 'Any news?');
+  server.advanceClock(REPLY_AFTER);
+  const lastAuthor = async ({ threadId }) => (await admin.get(`/threads/${threadId}`)).lastMessage.authorRole;
+  await expect.poll(() => lastAuthor(simulated), PATIENTLY).toBe('store');
+  expect([played.storeCode, await lastAuthor(played)]).toEqual(['MUM01', 'admin']);
+});
+
 test('stores accept one revision and bargain over the next', async () => {
   const totals = [];
   for (const customer of ['karthik', 'rituparna']) {

@@ -77,9 +77,10 @@ test('no sequence of actions skips a stage, reopens an order, or changes a statu
       }
     },
   );
-  // Few random runs start unassigned and then assign.
+  // Few random runs take the first step or the last.
   const firstAssignment = ['confirmed', [{ move: 'assign', stage: 'qc' }]];
-  await fc.assert(property, { seed: 5, numRuns: 25, examples: [firstAssignment] });
+  const completion = ['dispatched', [{ move: 'complete', stage: 'qc' }]];
+  await fc.assert(property, { seed: 5, numRuns: 25, examples: [firstAssignment, completion] });
 
   expect(reached).toEqual(new Set([...PATH.slice(1), 'cancelled']));
   for (const unit of units) {

@@ -55,7 +55,7 @@ describe('assigning', () => {
 
     const moved = await act(admin, first, 'assign', to(other.id));
     expect(moved).toMatchObject({ status: 'qc', unitId: other.id, productionDue: '2099-11-05' });
-    expect(moved.timeline.at(-1)).toMatchObject({ action: 'order.change_unit', from: unit.id, to: other.id });
+    expect(moved.timeline.at(-2)).toMatchObject({ action: 'order.change_unit', from: unit.id, to: other.id });
     expect((await bodiesIn(first.unitThreadId)).at(-1)).toContain('moved to another unit');
     expect(await bodiesIn(moved.unitThreadId)).toEqual([
       `${first.ref} is assigned to you, production due 5 Nov 2099.`,

@@ -24,6 +24,7 @@ const quotation = {
   ...terms,
   id: 'q1',
   currentRevision: 1,
+  lines: content.lines,
   revisions: [{ ...content, number: 1, requestedDate: '2027-03-31' }],
 };
 

@@ -15,7 +15,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconText } from '@/components/ui/IconText';
 import { Pill } from '@/components/ui/Pill';
 import { RecordCard } from '@/components/ui/RecordCard';
-import { space } from '@/constants/theme';
+import { space, textLength } from '@/constants/theme';
 import { useHasDraft } from '@/hooks/actions/useDraft';
 import { prefetchQuotation } from '@/hooks/quotations/quotationQueries';
 import { reviewRoute } from '@/hooks/quotations/useReviewQueue';
@@ -84,6 +84,11 @@ export const QuotationRow = memo(function QuotationRow({
       }
       marks={
         <>
+          {undecided && reviewer && (
+            <IconText icon="eye-outline" numberOfLines={1} style={styles.reviewer}>
+              {reviewer.id === adminId ? 'You' : reviewer.name}
+            </IconText>
+          )}
           <PendingPill id={id} />
           {hasDraft && <Pill label="Draft" hue="violet" />}
           <UnsentPill threadIds={[quotation.threadId]} />
@@ -113,16 +118,12 @@ export const QuotationRow = memo(function QuotationRow({
           icon="document-text-outline"
         />
       )}
-      {undecided && reviewer && (
-        <IconText icon="eye-outline" numberOfLines={1}>
-          {reviewer.id === adminId ? 'You' : reviewer.name}
-        </IconText>
-      )}
     </RecordCard>
   );
 });
 
 const styles = StyleSheet.create({
   goods: { flexDirection: 'row', gap: space.xs, flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0 },
+  reviewer: { maxWidth: textLength(96) },
   more: { flexShrink: 0 },
 });

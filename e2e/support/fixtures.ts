@@ -2,6 +2,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 import type { StaffMember } from '@rqa/domain/schemas/directory';
 
 import type { Client } from '../../server/test/support/client.ts';
+import type { Environment } from '../../server/test/support/program.ts';
 import { plantTokens } from './browser.ts';
 import { Company } from './company.ts';
 import { OWNER_EMAIL, TestServer } from './server.ts';
@@ -10,6 +11,8 @@ import { paceTaps } from './taps.ts';
 interface Fixtures {
   /** For a test that makes a screen crash, which React logs. */
   expectsCrash: boolean;
+  /** In place of the usual ones. */
+  serverSettings: Environment;
   server: TestServer;
   company: Company;
   /** `page`, signed in as the super admin. It has opened nothing yet. */
@@ -32,8 +35,9 @@ function collectErrors(context: BrowserContext): string[] {
 
 export const test = base.extend<Fixtures>({
   expectsCrash: [false, { option: true }],
-  async server({}, provide) {
-    const server = await TestServer.launch();
+  serverSettings: [{}, { option: true }],
+  async server({ serverSettings }, provide) {
+    const server = await TestServer.launch(serverSettings);
     await provide(server);
     await server.dispose();
   },

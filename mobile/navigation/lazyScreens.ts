@@ -7,6 +7,7 @@ export { OrderRoute } from '@/app/orders/OrderRoute';
 export { OrdersRoute } from '@/app/orders/OrdersRoute';
 export { DocumentsRoute } from '@/app/quotations/DocumentsRoute';
 export { QuotationFiltersRoute } from '@/app/quotations/QuotationFiltersRoute';
+export { AccessRoute } from '@/app/settings/AccessRoute';
 export { SettingsRoute } from '@/app/settings/SettingsRoute';
 export { ReviseRoute } from '@/app/quotations/ReviseRoute';
 export { CompareRoute } from '@/app/quotations/CompareRoute';

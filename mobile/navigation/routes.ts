@@ -33,6 +33,7 @@ export type StackParams = {
   UnitForm: { id?: string } | undefined;
   Staff: undefined;
   Settings: undefined;
+  Access: undefined;
 };
 
 export type TabName = keyof TabParams;

@@ -113,6 +113,12 @@ export const STACK_SCREENS: { [Name in StackName]: StackScreen<Name> } = {
     title: 'Unit',
     under: 'Units',
   },
+  Access: {
+    component: lazyScreen('AccessRoute'),
+    path: 'access',
+    title: 'Who has access',
+    under: 'Settings',
+  },
   Staff: { component: lazyScreen('StaffRoute'), path: 'staff', title: 'Staff' },
   Settings: { component: lazyScreen('SettingsRoute'), path: 'settings', title: 'Settings' },
 };

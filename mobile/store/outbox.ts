@@ -43,13 +43,18 @@ export const outboxSlice = createSlice({
       const queued = outbox[payload.clientId];
       if (queued) Object.assign(queued, payload);
     },
+    /** The server was restored from a backup, which may lack them. Files on this device are uploaded again. */
+    uploadsLost(outbox) {
+      for (const queued of Object.values(outbox))
+        if (queued.file && 'id' in queued.file) queued.attachmentUrl = null;
+    },
     messageLeftOutbox(outbox, { payload: clientId }: PayloadAction<string>) {
       delete outbox[clientId];
     },
   },
 });
 
-export const { messageQueued, queuedMessageChanged, messageLeftOutbox } = outboxSlice.actions;
+export const { messageQueued, queuedMessageChanged, uploadsLost, messageLeftOutbox } = outboxSlice.actions;
 
 export function queuedIn(outbox: Outbox, threadId: string): QueuedMessage[] {
   return Object.values(outbox)

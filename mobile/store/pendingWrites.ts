@@ -4,7 +4,7 @@ import { draftDiscarded } from './drafts';
 
 /** The record that a write changes. A record that does not exist yet has an id such as `new-stores`. */
 export interface WriteSubject {
-  type: 'quotation' | 'order' | 'stores' | 'units' | 'staff';
+  type: 'quotation' | 'order' | 'stores' | 'units' | 'staff' | 'company';
   id: string;
   /** What the admin calls it, such as its reference. */
   name: string;

@@ -13,6 +13,7 @@ import { socketStandIn } from '@/test/socketStandIn';
 
 import { appStore } from './appStore';
 import { draftDiscarded, draftSaved } from './drafts';
+import { messageQueued, queuedMessageChanged } from './outbox';
 import { changesWritten } from './persistence';
 import { signInWith, signOut, startSession } from './sessionLifecycle';
 
@@ -100,6 +101,17 @@ describe('drafts', () => {
   });
 });
 
+test('after a restore, a queued file that had been uploaded is uploaded again', async () => {
+  await signInAs();
+  const file = { id: 'local', name: 'a.pdf', mime: 'application/pdf', sizeBytes: 1 };
+  appStore.dispatch(messageQueued({ clientId: 'm1', threadId: 't1', body: 'a.pdf', queuedAt: 1, file }));
+  appStore.dispatch(queuedMessageChanged({ clientId: 'm1', attachmentUrl: '/files/lost' }));
+  await signOut('restored');
+  await changesWritten();
+  await signInAs();
+  expect(state().outbox.m1).toMatchObject({ file, attachmentUrl: null });
+});
+
 describe('the offline cache', () => {
   const savedCache = () =>
     waitFor(async () => {
@@ -141,6 +153,22 @@ describe('the offline cache', () => {
     await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
     expect(state().session).toMatchObject({ admin: null, cause: 'disabled' });
     expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+
+  test('is not carried into a new sign-in, from memory or from disk', async () => {
+    const key = cacheKeys.quotations.detail('q1');
+    await signInAs(ASHA, tokensFor(ASHA, 600, 'before the restore'));
+    queryClient.setQueryData(key, { ref: 'Q-1' });
+    await waitFor(async () => expect(await savedCache()).toContain('Q-1'));
+    const leftByKilledApp = await savedCache();
+
+    await signInAs(ASHA, tokensFor(ASHA, 600, 'in another tab'));
+    expect(queryClient.getQueryData(key)).toBeUndefined();
+
+    await signOut('restored');
+    await AsyncStorage.setItem(`rqa/${ASHA.id}/cache`, leftByKilledApp);
+    await signInAs();
+    expect(queryClient.getQueryData(key)).toBeUndefined();
   });
 
   test('is emptied by a change of role', async () => {

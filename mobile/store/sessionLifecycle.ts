@@ -17,7 +17,7 @@ import { eraseCachedPictures } from '@/services/storage/pictureCache';
 import { readSavedProfile, writeSavedProfile } from '@/services/storage/savedProfile';
 import { loadServerAddress } from '@/services/storage/serverAddress';
 import type { Unsubscribe } from '@/utils/signal';
-import { keepSocketOpen, onSocketConnect } from '@/services/realtime/socket';
+import { keepSocketOpen, onServerEvent, onSocketConnect } from '@/services/realtime/socket';
 import {
   claimsOf,
   onTokensChangedElsewhere,
@@ -28,11 +28,13 @@ import {
 
 import { appStore } from './appStore';
 import { reachabilityChanged } from './connectivity';
+import { uploadsLost } from './outbox';
 import { hasEntryAbout, persistSlices } from './persistence';
 import { adminKnown, signedOut, type SignOutCause } from './session';
 
 /** Undoes what the current sign-in started. */
 let closeSession: (() => Promise<unknown>) | null = null;
+let currentSignInId: string | undefined;
 
 /** Handed over at start-up, since the store may not import the queries. */
 let fetchFirstData: () => Promise<unknown>;
@@ -49,20 +51,23 @@ async function fetchProfileAndFirstData(): Promise<Profile> {
 
 const signedInAdmin = () => appStore.getState().session.admin;
 
-async function begin({ adminId, role }: Claims): Promise<void> {
+async function begin(claims: Claims): Promise<void> {
+  const { adminId, role } = claims;
   // A sign-in that failed here may have left its first data behind.
   queryClient.clear();
   const profile = (await readSavedProfile(adminId)) ?? (await fetchProfileAndFirstData());
   const [stopPersisting, eraseCache] = await Promise.all([
     persistSlices(adminId),
-    persistQueryCache(adminId, hasEntryAbout),
+    persistQueryCache(claims, hasEntryAbout),
     writeSavedProfile(adminId, profile),
   ]);
   appStore.dispatch(adminKnown({ ...profile, role }));
+  currentSignInId = claims.signInId;
 
   const stops: Unsubscribe[] = [
     stopPersisting,
     onSocketConnect(checkAccess),
+    onServerEvent('company:changed', checkAccess),
     afterFirstScreen(() => stops.push(keepSocketOpen({ token: freshAccessToken, onTrouble: checkAccess }))),
     watchConnectivity(fetchHealth),
     watchForSilence(),
@@ -91,11 +96,13 @@ async function refreshProfile(): Promise<void> {
     appStore.dispatch(adminKnown(known));
     await writeSavedProfile(profile.id, profile);
   }
+  // Date filters and what is overdue follow the zone.
+  if (profile.timeZone !== admin.timeZone) void queryClient.invalidateQueries();
   if (profile.role !== admin.role) await renewAccessToken(await currentAccessToken());
 }
 
-/** A failure needs no handling here: the request has already reported an outage or a lost access. */
-function checkAccess(): void {
+/** Rereads the profile. A failure needs no handling here: the request has already reported an outage or a lost access. */
+export function checkAccess(): void {
   refreshProfile().catch(() => undefined);
 }
 
@@ -120,7 +127,8 @@ async function followTokens(): Promise<void> {
   const tokens = await readTokens();
   const claims = tokens && claimsOf(tokens.accessToken);
   const admin = signedInAdmin();
-  if (claims && claims.adminId === admin?.id) return adoptRole(claims);
+  // A tab that slept through a sign-out and the next sign-in must not carry its data over.
+  if (claims && claims.adminId === admin?.id && claims.signInId === currentSignInId) return adoptRole(claims);
   if (admin || !claims) await end(null);
   if (claims) await begin(claims);
 }
@@ -136,6 +144,7 @@ export function signOut(cause: SignOutCause = 'chosen'): Promise<void> {
   return serially(async () => {
     const tokens = await readTokens();
     if (!tokens) return;
+    if (cause === 'restored') appStore.dispatch(uploadsLost());
     await Promise.all([writeTokens(null), end(cause)]);
     // Offline, the device still forgets the tokens, and the server lets them lapse.
     if (cause === 'chosen') revokeSignIn(tokens).catch(() => undefined);

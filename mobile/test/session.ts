@@ -20,8 +20,8 @@ export const ASHA: Profile = {
 
 let issued = 0;
 
-export function tokensFor({ id, role }: Profile, lifeSeconds = 600): TokenPair {
-  const claims = { sub: id, role, exp: Math.floor(Date.now() / 1000) + lifeSeconds, serial: ++issued };
+export function tokensFor({ id, role }: Profile, lifeSeconds = 600, sid = 'sign-in'): TokenPair {
+  const claims = { sub: id, sid, role, exp: Math.floor(Date.now() / 1000) + lifeSeconds, serial: ++issued };
   return {
     accessToken: `header.${btoa(JSON.stringify(claims))}.signature`,
     refreshToken: `refresh-${issued}`,

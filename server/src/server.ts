@@ -1,8 +1,9 @@
 import type { AddressInfo } from 'node:net';
+import { localZone } from '@rqa/domain/time-zones';
 import type { FastifyInstance } from 'fastify';
 import { loadSigningSecret } from './auth/secret.ts';
 import { readCompany, refreshCompany } from './company/company.ts';
-import { MACHINE_ZONE, storeRunningZone } from './company/time-zone.ts';
+import { storeRunningZone } from './company/time-zone.ts';
 import { startChores } from './core/chores.ts';
 import type { Context } from './core/context.ts';
 import { dataFolder, preparePrivateFolder } from './data-folder.ts';
@@ -62,6 +63,7 @@ export async function openContext(settings: Settings, options: OpenOptions = {})
   const reconnects = waits === 'limited' && database !== IN_MEMORY;
   if (reconnects) await setup.db.destroy();
 
+  const machineZone = localZone();
   return {
     ...(reconnects ? connect(database, waits) : setup),
     hub: createHub(),
@@ -70,7 +72,7 @@ export async function openContext(settings: Settings, options: OpenOptions = {})
     company,
     timeZoneSetting: TIME_ZONE,
     get timeZone() {
-      return TIME_ZONE ?? company.timeZone ?? MACHINE_ZONE;
+      return TIME_ZONE ?? company.timeZone ?? machineZone;
     },
     filesDir: dataFolder(DATA_DIR).files,
     secret,

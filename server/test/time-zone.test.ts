@@ -25,8 +25,9 @@ describe('a new company with no TIME_ZONE', () => {
     expect(await zone()).toBe('Asia/Kolkata');
   });
 
-  test('lets a super admin change it, on the record', async () => {
+  test('lets a super admin change it, on the record, and tells the admins', async () => {
     const { admin } = company;
+    const listener = await admin.connect();
     expect(await admin.send('POST', '/company/time-zone', { timeZone: 'India' })).toMatchObject({
       status: 422,
       body: { fields: { timeZone: expect.stringContaining('Asia/Kolkata') } },
@@ -38,6 +39,7 @@ describe('a new company with no TIME_ZONE', () => {
       from: 'Asia/Kolkata',
       to: 'Asia/Dubai',
     });
+    await expect.poll(() => listener.received('company:changed')).toHaveLength(1);
   });
 
   test("counts a reference's year in it, with no restart", async () => {

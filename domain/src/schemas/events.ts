@@ -37,6 +37,8 @@ export interface ServerEvents {
   'thread:activity': (activity: ThreadActivity) => void;
   /** To all of one admin's devices, when their read mark has moved. */
   'thread:read': (thread: Thread) => void;
+  /** To admins: the time zone changed, or the keys and admins were confirmed. */
+  'company:changed': () => void;
   'notification:new': (entry: InboxEntry) => void;
   /** This admin opened a record, which marked its notifications read. `count` are still unread. */
   'notification:read': (read: { subjectId: string; count: number }) => void;

@@ -72,6 +72,13 @@ export function SignInForm(): ReactElement {
         <AppText tone="muted">We will send a six-digit code to your e-mail.</AppText>
       </View>
       {problem ? <Notice kind="danger" title={problem} message={ADVICE[problem]} /> : null}
+      {lastEnding === 'restored' && (
+        <Notice
+          kind="warning"
+          title="The server was restored from a backup"
+          message="Sign in again, and check your latest work: some may be missing. Your drafts and unsent messages are kept."
+        />
+      )}
       {lastEnding === 'expired' && (
         <Notice title="Your sign-in has ended" message="Your drafts and unsent messages are kept." />
       )}

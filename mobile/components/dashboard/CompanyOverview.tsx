@@ -2,6 +2,7 @@ import type { Dashboard } from '@rqa/domain/schemas/overview';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { RestoreNotice } from '@/components/company/RestoreNotice';
 import { SiteSelect } from '@/components/shared/lists/SiteSelect';
 import { TabHeader } from '@/components/shared/frames/TabHeader';
 import { Button } from '@/components/ui/Button';
@@ -41,6 +42,7 @@ export function CompanyOverview(): ReactElement {
 
   return (
     <ScrollScreen header={<TabHeader />} underTabBar onRefresh={reload}>
+      <RestoreNotice />
       {data &&
         (isBare(data) && !narrowed ? (
           <NothingYet />

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { CompanySettings } from '@/components/company/CompanySettings';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { Card } from '@/components/ui/Card';
-import { IconRow } from '@/components/ui/IconRow';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
-import { serverAddress } from '@/services/storage/serverAddress';
 
 import { AlertSettings } from './AlertSettings';
 import { ProfileCard } from './ProfileCard';
@@ -18,11 +16,7 @@ export function AccountSettings(): ReactElement {
     <ScrollScreen header={<StackHeader title="Settings" />}>
       <ProfileCard admin={admin} />
       <AlertSettings />
-      <SectionHeading title="Company" />
-      <Card variant="rows">
-        <IconRow icon="time-outline" hue="sky" label="Time zone" detail={admin.timeZone} />
-        <IconRow icon="server-outline" hue="violet" label="Server" detail={serverAddress()} />
-      </Card>
+      <CompanySettings />
       <Card variant="rows">
         <SignOutRow />
       </Card>

@@ -57,6 +57,11 @@ export const cacheKeys = {
     keys: (id: string) => ['units', 'keys', id] as const,
     every: ['units', 'every'] as const,
   },
+  company: {
+    all: ['company'] as const,
+    timeZones: ['company', 'timeZones'] as const,
+    access: ['company', 'access'] as const,
+  },
   staff: {
     all: ['staff'] as const,
     every: ['staff', 'every'] as const,

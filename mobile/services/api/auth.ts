@@ -1,4 +1,5 @@
 import type { Profile, TokenPair } from '@rqa/domain/schemas/auth';
+import { localZone } from '@rqa/domain/time-zones';
 
 import { HEALTH_TIMEOUT_MS } from '@/config/network';
 
@@ -10,7 +11,7 @@ export function requestCode(email: string): Promise<unknown> {
 }
 
 export function verifyCode(email: string, code: string): Promise<TokenPair> {
-  return exchange({ method: 'POST', url: '/auth/verify', data: { email, code } });
+  return exchange({ method: 'POST', url: '/auth/verify', data: { email, code, timeZone: localZone() } });
 }
 
 export function revokeSignIn({ accessToken, refreshToken }: TokenPair): Promise<unknown> {

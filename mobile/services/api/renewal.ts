@@ -8,7 +8,7 @@ import { claimsOf, readTokens, writeTokens, type Claims } from '@/services/stora
 import { ApiFailure, toFailure } from './failure';
 import { exchange } from './transport';
 
-export type AccessLoss = 'expired' | 'disabled';
+export type AccessLoss = 'expired' | 'disabled' | 'restored';
 
 export const accessLost = createSignal<AccessLoss>();
 export const accessRenewed = createSignal<Claims>();
@@ -65,6 +65,6 @@ async function rotate(spent: string): Promise<string> {
 /** Only the server's own refusal ends a sign-in; a network failure or a 5xx never does. */
 export function reportLostAccess({ kind, status, code }: ApiFailure): void {
   if (kind !== 'refused') return;
-  if (code === 'disabled') accessLost.send('disabled');
+  if (code === 'disabled' || code === 'restored') accessLost.send(code);
   else if (status === 401) accessLost.send('expired');
 }

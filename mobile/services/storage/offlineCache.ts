@@ -9,10 +9,14 @@ import {
 
 import { OFFLINE_LIFE_MS, queryClient } from '@/config/queryClient';
 
+import type { Claims } from './tokens';
+
 type SavedQuery = DehydratedState['queries'][number];
 
 interface SavedCache {
   format: number;
+  /** A cache is good only for the sign-in that filled it. A restore ends every sign-in, and so outdates every cache. */
+  signInId: string;
   /** Ids of records and threads, the last opened first. */
   opened: string[];
   queries: SavedQuery[];
@@ -63,7 +67,7 @@ function trimmed(query: SavedQuery): SavedQuery {
 }
 
 /** As many queries as fit: first those with a draft, then the recently opened, then the most recently loaded. */
-function cacheText(opened: string[], hasDraft: (id: string) => boolean): string {
+function cacheText(signInId: string, opened: string[], hasDraft: (id: string) => boolean): string {
   const priorityOf = ({ queryKey }: SavedQuery): number => {
     const id = subjectOf(queryKey);
     if (id === undefined) return 0;
@@ -89,7 +93,8 @@ function cacheText(opened: string[], hasDraft: (id: string) => boolean): string 
       room[share] -= text.length;
       return text;
     });
-  return `{"format":${CACHE_FORMAT},"opened":${JSON.stringify(opened)},"queries":[${entries.join(',')}]}`;
+  const head = JSON.stringify({ format: CACHE_FORMAT, signInId, opened }).slice(0, -1);
+  return `${head},"queries":[${entries.join(',')}]}`;
 }
 
 /** Every answer of the API is a JSON object, and every page has its items. */
@@ -99,27 +104,29 @@ function isUsable({ state: { data, dataUpdatedAt } }: SavedQuery): boolean {
 }
 
 /** Loads the saved queries, and gives the ids that were last opened. */
-async function restore(entry: string): Promise<string[]> {
-  const { format, opened, queries } = JSON.parse((await AsyncStorage.getItem(entry)) ?? '{}') as SavedCache;
-  if (format !== CACHE_FORMAT) return [];
+async function restore(entry: string, signInId: string): Promise<string[]> {
+  const { format, opened, queries, ...saved } = JSON.parse(
+    (await AsyncStorage.getItem(entry)) ?? '{}',
+  ) as SavedCache;
+  if (format !== CACHE_FORMAT || saved.signInId !== signInId) return [];
   hydrate(queryClient, { queries: queries.filter(isUsable), mutations: [] });
   return [...opened];
 }
 
 /** Loads the admin's saved queries, each marked stale, and saves changes. The function it gives erases them. */
 export async function persistQueryCache(
-  adminId: string,
+  { adminId, signInId }: Claims,
   hasDraft: (id: string) => boolean,
 ): Promise<() => Promise<void>> {
   const entry = `rqa/${adminId}/cache`;
   // The server has all of this, so a cache that cannot be read or written only costs the offline view.
-  let opened = await restore(entry).catch((): string[] => []);
+  let opened = await restore(entry, signInId).catch((): string[] => []);
 
   let nextSave: ReturnType<typeof setTimeout> | undefined;
   const saveSoon = (): void => {
     nextSave ??= setTimeout(() => {
       nextSave = undefined;
-      AsyncStorage.setItem(entry, cacheText(opened, hasDraft)).catch(() => undefined);
+      AsyncStorage.setItem(entry, cacheText(signInId, opened, hasDraft)).catch(() => undefined);
     }, SAVE_DELAY_MS);
   };
   const stopSaving = queryClient.getQueryCache().subscribe(({ type, query }) => {

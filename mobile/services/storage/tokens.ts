@@ -11,13 +11,14 @@ const TOKENS_SECRET = 'rqa.tokens';
 
 export interface Claims {
   adminId: string;
+  signInId: string;
   role: AdminRole;
   expiresAt: number;
 }
 
 export function claimsOf(accessToken: string): Claims {
-  const { sub, role, exp } = jwtDecode<AccessClaims>(accessToken);
-  return { adminId: sub, role, expiresAt: exp * 1000 };
+  const { sub, sid, role, exp } = jwtDecode<AccessClaims>(accessToken);
+  return { adminId: sub, signInId: sid, role, expiresAt: exp * 1000 };
 }
 
 export async function readTokens(): Promise<TokenPair | null> {

@@ -4,6 +4,7 @@ import type { Writing } from '../core/write.ts';
 import type { Db } from '../db/connection.ts';
 import { lockRows } from '../db/expressions.ts';
 import type { CompanyRow } from '../db/tables/company.ts';
+import { ROOMS } from '../realtime/hub.ts';
 
 export function readCompany(db: Db): Promise<CompanyRow> {
   return db.selectFrom('company').selectAll().executeTakeFirstOrThrow();
@@ -28,6 +29,7 @@ export async function changeCompany(
   await audit(tx, { ...event, subjectType: 'company', subjectId: saved.id, subjectRef: 'Company' });
   tx.afterCommit(() => {
     Object.assign(tx.company, saved);
+    tx.hub.to(ROOMS.admins).emit('company:changed');
     if (tx.pool && tx.hub.httpServer) tx.hub.serverSideEmit('company:changed');
   });
 }

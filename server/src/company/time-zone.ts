@@ -1,4 +1,5 @@
 import type { TimeZoneChoices } from '@rqa/domain/schemas/company';
+import { localZone, presentZoneName } from '@rqa/domain/time-zones';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call, Context } from '../core/context.ts';
 import { invalidFields, refuseIf } from '../core/errors.ts';
@@ -6,24 +7,14 @@ import { write, type Writing } from '../core/write.ts';
 import type { Db } from '../db/connection.ts';
 import { changeCompany, lockCompany } from './company.ts';
 
-/** Node and Chrome still report these zones by their cities' former names. */
-const RENAMED: Record<string, string> = {
-  'Asia/Calcutta': 'Asia/Kolkata',
-  'Asia/Katmandu': 'Asia/Kathmandu',
-  'Asia/Rangoon': 'Asia/Yangon',
-  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
-  'Europe/Kiev': 'Europe/Kyiv',
-};
-const presentName = (zone: string): string => RENAMED[zone] ?? zone;
-
-const ZONES = [...new Set([...Intl.supportedValuesOf('timeZone').map(presentName), 'UTC'])].sort();
-
-export const MACHINE_ZONE = presentName(Intl.DateTimeFormat().resolvedOptions().timeZone ?? 'UTC');
+const ZONES = [...new Set([...Intl.supportedValuesOf('timeZone').map(presentZoneName), 'UTC'])].sort();
 
 /** The listed zone that a name stands for, in any letter case and under any of its aliases. */
 function listedZone(name: string): string | undefined {
   try {
-    const zone = presentName(Intl.DateTimeFormat('en', { timeZone: name.trim() }).resolvedOptions().timeZone);
+    const zone = presentZoneName(
+      Intl.DateTimeFormat('en', { timeZone: name.trim() }).resolvedOptions().timeZone,
+    );
     return ZONES.find((listed) => listed === zone);
   } catch {
     return undefined;
@@ -34,7 +25,7 @@ function listedZone(name: string): string | undefined {
 export async function storeRunningZone(db: Db, setting: string | undefined): Promise<void> {
   const store = db
     .updateTable('company')
-    .set({ timeZone: setting ?? MACHINE_ZONE })
+    .set({ timeZone: setting ?? localZone() })
     .where('timeZone', 'is', null);
   await (setting ? store : store.where('zoneFromDevice', '=', 0)).execute();
 }

@@ -28,6 +28,13 @@ test('with no bundler the address is a setting, which a restart remembers', asyn
   expect(restarted.serverAddress()).toBe('https://quotes.example.com');
 });
 
+test('a build made for one server asks for no address', () => {
+  Constants.expoConfig!.extra = { serverAddress: 'https://built-in.example.com' };
+
+  expect(serverAddress()).toBe('https://built-in.example.com');
+  expect(isAddressASetting()).toBe(false);
+});
+
 test.each([
   ['quotes.example.com', 'https://quotes.example.com'],
   [' HTTPS://Quotes.Example.com/ ', 'https://quotes.example.com'],

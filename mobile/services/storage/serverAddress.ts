@@ -11,13 +11,18 @@ function developmentAddress(): string | null {
   return bundlerHost ? `http://${bundlerHost.replace(/:\d+$/, '')}:${DEVELOPMENT_PORT}` : null;
 }
 
-/** The server's origin; empty in a release build until the admin has named it. */
+/** SERVER_ADDRESS, if the build was made with one. */
+function fixedAddress(): string | null {
+  return Constants.expoConfig?.extra?.serverAddress ?? developmentAddress();
+}
+
+/** The server's origin; empty in a release build that has none, until the admin has named it. */
 export function serverAddress(): string {
-  return developmentAddress() ?? chosenAddress;
+  return fixedAddress() ?? chosenAddress;
 }
 
 export function isAddressASetting(): boolean {
-  return developmentAddress() === null;
+  return fixedAddress() === null;
 }
 
 export async function loadServerAddress(): Promise<void> {

@@ -18,11 +18,19 @@ jest.mock('react-native-get-random-values', () => ({}));
 // A font that loaded would redraw every icon outside the test's `act`.
 jest.mock('expo-font', () => ({ loadAsync: () => new Promise(() => {}) }));
 
-jest.mock('@react-native-community/datetimepicker', () => ({
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  default: require('./modalStandIn').ModalStandIn,
 }));
+
+// The picker's JavaScript is the real one. Only Android's dialogs are stood in for.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  __esModule: true,
+  default: require('./dateDialogStandIn').dateDialog,
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();

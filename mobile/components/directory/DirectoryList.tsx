@@ -18,6 +18,7 @@ import { space, type Hue } from '@/constants/theme';
 import { useOnline } from '@/hooks/device/useOnline';
 import { newEntryId } from '@/hooks/directory/useDirectoryActions';
 import type { DirectoryName } from '@/services/api/directory';
+import { compareNames } from '@/utils/ordering';
 
 export interface DirectoryLook {
   directory: DirectoryName;
@@ -54,7 +55,7 @@ export function DirectoryList<Entry extends { id: string; name: string; active: 
   const plural = look.title.toLowerCase();
   const entries = (data ?? [])
     .filter((entry) => folded(`${entry.name} ${describe(entry).detail}`).includes(wanted))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => compareNames(a.name, b.name));
 
   const renderEntry = (entry: Entry): ReactElement => {
     const { detail, tags } = describe(entry);

@@ -1,11 +1,12 @@
 import type { InboxEntry } from '@rqa/domain/schemas/overview';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useKeptPlace } from '@/components/ui/useKeptPlace';
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { refreshQueries } from '@/hooks/cache/recordCache';
 import { useNow } from '@/hooks/device/useClock';
@@ -32,7 +33,7 @@ export function Inbox(): ReactElement {
   const unread = useUnreadTotal();
   const markAll = useMarkAllRead();
   const lines = underDayHeadings(inbox.items, useNow());
-  const [atTop, setAtTop] = useState(true);
+  const keptPlace = useKeptPlace();
 
   const refetch = (): Promise<boolean> => {
     refreshQueries(cacheKeys.notifications.unread);
@@ -62,8 +63,7 @@ export function Inbox(): ReactElement {
           />
         }
         empty={{ icon: 'notifications-outline', message: 'No notifications yet.' }}
-        maintainVisibleContentPosition={{ disabled: atTop }}
-        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
+        {...keptPlace}
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { showDate } from '@rqa/domain/calendar';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { color } from '@/constants/theme';
 import { calendarDayOf, noonOf } from '@/utils/pickerDate';
@@ -45,6 +45,7 @@ export function DateField({
   // Inline on iOS, since a second modal could not open over a sheet. That calendar reports each turn of
   // its month wheel but no tap on the day already marked, so Done closes it. Android has its own dialog.
   const inline = Platform.OS === 'ios';
+  const range = { minimumDate: min ? noonOf(min) : undefined, maximumDate: max ? noonOf(max) : undefined };
   return (
     <Field {...field}>
       <View
@@ -69,23 +70,50 @@ export function DateField({
           <IconButton icon="close" label={`Clear ${name}`} onPress={() => onChange(null)} />
         ) : null}
       </View>
-      {shown && (
-        <DateTimePicker
-          mode="date"
-          display={inline ? 'inline' : 'default'}
-          value={shown}
-          minimumDate={min ? noonOf(min) : undefined}
-          maximumDate={max ? noonOf(max) : undefined}
-          accentColor={color.accent}
-          onDismiss={() => setShown(null)}
-          onValueChange={(_event, date) => pick(date, inline)}
-        />
-      )}
       {shown && inline && (
-        <Button label="Done" variant="outline" compact onPress={() => pick(shown, false)} />
+        <>
+          <DateTimePicker
+            mode="date"
+            display="inline"
+            value={shown}
+            {...range}
+            accentColor={color.accent}
+            onValueChange={(_event, date) => pick(date, true)}
+          />
+          <Button label="Done" variant="outline" compact onPress={() => pick(shown, false)} />
+        </>
+      )}
+      {shown && !inline && (
+        <DateDialog
+          value={shown}
+          {...range}
+          onClose={(date) => (date ? pick(date, false) : setShown(null))}
+        />
       )}
     </Field>
   );
+}
+
+interface DateDialogProps {
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onClose: (picked?: Date) => void;
+}
+
+/** Opens Android's dialog once. The library's own component opens it again, on the first day, at every render. */
+function DateDialog({ onClose, ...dates }: DateDialogProps): null {
+  const close = useEffectEvent(onClose);
+  const [opening] = useState(dates);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...opening,
+      onValueChange: (_event, date) => close(date),
+      onDismiss: () => close(),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [opening]);
+  return null;
 }
 
 function todayWithin(min?: string, max?: string): string {

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { color } from '@/constants/theme';
 import { KeyboardSafe } from './KeyboardSafe';
 import { ignoringSecondTap } from './secondTap';
+import { useModalTurn } from './useModalTurn';
 
 export interface OverlayProps {
   visible: boolean;
@@ -15,12 +16,18 @@ export interface OverlayProps {
 
 /** The dimmed layer on which a sheet rises. */
 export function Overlay({ visible, onClose, onHidden, children }: OverlayProps): ReactElement {
+  const { shown, onDismiss } = useModalTurn(visible);
+  const dismissed = (): void => {
+    onDismiss();
+    onHidden?.();
+  };
   return (
     <Modal
-      isVisible={visible}
+      isVisible={shown}
       onBackdropPress={ignoringSecondTap(onClose)}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      // On iOS `onModalHide` comes before the native dismissal, which would take a picker opened then with it.
+      {...(Platform.OS === 'ios' ? { onDismiss: dismissed } : { onModalHide: onHidden })}
       backdropColor={color.backdrop}
       backdropOpacity={1}
       animationInTiming={200}

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
@@ -14,6 +14,8 @@ export function useLeaveQuestion(
   usePreventRemove(unsaved, ({ data }) =>
     saved.current ? navigation.dispatch(data.action) : setHeld(data.action),
   );
+  // iOS undoes a prevented swipe with a transition of its own, and a sheet that opens during it can freeze the app.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !unsaved }), [navigation, unsaved]);
 
   return {
     question: (

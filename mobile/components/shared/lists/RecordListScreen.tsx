@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { LIMITS } from '@rqa/domain/limits';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TabHeader } from '@/components/shared/frames/TabHeader';
@@ -9,6 +9,7 @@ import { FilterChips } from '@/components/ui/FilterChips';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchRow } from '@/components/ui/SearchRow';
+import { useKeptPlace } from '@/components/ui/useKeptPlace';
 import { space } from '@/constants/theme';
 import type { RecordList } from '@/hooks/lists/useRecordList';
 
@@ -37,13 +38,10 @@ export function RecordListScreen<Row extends { id: string }>({
   const navigation = useNavigation();
   const filters = useActiveFilters(kind, list);
   const rows = useRef<FlashListRef<Row>>(null);
-  const [atTop, setAtTop] = useState(true);
+  const keptPlace = useKeptPlace();
   useScrollToTop(rows);
 
-  const toTop = (): void => {
-    setAtTop(true);
-    rows.current?.scrollToOffset({ offset: 0, animated: false });
-  };
+  const toTop = (): void => rows.current?.scrollToOffset({ offset: 0, animated: false });
   useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [list.params]);
 
   return (
@@ -82,9 +80,7 @@ export function RecordListScreen<Row extends { id: string }>({
             message: list.narrowed ? `No ${kind.name} match.` : kind.noneYet,
             action: { label: 'Clear filters', disabled: !list.narrowed, onPress: list.clear },
           }}
-          // Further down, rows added above leave the view where it is. At the top they should be seen.
-          maintainVisibleContentPosition={{ disabled: atTop }}
-          onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
+          {...keptPlace}
         />
         <ArrivalsPill
           count={list.arrivals}

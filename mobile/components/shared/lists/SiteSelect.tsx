@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SelectField } from '@/components/ui/SelectField';
 import { useAllStores, useAllUnits } from '@/hooks/directory/useSites';
+import { compareNames } from '@/utils/ordering';
 
 interface SiteSelectProps {
   site: 'Store' | 'Unit';
@@ -21,7 +22,7 @@ export function SiteSelect({ site, value, onChange }: SiteSelectProps): ReactEle
       label: name,
       detail: [code, city, !active && 'Inactive'].filter(Boolean).join(' · '),
     }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareNames(a.label, b.label));
   return (
     <SelectField
       label={site}

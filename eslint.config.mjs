@@ -113,7 +113,7 @@ export default defineConfig(
     ['server/src/db/migrations/**'],
     [
       {
-        regex: '^(?!\\./[^.]|kysely$)',
+        regex: '^(?!\\./[^.]|kysely$|node:)',
         message: 'A migration stands alone: it uses only Node, Kysely and this folder.',
       },
     ],

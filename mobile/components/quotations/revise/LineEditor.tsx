@@ -78,7 +78,7 @@ export function LineEditor({ editor, lineKey, index }: LineEditorProps): ReactEl
           onPress={() => setRemoved(true)}
         />
       </LineHeading>
-      <LineInputs {...{ editor, index, line, priced, original, edited, detailed, choosingBasis }} />
+      <LineInputs {...{ editor, index, line, original, edited, detailed, choosingBasis }} />
       {original && money(original.lineTotal) !== lineTotal ? (
         <OldAndNew label="Line total" before={money(original.lineTotal)} after={lineTotal} />
       ) : (

@@ -2,10 +2,10 @@ import { BASIS_KINDS, type BasisKind } from '@rqa/domain/basis';
 import type { FormLine } from '@rqa/domain/form-lines';
 import { LINE_FIELD_LABELS, LINE_FIELDS, type LineField } from '@rqa/domain/line-fields';
 import { formFieldText } from '@rqa/domain/line-words';
-import type { Checked, PricedLine } from '@rqa/domain/lines';
+import type { PricedLine } from '@rqa/domain/lines';
 import { withBasis, withPercentage } from '@rqa/domain/repricing';
 import type { QuoteLine } from '@rqa/domain/schemas/quotations';
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field } from '@/components/ui/Field';
@@ -39,7 +39,6 @@ interface LineInputsProps {
   editor: RevisionForm;
   index: number;
   line: FormLine;
-  priced: Checked<PricedLine> | undefined;
   /** Undefined for a line that the admin added. */
   original: QuoteLine | undefined;
   edited: readonly string[];
@@ -49,12 +48,29 @@ interface LineInputsProps {
 
 /** The fields that a line shows, which depend on how it is priced. */
 export function LineInputs(props: LineInputsProps): ReactElement {
-  const { editor, index, line, priced, original, edited, detailed, choosingBasis } = props;
-  const { form, base, quotation, order } = editor;
+  const { editor, index, line, original, edited, detailed, choosingBasis } = props;
+  const { form, base, quotation, order, preview } = editor;
   const { basis } = line;
   const path = `lines.${index}` as const;
-  const current = priced?.ok ? priced.value : undefined;
-  const problems = priced?.ok ? undefined : priced?.fields;
+  const pricedNow = (): PricedLine | undefined => {
+    const priced = preview.get().byKey.get(line.key);
+    return priced?.ok ? priced.value : undefined;
+  };
+  // These read only what the fields show, so a percentage line's are not redrawn when just its total moves.
+  const problems = useSyncExternalStore(preview.subscribe, () => {
+    const priced = preview.get().byKey.get(line.key);
+    return priced?.ok ? undefined : priced?.fields;
+  });
+  // A percentage line seldom has a quantity worth its room.
+  const showsPieces =
+    basis !== 'percent' ||
+    detailed ||
+    original?.quantity !== 1 ||
+    edited.includes('quantity') ||
+    problems?.unitPrice;
+  const calculated = useSyncExternalStore(preview.subscribe, () =>
+    basis && showsPieces ? (pricedNow()?.unitPrice ?? '') : undefined,
+  );
   const labels: Record<TypedField, string> = {
     ...LINE_FIELD_LABELS,
     grams: 'Grams',
@@ -77,7 +93,7 @@ export function LineInputs(props: LineInputsProps): ReactElement {
         label={labels[field]}
         problem={problems?.[field]}
         was={original && differs ? formFieldText(original, field, quotation.currency) : undefined}
-        calculated={field === 'unitPrice' && basis ? (current?.unitPrice ?? '') : undefined}
+        calculated={field === 'unitPrice' ? calculated : undefined}
         onType={sideEffects[field]}
       />
     );
@@ -87,18 +103,11 @@ export function LineInputs(props: LineInputsProps): ReactElement {
       .get()
       .slice(0, index)
       .map(({ key }) => key);
-    form.setValue(path, withBasis(line, kind, { priced: current, above, stored: base.lines }));
+    form.setValue(path, withBasis(line, kind, { priced: pricedNow(), above, stored: base.lines }));
   };
 
   const kinds = BASIS_KINDS[quotation.type].filter((kind) => kind !== 'percent' || index > 0);
   const caratsUpFront = basis === 'carat' || quotation.type === 'raw_stone';
-  // A percentage line seldom has a quantity worth its room.
-  const showsPieces =
-    basis !== 'percent' ||
-    detailed ||
-    original?.quantity !== 1 ||
-    edited.includes('quantity') ||
-    problems?.unitPrice;
   return (
     <>
       {!original && input('description')}

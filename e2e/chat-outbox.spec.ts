@@ -155,6 +155,32 @@ test('a refused message says why, blocks nothing, and can be copied, retried and
   await expect.poll(() => drawnBodies(app)).toEqual(['Next in line']);
 });
 
+test('while uploads fail nothing overtakes a file, and a waiting message can be withdrawn', async ({
+  app,
+  company,
+}) => {
+  const chat = await newChat(company);
+  await openLive(app, chat.path);
+  let cuts = 0;
+  await app.route('**/files', (route) => route.abort().then(() => cuts++));
+  await send(app, 'First');
+  await attach(app, 'File', {
+    name: 'sketch.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.4'),
+  });
+  await expect(button(app, 'Remove sketch.pdf')).toBeVisible();
+  for (const text of ['The sketch', 'Like the sketch above', 'Wrong chat']) await send(app, text);
+
+  await button(bubble(app, 'Wrong chat'), 'Withdraw').tap();
+  await expect(messageField(app)).toHaveValue('Wrong chat');
+  await expect.poll(() => cuts).toBeGreaterThan(2);
+  expect(await chat.bodies()).toEqual(['First']);
+  await app.unroute('**/files');
+  await expect(sending(app)).toHaveCount(0, { timeout: 30_000 });
+  expect(await chat.bodies()).toEqual(['First', 'The sketch', 'Like the sketch above']);
+});
+
 test('signing out with unsent messages asks first, and they go out at the next sign-in', async ({
   app,
   company,

@@ -15,7 +15,7 @@ import { attach, bubble, expectCopied, longPress, messageField, newChat, send } 
 import { expect, test } from './support/fixtures.ts';
 import { quotationRow, refsTopDown } from './support/lists.ts';
 import { actOn, orderAt } from './support/orders.ts';
-import { button, openForReview, sheet, shown } from './support/review.ts';
+import { button, sheet, shown } from './support/review.ts';
 
 const rows = (page: Page) => page.getByTestId('chat-row');
 const chatsTab = (page: Page) => page.getByRole('tab', { name: 'Chats' });
@@ -71,7 +71,7 @@ test('a message raises a banner clear of the decisions, and an alert unless sile
 }) => {
   const alerts = await standInForAlerts(app, 'granted');
   const [chat, other] = [await newChat(company), await company.submit()];
-  await openForReview(app, other.id);
+  await openLive(app, `/app/quotations/${other.id}`);
   await chat.say('The customer wants to cancel');
   await expect(banner(app)).toContainText('Store desk: The customer wants to cancel');
   const { y, height } = (await banner(app).boundingBox())!;
@@ -92,6 +92,11 @@ test('a message raises a banner clear of the decisions, and an alert unless sile
   await chat.say('Quietly');
   await expect(banner(app)).toContainText('Quietly');
   expect(await alerts.titles()).toEqual([]);
+
+  await goOffline(app);
+  await say(chat.store, other.threadId, 'Sent in a tunnel');
+  await goOnline(app);
+  await expect(banner(app)).toContainText('Sent in a tunnel');
 });
 
 test("a chat's header follows its record and leads to it; an order leads to its quotation's chat", async ({

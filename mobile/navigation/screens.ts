@@ -91,7 +91,6 @@ export const STACK_SCREENS: { [Name in StackName]: StackScreen<Name> } = {
     component: lazyScreen('ChatRoute'),
     path: 'threads/:id',
     title: 'Chat',
-    under: 'Chats',
     parse: { seq: Number },
   },
   Notifications: {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync } from 'expo-haptics';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { isSocketConnected } from '@/services/realtime/socket';
@@ -42,6 +42,7 @@ const press = async (name: string) => {
 };
 
 beforeEach(() => jest.clearAllMocks());
+jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 
 test('acceptance check 9: a long press gives a haptic, and Copy hands over the exact text', async () => {
   serveThread(EXACT_BODIES);
@@ -120,6 +121,17 @@ test('a gap in the numbers fetches what was missed', async () => {
   await server.say('Three');
   expect(await screen.findByText('Two')).toBeTruthy();
   expect(httpStandIn.sent('GET /threads/t1/messages').at(-1)?.params).toMatchObject({ afterSeq: 1 });
+});
+
+test('a piece copies alone; a link opens on a press, and holding it opens the menu', async () => {
+  serveThread(['AWB 4471, see https://example.com/t']);
+  await openChat();
+  fireEvent.press(screen.getByRole('link'));
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/t');
+
+  await act(async () => fireEvent(screen.getByRole('link'), 'longPress'));
+  await press('Copy 4471');
+  expect(setStringAsync).toHaveBeenCalledWith('4471');
 });
 
 test('a PDF opens in the in-app browser by its signed link', async () => {

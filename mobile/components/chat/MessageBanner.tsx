@@ -16,7 +16,7 @@ const LOOKS = {
   failed: { icon: 'alert-circle', fill: hues.red.ink },
 } as const;
 /** It lies under the header and far from the foot, so it covers neither Back nor a decision. */
-const HEADER_HEIGHT = 56;
+const BELOW_HEADER = 60;
 
 export function MessageBanner(): ReactElement {
   const { banner, dismiss } = useChatAlerts();
@@ -24,7 +24,7 @@ export function MessageBanner(): ReactElement {
   const { top } = useSafeAreaInsets();
   useAnnouncement(banner ? `${banner.title}. ${banner.text}` : undefined);
   return (
-    <View aria-live="polite" style={[styles.region, { top: top + HEADER_HEIGHT + space.xs }]}>
+    <View aria-live="polite" style={[styles.region, { top: top + BELOW_HEADER }]}>
       {banner && (
         <View
           testID="message-banner"

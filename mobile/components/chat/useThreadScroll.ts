@@ -19,6 +19,14 @@ export interface ScrollSight {
   nearEnd: boolean;
 }
 
+interface Layout {
+  /** The heights of the scroll view and of its content. */
+  frame: number;
+  height: number;
+  views: HostInstance[];
+  rowEdges: { top: number; bottom: number }[];
+}
+
 interface ThreadScrollOptions {
   rows: readonly unknown[];
   /** The index of the row to open at, or null for the end. */
@@ -48,7 +56,7 @@ export function useThreadScroll({ rows, target, hasEnd, onSight }: ThreadScrollO
   // Not state, since several scroll and size events can come between two renders.
   const position = useRef({ offset: 0, height: 0, following: target === null });
 
-  const measure = (): { frame: number; height: number; views: HostInstance[] } | null => {
+  const measure = (): Layout | null => {
     const content = contentRef.current;
     if (!content?.parentElement) return null;
     const views = Array.from(content.children).slice(1, rows.length + 1) as HostInstance[];
@@ -56,18 +64,25 @@ export function useThreadScroll({ rows, target, hasEnd, onSight }: ThreadScrollO
       frame: (content.parentElement as HostInstance).offsetHeight,
       height: content.offsetHeight,
       views,
+      rowEdges: views.map(({ offsetTop, offsetHeight }) => ({
+        top: offsetTop,
+        bottom: offsetTop + offsetHeight,
+      })),
     };
   };
 
+  // On a phone each measurement is a native call, too many to repeat for every scroll event.
+  const measured = useRef<Layout>(null);
+
   const report = (offset: number, wentUp: boolean): void => {
-    const layout = measure();
+    const layout = measured.current;
     if (!layout?.frame) return;
-    const { frame, height, views } = layout;
+    const { frame, height, rowEdges } = layout;
     const below = height - frame - offset;
     const following = hasEnd && (below < AT_END || (position.current.following && !wentUp));
     position.current.following = following;
-    const indexes = views.flatMap(({ offsetTop, offsetHeight }, index) =>
-      offsetTop + offsetHeight > offset + GLIMPSE && offsetTop < offset + frame - GLIMPSE ? index : [],
+    const indexes = rowEdges.flatMap(({ top, bottom }, index) =>
+      bottom > offset + GLIMPSE && top < offset + frame - GLIMPSE ? index : [],
     );
     onSight({ indexes, following, nearStart: offset < frame, nearEnd: below < frame });
   };
@@ -78,9 +93,10 @@ export function useThreadScroll({ rows, target, hasEnd, onSight }: ThreadScrollO
     return row.offsetTop + Math.max(-ROOM_ABOVE, depth - frame / 2);
   };
 
-  /** Scrolls to where the list must be, if anywhere. Anchoring looks after every other case. */
+  /** Measures anew, and scrolls to where the list must be, if anywhere. Anchoring looks after every other case. */
   const settle = (): boolean => {
     const layout = measure();
+    measured.current = layout;
     const row = !placed && target !== null ? layout?.views[target] : undefined;
     if (!layout || !(row || position.current.following)) return false;
     const end = layout.height - layout.frame;
@@ -97,7 +113,7 @@ export function useThreadScroll({ rows, target, hasEnd, onSight }: ThreadScrollO
     const before = position.current;
     position.current = { ...before, offset: contentOffset.y, height: contentSize.height };
     // An event from before the rows changed would point at the wrong ones.
-    if (Math.abs(contentSize.height - (contentRef.current?.offsetHeight ?? 0)) > 2) return;
+    if (Math.abs(contentSize.height - (measured.current?.height ?? 0)) > 2) return;
     // Anchoring lowers the offset too, when rows are dropped above.
     report(contentOffset.y, contentOffset.y < before.offset && contentSize.height === before.height);
   };

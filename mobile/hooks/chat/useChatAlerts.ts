@@ -1,5 +1,5 @@
-import type { Thread } from '@rqa/domain/schemas/chat';
-import { useEffect, useEffectEvent, useState } from 'react';
+import type { PartnerThread, Thread } from '@rqa/domain/schemas/chat';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { queryClient } from '@/config/queryClient';
@@ -8,10 +8,13 @@ import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { useServerEvent } from '@/hooks/cache/useServerEvent';
 import { useAppActive } from '@/hooks/device/useAppActive';
 import { useAppSelector } from '@/hooks/device/useAppStore';
+import { fetchThread } from '@/services/api/chat';
 import { raiseAlertIfAllowed } from '@/services/realtime/pushGateway';
+import { onSocketConnect } from '@/services/realtime/socket';
 import type { QueuedMessage } from '@/store/outbox';
 
 import { messageRefused } from './outboxSender';
+import { chatMissedInOutage } from './useChats';
 import { useIsChatOpen } from './useOpenChat';
 
 const SHOWN_MS = 6_000;
@@ -35,14 +38,27 @@ export function useChatAlerts(): { banner: ChatBanner | null; dismiss(): void } 
   const isChatOpen = useIsChatOpen();
   const [banner, setBanner] = useState<ChatBanner | null>(null);
 
-  useServerEvent('thread:activity', ({ threadId, seq, authorId, row }) => {
-    if (authorId === adminId || !row?.lastMessage) return;
-    const [title, text] = [chatName(row), `${row.lastMessage.authorName}: ${row.lastMessage.preview}`];
+  const lastTold = useRef<string>(null);
+
+  const tell = (thread: PartnerThread): void => {
+    const { id: threadId, lastSeq, lastMessage } = thread;
+    const id = `${threadId}/${lastSeq}`;
+    // Around a reconnect, both the event and the catch-up can bring the same message.
+    if (!lastMessage || lastTold.current === id) return;
+    lastTold.current = id;
+    const [title, text] = [chatName(thread), `${lastMessage.authorName}: ${lastMessage.preview}`];
     const open = isChatOpen(threadId);
     if (!open) setBanner({ kind: 'arrived', threadId, title, text });
-    if (!silenced && !(open && active))
-      raiseAlertIfAllowed({ id: `${threadId}/${seq}`, adminId, threadId, title, text });
+    if (!silenced && !(open && active)) raiseAlertIfAllowed({ id, adminId, threadId, title, text });
+  };
+  useServerEvent('thread:activity', ({ authorId, row }) => authorId !== adminId && row && tell(row));
+
+  const tellMissed = useEffectEvent(async () => {
+    const threadId = await chatMissedInOutage();
+    if (threadId) tell(await fetchThread(threadId));
   });
+  // If the link fails again, the badge still catches up.
+  useEffect(() => onSocketConnect(() => void tellMissed().catch(() => undefined)), []);
 
   const onRefused = useEffectEvent(({ threadId, body }: QueuedMessage) => {
     const thread = queryClient.getQueryData<Thread>(cacheKeys.threads.detail(threadId));

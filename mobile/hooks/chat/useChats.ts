@@ -1,9 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import type { UnreadThreads } from '@rqa/domain/schemas/chat';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { queryClient } from '@/config/queryClient';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
+import { isRestored } from '@/hooks/cache/restoredData';
 import { pagesQuery, usePagedQuery, type Paged } from '@/hooks/cache/usePagedQuery';
 import { useInView } from '@/hooks/device/useInView';
 import { fetchThreadPage, fetchUnreadThreads } from '@/services/api/chat';
@@ -26,15 +28,25 @@ export function useChatList(unreadOnly: boolean): Paged<ChatSummary> & { isParti
   return { ...list, items, isPartial: true };
 }
 
+const unreadQuery: UseQueryOptions<UnreadThreads> = {
+  queryKey: cacheKeys.chats.unread,
+  queryFn: ({ signal }) => fetchUnreadThreads(signal),
+  // Events keep it right, and each connect refetches it.
+  staleTime: Infinity,
+};
+
 /** How many chats have unread messages, up to the count cap. */
 export function useUnreadChatCount(): number {
-  const { data } = useQuery({
-    queryKey: cacheKeys.chats.unread,
-    queryFn: ({ signal }) => fetchUnreadThreads(signal),
-    // Events keep it right, and each connect refetches it.
-    staleTime: Infinity,
-  });
-  return data?.threadIds.length ?? 0;
+  return useQuery(unreadQuery).data?.threadIds.length ?? 0;
+}
+
+/** For just after a reconnect: the latest chat to have become unread while no events were heard. */
+export async function chatMissedInOutage(): Promise<string | undefined> {
+  const before = queryClient.getQueryState<UnreadThreads>(unreadQuery.queryKey);
+  if (!before?.data || isRestored(before)) return undefined;
+  // This shares the request of the catch-up that follows each connect.
+  const [latest] = (await queryClient.fetchQuery({ ...unreadQuery, staleTime: 0 })).threadIds;
+  return latest && !before.data.threadIds.includes(latest) ? latest : undefined;
 }
 
 /** For as long as the sign-in lasts: keeps the list of chats and every unread count current. */

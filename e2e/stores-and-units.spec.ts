@@ -139,11 +139,17 @@ test('a key is shown once, is copied, works, and stops working when revoked', as
   await expect(textField(app, 'Key label')).toHaveAccessibleDescription('Label required');
   await fillIn(app, { 'Key label': 'Bench tablet' });
   await control(app, 'Issue key').tap();
+  await expect(app.getByText('No other device can open this link')).toBeVisible();
+  await control(app, 'Close').tap();
+  await expect(app.getByText('Close without copying?')).toBeVisible();
   await control(app, 'Copy').tap();
   await expect(app.getByText('Key copied')).toBeVisible();
   const key = await app.evaluate(() => navigator.clipboard.readText());
   await expect(app.getByTestId('issued-key').getByText(key, { exact: true })).toBeVisible();
   await expectAccessible(app);
+  await control(app, 'Share link').tap();
+  await expect(app.getByText('Link copied')).toBeVisible();
+  expect(await app.evaluate(() => navigator.clipboard.readText())).toBe(`${server.url}/desk/#key=${key}`);
   const tablet = new Client(server.url, key);
   expect((await tablet.send('GET', '/partner/orders')).status).toBe(200);
 
@@ -156,6 +162,23 @@ test('a key is shown once, is copied, works, and stops working when revoked', as
   expect((await tablet.send('GET', '/partner/orders')).status).toBe(401);
   await expectStored(app, 'Bench tablet');
   expect(await app.evaluate(() => JSON.stringify(localStorage))).not.toContain(key);
+});
+
+test('a key that arrives after its form was left is still shown', async ({ app, company }) => {
+  const { id } = await company.addStore();
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  await app.goto(`/app/stores/form/${id}`);
+  await expect(app.getByText('No keys yet.')).toBeVisible();
+  await app.route(`**/stores/${id}/keys`, (route) => held.then(() => route.continue()));
+  await fillIn(app, { 'Key label': 'Till' });
+  await control(app, 'Issue key').tap();
+  await control(app, 'Back').tap();
+  await expect(directoryRow(app, 'S01')).toBeVisible();
+  letThrough();
+  await control(app, 'Done').tap();
+  await control(app, 'Close anyway').tap();
+  await expect(app.getByRole('dialog')).toHaveCount(0);
 });
 
 test('an admin edits a store but is offered no keys', async ({ colleague: { page }, company }) => {

@@ -7,3 +7,8 @@ export function deskLink(serverAddress: string, key: string): string {
 export function keyInLink(fragment: string): string | null {
   return /^#key=([\w-]+)/.exec(fragment)?.[1] ?? null;
 }
+
+/** Whether the address leads each device to itself, and so works only on the server's own computer. */
+export function isLoopback(serverAddress: string): boolean {
+  return /^https?:\/\/(([^/]+\.)?localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])(:\d+)?$/i.test(serverAddress);
+}

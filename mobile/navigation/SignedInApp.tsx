@@ -4,6 +4,7 @@ import { useEffect, type ComponentType, type ReactElement } from 'react';
 
 import { loadLazyScript } from '@/components/shared/frames/lazy';
 import { MessageBanner } from '@/components/chat/MessageBanner';
+import { NewKey } from '@/components/directory/sites/NewKey';
 import { color } from '@/constants/theme';
 import { useSettling } from '@/hooks/actions/usePendingWrite';
 import { useAlerts } from '@/hooks/notifications/useAlerts';
@@ -69,6 +70,7 @@ export function SignedInApp(): ReactElement {
         ))}
       </Stack.Navigator>
       <MessageBanner />
+      <NewKey />
     </NavigationContainer>
   );
 }

@@ -10,6 +10,7 @@ import {
   revokePartnerKey,
   type SiteDirectory,
 } from '@/services/api/directory';
+import { createSignal } from '@/utils/signal';
 
 /** The store or unit that has the keys. */
 export interface KeyOwner {
@@ -17,6 +18,14 @@ export interface KeyOwner {
   id: string;
   name: string;
 }
+
+export interface NewKeyDetails {
+  owner: KeyOwner;
+  issued: IssuedKey;
+}
+
+/** The answer holds the secret, and so goes straight to its sheet and never into the cache. */
+export const keyIssued = createSignal<NewKeyDetails>();
 
 const keysOf = ({ type, id }: KeyOwner) => cacheKeys[type].keys(id);
 
@@ -28,12 +37,8 @@ export function usePartnerKeys(owner: KeyOwner): UseQueryResult<PartnerKey[]> {
   });
 }
 
-/** Takes the label. The answer holds the secret, and so goes to `onIssued` and never into the cache. */
-export function useKeyIssuing(
-  owner: KeyOwner,
-  link: ActionLink,
-  onIssued: (key: IssuedKey) => void,
-): Write<string> {
+/** Takes the label. */
+export function useKeyIssuing(owner: KeyOwner, link: ActionLink): Write<string> {
   return useWrite({
     ...link,
     subject: owner,
@@ -41,7 +46,7 @@ export function useKeyIssuing(
     unsettleable: true,
     send: (label: string) => issuePartnerKey(owner.type, owner.id, label),
     onSaved(issued) {
-      onIssued(issued);
+      keyIssued.send({ owner, issued });
       refreshQueries(keysOf(owner));
     },
   });

@@ -1,44 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { newKeyBody, type IssuedKey } from '@rqa/domain/schemas/directory';
-import { useState, type ReactElement } from 'react';
+import { newKeyBody } from '@rqa/domain/schemas/directory';
+import type { ReactElement } from 'react';
 
 import { FormText } from '@/components/shared/records/FormText';
 import { RestoredNotice } from '@/components/shared/records/RestoredNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Note } from '@/components/ui/Note';
 import { Notice } from '@/components/ui/Notice';
-import { SideBySide } from '@/components/ui/SideBySide';
 import { useDraftForm } from '@/hooks/actions/useDraftForm';
 import { useKeyIssuing, type KeyOwner } from '@/hooks/directory/usePartnerKeys';
-import { writeClipboard } from '@/services/device/clipboard';
-import { showToast } from '@/services/device/toasts';
 
 const resolver = zodResolver(newKeyBody);
 
-async function copyKey(secret: string): Promise<void> {
-  if (await writeClipboard(secret)) showToast('success', 'Key copied');
-  else showToast('error', 'Could not copy', { detail: 'Select the key and copy it by hand.' });
-}
-
 export function KeyIssuer({ owner }: { owner: KeyOwner }): ReactElement {
   const form = useDraftForm('keyLabel', owner.id, resolver, { label: '' });
-  const [issued, setIssued] = useState<IssuedKey | null>(null);
-  const action = useKeyIssuing(owner, { form, afterSaved: form.discard }, setIssued);
+  const action = useKeyIssuing(owner, { form, afterSaved: form.discard });
   const send = form.handleSubmit(({ label }) => action.submit(label));
 
-  if (issued) {
-    return (
-      <Card testID="issued-key">
-        <Notice kind="warning" message="Copy this key now. It is not shown again." />
-        <Note label={issued.label}>{issued.key}</Note>
-        <SideBySide>
-          <Button label="Done" variant="outline" onPress={() => setIssued(null)} />
-          <Button label="Copy" icon="copy-outline" onPress={() => void copyKey(issued.key)} />
-        </SideBySide>
-      </Card>
-    );
-  }
   return (
     <Card>
       <RestoredNotice form={form} action={action} />

@@ -13,7 +13,7 @@ import { dayText } from '@/utils/instants';
 import { KeyIssuer } from './KeyIssuer';
 import { RevocationSheet } from './RevocationSheet';
 
-/** The keys with which a store's or a unit's own tools reach the server. */
+/** The keys with which a store's or a unit's desk and own tools reach the server. */
 export function PartnerKeys({ noun, owner }: { noun: string; owner: KeyOwner }): ReactElement {
   const keys = usePartnerKeys(owner);
   const canWrite = useCanWrite(owner.id);
@@ -32,7 +32,7 @@ export function PartnerKeys({ noun, owner }: { noun: string; owner: KeyOwner }):
       ) : (
         <RowsCard
           testID="keys"
-          empty={keys.data ? `No keys yet. The ${noun}’s own tools need one.` : 'Loading…'}
+          empty={keys.data ? `No keys yet. Issue one to get the ${noun}’s link.` : 'Loading…'}
         >
           {keys.data?.map((key) => (
             <IconRow

@@ -39,9 +39,9 @@ function IosModal({ visible = true, onDismiss, children }: ModalProps) {
   );
 
   return (
-    presented && (
+    (visible || presented) && (
       <PresenterContext value={own}>
-        <View>{children}</View>
+        <View style={!presented && { display: 'none' }}>{children}</View>
       </PresenterContext>
     )
   );

@@ -29,7 +29,11 @@ test('a live update leaves the open picker on the day that was marked', async ()
 });
 
 test('an empty field opens on an allowed day, and its picker closes with the screen', () => {
-  render(<DateField label="Due" value={null} min="2999-01-01" onChange={jest.fn()} />);
+  render(
+    <View>
+      <DateField label="Due" value={null} min="2999-01-01" onChange={jest.fn()} />
+    </View>,
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Due: Choose a date' }));
   expect(markedDay()?.getFullYear()).toBe(2999);
 

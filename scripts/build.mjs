@@ -68,6 +68,7 @@ async function bundleServer(folder) {
     entryPoints: {
       main: join(ROOT, 'server/src/main.ts'),
       'render-preview': join(ROOT, 'server/src/files/render-preview.js'),
+      'write-workbook': join(ROOT, 'server/src/exports/write-workbook.js'),
     },
     outdir: folder,
     bundle: true,

@@ -18,6 +18,12 @@ export function shiftDate(date: string, days: number): string {
   return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** The first and last day of the month that holds this date. */
+export function monthOf(date: string): { from: string; to: string } {
+  const firstOf = (day: string): string => `${day.slice(0, 8)}01`;
+  return { from: firstOf(date), to: shiftDate(firstOf(shiftDate(firstOf(date), 31)), -1) };
+}
+
 /** The date on the wall in that time zone at that instant. */
 export function dateIn(timeZone: string, instant: number): string {
   let format = dayFormats.get(timeZone);

@@ -15,6 +15,7 @@ export const LIMITS = {
   fileBytes: 15 * 1_048_576,
   imagePixels: 120_000_000,
   submittedDocuments: 10,
+  exportRows: 100_000,
   pageSize: 100,
   /** Counts that need a scan (unread messages, search matches) stop here and show as "99+". */
   countCap: 100,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { dateIn, daysBetween, shiftDate, showDate } from '../src/calendar.ts';
+import { dateIn, daysBetween, monthOf, shiftDate, showDate } from '../src/calendar.ts';
 import { verifyBody } from '../src/schemas/auth.ts';
 import { calendarDate } from '../src/schemas/common.ts';
 import { foldText, textProblem } from '../src/text.ts';
@@ -45,4 +45,12 @@ test('today depends on the company’s time zone', () => {
   const instant = Date.parse('2026-12-31T19:00:00Z');
   expect(dateIn('Asia/Kolkata', instant)).toBe('2027-01-01');
   expect(dateIn('America/Los_Angeles', instant)).toBe('2026-12-31');
+});
+
+test.each([
+  ['2027-01-31', '2027-01-01', '2027-01-31'],
+  ['2028-02-01', '2028-02-01', '2028-02-29'],
+  ['2027-12-15', '2027-12-01', '2027-12-31'],
+])('the month of %s runs from %s to %s', (date, from, to) => {
+  expect(monthOf(date)).toEqual({ from, to });
 });

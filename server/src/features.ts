@@ -9,6 +9,7 @@ import { companyRoutes } from './company/routes.ts';
 import type { Chore } from './core/chores.ts';
 import { dashboardRoutes } from './dashboard/routes.ts';
 import { documentRoutes } from './documents/routes.ts';
+import { exportRoutes } from './exports/routes.ts';
 import { forgetPartialUploads } from './files/disk.ts';
 import { addMissingChecksums } from './files/integrity.ts';
 import { fileRoutes } from './files/routes.ts';
@@ -39,6 +40,7 @@ export const ROUTES: ((router: Router) => void | Promise<void>)[] = [
   documentRoutes,
   orderRoutes,
   partnerOrderRoutes,
+  exportRoutes,
   chatRoutes,
   fileRoutes,
   dashboardRoutes,

@@ -104,6 +104,9 @@ export type ListFilters = z.infer<typeof listFilters>;
 export const quotationFilters = listFilters.extend({
   /** Only approved quotations with an upload that has no verdict yet. */
   toCheck: z.stringbool().optional(),
+  /** The days on which it was approved or rejected, both included. */
+  decidedFrom: calendarDate.optional(),
+  decidedTo: calendarDate.optional(),
 });
 export type QuotationFilters = z.infer<typeof quotationFilters>;
 
@@ -173,6 +176,8 @@ export const quotationSummary = z.object({
   currentRevision: z.int(),
   /** When the current revision was made. */
   revisedAt: instant,
+  /** When it was approved or rejected. */
+  decidedAt: instant.nullable(),
   /** The description of its first line. */
   firstItem: z.string(),
   lineCount: z.int(),

@@ -7,6 +7,8 @@ const CONDITIONS = {
   unitId: (value) => sql`"unitId" = ${value}`,
   createdFrom: (value) => sql`"createdAt" >= ${value}`,
   createdBefore: (value) => sql`"createdAt" < ${value}`,
+  decidedFrom: (value) => sql`"decidedAt" >= ${value}`,
+  decidedBefore: (value) => sql`"decidedAt" < ${value}`,
   dueBefore: (value) => sql`"productionDue" < ${value}`,
   toCheck: () =>
     sql`exists (select 1 from "documents" where "quotationId" = "quotations"."id" and "state" = 'pending')`,

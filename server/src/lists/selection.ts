@@ -28,6 +28,11 @@ export function startOfDay(date: string, timeZone: string): number {
   return new TZDate(year, month - 1, day, timeZone).getTime();
 }
 
+function tighter(pick: typeof Math.max, ...bounds: unknown[]): number | undefined {
+  const given = bounds.filter((bound) => typeof bound === 'number');
+  return given.length > 0 ? pick(...given) : undefined;
+}
+
 export async function selectionOf(
   call: Call,
   table: ListedTable,
@@ -40,9 +45,9 @@ export async function selectionOf(
     types: type ? [type] : GOODS_TYPES,
     filters: {
       storeId,
-      createdFrom: from && startOfDay(from, timeZone),
-      createdBefore: to && startOfDay(shiftDate(to, 1), timeZone),
       ...filters,
+      createdFrom: tighter(Math.max, from && startOfDay(from, timeZone), filters?.createdFrom),
+      createdBefore: tighter(Math.min, to && startOfDay(shiftDate(to, 1), timeZone), filters?.createdBefore),
     },
     search: await searchIn(call, table, q),
   };

@@ -4,7 +4,9 @@ import type { Page } from '@rqa/domain/schemas/common';
 import type { OrderListQuery, OrderSummary } from '@rqa/domain/schemas/orders';
 import type { Call } from '../core/context.ts';
 import type { RawJson } from '../core/raw-json.ts';
+import { allSerials } from '../lists/all-serials.ts';
 import { recordList, sortedBy } from '../lists/record-list.ts';
+import type { SelectionRequest } from '../lists/selection.ts';
 import { selectOrders } from './summaries.ts';
 
 const ORDERINGS = {
@@ -16,7 +18,7 @@ const ORDERINGS = {
 const findPage = recordList('orders', selectOrders);
 
 /** A store or unit gets only its own, whatever it asks for. */
-export function listOrders(call: Call, query: OrderListQuery): Promise<RawJson<Page<OrderSummary>>> {
+function requestFor(call: Call, query: Omit<OrderListQuery, 'limit'>): SelectionRequest {
   const { caller } = call;
   const asked = query.status?.length ? query.status : ORDER_STAGES;
   const statuses = query.overdue ? asked.filter((status) => BEFORE_READY_STAGES.includes(status)) : asked;
@@ -25,5 +27,13 @@ export function listOrders(call: Call, query: OrderListQuery): Promise<RawJson<P
     dueBefore: query.overdue ? dateIn(call.timeZone, call.now()) : undefined,
     ...(caller.kind !== 'admin' && { [`${caller.kind}Id`]: caller.partyId }),
   };
-  return findPage(call, { ...query, statuses, filters }, ORDERINGS[query.sort], query);
+  return { ...query, statuses, filters };
+}
+
+export function listOrders(call: Call, query: OrderListQuery): Promise<RawJson<Page<OrderSummary>>> {
+  return findPage(call, requestFor(call, query), ORDERINGS[query.sort], query);
+}
+
+export function allOrders(call: Call, query: Omit<OrderListQuery, 'limit'>): Promise<number[]> {
+  return allSerials(call, 'orders', requestFor(call, query), ORDERINGS[query.sort]);
 }

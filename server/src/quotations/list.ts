@@ -11,10 +11,12 @@ import { sql } from 'kysely';
 import type { Call } from '../core/context.ts';
 import type { RawJson } from '../core/raw-json.ts';
 import { allOf } from '../db/expressions.ts';
+import { allSerials } from '../lists/all-serials.ts';
 import type { Ordering } from '../lists/paging.ts';
 import { countRecords } from '../lists/record-counts.ts';
 import { recordList, sortedBy } from '../lists/record-list.ts';
-import { selectionOf } from '../lists/selection.ts';
+import { selectionOf, type SelectionRequest } from '../lists/selection.ts';
+import { decisionFilters } from './decision-dates.ts';
 import { CLOSED_STATUSES, closedStatus, type StoredStatus } from './stored-status.ts';
 import { selectSummaries } from './summaries.ts';
 
@@ -41,30 +43,35 @@ export function storedStatusesFor({
   return named ?? (closed === false ? [...QUOTE_STATUSES] : EVERY_STATUS);
 }
 
+type ListRequest = Omit<QuotationListQuery, 'limit' | 'sort'>;
+
 /** A store gets only its own, whatever `storeId` it asks for. */
-export function listQuotations(
+async function requestFor(call: Call, query: ListRequest): Promise<SelectionRequest> {
+  return {
+    ...query,
+    statuses: storedStatusesFor(query),
+    storeId: call.caller.kind === 'admin' ? query.storeId : call.caller.partyId,
+    filters: { toCheck: query.toCheck, ...(await decisionFilters(call, query)) },
+  };
+}
+
+export async function listQuotations(
   call: Call,
   query: QuotationListQuery,
 ): Promise<RawJson<Page<QuotationSummary>>> {
-  const storeId = call.caller.kind === 'admin' ? query.storeId : call.caller.partyId;
-  return findPage(
-    call,
-    { ...query, statuses: storedStatusesFor(query), storeId, filters: { toCheck: query.toCheck } },
-    ORDERINGS[query.sort],
-    query,
-  );
+  return findPage(call, await requestFor(call, query), ORDERINGS[query.sort], query);
+}
+
+export async function allQuotations(call: Call, query: Omit<QuotationListQuery, 'limit'>): Promise<number[]> {
+  return allSerials(call, 'quotations', await requestFor(call, query), ORDERINGS[query.sort]);
 }
 
 /** Exact by store and type. Any other filter needs rows to be read, so those counts are capped. */
 export async function countQuotations(call: Call, filters: QuotationFilters): Promise<StatusCounts> {
   const { db } = call;
-  const { storeId, type, from, to, toCheck } = filters;
-  const selection = await selectionOf(call, 'quotations', {
-    ...filters,
-    statuses: storedStatusesFor({ toCheck }),
-    filters: { toCheck },
-  });
-  const cap = from || to || toCheck || selection.search ? LIMITS.countCap : null;
+  const { storeId, type, from, to, decidedFrom, decidedTo, toCheck } = filters;
+  const selection = await selectionOf(call, 'quotations', await requestFor(call, filters));
+  const cap = from || to || decidedFrom || decidedTo || toCheck || selection.search ? LIMITS.countCap : null;
   const found = cap
     ? await countRecords(db, selection, cap)
     : await db

@@ -85,6 +85,7 @@ export function moveQuotation(
   { changes, note }: { changes?: Changes; note?: string } = {},
 ): Promise<QuotationDetail> {
   const status = QUOTE_MOVES[move].to;
-  const moved = { ...changes, ...queueChange(locked, status, tx.now()), status };
+  const decided = (move === 'approve' || move === 'reject') && { decidedAt: tx.now() };
+  const moved = { ...changes, ...decided, ...queueChange(locked, status, tx.now()), status };
   return changeQuotation(tx, locked, move, moved, note);
 }

@@ -25,6 +25,7 @@ const OWN_COLUMNS = [
   'firstItem',
   'lineCount',
   'revisedAt',
+  'decidedAt',
   'closedAt',
   'closeReason',
 ] as const;

@@ -202,6 +202,8 @@ export const ACCESS_TABLE: AccessRow[] = [
     '/messages',
     '/quotations',
     '/quotations/counts',
+    '/quotations/export',
+    '/orders/export',
     '/quotations/queue',
     '/colleagues',
     '/orders',

@@ -15,6 +15,7 @@ import * as searchText from './013-search-text.ts';
 import * as fileChecksums from './014-file-checksums.ts';
 import * as reworkAndSharing from './015-rework-and-sharing.ts';
 import * as company from './017-company.ts';
+import * as decisionDate from './018-decision-date.ts';
 
 /** Run in name order. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   '014-file-checksums': fileChecksums,
   '015-rework-and-sharing': reworkAndSharing,
   '017-company': company,
+  '018-decision-date': decisionDate,
 };

@@ -32,6 +32,8 @@ export interface QuotationTables {
     firstItem: string;
     lineCount: number;
     rejectReason: string | null;
+    /** When it was approved or rejected. */
+    decidedAt: number | null;
     closedAt: number | null;
     closeReason: string | null;
     restartedFromId: string | null;

@@ -97,7 +97,7 @@ export default defineConfig(
     ['domain/**'],
     [
       {
-        regex: '^(?!\\./|\\.\\./(?!\\.\\.)|zod$|big\\.js$)',
+        regex: '^(?!\\./|\\.\\./(?!\\.\\.)|zod$|big\\.js$|linkify-it$)',
         message: 'The domain holds rules only: no I/O.',
       },
     ],

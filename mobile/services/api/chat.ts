@@ -22,7 +22,7 @@ export function fetchThreadPage(unreadOnly: boolean, page: PageRequest): Promise
 }
 
 export function fetchUnreadThreads(signal: AbortSignal): Promise<UnreadThreads> {
-  return apiGet('/threads/unread', { signal });
+  return apiGet('/threads/unread', undefined, signal);
 }
 
 export function fetchMessageHits(q: string, page: PageRequest): Promise<Page<MessageHit>> {

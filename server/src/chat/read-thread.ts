@@ -14,8 +14,7 @@ import { firstUnreadIn, lastReadIn, readerOf, unreadCountIn } from './unread.ts'
 const findThread = prepared(
   (db, { id, readerId }: Placeholders<{ id: string; readerId: string | undefined }>) =>
     selectThreadsWithCustomer(db)
-      .select((row) => [
-        row.fn.coalesce('orders.quotationId', 'threads.subjectId').as('quotationId'),
+      .select([
         lastReadIn('threads.id', readerId).as('lastReadSeq'),
         unreadCountIn('threads.id', readerId).as('unreadCount'),
         firstUnreadIn('threads.id', readerId).as('firstUnreadSeq'),

@@ -10,6 +10,7 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { useKeptPlace } from '@/components/ui/useKeptPlace';
 import { space } from '@/constants/theme';
 import type { ChatSummary } from '@/hooks/chat/chatCache';
 import { useChatList } from '@/hooks/chat/useChats';
@@ -59,6 +60,7 @@ function Chats({ filter, onFilter }: { filter: Filter; onFilter: (filter: Filter
   const chats = useChatList(filter === 'unread');
   const now = useNow();
   const list = useRef<FlashListRef<ChatSummary>>(null);
+  const keptPlace = useKeptPlace();
   useScrollToTop(list);
   return (
     <PagedList
@@ -66,7 +68,8 @@ function Chats({ filter, onFilter }: { filter: Filter; onFilter: (filter: Filter
       testID="chats"
       items={chats.items}
       source={chats}
-      keyOf={({ id }) => id}
+      // A chat that moves to the top gets a new key, so that the view does not follow it there.
+      keyOf={({ id, lastSeq }) => `${id}/${lastSeq}`}
       renderItem={(chat) => <ChatCard chat={chat} now={now} />}
       underTabBar
       header={<UnsentNotices />}
@@ -83,8 +86,7 @@ function Chats({ filter, onFilter }: { filter: Filter; onFilter: (filter: Filter
               message: 'No messages yet. Start a chat from a quotation or an order.',
             }
       }
-      // Otherwise the list would follow its top row, and hide a chat that moves above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...keptPlace}
     />
   );
 }

@@ -30,7 +30,10 @@ test('entries arrive live; a tap opens the subject and marks it read; Mark all r
 
   const order = await orderAt(company, 'confirmed');
   const quotation = await company.submit();
-  await expect.poll(() => refsTopDown(rows(app))).toEqual([quotation.ref, order.ref, order.quotationRef]);
+  // The order's quotation has two: its receipt, and its submission, which opening it marked read.
+  await expect
+    .poll(() => refsTopDown(rows(app)))
+    .toEqual([quotation.ref, order.ref, order.quotationRef, order.quotationRef]);
   await expect(unreadRows(app)).toHaveCount(3);
   await expectAccessible(app);
 
@@ -103,9 +106,11 @@ test('a silenced category raises no alert but is recorded, and a tapped alert op
   await expect(control(app, 'Allow alerts')).toHaveCount(0);
 
   const order = await orderAt(company, 'confirmed');
-  await expect.poll(alerts.titles).toEqual([order.ref]);
+  await company.submit();
   await control(app, 'Back').tap();
-  await expect(bell(app)).toHaveAccessibleName('Notifications, 2 unread');
+  await expect(bell(app)).toHaveAccessibleName('Notifications, 3 unread');
+  // The receipt and the order raise alerts; neither submission does.
+  await expect.poll(alerts.titles).toEqual([order.quotationRef, order.ref]);
 
   await alerts.tapLast();
   await expect(app).toHaveURL(`/app/orders/${order.id}`);

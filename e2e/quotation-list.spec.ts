@@ -65,11 +65,11 @@ test('a row shows every column, and who reviews it, the wait and a resubmission'
     '₹1,25,000.50',
     `Due ${showDate(ring.requestedDate)}`,
   ];
-  for (const text of [...columns, 'Under review', 'Resubmitted', 'Waiting', 'Ravi Shah']) {
+  for (const text of [...columns, 'Under review', 'Took the numbers', 'Waiting', 'Ravi Shah']) {
     await expect(quotationRow(app, ring)).toContainText(text);
   }
   await expect(quotationRow(app, ruby)).toContainText('Raw stone');
-  await expect(quotationRow(app, ruby)).not.toContainText('Resubmitted');
+  await expect(quotationRow(app, ruby)).not.toContainText('Took the numbers');
   await expectAccessible(app);
 });
 

@@ -6,6 +6,7 @@ export { OrderFiltersRoute } from '@/app/orders/OrderFiltersRoute';
 export { OrderRoute } from '@/app/orders/OrderRoute';
 export { OrdersRoute } from '@/app/orders/OrdersRoute';
 export { DocumentsRoute } from '@/app/quotations/DocumentsRoute';
+export { FullRecordRoute } from '@/app/quotations/FullRecordRoute';
 export { QuotationFiltersRoute } from '@/app/quotations/QuotationFiltersRoute';
 export { AccessRoute } from '@/app/settings/AccessRoute';
 export { SettingsRoute } from '@/app/settings/SettingsRoute';

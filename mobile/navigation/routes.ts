@@ -19,6 +19,8 @@ export type StackParams = {
   Compare: { id: string; from?: number; to?: number };
   /** The quotation's id. */
   Documents: { id: string };
+  /** The quotation's id. */
+  FullRecord: { id: string };
   OrderFilters: undefined;
   Order: { id: string };
   /** The order's id. */

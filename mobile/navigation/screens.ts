@@ -74,6 +74,12 @@ export const STACK_SCREENS: { [Name in StackName]: StackScreen<Name> } = {
     title: 'Documents',
     under: 'Quotation',
   },
+  FullRecord: {
+    component: lazyScreen('FullRecordRoute'),
+    path: 'quotations/:id/record',
+    title: 'Full record',
+    under: 'Quotation',
+  },
   OrderFilters: {
     component: lazyScreen('OrderFiltersRoute'),
     path: 'orders/filters',

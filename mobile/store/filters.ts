@@ -13,6 +13,8 @@ export interface ListChoices {
   type: GoodsType | null;
   from: string | null;
   to: string | null;
+  decidedFrom: string | null;
+  decidedTo: string | null;
   overdue: boolean;
   closed: boolean;
   toCheck: boolean;
@@ -27,6 +29,8 @@ export const NO_CHOICES: ListChoices = {
   type: null,
   from: null,
   to: null,
+  decidedFrom: null,
+  decidedTo: null,
   overdue: false,
   closed: false,
   toCheck: false,

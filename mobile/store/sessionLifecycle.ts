@@ -13,6 +13,7 @@ import { watchForSilence } from '@/services/api/silence';
 import { onReachabilityChange, watchConnectivity } from '@/services/realtime/connectivity';
 import { afterFirstScreen } from '@/services/device/firstScreen';
 import { persistQueryCache } from '@/services/storage/offlineCache';
+import { eraseSharedFiles } from '@/services/device/fileSharing';
 import { eraseCachedPictures } from '@/services/storage/pictureCache';
 import { readSavedProfile, writeSavedProfile } from '@/services/storage/savedProfile';
 import { loadServerAddress } from '@/services/storage/serverAddress';
@@ -84,7 +85,7 @@ async function end(cause: SignOutCause): Promise<void> {
   closeSession = null;
   appStore.dispatch(signedOut(cause));
   queryClient.clear();
-  await Promise.all([closing, eraseCachedPictures().catch(() => undefined)]);
+  await Promise.all([closing, Promise.allSettled([eraseCachedPictures(), eraseSharedFiles()])]);
 }
 
 async function refreshProfile(): Promise<void> {

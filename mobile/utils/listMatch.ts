@@ -26,11 +26,15 @@ const isClosed = (record: ListedRecord): boolean => 'closedAt' in record && reco
 
 /** The server's filters and search, applied to the fields that the device holds. The server has the last word. */
 export function matcherFor(
-  { statuses, storeId, unitId, type, from, to, overdue, closed, toCheck, search }: ListChoices,
+  choices: ListChoices,
   timeZone: string,
   today: string,
 ): (record: ListedRecord) => boolean {
+  const { statuses, storeId, unitId, type, overdue, closed, toCheck, search } = choices;
   const matchesSearch = searchMatcher(search);
+  const falls = (at: number | null, from: string | null, to: string | null): boolean =>
+    (!from || (at !== null && dateIn(timeZone, at) >= from)) &&
+    (!to || (at !== null && dateIn(timeZone, at) <= to));
   return (record) =>
     (statuses.length === 0 || statuses.includes(record.status)) &&
     (closed ? isClosed(record) : statuses.length === 0 || !isClosed(record)) &&
@@ -39,8 +43,8 @@ export function matcherFor(
     (!overdue || ('unitId' in record && isOverdue(record, today))) &&
     (!toCheck || ('documentsToCheck' in record && record.documentsToCheck > 0)) &&
     (!type || record.type === type) &&
-    (!from || dateIn(timeZone, record.createdAt) >= from) &&
-    (!to || dateIn(timeZone, record.createdAt) <= to) &&
+    falls(record.createdAt, choices.from, choices.to) &&
+    falls('decidedAt' in record ? record.decidedAt : null, choices.decidedFrom, choices.decidedTo) &&
     (search === '' || matchesSearch(searchFieldsOf(record)));
 }
 

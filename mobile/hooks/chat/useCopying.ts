@@ -34,13 +34,13 @@ export function transcriptText(thread: Thread, entries: readonly TranscriptEntry
 }
 
 /** Every message from the first. It always asks the server, since only that knows where the thread ends. */
-async function fetchWholeThread(
-  thread: Thread,
+export async function fetchWholeThread(
+  threadId: string,
   signal: AbortSignal,
-  onPercent: (percent: number) => void,
+  onPercent?: (percent: number) => void,
 ): Promise<Messages> {
-  const stored = await fetchThread(thread.id);
-  const known = knownMessages(thread.id) ?? [];
+  const stored = await fetchThread(threadId);
+  const known = knownMessages(threadId) ?? [];
   const lastSeq = Math.max(stored.lastSeq, known.at(-1)?.seq ?? 0);
   const missingUpTo = unbrokenUpTo(known) === lastSeq ? (known[0]?.seq ?? 1) - 1 : lastSeq;
 
@@ -52,9 +52,9 @@ async function fetchWholeThread(
       const afterSeq = nextStart;
       nextStart += LIMITS.pageSize;
       fetched.push(
-        ...(await fetchMessages(thread.id, { afterSeq }, { limit: LIMITS.pageSize, signal })).items,
+        ...(await fetchMessages(threadId, { afterSeq }, { limit: LIMITS.pageSize, signal })).items,
       );
-      onPercent(Math.min(100, Math.floor((fetched.length * 100) / missingUpTo)));
+      onPercent?.(Math.min(100, Math.floor((fetched.length * 100) / missingUpTo)));
     }
   };
   await Promise.all(Array.from({ length: PAGES_AT_ONCE }, fetchPages));
@@ -73,7 +73,7 @@ export function useWholeThread(thread: Thread, onLoaded: (messages: Messages) =>
   const [percent, setPercent] = useState(0);
   const [attempt, setAttempt] = useState(0);
   const { mutate, data, error } = useMutation({
-    mutationFn: (signal: AbortSignal) => fetchWholeThread(thread, signal, setPercent),
+    mutationFn: (signal: AbortSignal) => fetchWholeThread(thread.id, signal, setPercent),
   });
   const start = useEffectEvent((signal: AbortSignal) => mutate(signal, { onSuccess: onLoaded }));
   useEffect(() => {

@@ -10,7 +10,7 @@ export async function callApi<Answer>(request: AxiosRequestConfig): Promise<Answ
   const send = (token: string): Promise<Answer> =>
     exchange({
       ...request,
-      headers: { ...request.headers, Prefer: SHORT_FORM, Authorization: `Bearer ${token}` },
+      headers: { Prefer: SHORT_FORM, ...request.headers, Authorization: `Bearer ${token}` },
     });
   const giveUp = (error: unknown): never => {
     reportLostAccess(toFailure(error));

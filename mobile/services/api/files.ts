@@ -6,6 +6,7 @@ import { TRANSFER_STALL_MS } from '@/config/network';
 import { serverAddress } from '@/services/storage/serverAddress';
 
 import { apiGet, callApi } from './client';
+import type { ListParams } from './paging';
 
 /** A full address at which the file opens with no token, for a few minutes. */
 export async function fetchFileLink(fileUrl: string): Promise<string> {
@@ -36,12 +37,11 @@ function transfer<Answer>(request: AxiosRequestConfig, signal?: AbortSignal): Pr
   }).finally(() => clearTimeout(watchdog));
 }
 
-/** The bytes of a WebP. An image that has no preview is refused with the code `no_preview`. */
-export function fetchPreview(fileUrl: string, size: PreviewSize, signal: AbortSignal): Promise<ArrayBuffer> {
+function fetchBytes(url: string, params: object, signal?: AbortSignal): Promise<ArrayBuffer> {
   return transfer(
     {
-      url: fileUrl,
-      params: { size },
+      url,
+      params,
       responseType: 'arraybuffer',
       // A refusal arrives as bytes too.
       transformResponse: (bytes: ArrayBuffer, headers) =>
@@ -51,6 +51,16 @@ export function fetchPreview(fileUrl: string, size: PreviewSize, signal: AbortSi
     },
     signal,
   );
+}
+
+/** The bytes of a WebP. An image that has no preview is refused with the code `no_preview`. */
+export function fetchPreview(fileUrl: string, size: PreviewSize, signal: AbortSignal): Promise<ArrayBuffer> {
+  return fetchBytes(fileUrl, { size }, signal);
+}
+
+/** The bytes of an .xlsx file. */
+export function fetchListExport(list: 'quotations' | 'orders', params: ListParams): Promise<ArrayBuffer> {
+  return fetchBytes(`/${list}/export`, params);
 }
 
 export function postFile(

@@ -19,6 +19,8 @@ export type ListParams = Partial<
     | 'type'
     | 'from'
     | 'to'
+    | 'decidedFrom'
+    | 'decidedTo'
     | 'q'
     | 'sort'
     | 'overdue'

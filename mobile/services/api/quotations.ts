@@ -11,7 +11,7 @@ import type {
 } from '@rqa/domain/schemas/quotations';
 import type { ReviewQueue } from '@rqa/domain/schemas/review-queue';
 
-import { apiGet, apiPath, apiPost } from './client';
+import { apiGet, apiPath, apiPost, callApi } from './client';
 import { apiPage, type ListParams, type PageRequest } from './paging';
 
 export function fetchQuotationPage(params: ListParams, page: PageRequest): Promise<Page<QuotationSummary>> {
@@ -32,6 +32,11 @@ export function fetchColleagues(signal?: AbortSignal): Promise<{ items: Colleagu
 
 export function fetchQuotation(id: string, signal?: AbortSignal): Promise<QuotationDetail> {
   return apiGet(apiPath`/quotations/${id}`, undefined, signal);
+}
+
+/** With every revision and event, which the usual short form leaves out. */
+export function fetchWholeQuotation(id: string, signal: AbortSignal): Promise<QuotationDetail> {
+  return callApi({ url: apiPath`/quotations/${id}`, headers: { Prefer: undefined }, signal });
 }
 
 export function fetchRevision(id: string, number: number, signal?: AbortSignal): Promise<QuoteRevision> {

@@ -1,6 +1,6 @@
-import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+
+import { shareFile } from './fileSharing';
 
 // In points. iOS ignores the page's own @page rule.
 const A4 = { width: 595, height: 842, margins: { top: 45, right: 45, bottom: 45, left: 45 } };
@@ -10,7 +10,5 @@ export async function shareAsPdf(html: string, name: string): Promise<void> {
   // As base64, because expo-print's own file lies outside the folders that Expo Go may read on Android.
   const { base64 } = await printToFileAsync({ html, ...A4, base64: true });
   if (!base64) throw new Error('The PDF could not be made.');
-  const named = new File(Paths.cache, `${name}.pdf`);
-  named.write(base64, { encoding: 'base64' });
-  await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
+  await shareFile(`${name}.pdf`, 'application/pdf', base64);
 }

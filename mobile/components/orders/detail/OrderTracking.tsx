@@ -5,6 +5,7 @@ import { useDeferredValue, useState, type ComponentType, type ReactElement } fro
 
 import { AuditTimeline } from '@/components/shared/records/AuditTimeline';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { FullRecordButton } from '@/components/shared/records/FullRecordButton';
 import { PendingNotice } from '@/components/shared/records/PendingNotice';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
@@ -98,6 +99,7 @@ export function OrderTracking({ order }: { order: OrderDetail }): ReactElement {
             <OrderedGoods order={order} />
             <SectionHeading title="History" />
             <AuditTimeline events={order.timeline} />
+            <FullRecordButton quotationId={order.quotationId} />
             <MoveButton
               {...part}
               move="cancel"

@@ -19,8 +19,11 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ base64
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: function (...parts) {
-    return { uri: parts.join('/'), write() {} };
+  Directory: function (...parts) {
+    return { uri: parts.join('/'), create() {} };
+  },
+  File: function (folder, name) {
+    return { uri: `${folder.uri}/${name}`, write() {} };
   },
 }));
 
@@ -118,7 +121,7 @@ test('Share hands a PDF named after the reference to the share sheet', async () 
   fireEvent.press(screen.getByLabelText('Share as PDF'));
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(
-      'file:///cache/Q-2027-00001.pdf',
+      'file:///cache/shared/Q-2027-00001.pdf',
       expect.objectContaining({ mimeType: 'application/pdf' }),
     ),
   );

@@ -5,6 +5,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { UnsentNotices } from '@/components/chat/UnsentMarks';
 import { AuditTimeline } from '@/components/shared/records/AuditTimeline';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
+import { FullRecordButton } from '@/components/shared/records/FullRecordButton';
 import { PendingNotice } from '@/components/shared/records/PendingNotice';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
@@ -121,6 +122,7 @@ export function QuotationReview({ quotation, within }: QuotationReviewProps): Re
             <RevisionHistory quotation={quotation} />
             <SectionHeading title="Timeline" />
             <AuditTimeline events={quotation.timeline} />
+            <FullRecordButton quotationId={id} />
           </>
         )}
       </ScrollScreen>

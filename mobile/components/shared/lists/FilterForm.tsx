@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { shiftDate } from '@rqa/domain/calendar';
 import { GOODS_LABELS, GOODS_TYPES } from '@rqa/domain/quotation-flow';
-import { calendarDate } from '@rqa/domain/schemas/common';
 import { useState, type ReactElement } from 'react';
 
 import { StackHeader } from '@/components/shared/frames/StackHeader';
@@ -10,15 +8,14 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { useToday } from '@/hooks/device/useClock';
 import { useListChoices } from '@/hooks/lists/useListChoices';
 import { NO_CHOICES, type ListChoices } from '@/store/filters';
 
+import { DateRangeCard, isUsableRange, type RangeName } from './DateRangeCard';
 import type { ListKind } from './listKind';
 import { SiteSelect } from './SiteSelect';
 
@@ -27,28 +24,17 @@ const TYPE_OPTIONS = [
   ...GOODS_TYPES.map((value) => ({ value, label: GOODS_LABELS[value] })),
 ];
 
-const RECENT_SPANS = [
-  { label: 'Today', days: 1 },
-  { label: 'Last 7 days', days: 7 },
-  { label: 'Last 30 days', days: 30 },
-];
-
-function dateProblem(date: string | null): string | undefined {
-  return date === null ? undefined : calendarDate.safeParse(date).error?.issues[0]?.message;
-}
+const MONTHS: RangeName[] = ['This month', 'Last month'];
 
 /** The filter screen. Nothing reaches the list until Apply. */
 export function FilterForm({ kind }: { kind: ListKind }): ReactElement {
   const navigation = useNavigation();
-  const today = useToday();
   const applied = useListChoices(kind.name);
   const [draft, setDraft] = useState(applied.choices);
-  const { statuses, from, to } = draft;
+  const { statuses } = draft;
   const edit = (changes: Partial<ListChoices>): void => setDraft({ ...draft, ...changes });
 
-  const fromProblem = dateProblem(from);
-  const toProblem =
-    dateProblem(to) ?? (from && to && to < from ? 'Choose a day on or after From' : undefined);
+  const decided = { from: draft.decidedFrom, to: draft.decidedTo };
   const toggle = (status: string): void =>
     edit({
       statuses: statuses.includes(status)
@@ -75,7 +61,7 @@ export function FilterForm({ kind }: { kind: ListKind }): ReactElement {
       footer={
         <SideBySide>
           <Button label="Cancel" variant="outline" onPress={() => navigation.goBack()} />
-          <Button label="Apply" disabled={Boolean(fromProblem ?? toProblem)} onPress={apply} />
+          <Button label="Apply" disabled={![draft, decided].every(isUsableRange)} onPress={apply} />
         </SideBySide>
       }
     >
@@ -125,39 +111,22 @@ export function FilterForm({ kind }: { kind: ListKind }): ReactElement {
           />
         </Field>
       </Card>
-      <Card>
-        <Field label={kind.datesLabel}>
-          <ChipRow>
-            {RECENT_SPANS.map(({ label, days }) => {
-              const span = { from: shiftDate(today, 1 - days), to: today };
-              return (
-                <Chip
-                  key={label}
-                  label={label}
-                  selected={from === span.from && to === span.to}
-                  onPress={() => edit(span)}
-                />
-              );
-            })}
-          </ChipRow>
-        </Field>
-        <SideBySide minWidth={180}>
-          <DateField
-            label="From"
-            clearable
-            value={from}
-            error={fromProblem}
-            onChange={(date) => edit({ from: date })}
-          />
-          <DateField
-            label="To"
-            clearable
-            value={to}
-            error={toProblem}
-            onChange={(date) => edit({ to: date })}
-          />
-        </SideBySide>
-      </Card>
+      <DateRangeCard
+        label={kind.datesLabel}
+        ends={{ from: 'From', to: 'To' }}
+        shortcuts={['Today', 'Last 7 days', 'Last 30 days', ...(kind.inProduction ? MONTHS : [])]}
+        value={{ from: draft.from, to: draft.to }}
+        onChange={edit}
+      />
+      {!kind.inProduction && (
+        <DateRangeCard
+          label="Approved or rejected"
+          ends={{ from: 'Decided from', to: 'Decided to' }}
+          shortcuts={MONTHS}
+          value={decided}
+          onChange={({ from, to }) => edit({ decidedFrom: from, decidedTo: to })}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -14,6 +14,7 @@ import { space } from '@/constants/theme';
 import type { RecordList } from '@/hooks/lists/useRecordList';
 
 import { ArrivalsPill } from './ArrivalsPill';
+import { ExportButton } from './ExportButton';
 import type { ListKind } from './listKind';
 import { SortButton } from './SortButton';
 import { useActiveFilters } from './useActiveFilters';
@@ -69,11 +70,14 @@ export function RecordListScreen<Row extends { id: string }>({
           underTabBar
           header={<FilterChips filters={filters} onClear={list.clear} />}
           summary={
-            <SortButton
-              options={kind.sorts}
-              value={list.choices.sort}
-              onChange={(sort) => list.change({ sort })}
-            />
+            <>
+              <SortButton
+                options={kind.sorts}
+                value={list.choices.sort}
+                onChange={(sort) => list.change({ sort })}
+              />
+              <ExportButton list={kind.name} params={list.params} />
+            </>
           }
           empty={{
             icon: kind.icon,

@@ -10,7 +10,8 @@ import type { ListKind } from './listKind';
 
 /** A removable chip for each filter in force. */
 export function useActiveFilters(kind: ListKind, { choices, change }: ChoicesHandle): ActiveFilter[] {
-  const { statuses, storeId, unitId, type, from, to, overdue, closed, toCheck } = choices;
+  const { statuses, storeId, unitId, type, from, to, decidedFrom, decidedTo, overdue, closed, toCheck } =
+    choices;
   const store = useAllStores(storeId !== null).data?.find(({ id }) => id === storeId);
   const unit = useAllUnits(unitId !== null).data?.find(({ id }) => id === unitId);
 
@@ -23,6 +24,8 @@ export function useActiveFilters(kind: ListKind, { choices, change }: ChoicesHan
     ['toCheck', toCheck && 'Documents to check'],
     ['from', from && `From ${showDate(from)}`],
     ['to', to && `To ${showDate(to)}`],
+    ['decidedFrom', decidedFrom && `Decided from ${showDate(decidedFrom)}`],
+    ['decidedTo', decidedTo && `Decided to ${showDate(decidedTo)}`],
   ];
   return [
     ...statuses.map((status) => ({

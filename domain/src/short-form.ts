@@ -15,9 +15,9 @@ export function toShortForm(quotation: QuotationDetail): QuotationDetail {
   const newestFirst = [...quotation.revisions].reverse().map((revision, age) => {
     lineCount += revision.lines.length;
     if (age === 0) return { ...revision, lines: [] };
-    return age === 1 || lineCount <= LINES_IN_SHORT_FORM
-      ? revision
-      : { ...revision, lines: [], requirements: '' };
+    if (age === 1 || lineCount <= LINES_IN_SHORT_FORM) return revision;
+    // The timeline has the notes too, except the first, which says why a quotation was started again.
+    return { ...revision, lines: [], requirements: '', note: revision.number === 1 ? revision.note : '' };
   });
   return { ...quotation, revisions: newestFirst.reverse() };
 }

@@ -58,7 +58,7 @@ http.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
   const answer = httpStandIn.reachable ? await respond(request) : NO_REPLY;
 
   if (answer === NO_REPLY) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-  const headers = { 'content-type': 'application/json' };
+  const headers = { 'content-type': answer instanceof ArrayBuffer ? 'image/webp' : 'application/json' };
   const response = { status: 200, statusText: '', headers, config, data: answer };
   if (answer instanceof Refusal)
     throw new AxiosError('Refused', undefined, config, {}, { ...response, ...answer });

@@ -31,12 +31,12 @@ export function watchForSilence(): Unsubscribe {
     waiting += 1;
     timer ??= setTimeout(check, SILENCE_BEFORE_CHECK_MS);
     // A file can fill the link for a long time, so its progress counts as an answer.
-    for (const name of ['onUploadProgress', 'onDownloadProgress'] as const) {
-      const report = request[name];
-      if (!report && !request.responseType) continue;
-      request[name] = (progress) => {
+    for (const direction of ['onUploadProgress', 'onDownloadProgress'] as const) {
+      const onProgress = request[direction];
+      if (!onProgress) continue;
+      request[direction] = (progress) => {
         heard();
-        report?.(progress);
+        onProgress(progress);
       };
     }
     return request;

@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 
 import { queryClient } from '@/config/queryClient';
 import { useLiveUpdates } from '@/hooks/cache/useLiveUpdates';
+import { useChatUpdates } from '@/hooks/chat/useChats';
 import { isSocketConnected } from '@/services/realtime/socket';
 import { httpStandIn } from '@/test/httpStandIn';
 import { renderSignedIn } from '@/test/render';
@@ -19,6 +20,7 @@ let onServer: QuotationSummary[];
 
 function LiveList() {
   useLiveUpdates();
+  useChatUpdates();
   return <QuotationList />;
 }
 

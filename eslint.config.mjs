@@ -93,6 +93,16 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  {
+    files: ['mobile/**/*.{ts,tsx}', 'domain/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'localeCompare', message: 'Hermes builds a collator for each call: use utils/ordering.' },
+      ],
+    },
+  },
   banImports(
     ['domain/**'],
     [

@@ -8,6 +8,8 @@ import { searchMatcher, type SearchFields } from '@rqa/domain/search';
 
 import type { ListChoices } from '@/store/filters';
 
+import { compareCodes } from './ordering';
+
 /** A list's row, a row that came over the socket, or a whole record, which has more to be found by. */
 export type ListedRecord = (Omit<QuotationSummary, 'unreadCount'> | Omit<OrderSummary, 'unreadCount'>) &
   Partial<Pick<QuotationDetail, 'requirements' | 'lines'>>;
@@ -59,11 +61,11 @@ function queuePositionOf(record: ListedRecord): number {
 
 /** The server's sorts. References stand in for its serial numbers, which break ties. */
 export const COMPARE_BY: Record<QuoteSort, (a: ListedRecord, b: ListedRecord) => number> = {
-  newest: (a, b) => b.createdAt - a.createdAt || b.ref.localeCompare(a.ref),
-  waiting: (a, b) => queuePositionOf(a) - queuePositionOf(b) || a.ref.localeCompare(b.ref),
-  due: (a, b) => dueDateOf(a).localeCompare(dueDateOf(b)) || a.ref.localeCompare(b.ref),
+  newest: (a, b) => b.createdAt - a.createdAt || compareCodes(b.ref, a.ref),
+  waiting: (a, b) => queuePositionOf(a) - queuePositionOf(b) || compareCodes(a.ref, b.ref),
+  due: (a, b) => compareCodes(dueDateOf(a), dueDateOf(b)) || compareCodes(a.ref, b.ref),
   total: (a, b) =>
-    b.currency.localeCompare(a.currency) ||
+    compareCodes(b.currency, a.currency) ||
     toHundredths(b.total) - toHundredths(a.total) ||
-    b.ref.localeCompare(a.ref),
+    compareCodes(b.ref, a.ref),
 };

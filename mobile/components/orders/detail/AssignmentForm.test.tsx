@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { acceptDay, markDay } from '@/test/device';
 import { httpStandIn, refusal } from '@/test/httpStandIn';
 import { renderSignedIn } from '@/test/render';
 
@@ -36,7 +36,8 @@ async function fillIn(due: Date, onAssigned: () => void) {
   await renderSignedIn(<AssignmentForm order={order} onAssigned={onAssigned} />);
   fireEvent.press(await screen.findByText('U01 · 2 open orders'));
   fireEvent.press(screen.getByRole('button', { name: /^Production due/ }));
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, due);
+  markDay(due);
+  await acceptDay();
 }
 
 const sendButton = () => screen.getByRole('button', { name: 'Send to the unit' });

@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Profile, TokenPair } from '@rqa/domain/schemas/auth';
-import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup } from '@testing-library/react-native';
 
-import { queryClient } from '@/config/queryClient';
 import { reportReachable } from '@/services/realtime/connectivity';
 import { signInWith, signOut, startSession } from '@/store/sessionLifecycle';
 
 import { httpStandIn } from './httpStandIn';
+import './quietCache';
 import { socketStandIn } from './socketStandIn';
 
 export const ASHA: Profile = {
@@ -40,13 +39,6 @@ export async function setReachable(reachable: boolean) {
   httpStandIn.reachable = reachable;
   await act(async () => reportReachable(reachable));
 }
-
-// A timer that outlives a test would keep Jest running.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({ mutations, queries: { ...queries, gcTime: Infinity } });
-
-// The cache tells its observers on a timer, outside any `act` of the test's.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 let stopSession: () => void;
 

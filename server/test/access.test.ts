@@ -120,7 +120,9 @@ describe('what a caller is shown', () => {
     const hearing = (event: string, fits = (_payload: Json) => true) =>
       callers.filter((_who, index) => listeners[index]!.received(event).some(fits));
     expect(hearing('message:new')).toEqual(['admin', 'unit']);
-    expect(hearing('thread:activity')).toEqual(['admin', 'unit']);
+    const activityIn = (id: string) => hearing('thread:activity', ({ threadId }) => threadId === id);
+    expect(activityIn(order.unitThreadId)).toEqual(['admin', 'unit']);
+    expect(activityIn(order.threadId)).toEqual(['admin', 'store']);
     expect(hearing('status:changed')).toEqual(['admin', 'store', 'unit']);
     expect(hearing('record:changed')).toEqual(['admin', 'store', 'unit']);
     expect(hearing('status:changed', ({ row }) => row)).toEqual(['admin']);

@@ -20,7 +20,7 @@ export function UnitPreview({ order, documentIds }: UnitPreviewProps): ReactElem
   return (
     <Card testID="unit-preview">
       <AppText variant="meta" tone="muted">
-        It also gets the reference, due date and your instruction, but no customer, store or prices.
+        Besides this, it gets the reference, type, progress, due date and your instruction.
       </AppText>
       <Note label="Requirements">{order.requirements || 'None given'}</Note>
       <FoldedList items={linesForUnit(order.lines)} noun="lines">

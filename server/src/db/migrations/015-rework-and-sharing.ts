@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { createTable, idOf, isPostgres, type Unmigrated } from './frozen/tables.ts';
+import { createIndex, createTable, idOf, isPostgres, type Unmigrated } from './frozen/tables.ts';
 
 export async function up(db: Unmigrated): Promise<void> {
   const integer = sql.raw(isPostgres(db) ? 'bigint' : 'integer');
@@ -8,4 +8,5 @@ export async function up(db: Unmigrated): Promise<void> {
     'orderId',
     'documentId',
   ]);
+  await createIndex(db, 'documents', ['state', 'quotationId']);
 }

@@ -37,6 +37,7 @@ export const AUDIT_PHRASES = {
   'key.revoke': 'revoked a key',
   'staff.invite': 'invited the admin',
   'staff.update': 'changed the admin',
+  'staff.sign_out': 'signed the admin out everywhere',
   'company.time_zone': 'set the time zone',
   'company.restore': 'restored a backup',
   'company.confirm_access': 'confirmed the keys and admins',

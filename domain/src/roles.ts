@@ -10,3 +10,6 @@ export const AUTHOR_ROLE_LABELS: Record<AuthorRole, string> = {
   store: 'Store',
   unit: 'Unit',
 };
+
+/** What an admin who was added by e-mail alone is called, until they give their name. */
+export const placeholderName = (email: string): string => email.replace(/@.*/, '');

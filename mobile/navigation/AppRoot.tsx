@@ -7,6 +7,7 @@ import { useAppSelector } from '@/hooks/device/useAppStore';
 import { startSession } from '@/store/sessionLifecycle';
 
 import { CrashBoundary } from './CrashBoundary';
+import { watchLinkOwnership } from './linkOwnership';
 import { Providers } from './Providers';
 import { SignedInApp } from './SignedInApp';
 import { forgetStartingLink } from './startingLink';
@@ -17,6 +18,7 @@ function SessionGate(): ReactElement | null {
   const starting = useAppSelector(({ session }) => session.starting);
   const adminId = useAppSelector(({ session }) => session.admin?.id);
   const choseToLeave = useAppSelector(({ session }) => session.cause === 'chosen');
+  useLayoutEffect(() => watchLinkOwnership(), []);
   useLayoutEffect(() => startSession(fetchFirstData), []);
   // After a forced sign-out the admin returns to where they were; after a chosen one, to the start.
   useEffect(() => {

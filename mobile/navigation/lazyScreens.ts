@@ -20,6 +20,7 @@ export { StoreFormRoute } from '@/app/directory/StoreFormRoute';
 export { UnitsRoute } from '@/app/directory/UnitsRoute';
 export { UnitFormRoute } from '@/app/directory/UnitFormRoute';
 export { StaffRoute } from '@/app/directory/StaffRoute';
+export { OwnNameSheet } from '@/components/directory/staff/OwnNameSheet';
 export { NewKeySheet } from '@/components/directory/sites/NewKeySheet';
 
 // The quotation screen's parts that need a form or a picture library.

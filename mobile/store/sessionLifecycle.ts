@@ -9,6 +9,7 @@ import {
   freshAccessToken,
   renewAccessToken,
 } from '@/services/api/renewal';
+import { queueRevocation, sendRevocations } from '@/services/api/revocations';
 import { watchForSilence } from '@/services/api/silence';
 import { onReachabilityChange, watchConnectivity } from '@/services/realtime/connectivity';
 import { afterFirstScreen } from '@/services/device/firstScreen';
@@ -16,7 +17,7 @@ import { persistQueryCache } from '@/services/storage/offlineCache';
 import { eraseSharedFiles } from '@/services/device/fileSharing';
 import { eraseCachedPictures } from '@/services/storage/pictureCache';
 import { readSavedProfile, writeSavedProfile } from '@/services/storage/savedProfile';
-import { loadServerAddress } from '@/services/storage/serverAddress';
+import { loadServerAddress, serverAddress } from '@/services/storage/serverAddress';
 import type { Unsubscribe } from '@/utils/signal';
 import { keepSocketOpen, onServerEvent, onSocketConnect } from '@/services/realtime/socket';
 import {
@@ -70,7 +71,6 @@ async function begin(claims: Claims): Promise<void> {
     onSocketConnect(checkAccess),
     onServerEvent('company:changed', checkAccess),
     afterFirstScreen(() => stops.push(keepSocketOpen({ token: freshAccessToken, onTrouble: checkAccess }))),
-    watchConnectivity(fetchHealth),
     watchForSilence(),
   ];
   closeSession = () => {
@@ -141,14 +141,20 @@ export function signInWith(tokens: TokenPair): Promise<void> {
   });
 }
 
+/** Offline, the server is told once it is back in reach. If the device cannot store that, it is told now or never. */
+async function revoke({ refreshToken }: TokenPair): Promise<void> {
+  await queueRevocation(refreshToken).then(
+    () => void sendRevocations(),
+    () => void revokeSignIn(refreshToken).catch(() => undefined),
+  );
+}
+
 export function signOut(cause: SignOutCause = 'chosen'): Promise<void> {
   return serially(async () => {
     const tokens = await readTokens();
     if (!tokens) return;
     if (cause === 'restored') appStore.dispatch(uploadsLost());
-    await Promise.all([writeTokens(null), end(cause)]);
-    // Offline, the device still forgets the tokens, and the server lets them lapse.
-    if (cause === 'chosen') revokeSignIn(tokens).catch(() => undefined);
+    await Promise.all([writeTokens(null), end(cause), cause === 'chosen' && revoke(tokens)]);
   });
 }
 
@@ -158,10 +164,13 @@ export function startSession(firstData: () => Promise<unknown>): Unsubscribe {
   const resume = (): Promise<void> => followTokens().catch(() => end(null));
   const stops = [
     onReachabilityChange((online) => appStore.dispatch(reachabilityChanged(online))),
+    onReachabilityChange((online) => online && void sendRevocations()),
+    // A phone has no server to ask until its address has been given.
+    watchConnectivity(async () => serverAddress() && fetchHealth()),
     accessLost.listen((cause) => void signOut(cause)),
     accessRenewed.listen(adoptRole),
     onTokensChangedElsewhere(() => void serially(resume)),
   ];
-  void serially(() => loadServerAddress().then(resume, resume));
+  void serially(() => loadServerAddress().then(resume, resume)).then(sendRevocations);
   return () => stops.forEach((stop) => stop());
 }

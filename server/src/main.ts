@@ -9,6 +9,7 @@ import { runStart } from './commands/start.ts';
 const SETTINGS_HELP = `
 Settings are environment variables:
   PORT, HOST           where to listen (4000, 127.0.0.1)
+  PUBLIC_URL           the address that invitations and desk links give
   DATA_DIR             the SQLite database and uploaded files (data)
   DATABASE_URL         use this PostgreSQL database instead of SQLite
   ADMIN_EMAIL          the first super admin, while there is no admin

@@ -23,10 +23,17 @@ const proxyAddress = z.union(
   "must list the proxies' addresses or ranges, such as 127.0.0.1, 10.0.0.0/8 or loopback",
 );
 
+const PUBLIC_URL_PROBLEM = 'must look like https://quotes.example.com, with no path';
+
 const settingsSchema = z
   .object({
     PORT: wholeNumber(0, 65_535).default(4000),
     HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: PUBLIC_URL_PROBLEM })
+      .regex(/^https?:\/\/[^/?#@]+(\/app)?\/?$/i, PUBLIC_URL_PROBLEM)
+      .transform((url) => new URL(url).origin)
+      .optional(),
     DATA_DIR: folder.prefault('data'),
     DATABASE_URL: z
       .string()

@@ -10,6 +10,11 @@ export const signInCode = z
   .regex(/^\d{6}$/, 'Enter the six-digit code');
 
 export const codeRequestBody = z.object({ email });
+/** `slow`: the mail server has neither taken nor refused it yet. `printed`: there is no mail server. */
+export const mailDelivery = z.enum(['sent', 'slow', 'printed']);
+export type MailDelivery = z.infer<typeof mailDelivery>;
+export const codeReceipt = z.object({ delivery: mailDelivery });
+export type CodeReceipt = z.infer<typeof codeReceipt>;
 export const verifyBody = z.object({
   email,
   code: signInCode,

@@ -5,6 +5,7 @@ import { LIMITS } from '../limits.ts';
 import { GOODS_TYPES } from '../quotation-flow.ts';
 import { ADMIN_ROLES } from '../roles.ts';
 import { countCodePoints } from '../text.ts';
+import { mailDelivery } from './auth.ts';
 import { boundedList, email, freeText, instant, loadedVersion, requiredText } from './common.ts';
 
 const name = requiredText(LIMITS.label, 'Name required');
@@ -68,6 +69,9 @@ export type UnitPatchBody = z.infer<typeof unitPatchBody>;
 
 export const staffMember = record.extend({ email: z.string(), role: z.enum(ADMIN_ROLES) });
 export type StaffMember = z.infer<typeof staffMember>;
+/** A repeat sends no mail, and so has no `delivery`. */
+export const invitedMember = staffMember.extend({ delivery: mailDelivery.optional() });
+export type InvitedMember = z.infer<typeof invitedMember>;
 export const inviteBody = z.object({ email, name, role: z.enum(ADMIN_ROLES).default('admin') });
 export type InviteBody = z.infer<typeof inviteBody>;
 export const staffPatchBody = loadedVersion.extend({
@@ -85,5 +89,9 @@ export const partnerKey = z.object({
 });
 export type PartnerKey = z.infer<typeof partnerKey>;
 export const newKeyBody = z.object({ label: requiredText(LIMITS.label, 'Label required') });
-export const issuedKey = partnerKey.extend({ key: z.string() });
+export const issuedKey = partnerKey.extend({
+  key: z.string(),
+  /** The address for its desk link, if the server has been given one. */
+  publicUrl: z.string().nullable(),
+});
 export type IssuedKey = z.infer<typeof issuedKey>;

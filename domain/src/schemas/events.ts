@@ -29,6 +29,12 @@ export type ThreadActivity = Pick<Thread, 'subjectType' | 'subjectId'> &
 
 export type Acknowledgement<Answer> = Answer | { error: ErrorAnswer };
 
+export interface DirectoryChange {
+  directory: 'stores' | 'units' | 'staff';
+  id: string;
+  added: boolean;
+}
+
 export interface ServerEvents {
   'status:changed': (change: RecordChange) => void;
   /** Anything but the status changed: a document, a date, an instruction. */
@@ -39,6 +45,8 @@ export interface ServerEvents {
   'thread:read': (thread: Thread) => void;
   /** To admins: the time zone changed, or the keys and admins were confirmed. */
   'company:changed': () => void;
+  /** To admins: a store, a unit or an admin was added or edited. */
+  'directory:changed': (change: DirectoryChange) => void;
   'notification:new': (entry: InboxEntry) => void;
   /** This admin opened a record, which marked its notifications read. `count` are still unread. */
   'notification:read': (read: { subjectId: string; count: number }) => void;

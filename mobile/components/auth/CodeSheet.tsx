@@ -1,45 +1,54 @@
-import { signInCode } from '@rqa/domain/schemas/auth';
+import { signInCode, type MailDelivery } from '@rqa/domain/schemas/auth';
 import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { signInProblem, useCodeCheck, useCodeRequest, type CodeRequest } from '@/hooks/auth/useSignIn';
+import { useCodeCheck, useCodeRequest, useSignInProblem, type CodeRequest } from '@/hooks/auth/useSignIn';
 
 import { CodeBoxes } from './CodeBoxes';
 
-interface CodeSheetProps {
-  visible: boolean;
-  request: CodeRequest;
-  onClose: () => void;
-}
+/** It has no `delivery` if this device did not see the code go. */
+export type CodeStep = CodeRequest & { delivery?: MailDelivery };
 
-export function CodeSheet({ visible, request, onClose }: CodeSheetProps): ReactElement {
+const LEADS: Record<MailDelivery | 'unseen', string> = {
+  sent: 'We sent six digits to',
+  slow: 'The mail server is slow, so allow a minute. We are sending six digits to',
+  printed: 'No mail is set up, so look in the server’s terminal. It has printed six digits for',
+  unseen: 'Enter the latest six digits for',
+};
+
+export function CodeSheet({ step, onClose }: { step: CodeStep; onClose: () => void }): ReactElement {
   const [code, setCode] = useState('');
-  const [problem, setProblem] = useState<string>();
-  const check = useCodeCheck(request.email);
+  const [misread, setMisread] = useState<string>();
+  const check = useCodeCheck(step);
   const resend = useCodeRequest();
+  const problem = useSignInProblem(check.error ?? resend.error);
+  const error = misread ?? problem;
+  const delivery = resend.data?.delivery ?? step.delivery ?? 'unseen';
 
   const enter = (digits: string): void => {
     setCode(digits);
-    setProblem(undefined);
+    setMisread(undefined);
+    if (check.isError) check.reset();
+    if (resend.isError) resend.reset();
   };
   const submit = (): void => {
     if (check.isPending) return;
     const read = signInCode.safeParse(code);
-    setProblem(read.error?.issues[0]?.message);
-    if (read.success) check.mutate(read.data, { onError: (failure) => setProblem(signInProblem(failure)) });
+    setMisread(read.error?.issues[0]?.message);
+    if (read.success) check.mutate(read.data);
   };
   const sendAgain = (): void => {
     enter('');
-    resend.mutate(request, { onError: (failure) => setProblem(signInProblem(failure)) });
+    resend.mutate(step);
   };
 
   return (
     <Sheet
-      visible={visible}
-      title="Check your inbox"
+      visible
+      title={delivery === 'printed' ? 'Check the terminal' : 'Check your inbox'}
       onClose={onClose}
       footer={
         <>
@@ -49,11 +58,11 @@ export function CodeSheet({ visible, request, onClose }: CodeSheetProps): ReactE
       }
     >
       <AppText tone="secondary">
-        We sent six digits to <AppText variant="strong">{request.email}</AppText>. They work for 10 minutes.
+        {LEADS[delivery]} <AppText variant="strong">{step.email}</AppText>. They work for 10 minutes.
       </AppText>
-      <CodeBoxes value={code} error={problem} onChange={enter} onSubmit={submit} />
-      {resend.isSuccess && !problem && (
-        <Notice kind="success" message="Sent again. The earlier code no longer works." />
+      <CodeBoxes value={code} error={error} onChange={enter} onSubmit={submit} />
+      {resend.isSuccess && !error && (
+        <Notice kind="success" message="There is a new code. The earlier one no longer works." />
       )}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestBody } from '@rqa/domain/schemas/auth';
 import { WORDING } from '@rqa/domain/wording';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -15,11 +15,12 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TextField } from '@/components/ui/TextField';
 import { size, space } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/device/useAppStore';
-import { signInProblem, useCodeRequest, type CodeRequest } from '@/hooks/auth/useSignIn';
+import { useCodeRequest, useSignInProblem } from '@/hooks/auth/useSignIn';
+import { forgetAwaitedCode, readAwaitedCode } from '@/services/storage/awaitedCode';
 import { isAddressASetting, serverAddress } from '@/services/storage/serverAddress';
 import { readTypedAddress } from '@/utils/typedAddress';
 
-import { CodeSheet } from './CodeSheet';
+import { CodeSheet, type CodeStep } from './CodeSheet';
 
 const signInFields = codeRequestBody.extend({
   address: z
@@ -37,27 +38,34 @@ const ADVICE: Record<string, string> = {
 export function SignInForm(): ReactElement {
   const cause = useAppSelector(({ session }) => session.cause);
   const request = useCodeRequest();
-  const [sent, setSent] = useState<CodeRequest | null>(null);
-  const [sheetOpen, setSheetOpen] = useState(false);
+  const [step, setStep] = useState<CodeStep | null>(null);
   const asksAddress = isAddressASetting();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(signInFields),
     defaultValues: { email: '', address: asksAddress ? serverAddress() : undefined },
   });
 
+  useEffect(() => {
+    const resume = (awaited: CodeStep | null): void => {
+      if (!awaited) return;
+      setValue('email', awaited.email);
+      setStep(awaited);
+    };
+    readAwaitedCode().then(resume, () => undefined);
+  }, [setValue]);
+
   const submit = handleSubmit((fields) => {
-    if (request.isPending) return;
-    request.mutate(fields, {
-      onSuccess() {
-        setSent(fields);
-        setSheetOpen(true);
-      },
-    });
+    if (!request.isPending)
+      request.mutate(fields, { onSuccess: (receipt) => setStep({ ...fields, ...receipt }) });
   });
+  // A code may arrive even though the reply to its request did not.
+  const enterCode = handleSubmit((fields) => setStep({ ...fields, ...request.data }));
+  const leaveCode = (): void => {
+    setStep(null);
+    void forgetAwaitedCode();
+  };
   const lastEnding = request.isIdle ? cause : null;
-  const problem = request.error
-    ? signInProblem(request.error)
-    : lastEnding === 'disabled' && WORDING.accessDisabled;
+  const problem = useSignInProblem(request.error) ?? (lastEnding === 'disabled' && WORDING.accessDisabled);
 
   return (
     <ScrollScreen background="card" contentStyle={styles.page}>
@@ -72,6 +80,7 @@ export function SignInForm(): ReactElement {
         <AppText tone="muted">We will send a six-digit code to your e-mail.</AppText>
       </View>
       {problem ? <Notice kind="danger" title={problem} message={ADVICE[problem]} /> : null}
+      {request.isError && !problem && <Notice message="The connection is back. Ask for the code again." />}
       {lastEnding === 'restored' && (
         <Notice
           kind="warning"
@@ -118,17 +127,8 @@ export function SignInForm(): ReactElement {
         )}
       />
       <Button label="Send code" busy={request.isPending} onPress={submit} style={styles.submit} />
-      {sent && !sheetOpen && (
-        <Button label="I have the e-mail" variant="plain" onPress={() => setSheetOpen(true)} />
-      )}
-      {sent && (
-        <CodeSheet
-          key={request.submittedAt}
-          visible={sheetOpen}
-          request={sent}
-          onClose={() => setSheetOpen(false)}
-        />
-      )}
+      <Button label="I have the e-mail" variant="plain" onPress={enterCode} />
+      {step && <CodeSheet step={step} onClose={leaveCode} />}
     </ScrollScreen>
   );
 }

@@ -18,6 +18,7 @@ import { useListChoices } from '@/hooks/lists/useListChoices';
 import { useFigures } from '@/hooks/dashboard/useOverview';
 
 import { CountTiles } from './CountTiles';
+import { NameQuestion } from './NameQuestion';
 import { NothingYet } from './NothingYet';
 import { OverdueOrders } from './OverdueOrders';
 import { RecentActivity } from './RecentActivity';
@@ -43,6 +44,7 @@ export function CompanyOverview(): ReactElement {
   return (
     <ScrollScreen header={<TabHeader />} underTabBar onRefresh={reload}>
       <RestoreNotice />
+      <NameQuestion />
       {data &&
         (isBare(data) && !narrowed ? (
           <NothingYet />

@@ -8,6 +8,7 @@ import { useSignedInAdmin } from '@/hooks/auth/useSession';
 
 import { AlertSettings } from './AlertSettings';
 import { ProfileCard } from './ProfileCard';
+import { SignOutEverywhereRow } from './SignOutEverywhereRow';
 import { SignOutRow } from './SignOutRow';
 
 export function AccountSettings(): ReactElement {
@@ -19,6 +20,9 @@ export function AccountSettings(): ReactElement {
       <CompanySettings />
       <Card variant="rows">
         <SignOutRow />
+      </Card>
+      <Card variant="rows">
+        <SignOutEverywhereRow />
       </Card>
     </ScrollScreen>
   );

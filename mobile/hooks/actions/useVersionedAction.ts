@@ -11,6 +11,8 @@ interface VersionedActionOptions<Subject, Fields, Answer> extends WriteOptions<
   Answer
 > {
   latest: Subject;
+  /** Nothing has been typed yet, so a newer version is taken on without a Reload. */
+  followsLatest?: boolean;
   /** Gets the record afresh from the server. */
   refetch(): Promise<Subject | undefined>;
   /** Why the rules forbid this action on the record, or null. */
@@ -41,6 +43,7 @@ export function useVersionedAction<Subject extends Versioned, Fields, Answer ext
 ): VersionedAction<Subject, Fields> {
   const { latest, refetch, ruleProblem, changesSince = anyChangeSince } = options;
   const [seen, setSeen] = useState(latest);
+  if (options.followsLatest && seen.updatedAt !== latest.updatedAt) setSeen(latest);
   const write = useWrite({
     ...options,
     // Fetched so that the notice can say who did what.

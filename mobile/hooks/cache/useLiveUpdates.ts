@@ -9,6 +9,7 @@ import type { Unsubscribe } from '@/utils/signal';
 import { onServerEvent, onSocketConnect } from '@/services/realtime/socket';
 
 import { cacheKeys, keysOfSubject } from './cacheKeys';
+import { showEntryChange } from './directoryChanges';
 import { refreshQueries, showRowChange, type RecordRow } from './recordCache';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
 
@@ -52,6 +53,7 @@ function followServer(): Unsubscribe {
   const stops = [
     onServerEvent('status:changed', (change) => onChange(change, true)),
     onServerEvent('record:changed', (change) => onChange(change, false)),
+    onServerEvent('directory:changed', showEntryChange),
     onSocketConnect(() => refreshQueries([])),
     // What failed is repeated at once, in case the socket takes longer to come back.
     onReachabilityChange((reachable) => {

@@ -4,7 +4,8 @@ import { queryClient } from '@/config/queryClient';
 import { fetchDirectory, type Directories, type DirectoryName } from '@/services/api/directory';
 
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
-import { editQuery, refreshQueries } from '@/hooks/cache/recordCache';
+import { showEntryChange } from '@/hooks/cache/directoryChanges';
+import { editQuery } from '@/hooks/cache/recordCache';
 
 export function directoryQuery<Name extends DirectoryName>(
   name: Name,
@@ -12,7 +13,7 @@ export function directoryQuery<Name extends DirectoryName>(
   return { queryKey: cacheKeys[name].every, queryFn: ({ signal }) => fetchDirectory(name, signal) };
 }
 
-/** No event announces a colleague's edit, so each screen that manages the records loads them afresh. */
+/** For the screens that edit the records, which always load them afresh. */
 export function useDirectory<Name extends DirectoryName>(name: Name): UseQueryResult<Directories[Name][]> {
   return useQuery({ ...directoryQuery(name), refetchOnMount: 'always' });
 }
@@ -33,7 +34,5 @@ export function showInDirectory<Name extends DirectoryName>(name: Name, saved: D
     saved,
     ...records.filter(({ id }) => id !== saved.id),
   ]);
-  if (name === 'staff') return;
-  // Quotations and orders show their store's and unit's names, required documents and capabilities.
-  for (const { all } of [cacheKeys.quotations, cacheKeys.orders, cacheKeys.dashboard]) refreshQueries(all);
+  showEntryChange({ directory: name, id: saved.id, added: false });
 }

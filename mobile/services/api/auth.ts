@@ -1,12 +1,12 @@
-import type { Profile, TokenPair } from '@rqa/domain/schemas/auth';
+import type { CodeReceipt, Profile, TokenPair } from '@rqa/domain/schemas/auth';
 import { localZone } from '@rqa/domain/time-zones';
 
 import { HEALTH_TIMEOUT_MS } from '@/config/network';
 
-import { apiGet } from './client';
+import { apiGet, apiPost } from './client';
 import { exchange } from './transport';
 
-export function requestCode(email: string): Promise<unknown> {
+export function requestCode(email: string): Promise<CodeReceipt> {
   return exchange({ method: 'POST', url: '/auth/request-code', data: { email } });
 }
 
@@ -14,9 +14,12 @@ export function verifyCode(email: string, code: string): Promise<TokenPair> {
   return exchange({ method: 'POST', url: '/auth/verify', data: { email, code, timeZone: localZone() } });
 }
 
-export function revokeSignIn({ accessToken, refreshToken }: TokenPair): Promise<unknown> {
-  const headers = { Authorization: `Bearer ${accessToken}` };
-  return exchange({ method: 'POST', url: '/auth/sign-out', data: { refreshToken }, headers });
+export function revokeSignIn(refreshToken: string): Promise<unknown> {
+  return exchange({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } });
+}
+
+export function signOutElsewhere(): Promise<unknown> {
+  return apiPost('/me/sign-out-elsewhere', {});
 }
 
 export function fetchOwnProfile(): Promise<Profile> {

@@ -1,4 +1,12 @@
-import type { IssuedKey, PartnerKey, StaffMember, Store, Unit } from '@rqa/domain/schemas/directory';
+import type {
+  InviteBody,
+  InvitedMember,
+  IssuedKey,
+  PartnerKey,
+  StaffMember,
+  Store,
+  Unit,
+} from '@rqa/domain/schemas/directory';
 
 import { apiPatch, apiPath, apiPost } from './client';
 import { apiAllPages } from './paging';
@@ -34,6 +42,14 @@ export function editInDirectory<Name extends DirectoryName>(
   key: string,
 ): Promise<Directories[Name]> {
   return apiPatch(apiPath`/${name}/${id}`, body, key);
+}
+
+export function inviteMember(body: InviteBody, key: string): Promise<InvitedMember> {
+  return apiPost('/staff', body, key);
+}
+
+export function signOutMember(id: string, key: string): Promise<StaffMember> {
+  return apiPost(apiPath`/staff/${id}/sign-out`, {}, key);
 }
 
 export function fetchPartnerKeys(

@@ -1,3 +1,4 @@
+import { placeholderName } from '@rqa/domain/roles';
 import type { AdminCaller } from '../core/caller.ts';
 import { callAs, type Call, type Context } from '../core/context.ts';
 import { newId } from '../core/ids.ts';
@@ -18,7 +19,7 @@ export async function provisionAdmin(
   { db, now }: Context,
   admin: Pick<AdminRow, 'email' | 'role'> & Partial<Pick<AdminRow, 'name' | 'active'>>,
 ): Promise<AdminCaller> {
-  const { email, role, name = email.replace(/@.*/, ''), active = 1 } = admin;
+  const { email, role, name = placeholderName(email), active = 1 } = admin;
   await db
     .insertInto('admins')
     .values({ id: newId(), email, name, role, active, createdAt: now(), updatedAt: now() })

@@ -1,5 +1,5 @@
 import { createHmac, randomInt } from 'node:crypto';
-import type { TokenPair } from '@rqa/domain/schemas/auth';
+import type { MailDelivery, TokenPair } from '@rqa/domain/schemas/auth';
 import { WORDING } from '@rqa/domain/wording';
 import { adoptDeviceZone } from '../company/time-zone.ts';
 import { callAs, type Context } from '../core/context.ts';
@@ -67,7 +67,11 @@ function latestCode({ db }: Context, adminId: string): Promise<Tables['signInCod
     .executeTakeFirst();
 }
 
-export async function sendSignInCode(context: Context, email: string, address: string): Promise<void> {
+export async function sendSignInCode(
+  context: Context,
+  email: string,
+  address: string,
+): Promise<MailDelivery> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const key = await write(context, async (tx) => {
     const { id: adminId } = await lockAdmin(tx, email);
@@ -82,7 +86,7 @@ export async function sendSignInCode(context: Context, email: string, address: s
   });
 
   try {
-    await context.mailer({
+    return await context.mailer({
       to: email,
       subject: 'Your sign-in code',
       text: `Your code for Retail Quotation Admin is ${code}\n\nIt works once, within ten minutes. If you did not ask for it, ignore this e-mail.\n`,

@@ -1,4 +1,11 @@
-import { codeRequestBody, profile, refreshBody, tokenPair, verifyBody } from '@rqa/domain/schemas/auth';
+import {
+  codeReceipt,
+  codeRequestBody,
+  profile,
+  refreshBody,
+  tokenPair,
+  verifyBody,
+} from '@rqa/domain/schemas/auth';
 import { z } from 'zod';
 import { readCompany } from '../company/company.ts';
 import { addressOf } from '../http/access.ts';
@@ -11,11 +18,10 @@ export function authRoutes(router: Router): void {
     summary: 'E-mail a sign-in code to an admin',
     access: 'public',
     body: codeRequestBody,
-    answer: z.object({}),
-    handle: async (call, { body, request }) => {
-      await sendSignInCode(call, body.email, addressOf(request));
-      return {};
-    },
+    answer: codeReceipt,
+    handle: async (call, { body, request }) => ({
+      delivery: await sendSignInCode(call, body.email, addressOf(request)),
+    }),
   });
 
   router.post('/auth/verify', {

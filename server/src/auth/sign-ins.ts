@@ -42,13 +42,33 @@ export async function startSignIn(
 export async function endSignIns(
   tx: Writing<Context>,
   which: { id: string } | { adminId: string },
+  exceptId = '',
 ): Promise<void> {
   const ended = await tx.db
     .deleteFrom('signIns')
     .where((row) => row.and(which))
+    .where('id', '!=', exceptId)
     .returning('id')
     .execute();
   tx.afterCommit(() => ended.forEach(({ id }) => cutSockets(tx.hub, ROOMS.signIn(id))));
+}
+
+/** A code that is still in the mailbox would let a lost phone straight back in, so it is spent too. */
+export async function endAllSignIns(tx: Writing<Context>, adminId: string, exceptId = ''): Promise<void> {
+  await endSignIns(tx, { adminId }, exceptId);
+  await tx.db.updateTable('signInCodes').set({ guessesLeft: 0 }).where('adminId', '=', adminId).execute();
+}
+
+/**
+ * A deactivated admin's sign-ins open nothing. Their rows stay only so that her devices are told "Access disabled",
+ * and must go before the account works again.
+ */
+export async function endSignInsOnReactivation(
+  tx: Writing<Context>,
+  before: AdminRow,
+  after: AdminRow,
+): Promise<void> {
+  if (!before.active && after.active) await endAllSignIns(tx, after.id);
 }
 
 function findToken({ db, now }: Context, refreshToken: string): Promise<Tables['refreshTokens'] | undefined> {

@@ -13,6 +13,9 @@ export interface Context {
   pool: Pool | null;
   hub: Hub;
   mailer: Mailer;
+  /** The PUBLIC_URL setting. Addresses in mails come from these two, never from a request's headers. */
+  publicUrl: string | null;
+  listeningUrl: string;
   /** Milliseconds since 1970. Tests and the demo's history bring their own clock. */
   now: () => number;
   /** This server's copy of the company's row. It follows every change. */

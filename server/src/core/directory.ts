@@ -1,7 +1,10 @@
 import type { AuditEvent } from '@rqa/domain/schemas/audit';
+import type { DirectoryChange } from '@rqa/domain/schemas/events';
 import type { Flag } from '../db/columns.ts';
 import { isUniqueViolation } from '../db/faults.ts';
+import { ROOMS } from '../realtime/hub.ts';
 import { invalidFields } from './errors.ts';
+import type { Writing } from './write.ts';
 
 // What stores, units and staff have in common.
 
@@ -27,4 +30,8 @@ export function describeEdit<Row extends { active: Flag }>(
     .filter((field) => field !== 'updatedAt' && field !== 'active' && before[field] !== after[field])
     .map((field) => `${field}: ${String(before[field])} → ${String(after[field])}`);
   return { from: stateOf(before), to: stateOf(after), note: changes.join('; ') || null };
+}
+
+export function announceEntry(tx: Writing, change: DirectoryChange): void {
+  tx.afterCommit(() => tx.hub.to(ROOMS.admins).emit('directory:changed', change));
 }

@@ -1,6 +1,6 @@
 import { thread } from '@rqa/domain/schemas/chat';
 import { accessReview, timeZoneBody } from '@rqa/domain/schemas/company';
-import { partnerKey, staffMember, store, unit } from '@rqa/domain/schemas/directory';
+import { invitedMember, partnerKey, staffMember, store, unit } from '@rqa/domain/schemas/directory';
 import { quoteDocument } from '@rqa/domain/schemas/files';
 import { orderDetail } from '@rqa/domain/schemas/orders';
 import { unreadTotal } from '@rqa/domain/schemas/overview';
@@ -35,6 +35,7 @@ const REREADS = new Map<z.ZodType | undefined, Reread>([
   [store, readStore],
   [unit, readUnit],
   [staffMember, readMember],
+  [invitedMember, readMember],
   [partnerKey, readKey],
   [thread, readThread],
   [timeZoneBody, async (call) => readTimeZones(call)],

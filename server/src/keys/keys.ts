@@ -61,7 +61,7 @@ export function issueKey(call: Call<AdminCaller>, party: Party, label: string): 
       .values({ ...shown, partyKind: party.kind, partyId: party.id, hash: sha256(key) })
       .execute();
     await audit(tx, { ...subject, action: 'key.issue', note: label });
-    return { ...shown, key };
+    return { ...shown, key, publicUrl: tx.publicUrl };
   });
 }
 

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { MailDelivery } from '@rqa/domain/schemas/auth';
 import { Refusal } from '../core/errors.ts';
 
 export interface Letter {
@@ -8,22 +10,36 @@ export interface Letter {
   printed: string;
 }
 
-export type Mailer = (letter: Letter) => Promise<void>;
+export type Mailer = (letter: Letter) => Promise<MailDelivery>;
 
-const TIMEOUT_MS = 8000;
+/** How long a request waits for the mail server. Sending then goes on without it, well before the app would give up. */
+const REQUEST_WAIT_MS = 3000;
+const SMTP_TIMEOUT_MS = 60_000;
 
-export function smtpMailer(url: string, from: string): Mailer {
+export function smtpMailer(url: string, from: string, print: (line: string) => void): Mailer {
   const options = {
     url,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
   };
-  return async ({ to, subject, text }) => {
+  const send = async ({ to, subject, text }: Letter): Promise<'sent'> => {
     // Imported lazily, so that the server starts sooner.
     const transport = (await import('nodemailer')).default.createTransport(options);
+    await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+    return 'sent';
+  };
+  // A repeated request joins the letter that is already on its way.
+  const underWay = new Map<string, Promise<'sent'>>();
+
+  return async (letter) => {
+    const key = JSON.stringify(letter);
+    const sending = underWay.get(key) ?? send(letter).finally(() => underWay.delete(key));
+    underWay.set(key, sending);
     try {
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      const delivery = await Promise.race([sending, sleep(REQUEST_WAIT_MS, 'slow' as const, { ref: false })]);
+      sending.catch((error: Error) => print(`"${letter.subject}" to ${letter.to} failed: ${error.message}`));
+      return delivery;
     } catch (cause) {
       const message = 'The mail server did not take the e-mail. Try again in a moment.';
       throw new Refusal(503, 'mail_failed', message, undefined, { cause });
@@ -32,5 +48,8 @@ export function smtpMailer(url: string, from: string): Mailer {
 }
 
 export function printingMailer(print: (line: string) => void): Mailer {
-  return async (letter) => print(letter.printed);
+  return async (letter) => {
+    print(letter.printed);
+    return 'printed';
+  };
 }

@@ -1,4 +1,5 @@
 import { asOperator, provisionAdmin } from '../auth/admins.ts';
+import { endSignInsOnReactivation } from '../auth/sign-ins.ts';
 import { audit } from '../audit/audit-log.ts';
 import type { Context } from '../core/context.ts';
 import { describeEdit } from '../core/directory.ts';
@@ -10,10 +11,9 @@ export function restoreAccess(context: Context, email: string): Promise<void> {
   return write(asOperator(context), async (tx) => {
     const admin = await provisionAdmin(tx, { email, role: 'super_admin' });
     const before = await lockRecord(tx, 'admins', admin.id);
-    const { note, ...states } = describeEdit(
-      before,
-      await saveRecord(tx, 'admins', before, { role: 'super_admin', active: 1 }),
-    );
+    const after = await saveRecord(tx, 'admins', before, { role: 'super_admin', active: 1 });
+    await endSignInsOnReactivation(tx, before, after);
+    const { note, ...states } = describeEdit(before, after);
     for (const table of ['signInCodes', 'wrongGuesses'] as const) {
       await tx.db.deleteFrom(table).where('adminId', '=', admin.id).execute();
     }

@@ -1,10 +1,11 @@
 import { ADMIN_ROLE_LABELS } from '@rqa/domain/roles';
 import type { Page } from '@rqa/domain/schemas/common';
-import type { InviteBody, StaffMember, StaffPatchBody } from '@rqa/domain/schemas/directory';
+import type { InviteBody, InvitedMember, StaffMember, StaffPatchBody } from '@rqa/domain/schemas/directory';
 import { audit } from '../audit/audit-log.ts';
+import { endAllSignIns, endSignInsOnReactivation } from '../auth/sign-ins.ts';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call, Context } from '../core/context.ts';
-import { describeEdit, refusingDuplicate } from '../core/directory.ts';
+import { announceEntry, describeEdit, refusingDuplicate } from '../core/directory.ts';
 import { forbidden, refuseIf } from '../core/errors.ts';
 import { newId } from '../core/ids.ts';
 import { lockRecord, saveRecord } from '../core/records.ts';
@@ -14,8 +15,8 @@ import { lockRows } from '../db/expressions.ts';
 import type { AdminRow } from '../db/tables/people.ts';
 import { refuseIfCancelled } from '../idempotency/keys.ts';
 import { mapPage, NEWEST_FIRST, readPage, type PageRequest } from '../lists/paging.ts';
-import type { Letter } from '../mail/mailer.ts';
 import { cutSockets, ROOMS } from '../realtime/hub.ts';
+import { invitation } from './invitation.ts';
 
 const toMember = (row: AdminRow): StaffMember => ({ ...row, active: row.active === 1 });
 
@@ -30,20 +31,7 @@ export async function listStaff({ db }: Context, page: PageRequest): Promise<Pag
   return mapPage(await readPage(db.selectFrom('admins').selectAll(), NEWEST_FIRST, page), toMember);
 }
 
-function invitation(from: AdminCaller, { email, name, role }: InviteBody): Letter {
-  return {
-    to: email,
-    subject: 'You are invited to Retail Quotation Admin',
-    text: [
-      `Hello ${name},`,
-      `${from.name} (${from.email}) has given you access to Retail Quotation Admin. Your role: ${ADMIN_ROLE_LABELS[role]}.`,
-      `Open the app and enter ${email}. A sign-in code will be sent to this address.`,
-    ].join('\n\n'),
-    printed: `Invited ${email}, who can now sign in`,
-  };
-}
-
-export async function inviteAdmin(call: Call<AdminCaller>, body: InviteBody): Promise<StaffMember> {
+export async function inviteAdmin(call: Call<AdminCaller>, body: InviteBody): Promise<InvitedMember> {
   if (call.idempotency) await refuseIfCancelled(call, call.idempotency);
   // The e-mail goes first: if the mail server refuses it, nothing is stored and the form can be sent again.
   const known = await call.db
@@ -51,7 +39,7 @@ export async function inviteAdmin(call: Call<AdminCaller>, body: InviteBody): Pr
     .select('id')
     .where('email', '=', body.email)
     .executeTakeFirst();
-  if (!known) await call.mailer(invitation(call.caller, body));
+  const delivery = known ? undefined : await call.mailer(invitation(call, body));
 
   return write(call, async (tx) => {
     const row: AdminRow = { ...body, id: newId(), active: 1, createdAt: tx.now(), updatedAt: tx.now() };
@@ -59,7 +47,8 @@ export async function inviteAdmin(call: Call<AdminCaller>, body: InviteBody): Pr
       email: 'An admin with this e-mail already exists',
     });
     await audit(tx, { ...subjectOf(row), action: 'staff.invite', note: ADMIN_ROLE_LABELS[row.role] });
-    return toMember(row);
+    announceEntry(tx, { directory: 'staff', id: row.id, added: true });
+    return { ...toMember(row), delivery };
   });
 }
 
@@ -93,7 +82,22 @@ export function editAdmin(call: Call<AdminCaller>, id: string, body: StaffPatchB
       }
       tx.afterCommit(() => cutSockets(tx.hub, ROOMS.caller(id)));
     }
+    await endSignInsOnReactivation(tx, before, after);
     await audit(tx, { ...subjectOf(after), action: 'staff.update', ...describeEdit(before, after) });
+    announceEntry(tx, { directory: 'staff', id, added: false });
     return toMember(after);
+  });
+}
+
+export function signOutEverywhere(
+  call: Call<AdminCaller>,
+  id: string,
+  exceptSignInId?: string,
+): Promise<StaffMember> {
+  return write(call, async (tx) => {
+    const admin = await lockRecord(tx, 'admins', id);
+    await endAllSignIns(tx, id, exceptSignInId);
+    await audit(tx, { ...subjectOf(admin), action: 'staff.sign_out' });
+    return toMember(admin);
   });
 }

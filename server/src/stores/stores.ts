@@ -8,7 +8,7 @@ import {
 import { audit } from '../audit/audit-log.ts';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call, Context } from '../core/context.ts';
-import { describeEdit, refusingDuplicate } from '../core/directory.ts';
+import { announceEntry, describeEdit, refusingDuplicate } from '../core/directory.ts';
 import { newId } from '../core/ids.ts';
 import { lockRecord, saveRecord } from '../core/records.ts';
 import { write, type Writing } from '../core/write.ts';
@@ -64,6 +64,7 @@ export function addStore(call: Call<AdminCaller>, body: NewStoreBody): Promise<S
       subjectId: row.id,
       subjectRef: row.code,
     });
+    announceEntry(tx, { directory: 'stores', id: row.id, added: true });
     return toStore(row);
   });
 }
@@ -85,6 +86,7 @@ export function editStore(call: Call<AdminCaller>, id: string, body: StorePatchB
       subjectRef: after.code,
       ...describeEdit(before, after),
     });
+    announceEntry(tx, { directory: 'stores', id, added: false });
     return toStore(after);
   });
   return refusingDuplicate(editing, CODE_TAKEN);

@@ -3,7 +3,7 @@ import type { NewUnitBody, Unit, UnitPatchBody } from '@rqa/domain/schemas/direc
 import { audit } from '../audit/audit-log.ts';
 import type { AdminCaller } from '../core/caller.ts';
 import type { Call, Context } from '../core/context.ts';
-import { describeEdit, refusingDuplicate } from '../core/directory.ts';
+import { announceEntry, describeEdit, refusingDuplicate } from '../core/directory.ts';
 import { newId } from '../core/ids.ts';
 import { lockRecord, saveRecord } from '../core/records.ts';
 import { write } from '../core/write.ts';
@@ -44,6 +44,7 @@ export function addUnit(call: Call<AdminCaller>, body: NewUnitBody): Promise<Uni
     };
     await refusingDuplicate(tx.db.insertInto('units').values(row).execute(), CODE_TAKEN);
     await audit(tx, { ...subjectOf(row), action: 'unit.create' });
+    announceEntry(tx, { directory: 'units', id: row.id, added: true });
     return toUnit(row);
   });
 }
@@ -59,6 +60,7 @@ export function editUnit(call: Call<AdminCaller>, id: string, body: UnitPatchBod
       capabilities: capabilities && JSON.stringify(capabilities),
     });
     await audit(tx, { ...subjectOf(after), action: 'unit.update', ...describeEdit(before, after) });
+    announceEntry(tx, { directory: 'units', id, added: false });
     return toUnit(after);
   });
   return refusingDuplicate(editing, CODE_TAKEN);

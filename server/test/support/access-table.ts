@@ -225,6 +225,12 @@ export const ACCESS_TABLE: AccessRow[] = [
   row('GET /company/access', superAdmins),
   row('POST /company/access/confirm', superAdmins, () => ({ body: { restoredAt: null } })),
   row('GET /staff', superAdmins),
+  row('POST /me/sign-out-elsewhere', admins),
+  row(
+    'POST /staff/:id/sign-out',
+    superAdmins,
+    on(({ superAdmin }) => superAdmin.post('/staff', invitation())),
+  ),
   row('POST /staff', superAdmins, () => ({ body: invitation() })),
   row(
     'PATCH /staff/:id',

@@ -27,7 +27,7 @@ export function NewKeySheet({
 }: NewKeyDetails & { onClose: () => void }): ReactElement {
   const [status, setStatus] = useState<keyof typeof STATUSES | null>(null);
   const [taken, setTaken] = useState(false);
-  const address = serverAddress();
+  const address = issued.publicUrl ?? serverAddress();
   const link = deskLink(address, issued.key);
 
   const copy = async (what: 'link' | 'key' | 'linkInstead'): Promise<void> => {
@@ -73,7 +73,7 @@ export function NewKeySheet({
         <Notice
           kind="warning"
           title="No other device can open this link"
-          message="Its address works only on the server’s own computer. Start the server with HOST=0.0.0.0, open the app at that computer’s network address, and issue a key there."
+          message="Its address works only on the server’s own computer. Start the server with HOST=0.0.0.0 and PUBLIC_URL set to its network address, then issue another."
         />
       )}
       <Note label="Link">{link}</Note>

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { MailDelivery } from '@rqa/domain/schemas/auth';
 import { inviteBody } from '@rqa/domain/schemas/directory';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
@@ -14,16 +15,20 @@ import { RoleChoice } from './RoleChoice';
 
 const resolver = zodResolver(inviteBody);
 
+const UNMAILED = {
+  slow: 'The mail server is slow. If no mail arrives, tell them where the app is.',
+  printed: 'No mail is set up, so tell them where the app is.',
+};
+
+function reportMail(delivery: MailDelivery = 'sent'): void {
+  if (delivery === 'sent') showToast('success', 'Invitation sent');
+  else showToast('info', 'Admin added', { detail: UNMAILED[delivery] });
+}
+
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const form = useDraftForm('invitation', 'new', resolver, { email: '', name: '', role: 'admin' });
   const { control } = form;
-  const action = useInvitation({
-    form,
-    afterSaved() {
-      showToast('success', 'Invitation sent');
-      onClose();
-    },
-  });
+  const action = useInvitation({ form, afterSaved: onClose }, reportMail);
   const send = form.handleSubmit((body) => action.submit(body));
 
   return (

@@ -14,6 +14,7 @@ import * as threadList from './012-thread-list.ts';
 import * as searchText from './013-search-text.ts';
 import * as fileChecksums from './014-file-checksums.ts';
 import * as reworkAndSharing from './015-rework-and-sharing.ts';
+import * as endedSignIns from './016-ended-sign-ins.ts';
 import * as company from './017-company.ts';
 import * as decisionDate from './018-decision-date.ts';
 
@@ -34,6 +35,7 @@ export const migrations: Record<string, Migration> = {
   '013-search-text': searchText,
   '014-file-checksums': fileChecksums,
   '015-rework-and-sharing': reworkAndSharing,
+  '016-ended-sign-ins': endedSignIns,
   '017-company': company,
   '018-decision-date': decisionDate,
 };

@@ -1,6 +1,7 @@
 import { CHAIN } from '../domain/test/priced-samples.ts';
 import { expectAccessible } from './support/browser';
 import { expect, test } from './support/fixtures';
+import { textPrintedBy } from './support/printing';
 import { button, openForReview, someLines } from './support/review';
 
 test('a resubmitted quotation opens on what changed, and any two revisions compare', async ({

@@ -418,6 +418,7 @@ textarea {
   border-color: var(--red);
 }
 .problem {
+  margin-top: 4px;
   color: var(--red);
   font-size: 0.75rem;
   font-weight: 700;

@@ -21,7 +21,7 @@ const STYLE = markup`
   body { margin: 0; color: ${color.text}; font: 11pt/1.45 system-ui, Roboto, 'Noto Sans', sans-serif; }
   h1 { margin: 0 0 12pt; color: ${color.accent}; font-size: 20pt; }
   h2 { margin: 16pt 0 6pt; font-size: 10pt; letter-spacing: 0.06em; text-transform: uppercase; }
-  h3 { margin: 0; font-size: 11pt; break-after: avoid; }
+  h3 { margin: 0; font-size: 11pt; break-inside: avoid; break-after: avoid; }
   h3 small { font-weight: 400; }
   section { padding: 6pt 0; border-top: 1px solid ${color.hairline}; }
   dl { display: grid; grid-template-columns: max-content 1fr; gap: 3pt 14pt; margin: 0; }

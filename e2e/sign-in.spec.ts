@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expectAccessible, expectStored, openLive } from './support/browser.ts';
+import { Client } from '../server/test/support/client.ts';
+import { expectAccessible, expectStored, goOffline, openLive } from './support/browser.ts';
 import { expect, test } from './support/fixtures.ts';
 import { OWNER_EMAIL } from './support/server.ts';
 import { button } from './support/review.ts';
@@ -168,4 +169,76 @@ test('a new role reaches a working admin without a new sign-in', async ({ collea
   await company.admin.patch(`/staff/${id}`, { updatedAt, role: 'super_admin' });
 
   await expect(page.getByText('Super admin', { exact: true })).toBeVisible();
+});
+
+test('the code step says where the code is, and outlasts a restart', async ({ page, server }) => {
+  await page.goto('/');
+  await askForCode(page, OWNER_EMAIL);
+  await expect(page.getByText('look in the server’s terminal')).toBeVisible();
+  await page.reload();
+  await enterCode(page, await server.program.nextCode(OWNER_EMAIL));
+  await expect(page.getByRole('tab', { name: 'Quotations' })).toBeVisible();
+  expect(await storedText(page)).not.toContain('awaited-code');
+});
+
+test('"cannot be reached" goes with the outage, and a code that came anyway can be entered', async ({
+  page,
+  server,
+  company,
+}) => {
+  await page.goto('/');
+  await page.getByLabel('Work e-mail').waitFor();
+  await page.context().setOffline(true);
+  await askForCode(page, OWNER_EMAIL);
+  await expect(page.getByText('cannot be reached')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByText('cannot be reached')).toBeHidden();
+
+  await company.admin.post('/auth/request-code', { email: OWNER_EMAIL });
+  await button(page, 'I have the e-mail').tap();
+  await enterCode(page, await server.program.nextCode(OWNER_EMAIL));
+  await expect(page.getByRole('tab', { name: 'Quotations' })).toBeVisible();
+});
+
+test('a sign-out made offline ends the sign-in on reconnecting', async ({ app, server }) => {
+  await openLive(app, '/app/settings');
+  const { accessToken } = await app.evaluate(() => JSON.parse(localStorage.getItem('rqa.tokens')!));
+  await goOffline(app);
+  await button(app, 'Sign out').tap();
+  await expectStored(app, server.url);
+
+  await app.context().setOffline(false);
+  await expect
+    .poll(async () => (await new Client(server.url, accessToken).send('GET', '/me')).status)
+    .toBe(401);
+  await expect.poll(() => storedText(app)).not.toContain('revocations');
+});
+
+test('"Sign out everywhere" signs out this device and the others', async ({ colleague: { page, api } }) => {
+  await page.goto('/app/settings');
+  await button(page, 'Sign out everywhere').tap();
+  await button(page, 'Confirm sign-out').tap();
+  await expect(page.getByLabel('Work e-mail')).toBeVisible();
+  expect((await api.send('GET', '/me')).status).toBe(401);
+});
+
+test('after a forced sign-out the same admin returns to her chat, and another starts at the dashboard', async ({
+  colleague: { page, id, email },
+  company,
+  server,
+}) => {
+  const { threadId } = await company.submit();
+  await openLive(page, `/app/threads/${threadId}`);
+  const forceOutThenSignIn = async (next: string) => {
+    await company.admin.post(`/staff/${id}/sign-out`);
+    await expect(page.getByText('Your sign-in has ended')).toBeVisible();
+    await page.reload();
+    await askForCode(page, next);
+    await enterCode(page, await server.program.nextCode(next));
+  };
+
+  await forceOutThenSignIn(email);
+  await expect(page.getByLabel('Message', { exact: true })).toBeVisible();
+  await forceOutThenSignIn(OWNER_EMAIL);
+  await expect(button(page, 'Start review')).toBeVisible();
 });

@@ -76,10 +76,31 @@ test("a save after a conflict leaves the colleague's change standing", async ({ 
   await textField(app, 'Name').fill('Ravi K. Shah');
   await company.admin.patch(`/staff/${id}`, { updatedAt, active: false });
 
-  await control(app, 'Save admin').tap();
   await expect(app.getByText('Changed by someone else — reload')).toBeVisible();
   await control(app, 'Reload').tap();
   await expect(app.getByRole('switch', { name: 'Active' })).not.toBeChecked();
   await control(app, 'Save admin').tap();
   await expect(directoryRow(app, 'Ravi K. Shah')).toContainText('Inactive');
+});
+
+test('an admin who renames herself is called so at once', async ({ app }) => {
+  await app.goto('/app/staff');
+  await directoryRow(app, OWNER_EMAIL).tap();
+  await textField(app, 'Name').fill('Meera Joshi');
+  await control(app, 'Save admin').tap();
+  await expect(directoryRow(app, 'Meera Joshi')).toBeVisible();
+  await control(app, 'Back').tap();
+  await openFromMenu(app, 'Settings');
+  await expect(app.getByText('Meera Joshi').filter({ visible: true })).toBeVisible();
+});
+
+test("a super admin signs a colleague's lost phone out", async ({ app, colleague: { page, email } }) => {
+  await openLive(page, '/app/quotations');
+  await app.goto('/app/staff');
+  await directoryRow(app, email).tap();
+  await control(app, 'Sign out everywhere').tap();
+  await expectAccessible(app);
+  await control(app, 'Confirm sign-out').tap();
+  await expect(page.getByText('Your sign-in has ended')).toBeVisible();
+  await expect(app.getByRole('dialog')).toHaveCount(0);
 });

@@ -114,7 +114,6 @@ test("after a conflict, Reload keeps both the admin's edits and the colleague's"
     requiredDocuments: { jewellery: ['sales_receipt'], raw_stone: ['other'] },
   });
 
-  await control(app, 'Save store').tap();
   await expect(app.getByText('Changed by someone else — reload')).toBeVisible();
   await control(app, 'Reload').tap();
   await expect(textField(app, 'City')).toHaveValue('Thane');
@@ -126,6 +125,25 @@ test("after a conflict, Reload keeps both the admin's edits and the colleague's"
   expect((await company.admin.get('/stores')).items).toMatchObject([
     { city: 'Thane', requiredDocuments: { jewellery: ['sales_receipt', 'id_proof'], raw_stone: ['other'] } },
   ]);
+});
+
+test("a colleague's stores reach the filter, and an untouched form follows them", async ({
+  app,
+  company,
+}) => {
+  await openLive(app, '/');
+  const { id, updatedAt } = await company.addStore();
+  await control(app, 'Store: All stores').tap();
+  await expect(app.getByRole('dialog')).toContainText('Zaveri Bazaar');
+  await control(app, 'Close').tap();
+  await openFromMenu(app, 'Stores');
+  await directoryRow(app, 'S01').tap();
+
+  await company.admin.patch(`/stores/${id}`, { updatedAt, city: 'Thane' });
+  await expect(textField(app, 'City')).toHaveValue('Thane');
+  await fillIn(app, { Name: 'Zaveri Flagship' });
+  await control(app, 'Save store').tap();
+  await expect(directoryRow(app, 'Zaveri Flagship')).toContainText('Thane');
 });
 
 test('a key is shown once, is copied, works, and stops working when revoked', async ({

@@ -17,6 +17,8 @@ interface Fixtures {
   company: Company;
   /** `page`, signed in as the super admin. It has opened nothing yet. */
   app: Page;
+  /** Opens a page that shares nothing with the others. */
+  openDevice: () => Promise<Page>;
   /** A second admin, Ravi Shah, signed in on another device. */
   colleague: StaffMember & { page: Page; api: Client };
 }
@@ -54,16 +56,22 @@ export const test = base.extend<Fixtures>({
     await plantTokens(page, await company.tokensFor(OWNER_EMAIL));
     await provide(page);
   },
-  async colleague({ browser, company, baseURL }, provide) {
+  async openDevice({ browser, baseURL }, provide) {
+    const devices: { context: BrowserContext; errors: string[] }[] = [];
+    await provide(async () => {
+      const context = await browser.newContext({ baseURL });
+      devices.push({ context, errors: collectErrors(context) });
+      await paceTaps(context);
+      return context.newPage();
+    });
+    for (const { context } of devices) await context.close();
+    expect(devices.flatMap(({ errors }) => errors)).toEqual([]);
+  },
+  async colleague({ openDevice, company }, provide) {
     const member = await company.addAdmin();
-    const context = await browser.newContext({ baseURL });
-    const errors = collectErrors(context);
-    await paceTaps(context);
-    const page = await context.newPage();
+    const page = await openDevice();
     await plantTokens(page, await company.tokensFor(member.email));
     await provide({ ...member, page, api: await company.apiFor(member.email) });
-    await context.close();
-    expect(errors).toEqual([]);
   },
 });
 

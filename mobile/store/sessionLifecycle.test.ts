@@ -5,7 +5,9 @@ import * as SecureStore from 'expo-secure-store';
 import { queryClient } from '@/config/queryClient';
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { fetchFirstData } from '@/hooks/cache/firstData';
+import { sendRevocations } from '@/services/api/revocations';
 import { writeSavedProfile } from '@/services/storage/savedProfile';
+import { chooseServerAddress } from '@/services/storage/serverAddress';
 import { isSocketConnected } from '@/services/realtime/socket';
 import { httpStandIn, NO_REPLY, refusal } from '@/test/httpStandIn';
 import { ASHA, setReachable, signInAs, tokensFor } from '@/test/session';
@@ -59,7 +61,29 @@ describe('tokens', () => {
     await signOut();
 
     expect(await SecureStore.getItemAsync('rqa.tokens')).toBeNull();
-    expect(httpStandIn.sent('POST /auth/sign-out')[0]?.body).toEqual({ refreshToken: tokens.refreshToken });
+    await waitFor(() =>
+      expect(httpStandIn.sent('POST /auth/sign-out')[0]?.body).toEqual({ refreshToken: tokens.refreshToken }),
+    );
+  });
+
+  test('of an offline sign-out are revoked after a restart, and only at their own server', async () => {
+    await chooseServerAddress('https://one.example.com');
+    const { refreshToken } = await signInAs();
+    await setReachable(false);
+    await signOut();
+    expect(await everythingStored()).not.toContain(refreshToken);
+    httpStandIn.on('POST /auth/sign-out', () => ({}));
+    await chooseServerAddress('https://two.example.com');
+    await setReachable(true);
+    await sendRevocations();
+    expect(JSON.stringify(httpStandIn.sent('POST /auth/sign-out'))).not.toContain('two.example.com');
+    expect(await everythingStored()).toContain('revocations');
+
+    await chooseServerAddress('https://one.example.com');
+    const stop = startSession(fetchFirstData);
+    await waitFor(async () => expect(await everythingStored()).not.toContain('revocations'));
+    expect(httpStandIn.sent('POST /auth/sign-out').at(-1)?.body).toEqual({ refreshToken });
+    stop();
   });
 });
 

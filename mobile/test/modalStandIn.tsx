@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, View, type ModalProps } from 'react-native';
 
 const DISMISSAL_MS = 30;
@@ -19,7 +19,7 @@ export const isModalUp = () => root.busy;
  * Keeps the order of RCTModalHostViewComponentView.mm. A modal is refused, silently, while its presenter has
  * another. A hidden one goes some time later, and only then reports `onDismiss`; an unmounted one reports nothing.
  */
-function IosModal({ visible = true, onDismiss, children }: ModalProps) {
+function IosModal({ visible = true, onShow, onDismiss, children }: ModalProps) {
   const presenter = use(PresenterContext);
   const [own] = useState<Presenter>({ busy: false });
   const [presented, setPresented] = useState(false);
@@ -37,6 +37,11 @@ function IosModal({ visible = true, onDismiss, children }: ModalProps) {
     () => (visible ? present(presenter, setPresented, () => reportDismissal.current?.()) : undefined),
     [visible, presenter],
   );
+
+  const reportShow = useEffectEvent(() => onShow?.({} as any));
+  useEffect(() => {
+    if (presented) reportShow();
+  }, [presented]);
 
   return (
     (visible || presented) && (

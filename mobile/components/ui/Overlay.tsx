@@ -4,7 +4,7 @@ import Modal from 'react-native-modal';
 import { color } from '@/constants/theme';
 import { KeyboardSafe } from './KeyboardSafe';
 import { ignoringSecondTap } from './secondTap';
-import { useModalTurn } from './useModalTurn';
+import { ParentModal, useModalTurn } from './useModalTurn';
 
 export interface OverlayProps {
   visible: boolean;
@@ -16,7 +16,7 @@ export interface OverlayProps {
 
 /** The dimmed layer on which a sheet rises. */
 export function Overlay({ visible, onClose, onHidden, children }: OverlayProps): ReactElement {
-  const { shown, onDismiss } = useModalTurn(visible);
+  const { id, shown, onShow, onDismiss } = useModalTurn(visible);
   const dismissed = (): void => {
     onDismiss();
     onHidden?.();
@@ -27,7 +27,7 @@ export function Overlay({ visible, onClose, onHidden, children }: OverlayProps):
       onBackdropPress={ignoringSecondTap(onClose)}
       onBackButtonPress={onClose}
       // On iOS `onModalHide` comes before the native dismissal, which would take a picker opened then with it.
-      {...(Platform.OS === 'ios' ? { onDismiss: dismissed } : { onModalHide: onHidden })}
+      {...(Platform.OS === 'ios' ? { onShow, onDismiss: dismissed } : { onModalHide: onHidden })}
       backdropColor={color.backdrop}
       backdropOpacity={1}
       animationInTiming={200}
@@ -40,7 +40,7 @@ export function Overlay({ visible, onClose, onHidden, children }: OverlayProps):
       style={styles.modal}
     >
       <KeyboardSafe accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.stage}>
-        {children}
+        <ParentModal value={id}>{children}</ParentModal>
       </KeyboardSafe>
     </Modal>
   );

@@ -32,6 +32,30 @@ test.each([
   await waitFor(() => expect(screen.queryByText('Menu')).toBeNull());
 });
 
+test('a sheet that arrives while another is open appears, at the latest once that one closes', async () => {
+  render(<View>{[sheet('Menu', true)]}</View>);
+  await screen.findByText('Menu');
+  screen.rerender(<View>{[sheet('Menu', true), sheet('Send this link', true)]}</View>);
+
+  screen.rerender(<View>{[sheet('Menu', false), sheet('Send this link', true)]}</View>);
+
+  expect(await screen.findByText('Send this link')).toBeTruthy();
+});
+
+test('a sheet opened from inside another does not wait for it', async () => {
+  const outer = (innerOpen: boolean) => (
+    <Sheet title="Filters" visible onClose={() => {}}>
+      {sheet('Store', innerOpen)}
+    </Sheet>
+  );
+  render(outer(false));
+  await screen.findByText('Filters');
+
+  screen.rerender(outer(true));
+
+  expect(await screen.findByText('Store')).toBeTruthy();
+});
+
 test('on Android, a sheet stays above a keyboard that was up before it opened', async () => {
   await showKeyboard();
   render(sheet('Check your inbox', true));

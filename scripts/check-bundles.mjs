@@ -1,4 +1,4 @@
-// Exports the Android and iOS bundles, which catches imports that only the web accepts, and holds the sizes
+// Exports the Android and iOS bundles, compiles them and runs them through every screen. Also holds the sizes
 // that decide how soon the app and the desk start.
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -21,15 +21,28 @@ function hold(what, bytes, limit) {
 
 const folder = mkdtempSync(join(tmpdir(), 'rqa-bundles-'));
 process.on('exit', () => rmSync(folder, { recursive: true }));
-// The Hermes compiler is not published for Linux on Arm.
-const compiles = process.platform !== 'linux' || process.arch === 'x64';
+// This is the JavaScript that a release hands to Hermes's compiler, which needs no minifier.
 run(
-  `npx expo export -p android -p ios --output-dir "${folder}"${compiles ? '' : ' --no-bytecode'}`,
+  `npx expo export -p android -p ios --no-bytecode --no-minify --output-dir "${folder}"`,
   join(ROOT, 'mobile'),
 );
-const { android } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8')).fileMetadata;
-if (compiles) hold('Android bytecode', statSync(join(folder, android.bundle)).size, 5_200_000);
-else console.log('Android bytecode: not measured on this processor');
+const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8'));
+
+// Compiling also refuses syntax and regular expressions that Hermes lacks. There is no compiler for Linux on Arm.
+const hermesc = {
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+  linux: process.arch === 'x64' && 'linux64-bin/hermesc',
+}[String(process.platform)];
+if (hermesc) {
+  const compiler = join(ROOT, 'node_modules/hermes-compiler/hermesc', hermesc);
+  for (const platform of ['android', 'ios']) {
+    const [source, bytecode] = [join(folder, fileMetadata[platform].bundle), join(folder, `${platform}.hbc`)];
+    // The flags of a Gradle release build.
+    run(`"${compiler}" -w -emit-binary -O -output-source-map -out "${bytecode}" "${source}"`);
+  }
+  hold('Android bytecode', statSync(join(folder, 'android.hbc')).size, 5_200_000);
+} else console.log('Android bytecode: not measured on this processor');
 
 const web = join(ROOT, 'dist/web');
 const scripts = [...readFileSync(join(web, 'index.html'), 'utf8').matchAll(/<script src="\/app\/([^"]+)"/g)];
@@ -47,3 +60,6 @@ hold(
   ),
   130_000,
 );
+
+process.env.EXPORT_DIR = folder;
+run('npx vitest run -c mobile/test/release/vitest.config.mts bundles');

@@ -45,7 +45,7 @@ export function RecordCard({
 }: RecordCardProps): ReactElement {
   return (
     <Card onPress={onPress} testID={testID} style={styles.card}>
-      <Row spread>
+      <Row style={styles.top}>
         <AppText variant="cardTitle" tone="accent" style={styles.first}>
           {reference}
         </AppText>
@@ -77,6 +77,7 @@ export function RecordCard({
 const styles = StyleSheet.create({
   // Five rows fit a phone's screen.
   card: { paddingVertical: space.sm - 2, gap: space.xxs + 1 },
+  top: { justifyContent: 'flex-end' },
   first: { marginRight: 'auto' },
   last: { marginLeft: 'auto' },
 });

@@ -84,11 +84,6 @@ export const QuotationRow = memo(function QuotationRow({
       }
       marks={
         <>
-          {undecided && reviewer && (
-            <IconText icon="eye-outline" numberOfLines={1} style={styles.reviewer}>
-              {reviewer.id === adminId ? 'You' : reviewer.name}
-            </IconText>
-          )}
           <PendingPill id={id} />
           {hasDraft && <Pill label="Draft" hue="violet" />}
           <UnsentPill threadIds={[quotation.threadId]} />
@@ -118,12 +113,24 @@ export const QuotationRow = memo(function QuotationRow({
           icon="document-text-outline"
         />
       )}
+      {undecided && reviewer && (
+        <IconText icon="eye-outline" numberOfLines={1} style={styles.reviewer}>
+          {reviewer.id === adminId ? 'You' : reviewer.name}
+        </IconText>
+      )}
     </RecordCard>
   );
 });
 
 const styles = StyleSheet.create({
-  goods: { flexDirection: 'row', gap: space.xs, flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0 },
-  reviewer: { maxWidth: textLength(96) },
+  goods: {
+    flexDirection: 'row',
+    gap: space.xs,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textLength(100),
+    minWidth: 0,
+  },
+  reviewer: { maxWidth: textLength(72) },
   more: { flexShrink: 0 },
 });

@@ -6,6 +6,12 @@ import { Refusal } from '../core/errors.ts';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
 
+function cachingOf(path: string): string {
+  if (HASHED_NAME.test(path)) return 'public, max-age=31536000, immutable';
+  // Chromium asks for the favicon again whenever the address changes, which is at every screen.
+  return path.includes('favicon.ico') ? 'public, max-age=86400' : 'no-cache';
+}
+
 /** Serves the admins' app under /app/ and the desk under /desk/. A path with no extension gets the page itself. */
 export async function serveWebBuilds(
   app: FastifyInstance,
@@ -17,10 +23,7 @@ export async function serveWebBuilds(
     cacheControl: false,
     suppressWarning: true,
     setHeaders: (reply, path) => {
-      reply.header(
-        'cache-control',
-        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      );
+      reply.header('cache-control', cachingOf(path));
       reply.header('vary', 'accept-encoding');
     },
   });

@@ -18,16 +18,21 @@ export function correctionsTo(
   current: RevisionValues,
 ): RevisionEdits | null {
   const sentLines = new Map(sent.lines.map((line) => [line.key, new Map(Object.entries(line))]));
-  const currentLines = new Map(current.lines.map((line) => [line.key, line]));
-  const savedKeys = new Set(saved.lines.map(({ key }) => key));
+  const savedLines = new Map(valuesFor(saved).lines.map((line) => [line.key, line]));
 
-  const corrected = valuesFor(saved).lines.map((line) => {
-    const fields = Object.entries(currentLines.get(line.key) ?? { removed: true });
-    const changed = fields.filter(([name, value]) => differs(value, sentLines.get(line.key)?.get(name)));
-    return { ...line, ...Object.fromEntries(changed) };
+  // In the form's order, since a percentage can only be of lines above it.
+  const corrected = current.lines.map((line) => {
+    const savedLine = savedLines.get(line.key);
+    if (!savedLine) return line;
+    const changed = Object.entries(line).filter(([name, value]) =>
+      differs(value, sentLines.get(line.key)?.get(name)),
+    );
+    return { ...savedLine, ...Object.fromEntries(changed) };
   });
+  const currentKeys = new Set(current.lines.map(({ key }) => key));
+  const dropped = [...savedLines.values()].filter(({ key }) => !currentKeys.has(key));
   const values = {
-    lines: [...corrected, ...current.lines.filter(({ key }) => !savedKeys.has(key))],
+    lines: [...corrected, ...dropped.map((line) => ({ ...line, removed: true }))],
     requestedDate: current.requestedDate,
     note: current.note === sent.note ? '' : current.note,
   };

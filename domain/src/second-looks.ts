@@ -88,12 +88,11 @@ function weightWithoutPrice({ before, after }: LineChange, currency: string): Se
   return [{ line: after, kind: 'weight_without_price', message, fix }];
 }
 
-function quantityWithoutWeight({ before, after }: LineChange, { type }: QuoteTerms): SecondLook[] {
-  const soldByWeight = rateOf(after) !== null || type === 'raw_stone';
-  if (!soldByWeight || before.quantity === after.quantity) return [];
-  const inGrams = gramsOf(after) !== null;
+/** Of a line that has both weights, the carats are asked about once the grams are right. */
+function quantityWithoutWeight({ before, after }: LineChange): SecondLook[] {
+  const inGrams = gramsOf(after) !== null && gramsOf(after) === gramsOf(before);
   const [old, now] = [before, after].map((line) => (inGrams ? gramsOf(line) : line.caratWeight));
-  if (!now || old !== now) return [];
+  if (before.quantity === after.quantity || !now || old !== now) return [];
 
   const unit = inGrams ? 'g' : 'ct';
   const scaled = scaledWeight(now, before, after);
@@ -191,7 +190,7 @@ export function secondLooksAt(
     ...changed.flatMap((change) => [
       ...tenfoldChanges(change),
       ...weightWithoutPrice(change, terms.currency),
-      ...quantityWithoutWeight(change, terms),
+      ...quantityWithoutWeight(change),
     ]),
     ...revision.lines.flatMap((line) => {
       const stored = !line.basis && base.lines.find(({ key }) => key === line.key);

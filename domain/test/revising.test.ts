@@ -101,7 +101,7 @@ test.each([
   [{ unitPrice: '900' }, []],
   [{ caratWeight: '25' }, ['tenfold_weight', 'weight_without_price']],
   [{ unitPrice: '0' }, ['zero_price']],
-  [{ quantity: '10' }, ['tenfold_quantity']],
+  [{ quantity: '10' }, ['tenfold_quantity', 'quantity_without_weight']],
 ])('%j asks for a second look: %j', (typed, kinds) => {
   const previewed = previewerFor(FIRST, TERMS)(edited(({ lines }) => Object.assign(lines[0], typed))).value;
   expect(secondLooksAt(FIRST, previewed, TERMS, '2027-01-10').map(({ kind }) => kind)).toEqual(kinds);
@@ -144,4 +144,17 @@ test('what is edited after sending becomes a draft over the revision that was se
     added: [{ key: 'b' }],
     removed: ['d'],
   });
+});
+
+test('a line added after sending stays above the percentage that covers it', () => {
+  const first = revision(1, [
+    { key: 'ring' },
+    { key: 'gst', unitPrice: null, basis: { kind: 'percent', percent: '3', of: ['ring'] } },
+  ]);
+  const sent = { ...valuesFor(first), note: 'Please check' };
+  const saved = { ...first, number: 2 };
+  const [ring, gst] = sent.lines;
+  const box = { ...blankLine('box'), description: 'Box', unitPrice: '50' };
+  const edits = correctionsTo(saved, sent, { ...sent, lines: [ring, box, { ...gst, of: ['ring', 'box'] }] });
+  expect(previewerFor(saved, TERMS)(valuesFor(saved, edits))).toMatchObject({ value: { total: '154.50' } });
 });

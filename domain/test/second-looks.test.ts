@@ -47,6 +47,16 @@ describe('a plain line', () => {
     expect(form.kinds()).toEqual([]);
   });
 
+  test('of jewellery, whose quantity changes and not its carats, offers the carats and keeps its price', () => {
+    const form = formOver([
+      { key: 'ring', description: 'Ring', quantity: 1, unitPrice: '900', caratWeight: '0.5' },
+    ]);
+    form.type('ring', { quantity: '3' });
+    expect(form.looks()).toMatchObject([{ fix: { label: 'Use 1.5 ct' } }]);
+    form.fixFirst();
+    expect([form.preview().total, form.kinds()]).toEqual(['2700.00', []]);
+  });
+
   test('that names its grams is treated alike', () => {
     const form = formOver([{ key: 'coin', description: 'Coin, 10 g', quantity: 2, unitPrice: '80000' }]);
     form.type('coin', { description: 'Coin, 8g' });
@@ -119,6 +129,16 @@ describe('a line with a basis', () => {
     expect(form.looks()).toMatchObject([{ kind: 'quantity_without_weight', fix: { label: 'Use 38.74 g' } }]);
     form.fixFirst();
     expect([form.preview().lines[0].lineTotal, form.kinds()]).toEqual(['495872.00', []]);
+  });
+
+  test('that has grams and carats is asked about each', () => {
+    const form = formOver([{ ...CHAIN[0], caratWeight: '0.5' }]);
+    form.type('gold', { quantity: '2' });
+    for (const label of ['Use 38.74 g', 'Use 1 ct']) {
+      expect(form.looks()).toMatchObject([{ fix: { label } }]);
+      form.fixFirst();
+    }
+    expect(form.kinds()).toEqual([]);
   });
 
   test('that is given a price by hand is still held to the percentage it names', () => {

@@ -95,11 +95,6 @@ export function percentageOf({ basis }: { basis: Basis | null }): string | null 
   return basis?.kind === 'percent' ? basis.percent : null;
 }
 
-/** A percentage line is a charge and nothing to make, so a unit neither reads it nor finds an order by it. */
-export function isShownToUnit({ basis }: { basis: Basis | null }): boolean {
-  return basis?.kind !== 'percent';
-}
-
 export function sameKeys(one: readonly string[], other: readonly string[]): boolean {
   if (one.length !== other.length) return false;
   if (one.every((key, index) => key === other[index])) return true;

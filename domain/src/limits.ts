@@ -9,7 +9,8 @@ export const LIMITS = {
   label: 500,
   message: 4_000,
   jsonBytes: 1_048_576,
-  jsonValues: 20_000,
+  /** 200 lines that are each a percentage of all above take 22,500. */
+  jsonValues: 25_000,
   /** The longest message, with every character escaped, takes 48,000. */
   socketEventBytes: 131_072,
   fileBytes: 15 * 1_048_576,

@@ -1,13 +1,27 @@
 // What a unit reads of an order. The server answers with it, and the app shows it before a unit is assigned.
-import { gramsOf, isShownToUnit } from './basis.ts';
+import { gramsOf } from './basis.ts';
+import { matchedLines } from './named-figures.ts';
 import type { QuoteDocument } from './schemas/files.ts';
 import type { QuoteLine } from './schemas/quotations.ts';
 
 export type UnitLine = Omit<QuoteLine, 'unitPrice' | 'lineTotal' | 'basis'> & { grams: string | null };
 
+/**
+ * A percentage line is a charge and nothing to make, and so is a plain "GST 3%" that is exactly that much of lines
+ * above. A line with a metal, a stone or carats is goods, whatever it matches.
+ */
+function isCharge(
+  { key, basis, metal, stoneType, caratWeight }: QuoteLine,
+  lines: readonly QuoteLine[],
+): boolean {
+  if (basis) return basis.kind === 'percent';
+  return !metal && !stoneType && !caratWeight && matchedLines(key, lines) !== null;
+}
+
 /** A unit gets the weights to work to, and never a price. */
 export function linesForUnit(lines: readonly QuoteLine[]): UnitLine[] {
-  return lines.filter(isShownToUnit).map((line) => {
+  const goods = lines.filter((line) => !isCharge(line, lines));
+  return goods.map((line) => {
     const { key, description, quantity, metal, stoneType, caratWeight } = line;
     return { key, description, quantity, metal, stoneType, caratWeight, grams: gramsOf(line) };
   });

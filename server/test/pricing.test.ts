@@ -82,6 +82,38 @@ describe('bases', () => {
     }
     expect((await company.store.get(`/partner/orders/${id}`)).lines[3].basis).toEqual(CHAIN[3].basis);
   });
+
+  test('that are only named in a plain line do not reach a unit either, unless the line is goods', async () => {
+    const lines = [
+      { description: 'Chain, 91.6% pure', unitPrice: '10000' },
+      { description: 'Making 12%', unitPrice: '1200' },
+      { description: 'Pendant, 75% gold', unitPrice: '7500', metal: '18K gold' },
+      { description: 'GST 3%', unitPrice: '561' },
+    ].map((line) => ({ quantity: 1, ...line }));
+    const { id } = await orderAt('assigned', company, { lines });
+    const order = await company.unit.get(`/partner/orders/${id}`);
+    expect(order.lines).toMatchObject([
+      { description: 'Chain, 91.6% pure' },
+      { description: 'Pendant, 75% gold' },
+    ]);
+    expect((await company.unit.get('/partner/orders?q=gst')).items).toEqual([]);
+  });
+
+  test('may each be a percentage of all above, in the longest revision', async () => {
+    const keys = Array.from({ length: 200 }, () => crypto.randomUUID());
+    const lines = keys.map((key, index) =>
+      index === 0
+        ? { ...RING, key }
+        : {
+            key,
+            description: 'Charge',
+            quantity: 1,
+            basis: { kind: 'percent', percent: '1', of: keys.slice(0, index) },
+          },
+    );
+    const quotation = await underReview(company, { lines });
+    expect((await revise(quotation, quotation.lines)).lines[199].basis.of).toHaveLength(199);
+  });
 });
 
 describe('lines without keys', () => {

@@ -1,7 +1,7 @@
 // What each record is found by. Stores search `searchText` too, so it holds nothing that they may not read.
-import { isShownToUnit } from '@rqa/domain/basis';
-import type { LineContent } from '@rqa/domain/line-fields';
+import type { QuoteLine } from '@rqa/domain/schemas/quotations';
 import { searchText, type SearchFields } from '@rqa/domain/search';
+import { linesForUnit, type UnitLine } from '@rqa/domain/unit-view';
 import type { Db } from '../db/connection.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
 import { LINE_COLUMNS, toLine } from '../quotations/stored-lines.ts';
@@ -11,10 +11,10 @@ interface SearchedQuotation {
   ref: string;
   customerLabel: string;
   requirements: string;
-  lines: readonly LineContent[];
+  lines: readonly QuoteLine[];
 }
 
-const fieldsOf = (lines: SearchedQuotation['lines']): SearchFields =>
+const fieldsOf = (lines: readonly (QuoteLine | UnitLine)[]): SearchFields =>
   lines.flatMap(({ description, metal, stoneType }) => [description, metal, stoneType]);
 
 export function quotationSearchText({ ref, customerLabel, requirements, lines }: SearchedQuotation): string {
@@ -34,7 +34,7 @@ export function orderSearchTexts(
       requirements,
       ...fieldsOf(lines),
     ]),
-    unitSearchText: searchText([order.ref, requirements, ...fieldsOf(lines.filter(isShownToUnit))]),
+    unitSearchText: searchText([order.ref, requirements, ...fieldsOf(linesForUnit(lines))]),
   };
 }
 

@@ -6,7 +6,17 @@ import { expect, test } from './support/fixtures.ts';
 import { directoryRow } from './support/office.ts';
 import { actOn, orderAt, readyToOrder } from './support/orders.ts';
 import { Relay, type Fault } from './support/relay.ts';
-import { button, field, openRevision, sheet, shown, someLines } from './support/review.ts';
+import {
+  button,
+  CONFLICT,
+  field,
+  openForReview,
+  openRevision,
+  sheet,
+  shown,
+  silenceEvents,
+  someLines,
+} from './support/review.ts';
 
 const notice = (page: Page) => page.getByTestId('pending-write').filter({ visible: true });
 
@@ -80,6 +90,71 @@ test('a line corrected after a lost reply is still corrected once the store resu
   await expect(field(app, 'Unit price, line 2')).toHaveValue('54');
   await expect(field(app, 'Quantity, line 2')).toHaveValue('2');
   await expect(field(app, 'Note')).toHaveValue('');
+});
+
+test('a record that is not on the device still says that its write is not confirmed', async ({
+  app,
+  company,
+}) => {
+  const { id } = await company.submit();
+  const relay = await Relay.on(app);
+  await openForReview(app, id);
+  await button(app, 'Approve').tap();
+  await confirmInto(relay, 'loses the reply', app, 'Confirm approval');
+  await app.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) if (key.endsWith('/cache')) localStorage.removeItem(key);
+  });
+  await app.reload();
+  await expect(shown(app, 'This is not on the device')).toBeVisible();
+  await expect(notice(app)).toContainText('Not confirmed yet');
+});
+
+test('a form closes when another tab learns that its write was saved', async ({ app, company }) => {
+  const { id } = await company.submit();
+  const relay = await Relay.on(app);
+  await openForReview(app, id);
+  await button(app, 'Add note').tap();
+  await field(app, 'Note').fill('Ask about the stone');
+  await confirmInto(relay, 'loses the reply', app, 'Save note');
+
+  await openForReview(await app.context().newPage(), id);
+  await expect(sheet(app)).toBeHidden();
+  await relay.mend();
+  await expect(shown(app, 'Ask about the stone')).toHaveCount(1);
+});
+
+test('another tab leaves a slow write to the tab that sent it', async ({ app, company }) => {
+  const { id } = await company.submit();
+  const otherTab = await app.context().newPage();
+  await otherTab.clock.install();
+  await openForReview(otherTab, id);
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  await app.route('**/approve', (route) => held.then(() => route.continue()));
+  await openForReview(app, id);
+  await button(app, 'Approve').tap();
+  await button(app, 'Confirm approval').tap();
+  await expect(notice(otherTab)).toContainText('Not confirmed yet');
+  await otherTab.clock.runFor(3_000);
+  await otherTab.evaluate(() => fetch('/health').then(({ status }) => status));
+
+  letThrough();
+  for (const tab of [app, otherTab]) await expect(tab.getByTestId('queue')).toContainText('Approved');
+});
+
+test('a Reload that fails leaves the conflict standing, and says why', async ({ app, company }) => {
+  const { id } = await company.submit();
+  await silenceEvents(app);
+  await openRevision(app, id);
+  await field(app, 'Note').fill('Too dear');
+  await company.decide(id, 'revise');
+  const fault = { status: 500, json: { code: 'internal', message: 'The server failed.' } };
+  await app.route(`**/quotations/${id}`, (route) => route.fulfill(fault));
+  await button(app, 'Send revision').tap();
+  await button(app, 'Reload').tap();
+  await expect(shown(app, 'Could not reload. The server failed.')).toBeVisible();
+  await expect(shown(app, CONFLICT)).toBeVisible();
+  await expect(field(app, 'Note')).toHaveValue('Too dear');
 });
 
 test('a key whose reply was lost is listed, to be revoked', async ({ app, company }) => {

@@ -7,7 +7,7 @@ import type { StackProps } from '@/navigation/routes';
 
 export function AssignUnitRoute({ route: { params }, navigation }: StackProps<'AssignUnit'>): ReactElement {
   return (
-    <RecordLoader query={useOrderDetail(params.id)} title="Assign unit">
+    <RecordLoader id={params.id} query={useOrderDetail(params.id)} title="Assign unit">
       {(order) => (
         <AssignmentForm key={order.id} order={order} onAssigned={() => navigation.popTo('Order', params)} />
       )}

@@ -7,7 +7,7 @@ import type { StackProps } from '@/navigation/routes';
 
 export function OrderRoute({ route: { params } }: StackProps<'Order'>): ReactElement {
   return (
-    <RecordLoader query={useOrderDetail(params.id)} title="Order details">
+    <RecordLoader id={params.id} query={useOrderDetail(params.id)} title="Order details">
       {(order) => <OrderTracking key={order.id} order={order} />}
     </RecordLoader>
   );

@@ -2,6 +2,7 @@ import type { AuditEvent } from '@rqa/domain/schemas/audit';
 import type { LoadedVersion } from '@rqa/domain/schemas/common';
 import { useState } from 'react';
 
+import { useAction } from './useAction';
 import { useWrite, type Write, type WriteOptions } from './useWrite';
 
 type Versioned = LoadedVersion & { timeline?: readonly AuditEvent[] };
@@ -13,7 +14,7 @@ interface VersionedActionOptions<Subject, Fields, Answer> extends WriteOptions<
   latest: Subject;
   /** Nothing has been typed yet, so a newer version is taken on without a Reload. */
   followsLatest?: boolean;
-  /** Gets the record afresh from the server. */
+  /** Gets the record afresh from the server, or rejects. */
   refetch(): Promise<Subject | undefined>;
   /** Why the rules forbid this action on the record, or null. */
   ruleProblem?(record: Subject): string | null;
@@ -46,8 +47,15 @@ export function useVersionedAction<Subject extends Versioned, Fields, Answer ext
   if (options.followsLatest && seen.updatedAt !== latest.updatedAt) setSeen(latest);
   const write = useWrite({
     ...options,
-    // Fetched so that the notice can say who did what.
-    onRefused: ({ kind }) => kind === 'conflict' && void refetch(),
+    // Fetched so that the notice can say who did what. If that fails, Reload tries again.
+    onRefused: ({ kind }) => kind === 'conflict' && void refetch().catch(() => undefined),
+  });
+  const reloading = useAction<void, Subject | undefined>({
+    send: () => refetch(),
+    onDone(fresh) {
+      setSeen(fresh ?? latest);
+      write.clearRefusal();
+    },
   });
 
   const changes = changesSince(seen, latest);
@@ -64,12 +72,8 @@ export function useVersionedAction<Subject extends Versioned, Fields, Answer ext
     disabled: write.disabled || outdated || brokenRule !== null,
     missed: outdated ? (changes ?? []) : null,
     problem: brokenRule ?? write.problem,
-    reload() {
-      void refetch().then((fresh) => {
-        setSeen(fresh ?? latest);
-        write.clearRefusal();
-      });
-    },
+    reload: () => reloading.run(),
+    reloadProblem: reloading.failure?.message,
     submit: (fields) => write.submit({ ...fields, updatedAt: (changes ? seen : latest).updatedAt }),
   };
 }

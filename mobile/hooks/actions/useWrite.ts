@@ -57,6 +57,8 @@ export interface ActionState {
   missed?: readonly AuditEvent[] | null;
   /** Moves on to the record as it now stands. Whatever was typed stays. */
   reload?(): void;
+  /** Why the last reload failed, which leaves the version as it was. */
+  reloadProblem?: string;
 }
 
 export interface Write<Input> extends ActionState {

@@ -1,6 +1,7 @@
 import type { ApiFailure } from '@/services/api/failure';
 import { playHaptic } from '@/services/device/haptics';
 import { showToast } from '@/services/device/toasts';
+import { openTabChannel } from '@/services/storage/otherTabs';
 import { appStore } from '@/store/appStore';
 import { draftDiscarded, draftSaved } from '@/store/drafts';
 import { writeChanged, writeRemoved, type PendingWrite } from '@/store/pendingWrites';
@@ -19,11 +20,18 @@ type Watcher = (outcome: WriteOutcome) => boolean;
 const watchers = new Map<string, Watcher>();
 const nameOf = ({ subject, label }: Action): string => `${subject.id} ${subject.part} ${label}`;
 
+/** Whichever tab settles a write first removes it for all, and a form left open elsewhere would send it again. */
+const savedWrites = openTabChannel<{ name: string; outcome: WriteOutcome }>('rqa-saved-writes');
+
 /** A form gets the outcome of its action even if it was closed and reopened, or the app restarted, meanwhile. */
 export function watchOutcome(action: Action, watcher: Watcher): Unsubscribe {
   const name = nameOf(action);
   watchers.set(name, watcher);
-  return () => void (watchers.get(name) === watcher && watchers.delete(name));
+  const stopListening = savedWrites.listen((saved) => saved.name === name && watcher(saved.outcome));
+  return () => {
+    stopListening();
+    if (watchers.get(name) === watcher) watchers.delete(name);
+  };
 }
 
 /** What was typed after the write left is not part of it, and stays. */
@@ -39,10 +47,13 @@ function dropSentDrafts({ drafts }: PendingWrite): void {
 /** Records how a write ended and tells the admin: in its form if that is in view, and otherwise by a toast. */
 export function finishWrite(key: string, outcome: WriteOutcome): void {
   const write = appStore.getState().pendingWrites[key];
-  // Its admin has signed out, and settles it at the next sign-in.
+  // Another tab has finished it, or its admin has signed out and settles it at the next sign-in.
   if (!write) return;
   const what = `${write.label} · ${write.subject.name}`;
-  if (outcome.kind === 'saved') dropSentDrafts(write);
+  if (outcome.kind === 'saved') {
+    dropSentDrafts(write);
+    savedWrites.send({ name: nameOf(write), outcome });
+  }
   const inView = watchers.get(nameOf(write))?.(outcome) ?? false;
   playHaptic(outcome.kind === 'saved' ? 'success' : 'failure');
 

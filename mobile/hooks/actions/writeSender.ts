@@ -33,6 +33,8 @@ const UNKNOWN: Settlement = { outcome: 'unknown', recordId: null };
 
 /** The keys whose request, or whose settling, is under way in this copy of the app. */
 const underWay = new Set<string>();
+/** The keys sent from this copy of the app or left by the last run. Any other is another tab's. */
+const ownKeys = new Set<string>();
 
 /** A fault may come after the commit, so it proves nothing. A full disk does. */
 const provesUnsaved = ({ kind, status }: ApiFailure): boolean =>
@@ -65,6 +67,7 @@ export async function sendWrite<Answer extends { id: string }>(
   onAnswer: (answer: Answer) => void,
 ): Promise<void> {
   const { key } = write;
+  ownKeys.add(key);
   underWay.add(key);
   appStore.dispatch(writeStarted(write));
   // On disk first, so that an app killed from here on still knows to ask.
@@ -82,6 +85,9 @@ export async function sendWrite<Answer extends { id: string }>(
   if ('answer' in reply) {
     onAnswer(reply.answer);
     finishWrite(key, { kind: 'saved', recordId: reply.answer.id });
+  } else if (reply.failure.code === 'settled') {
+    // A tab that was opened meanwhile has cancelled the key.
+    finishWrite(key, { kind: 'notSent' });
   } else if (provesUnsaved(reply.failure)) {
     finishWrite(key, { kind: 'refused', failure: reply.failure });
   } else {
@@ -132,13 +138,13 @@ async function settle(key: string): Promise<void> {
 
 /** Settles the signed-in admin's unconfirmed writes: now, whenever the link returns, and at intervals. */
 export function startSettling(): Unsubscribe {
-  const fromLastRun = new Set(Object.keys(appStore.getState().pendingWrites));
+  for (const key of Object.keys(appStore.getState().pendingWrites)) ownKeys.add(key);
   const settleAll = (): void => {
     for (const write of Object.values(appStore.getState().pendingWrites)) {
       const { key, state, sentAt } = write;
       if (!isUnsettled(write) || underWay.has(key)) continue;
-      // Another tab may still be waiting for its reply.
-      if (state === 'sending' && !fromLastRun.has(key) && Date.now() - sentAt < REQUEST_TIMEOUT_MS) continue;
+      // Its own tab may still be waiting for a slow reply, and settling would cancel the write.
+      if (!ownKeys.has(key) && Date.now() - sentAt < REQUEST_TIMEOUT_MS) continue;
       if (state === 'sending') appStore.dispatch(writeChanged({ key, state: 'unconfirmed' }));
       if (isServerReachable()) void settle(key);
     }

@@ -18,15 +18,13 @@ export function useDirectory<Name extends DirectoryName>(name: Name): UseQueryRe
   return useQuery({ ...directoryQuery(name), refetchOnMount: 'always' });
 }
 
-/** The record as the server now has it, or undefined if that cannot be learnt. */
-export function reloadFromDirectory<Name extends DirectoryName>(
+/** The record as the server now has it. */
+export async function reloadFromDirectory<Name extends DirectoryName>(
   name: Name,
   id: string,
 ): Promise<Directories[Name] | undefined> {
-  return queryClient.fetchQuery({ ...directoryQuery(name), staleTime: 0 }).then(
-    (records) => records.find((record) => record.id === id),
-    () => undefined,
-  );
+  const records = await queryClient.fetchQuery({ ...directoryQuery(name), staleTime: 0 });
+  return records.find((record) => record.id === id);
 }
 
 export function showInDirectory<Name extends DirectoryName>(name: Name, saved: Directories[Name]): void {

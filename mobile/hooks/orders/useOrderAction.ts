@@ -32,7 +32,7 @@ export function useOrderAction<Name extends keyof OrderBodies>(
     subject: { type: 'order', id: order.id, name: order.ref },
     label: LABELS[name],
     latest: order,
-    refetch: async () => (await refetch()).data,
+    refetch: async () => (await refetch({ throwOnError: true })).data,
     ruleProblem: ({ status }) => orderMoveProblem(status, move),
     send: (body, key) => postOrderAction(order.id, name, body as OrderBodies[Name], key),
     onSaved: (saved: OrderDetail) => showSavedRecord('order', saved),

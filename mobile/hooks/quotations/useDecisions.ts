@@ -46,7 +46,7 @@ function useDecision<Fields>(
     label,
     otherDrafts: [useDraftHandle('revision', id).draftName],
     latest: quotation,
-    refetch: async () => (await refetch()).data,
+    refetch: async () => (await refetch({ throwOnError: true })).data,
     changesSince,
     async send(body: Fields & LoadedVersion, key) {
       const unopened = status === 'submitted' && body.updatedAt === quotation.updatedAt;

@@ -35,7 +35,8 @@ const subjectOf = ({ id, quotationId }: QuoteDocument, name: string) =>
 
 function useDocumentRefetch({ id, quotationId }: QuoteDocument): () => Promise<QuoteDocument | undefined> {
   const { refetch } = useQuotation(quotationId);
-  return async () => (await refetch()).data?.documents.find((document) => document.id === id);
+  return async () =>
+    (await refetch({ throwOnError: true })).data?.documents.find((document) => document.id === id);
 }
 
 export function useVerification(
@@ -92,7 +93,7 @@ export function useOrderConfirmation(
     subject: { type: 'quotation', id: quotation.id, name: quotation.ref },
     label: 'Order confirmation',
     latest: quotation,
-    refetch: async () => (await refetch()).data,
+    refetch: async () => (await refetch({ throwOnError: true })).data,
     ruleProblem: confirmationProblem,
     changesSince: (seen, latest) =>
       versionWithDocuments(seen) === versionWithDocuments(latest) ? null : eventsSince(seen, latest),

@@ -28,7 +28,7 @@ function useSecondThought<Fields>(
     subject: { type: 'quotation', id, name: ref },
     label: LABELS[action],
     latest: quotation,
-    refetch: async () => (await refetch()).data,
+    refetch: async () => (await refetch({ throwOnError: true })).data,
     ruleProblem: (seen) => quoteActionProblem(seen, action),
     send: (body: Fields & LoadedVersion, key) => send(id, body, key),
     onSaved(saved) {

@@ -18,7 +18,7 @@ export function SiteEditor({ kind, id }: { kind: SiteKind; id?: string }): React
 
   const title = `Edit ${kind.noun}`;
   return (
-    <RecordLoader query={query} title={title}>
+    <RecordLoader id={id} query={query} title={title}>
       {(sites) => {
         const site = sites.find((each) => each.id === id);
         if (site) return <SiteForm kind={kind} title={title} site={site} />;

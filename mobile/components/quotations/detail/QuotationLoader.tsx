@@ -12,5 +12,5 @@ interface QuotationLoaderProps {
 }
 
 export function QuotationLoader({ id, ...loader }: QuotationLoaderProps): ReactElement {
-  return <RecordLoader query={useQuotation(id)} {...loader} />;
+  return <RecordLoader id={id} query={useQuotation(id)} {...loader} />;
 }

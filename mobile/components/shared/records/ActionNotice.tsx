@@ -6,8 +6,8 @@ import type { ActionState } from '@/hooks/actions/useWrite';
 import { ConflictNotice } from './ConflictNotice';
 import { WriteNotice } from './PendingNotice';
 
-function Obstacle({ missed, reload, offline, problem }: ActionState): ReactElement | null {
-  if (missed && reload) return <ConflictNotice events={missed} onReload={reload} />;
+function Obstacle({ missed, reload, reloadProblem, offline, problem }: ActionState): ReactElement | null {
+  if (missed && reload) return <ConflictNotice events={missed} problem={reloadProblem} onReload={reload} />;
   if (offline)
     return <Notice kind="warning" message="You are offline. Confirm once the connection is back." />;
   return problem === null ? null : <Notice kind="danger" message={problem} />;

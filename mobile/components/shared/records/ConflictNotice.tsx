@@ -9,15 +9,18 @@ import { timeText } from '@/utils/instants';
 interface ConflictNoticeProps {
   /** What has happened since the admin loaded the record, where that is known. */
   events?: readonly AuditEvent[];
+  /** Why Reload failed. */
+  problem?: string;
   onReload: () => void;
 }
 
 const EVENTS_NAMED = 3;
 
-export function ConflictNotice({ events = [], onReload }: ConflictNoticeProps): ReactElement {
+export function ConflictNotice({ events = [], problem, onReload }: ConflictNoticeProps): ReactElement {
   const story = events
     .slice(-EVENTS_NAMED)
     .map((event) => `${auditSentence(event)} at ${timeText(event.at)}.`)
+    .concat(problem ? `Could not reload. ${problem}` : [])
     .join(' ');
   return (
     <Notice

@@ -8,19 +8,28 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useOnline } from '@/hooks/device/useOnline';
 
+import { PendingNotice } from './PendingNotice';
+
 interface RecordLoaderProps<Loaded> {
+  id: string;
   query: UseQueryResult<Loaded>;
   /** The screen's title while there is nothing else to show. */
   title: string;
   children: (record: Loaded) => ReactElement;
 }
 
-export function RecordLoader<Loaded>({ query, title, children }: RecordLoaderProps<Loaded>): ReactElement {
+export function RecordLoader<Loaded>({
+  id,
+  query,
+  title,
+  children,
+}: RecordLoaderProps<Loaded>): ReactElement {
   const { data, error, isFetching, refetch } = query;
   const online = useOnline();
   if (data) return children(data);
   return (
     <ScrollScreen header={<StackHeader title={title} />}>
+      <PendingNotice id={id} />
       {!online ? (
         <EmptyState
           icon="cloud-offline-outline"

@@ -187,7 +187,7 @@ test('a key that arrives after its form was left is still shown', async ({ app, 
   let letThrough;
   const held = new Promise((resolve) => (letThrough = resolve));
   await app.goto(`/app/stores/form/${id}`);
-  await expect(app.getByText('No keys yet.')).toBeVisible();
+  await expect(control(app, 'Revoke Store desk')).toBeVisible();
   await app.route(`**/stores/${id}/keys`, (route) => held.then(() => route.continue()));
   await fillIn(app, { 'Key label': 'Till' });
   await control(app, 'Issue key').tap();

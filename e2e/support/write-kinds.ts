@@ -250,4 +250,14 @@ export const WRITE_KINDS: WriteKind[] = [
     confirm: 'Revoke key',
     shows: /^Revoked /,
   },
+  {
+    action: 'staff.sign_out',
+    prepare: staff,
+    async open(page) {
+      await directoryRow(page, 'Ravi').tap();
+      await page.getByRole('button', { name: 'Sign out everywhere' }).tap();
+    },
+    confirm: 'Confirm sign-out',
+    shows: 'Ravi Shah',
+  },
 ];

@@ -53,6 +53,8 @@ test.each([
 });
 
 describe('tokens', () => {
+  beforeEach(() => chooseServerAddress('https://one.example.com'));
+
   test('are in the secure store and nowhere else, until sign-out removes and revokes them', async () => {
     const tokens = await signInAs();
     expect(JSON.parse((await SecureStore.getItemAsync('rqa.tokens'))!)).toEqual(tokens);
@@ -67,7 +69,6 @@ describe('tokens', () => {
   });
 
   test('of an offline sign-out are revoked after a restart, and only at their own server', async () => {
-    await chooseServerAddress('https://one.example.com');
     const { refreshToken } = await signInAs();
     await setReachable(false);
     await signOut();

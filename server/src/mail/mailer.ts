@@ -23,22 +23,24 @@ export function smtpMailer(url: string, from: string, print: (line: string) => v
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   };
-  const send = async ({ to, subject, text }: Letter): Promise<'sent'> => {
-    // Imported lazily, so that the server starts sooner.
-    const transport = (await import('nodemailer')).default.createTransport(options);
-    await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
-    return 'sent';
-  };
   // A repeated request joins the letter that is already on its way.
   const underWay = new Map<string, Promise<'sent'>>();
 
   return async (letter) => {
+    // Imported lazily, so that the server starts sooner.
+    const { createTransport } = (await import('nodemailer')).default;
+    const { to, subject, text } = letter;
     const key = JSON.stringify(letter);
-    const sending = underWay.get(key) ?? send(letter).finally(() => underWay.delete(key));
+    const sending =
+      underWay.get(key) ??
+      createTransport(options)
+        .sendMail({ from, to: { name: '', address: to }, subject, text })
+        .then(() => 'sent' as const)
+        .finally(() => underWay.delete(key));
     underWay.set(key, sending);
     try {
       const delivery = await Promise.race([sending, sleep(REQUEST_WAIT_MS, 'slow' as const, { ref: false })]);
-      sending.catch((error: Error) => print(`"${letter.subject}" to ${letter.to} failed: ${error.message}`));
+      sending.catch((error: Error) => print(`"${subject}" to ${to} failed: ${error.message}`));
       return delivery;
     } catch (cause) {
       const message = 'The mail server did not take the e-mail. Try again in a moment.';

@@ -31,7 +31,7 @@ export function MemberSheet({ member, onClose }: { member: StaffMember; onClose:
   const save = form.handleSubmit((values) => action.submit(values));
   const [signingOut, setSigningOut] = useState(false);
 
-  if (signingOut) return <MemberSignOutSheet member={member} onClose={() => setSigningOut(false)} />;
+  if (signingOut) return <MemberSignOutSheet member={member} onClose={onClose} />;
   return (
     <ActionSheet
       title="Edit admin"

@@ -79,7 +79,7 @@ test('the outbox, its attachment, the draft and recent messages survive a cold s
   const chat = await newChat(company);
   await chat.say('Send the rate card');
   await openLive(app, chat.path);
-  await expectStored(app, 'Send the rate card');
+  await expectStored(app, '"body":"Send the rate card"');
   const unblock = await blockServer(app);
   await app.reload();
   await expect(offlineBanner(app)).toBeVisible();

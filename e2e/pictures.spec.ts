@@ -6,7 +6,7 @@ import type { Locator, Page, Request } from '@playwright/test';
 import { upload } from '../server/test/support/files.ts';
 import { cameraPhoto, plainImage } from '../server/test/support/images.ts';
 import { blockServer, expectAccessible, expectStored, offlineBanner, openLive } from './support/browser.ts';
-import { attach, newChat, swipe } from './support/chat.ts';
+import { attach, newChat } from './support/chat.ts';
 import type { Company } from './support/company.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, sheet, shown } from './support/review.ts';
@@ -32,7 +32,7 @@ const expectPicture = (page: Page, name: string) =>
 
 async function seeAllTen(page: Page) {
   for (let number = 10; number >= 1; number--) {
-    while (!(await button(page, `Open ${number}.jpg`).isVisible())) await swipe(page, 400);
+    await button(page, `Open ${number}.jpg`).scrollIntoViewIfNeeded();
     await expectPicture(page, `${number}.jpg`);
   }
 }
@@ -67,7 +67,7 @@ test('ten phone photos cost under 300 KB, then nothing, even offline, until sign
   expect(downloads).toHaveLength(10);
   expect(bytes).toBeLessThan(300_000);
 
-  await expectStored(app, '10.jpg');
+  await expectStored(app, '"body":"10.jpg"');
   const unblock = await blockServer(app);
   await app.reload();
   await seeAllTen(app);

@@ -88,8 +88,11 @@ const ANSWER_BY_FIELD: Record<LineField, (before: KeyedLine, after: KeyedLine) =
   stoneType: (before, after) =>
     foldText(before.stoneType ?? '') === foldText(after.stoneType ?? '') ? 'took' : 'other_goods',
   caratWeight: () => 'other_numbers',
-  // A basis that only comes or goes leaves every figure as it was.
-  basis: (before, after) => (before.basis && after.basis ? 'other_numbers' : 'took'),
+  basis(before, after) {
+    if (before.basis && after.basis) return 'other_numbers';
+    // Grams go with their basis, which is dropped when fewer are sent at the same price. Any other leaves the figures.
+    return before.basis?.kind === 'weight' ? 'other_goods' : 'took';
+  },
 };
 
 /** Takes the difference from the admin's revision to the store's. */

@@ -56,7 +56,8 @@ test.each([
   [{ description: 'Box chain' }, 'other_goods'],
   [{ stoneType: 'Ruby' }, 'other_goods'],
   [{ metal: 'Gold, 22 kt' }, 'took'],
-  [{ basis: null, unitPrice: '247936' }, 'took'],
+  [{ basis: null, unitPrice: '247936' }, 'other_goods'],
+  [{ basis: { kind: 'weight', grams: '15', rate: '12800' }, unitPrice: '247936' }, 'other_goods'],
   [{ basis: { kind: 'weight', grams: '15.496', rate: '16000' } }, 'other_numbers'],
 ])('at the same price, a store that sends %j answers with %s', (change, answer) => {
   const difference = compareRevisions(

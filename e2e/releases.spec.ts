@@ -1,22 +1,26 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { Client } from '../server/test/support/client.ts';
-import { installRelease, RELEASES, RELEASES_FOLDER } from '../server/test/support/releases.ts';
 import { plantTokens } from './support/browser.ts';
 import { messageField } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button, field, openForReview, openRevision } from './support/review.ts';
 
-// No device was recorded with the first release.
-for (const release of RELEASES.filter((name) => name !== '0.1.0')) {
+const RELEASES = 'server/test/releases';
+
+for (const release of readdirSync(RELEASES).filter((name) =>
+  existsSync(join(RELEASES, name, 'device.json')),
+)) {
   test(`a device's drafts, outbox and switches from ${release} open whole`, async ({
     page,
     context,
     server,
   }) => {
-    const device = JSON.parse(readFileSync(join(RELEASES_FOLDER, release, 'device.json'), 'utf8'));
-    const { email } = await server.replaceData((DATA_DIR) => installRelease(release, { DATA_DIR }));
+    const recorded = (name: string) => JSON.parse(readFileSync(join(RELEASES, release, name), 'utf8'));
+    const [device, { email }] = [recorded('device.json'), recorded('answers.json')];
+    await server.replaceData((dataDir) => cp(join(RELEASES, release), dataDir, { recursive: true }));
     const tokens = await server.program.signIn(email);
     await context.setStorageState({ cookies: [], origins: [{ ...device.storage, origin: server.url }] });
     await plantTokens(page, tokens);

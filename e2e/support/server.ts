@@ -51,12 +51,11 @@ export class TestServer {
   }
 
   /** Stops the server, has `fill` make its data folder anew, and starts it again. */
-  async replaceData<Result>(fill: (dataDir: string) => Promise<Result>): Promise<Result> {
+  async replaceData(fill: (dataDir: string) => Promise<void>): Promise<void> {
     await this.stop();
     await rm(this.dataDir, { recursive: true });
-    const result = await fill(this.dataDir);
+    await fill(this.dataDir);
     await this.start();
-    return result;
   }
 
   async backUp(): Promise<string> {

@@ -15,7 +15,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RowsCard } from '@/components/ui/RowsCard';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useAccessConfirmation, useAccessReview } from '@/hooks/company/useCompany';
+import { useAccessConfirmation, useAccessReview } from '@/hooks/company/useCompanySettings';
 import { dayAndTimeText, dayText } from '@/utils/instants';
 
 function Situation({ restoredAt, backupEndsAt, accessUnconfirmed }: AccessReview): ReactElement | null {

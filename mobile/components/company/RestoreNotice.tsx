@@ -12,7 +12,7 @@ export function RestoreNotice(): ReactElement | null {
     <Notice
       kind="warning"
       title="Restored from a backup"
-      message="Keys and admins that were shut out since then work again."
+      message="Keys and admins that were shut out after the backup have access again."
       action={{ label: 'Check who has access', onPress: () => navigation.navigate('Access') }}
     />
   );

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RadioRows } from '@/components/ui/RadioRows';
 import { SearchField } from '@/components/ui/SearchField';
 import { useSignedInAdmin } from '@/hooks/auth/useSession';
-import { useTimeZoneChange, useTimeZones } from '@/hooks/company/useCompany';
+import { useTimeZoneChange, useTimeZones } from '@/hooks/company/useCompanySettings';
 
 const MOST_MATCHES = 20;
 

@@ -94,10 +94,12 @@ export async function sendSignInCode(
     });
   } catch (error) {
     // A code that was never sent neither cancels the one before it nor counts against the rate limit.
-    await context.db
-      .deleteFrom('signInCodes')
-      .where((row) => row.and(key))
-      .execute();
+    await write(context, ({ db }) =>
+      db
+        .deleteFrom('signInCodes')
+        .where((row) => row.and(key))
+        .execute(),
+    );
     throw error;
   }
 }
@@ -137,11 +139,13 @@ export async function signInWithCode(
   return tokens;
 }
 
-export async function forgetOldCodes({ db, now }: Context): Promise<void> {
-  for (const table of ['signInCodes', 'wrongGuesses'] as const) {
-    await db
-      .deleteFrom(table)
-      .where('createdAt', '<=', now() - RATE_LIMITS[table].period)
-      .execute();
-  }
+export function forgetOldCodes(context: Context): Promise<void> {
+  return write(context, async ({ db, now }) => {
+    for (const table of ['signInCodes', 'wrongGuesses'] as const) {
+      await db
+        .deleteFrom(table)
+        .where('createdAt', '<=', now() - RATE_LIMITS[table].period)
+        .execute();
+    }
+  });
 }

@@ -6,7 +6,7 @@ import { connect } from '../../src/db/connection.ts';
 import { migratorOf } from '../../src/db/migrate.ts';
 import { copyTables } from '../../src/db/sqlite-to-postgres.ts';
 
-export const RELEASES_FOLDER = join(import.meta.dirname, '../releases');
+const RELEASES_FOLDER = join(import.meta.dirname, '../releases');
 export const RELEASES = readdirSync(RELEASES_FOLDER).filter((name) => /^\d/.test(name));
 
 /** Lays out a release's recorded company as that release left it: on PostgreSQL, in the schema of its last migration. */

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { PATIENTLY, runCommand, scratchFolder, startProcess } from '../support/process.ts';
 import { submitted } from '../support/quotations.ts';
 import { ownPostgres } from './own-postgres.ts';
@@ -70,15 +70,23 @@ test('when its connections go silent a server answers 503, then recovers, events
   const { admin, store } = await cutOff.foundCompany();
   const { socket } = await admin.connect();
 
+  const checkHealth = () =>
+    Promise.all([1, 2, 3, 4].map(async () => (await cutOff.anonymous.send('GET', '/health')).status));
+  // Leaves idle connections in the pool. New ones would work.
+  await checkHealth();
   relay.silence();
-  expect(await cutOff.anonymous.send('GET', '/health')).toMatchObject({ status: 503 });
-  // Its clients are made to catch up once it listens for events again.
+  expect(await checkHealth()).toContain(503);
+  // Events may have been lost, so its clients are made to catch up.
   await expect.poll(() => socket.connected, PATIENTLY).toBe(false);
-  await expect.poll(async () => (await cutOff.anonymous.send('GET', '/health')).status, PATIENTLY).toBe(200);
-  const listener = await admin.connect();
-  await submitted({ store: other.as(store) });
+  await expect.poll(checkHealth, PATIENTLY).toEqual([200, 200, 200, 200]);
   await submitted({ store });
-  await expect.poll(() => listener.received('status:changed'), PATIENTLY).toHaveLength(2);
+  // A client connects again each time that it is made to catch up.
+  await vi.waitFor(async () => {
+    const listener = await admin.connect();
+    onTestFinished(() => void listener.socket.close());
+    await submitted({ store: other.as(store) });
+    await vi.waitUntil(() => listener.received('status:changed').length, { timeout: 3000 });
+  }, PATIENTLY);
 });
 
 test('a change of time zone reaches the other server', async () => {

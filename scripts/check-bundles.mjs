@@ -38,8 +38,8 @@ if (hermesc) {
   const compiler = join(ROOT, 'node_modules/hermes-compiler/hermesc', hermesc);
   for (const platform of ['android', 'ios']) {
     const [source, bytecode] = [join(folder, fileMetadata[platform].bundle), join(folder, `${platform}.hbc`)];
-    // The flags of a Gradle release build.
-    run(`"${compiler}" -w -emit-binary -O -output-source-map -out "${bytecode}" "${source}"`);
+    // As `expo export` compiles. A Gradle build is smaller, since it moves the debug tables to a source map.
+    run(`"${compiler}" -w -emit-binary -O -out "${bytecode}" "${source}"`);
   }
   hold('Android bytecode', statSync(join(folder, 'android.hbc')).size, 5_200_000);
 } else console.log('Android bytecode: not measured on this processor');

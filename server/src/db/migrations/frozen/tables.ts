@@ -1,10 +1,10 @@
 // Released migrations run the code in this folder, so it never changes. A later migration may call it too.
-import { PostgresAdapter, sql, type CreateTableBuilder, type Kysely, type RawBuilder } from 'kysely';
+import { PostgresIntrospector, sql, type CreateTableBuilder, type Kysely, type RawBuilder } from 'kysely';
 
 /** Migrations run before the tables have their final types. */
 export type Unmigrated = Kysely<unknown>;
 
-export const isPostgres = (db: Unmigrated): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
+export const isPostgres = (db: Unmigrated): boolean => db.introspection instanceof PostgresIntrospector;
 
 /**
  * - `text` also holds ids, amounts, calendar dates and JSON. It sorts by code point in both databases.

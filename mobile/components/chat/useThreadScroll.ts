@@ -54,7 +54,7 @@ export function useThreadScroll({ rows, target, hasEnd, onSight }: ThreadScrollO
   const markRef = useRef<HostInstance>(null);
   const [placed, setPlaced] = useState(false);
   // Not state, since several scroll and size events can come between two renders.
-  const position = useRef({ offset: 0, height: 0, following: target === null });
+  const position = useRef({ offset: 0, height: 0, following: target === null, drawn: false });
 
   const measure = (): Layout | null => {
     const content = contentRef.current;
@@ -84,7 +84,9 @@ export function useThreadScroll({ rows, target, hasEnd, onSight }: ThreadScrollO
     const indexes = rowEdges.flatMap(({ top, bottom }, index) =>
       bottom > offset + GLIMPSE && top < offset + frame - GLIMPSE ? index : [],
     );
-    onSight({ indexes, following, nearStart: offset < frame, nearEnd: below < frame });
+    // More rows are asked for only once the first are drawn, so that they do not delay the opening.
+    const { drawn } = position.current;
+    onSight({ indexes, following, nearStart: drawn && offset < frame, nearEnd: drawn && below < frame });
   };
 
   const offsetOfRow = (row: HostInstance, frame: number): number => {
@@ -128,6 +130,7 @@ export function useThreadScroll({ rows, target, hasEnd, onSight }: ThreadScrollO
       onScroll,
       onLayout: () => settle() || report(position.current.offset, false),
       onContentSizeChange() {
+        position.current.drawn = true;
         settle();
         setPlaced(true);
       },

@@ -59,6 +59,17 @@ test('an export lists what the list does, in its order', async () => {
   }
 });
 
+test('a closed quotation is not exported as approved, so a deal that started again is counted once', async () => {
+  const { admin, server } = company;
+  const store = await server.addStore(admin);
+  const { id, updatedAt } = await approved({ admin, store });
+  await admin.post(`/quotations/${id}/restart`, { updatedAt, reason: 'The gold rate moved' });
+  expect(await exported(admin, `/quotations/export?storeId=${store.id}`)).toMatchObject([
+    { Status: 'Submitted', Closed: null },
+    { Status: 'Closed', Decided: expect.any(Date), Closed: expect.any(Date) },
+  ]);
+});
+
 test('an order is exported with its approval, confirmation and shipment', async () => {
   const { admin, server } = company;
   const order = await orderAt('dispatched', { ...company, unit: await server.addUnit(admin) });

@@ -64,7 +64,7 @@ export async function quotationSheet(call: Call, query: Omit<QuotationListQuery,
 
   return sheetOf('Quotations', await allQuotations(call, query), readRows, [
     ...DEAL_COLUMNS,
-    ['Status', 'text', (row) => QUOTE_STATUS_LABELS[row.status]],
+    ['Status', 'text', (row) => (row.closedAt === null ? QUOTE_STATUS_LABELS[row.status] : 'Closed')],
     ['Revision', 'count', (row) => row.currentRevision],
     ['Submitted', 'time', (row) => row.createdAt],
     ['Requested date', 'date', (row) => row.requestedDate],

@@ -77,6 +77,36 @@ test('a lost request keeps what was typed, and a lost reply makes one quotation'
   expect((await company.admin.get('/quotations')).items).toMatchObject([{ total: '125000.50' }]);
 });
 
+test('a reply that comes after its quotation was settled leaves the next one alone', async ({
+  page,
+  company,
+}) => {
+  await openDesk(page, await company.store(), '/quotations/new');
+  await writeQuotation(page);
+  let deliver = async () => {};
+  await page.route(
+    '**/partner/quotations',
+    async (route) => {
+      const response = await route.fetch();
+      deliver = () => route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  await button(page, 'Submit quotation').click();
+  await link(page, 'Quotations').click();
+  await expect(page.getByText('Meera Iyer')).toBeVisible();
+  await button(page, 'New quotation').click();
+  await expect(page.getByRole('heading', { name: /00001$/ })).toBeVisible();
+  await link(page, 'Quotations').click();
+  await button(page, 'New quotation').click();
+  await field(page, 'Customer').fill('Asha Rao');
+
+  const reread = page.waitForResponse(/partner\/me/);
+  await deliver();
+  await reread;
+  await expect(field(page, 'Customer')).toHaveValue('Asha Rao');
+});
+
 test('what needs an answer comes first, and a counter-offer outlasts an amendment', async ({
   page,
   company,

@@ -36,19 +36,22 @@ export function useWrite(path: string, onSaved: (recordId: string) => void): Wri
   const pending = useStored<PendingWrite>(`pending:${path}`);
   const [problem, setProblem] = useState<Refused | string | null>(null);
 
-  const finish = (recordId: string): void => {
-    onSaved(recordId);
-    pending.set(null);
+  /** `recordId` is null if nothing was saved. */
+  const finish = (key: string, recordId: string | null): void => {
+    // A write that was settled meanwhile has given up the form, which may hold the next draft or write by now.
+    if (pending.read()?.key === key) {
+      if (recordId !== null) onSaved(recordId);
+      pending.set(null);
+    }
     refresh('/partner/');
   };
   const mutation = useMutation({
     mutationFn: ({ body, key }: { body: unknown; key: string }) => postJson<{ id: string }>(path, body, key),
-    onSuccess: ({ id }) => finish(id),
-    onError(error) {
+    onSuccess: ({ id }, { key }) => finish(key, id),
+    onError(error, { key }) {
       if (!(error instanceof Refused)) return;
-      pending.set(null);
+      finish(key, null);
       setProblem(error);
-      refresh('/partner/');
     },
   });
 
@@ -63,11 +66,8 @@ export function useWrite(path: string, onSaved: (recordId: string) => void): Wri
       const { key, sentAt } = unconfirmed as PendingWrite;
       const ageMs = Math.max(0, Date.now() - sentAt);
       const { outcome, recordId } = await postJson<Settlement>('/idempotency-keys/settle', { key, ageMs });
-      if (outcome === 'done') finish(recordId ?? '');
-      else {
-        pending.set(null);
-        setProblem(NOT_DONE[outcome]);
-      }
+      finish(key, outcome === 'done' ? (recordId ?? '') : null);
+      if (outcome !== 'done') setProblem(NOT_DONE[outcome]);
       return outcome;
     },
     retry: true,

@@ -90,3 +90,26 @@ test('a unit sees no customer or price, and chats live with unread marks, files 
   await button(page, 'Open cast.png').click();
   await expect((await opening).locator('img')).toBeVisible();
 });
+
+test('an order that moves to another unit leaves the first one’s screen at once', async ({
+  page,
+  company,
+}) => {
+  const unit = await company.addUnit();
+  const { id, ref, updatedAt, productionDue } = await orderAt(company, 'assigned', { unit });
+  const next = await company.addUnit({ code: 'U02' });
+  const connected = page
+    .waitForEvent('websocket')
+    .then((socket) =>
+      socket.waitForEvent('framereceived', ({ payload }) => String(payload).startsWith('40')),
+    );
+  await openDesk(page, unit);
+  await connected;
+  await link(page, ref).click();
+  await expect(button(page, 'Send report')).toBeVisible();
+
+  await company.admin.post(`/orders/${id}/assign`, { updatedAt, productionDue, unitId: next.id });
+  await expect(button(page, 'Send report')).toBeHidden();
+  await link(page, 'Chats 1 unread').click();
+  await expect(link(page, /Please stop work/)).toBeVisible();
+});

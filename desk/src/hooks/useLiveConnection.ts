@@ -34,7 +34,9 @@ export function useLiveConnection(): { down: boolean } {
     for (const event of ['status:changed', 'record:changed'] as const) {
       socket.on(event, () => refresh('/partner/'));
     }
-    socket.on('thread:activity', ({ threadId }) => {
+    socket.on('thread:activity', ({ threadId, subjectType }) => {
+      // A message is all that a unit hears when its order moves to another.
+      if (subjectType === 'order') refresh('/partner/orders');
       refresh('/partner/threads');
       refresh(`/threads/${threadId}`);
     });

@@ -46,7 +46,15 @@ export function createViews(later: (work: () => void) => void) {
     children: [...children],
     props: { ...view.props, ...props },
   });
+  const parentOf = ({ tag }: NativeView) =>
+    within(root).find(({ children }) => children.some((one) => one.tag === tag));
   const measuring = {
+    getParentNode: (view: NativeView) => parentOf(view)?.handle,
+    getChildNodes: ({ tag }: NativeView) =>
+      within(root)
+        .find((view) => view.tag === tag)
+        ?.children.map(({ handle }) => handle) ?? [],
+    getOffset: (view: NativeView) => [parentOf(view)?.handle, 0, 0],
     measure: (view: NativeView, done: (...frame: number[]) => void) => done(...frameOf(view), 0, 0),
     measureInWindow: (view: NativeView, done: (...frame: number[]) => void) => done(...frameOf(view)),
     measureLayout: (view: NativeView, _to: unknown, _fail: unknown, done: (...frame: number[]) => void) =>

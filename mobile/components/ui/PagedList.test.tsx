@@ -13,16 +13,17 @@ function show(items: string[], state: Partial<PageSource>) {
     fetchNextPage: jest.fn(),
     ...state,
   };
-  render(
+  const list = (changes = {}) => (
     <PagedList
       items={items}
       keyOf={(item) => item}
       renderItem={(item) => <AppText>{item}</AppText>}
-      source={source}
+      source={{ ...source, ...changes }}
       empty={{ icon: 'cube-outline', message: 'No orders yet.' }}
-    />,
+    />
   );
-  return source;
+  render(list());
+  return { ...source, change: (changes: Partial<PageSource>) => screen.rerender(list(changes)) };
 }
 
 test('a list with nothing in it says so', async () => {
@@ -48,5 +49,13 @@ test('a failed next page keeps the rows and is asked for again only on Retry', a
   expect(await screen.findByText('first row')).toBeTruthy();
   expect(source.fetchNextPage).not.toHaveBeenCalled();
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(source.fetchNextPage).toHaveBeenCalledTimes(1);
+});
+
+test('an end that is reached during a refetch loads the next page once that is over', async () => {
+  const source = show(['first row'], { hasNextPage: true, isFetching: true });
+  fireEvent(await screen.findByText('first row'), 'endReached');
+  expect(source.fetchNextPage).not.toHaveBeenCalled();
+  source.change({ isFetching: false });
   expect(source.fetchNextPage).toHaveBeenCalledTimes(1);
 });

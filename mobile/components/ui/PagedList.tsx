@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { color, space } from '@/constants/theme';
 import { AppText } from './AppText';
@@ -64,16 +64,14 @@ export function PagedList<Item>({
   const hasRows = items.length > 0;
   const awaitingServer = hasRows && source.isPartial && !source.isPaused && !source.error;
   const drawDistance = useDrawDistance(hasRows);
-  const loadMore = (): void => {
-    if (source.hasNextPage && !source.isFetching && !source.isFetchNextPageError) source.fetchNextPage?.();
-  };
+  const onEndReached = useNextPage(source, items.slice(-1).map(keyOf)[0]);
   return (
     <FlashList
       data={items}
       drawDistance={drawDistance}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
-      onEndReached={loadMore}
+      onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
       onRefresh={canPull ? asked.refresh : undefined}
       refreshing={canPull && refreshing}
@@ -132,6 +130,18 @@ export function PagedList<Item>({
   );
 }
 
+/** FlashList reports the end only once. If that is during a refetch or an outage, the next page loads afterwards. */
+function useNextPage(source: PageSource, lastKey: string | undefined): () => void {
+  const [reachedKey, setReachedKey] = useState<string>();
+  const { hasNextPage, isFetching, isPaused, isFetchNextPageError } = source;
+  const due = reachedKey === lastKey && hasNextPage && !isFetching && !isPaused && !isFetchNextPageError;
+  const load = useEffectEvent(() => void source.fetchNextPage?.());
+  useEffect(() => {
+    if (due) load();
+  }, [due, reachedKey]);
+  return () => setReachedKey(lastKey);
+}
+
 function NoRows({ source, empty }: { source: PageSource; empty: EmptyStateProps }): ReactElement {
   if (source.error)
     return (
@@ -157,9 +167,7 @@ function NextPage({ source }: { source: PageSource }): ReactElement | null {
   const load = (): void => void source.fetchNextPage?.();
   if (source.isPaused)
     return <Notice icon="cloud-offline-outline" message="More will load when the connection is back." />;
-  if (source.isFetching)
-    return <ActivityIndicator aria-label="Loading more" color={color.accent} style={styles.spinner} />;
-  if (source.isFetchNextPageError)
+  if (source.isFetchNextPageError && !source.isFetching)
     return (
       <Notice
         kind="danger"
@@ -168,8 +176,7 @@ function NextPage({ source }: { source: PageSource }): ReactElement | null {
         action={{ label: 'Retry', onPress: load }}
       />
     );
-  // Seen only when the end was reached during a refetch, which loading more would have cancelled.
-  return <Button label="Show more" variant="plain" onPress={load} />;
+  return <ActivityIndicator aria-label="Loading more" color={color.accent} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({

@@ -17,10 +17,12 @@ const linkify = new LinkifyIt({ fuzzyLink: true }).add('ftp:', null).add('//', n
 
 /**
  * Letters and digits, with the marks that belong inside a number or a code. A comma or a colon belongs only between
- * digits, so "AWB:4471" gives the number alone and "1,20,000" stays whole.
+ * digits, so "AWB:4471" gives the number alone and "1,20,000" stays whole. An @ belongs to a UPI id such as "shop1@ybl".
  */
 const WORD =
-  /[+\p{Sc}]?[\p{L}\p{M}\p{N}](?:[\p{L}\p{M}\p{N}]|[-./_](?=[\p{L}\p{N}])|(?<=\p{Nd})[,:](?=\p{Nd}))*%?/gu;
+  /(?:\+|\p{Sc}[-−]?)?[\p{L}\p{M}\p{N}](?:[\p{L}\p{M}\p{N}]|[-./_](?=[\p{L}\p{N}])|@(?=\p{L})|(?<=\p{Nd})[,:](?=\p{Nd}))*%?/gu;
+/** A mark that parts two numbers, as in "9820012345,9820054321". No amount has five digits after a comma. */
+const LIST_MARK = /,(?=\p{Nd}{5})|(?<=\p{Nd}{10})\/(?=\p{Nd}{10})/gu;
 /** A sign or a bare decimal point changes the number, so it is copied too. */
 const LEADING_MARK = /(?:^|[\s(:=])([-−.])$/;
 const DIGIT_GROUP = /^\+?\d+(?:-\d+)*$/;
@@ -31,8 +33,8 @@ const FEWEST_PHONE_DIGITS = 9;
 function addressesIn(text: string): (WebLink & { kind: 'link' | 'email' })[] {
   return (
     (linkify.match(text) ?? [])
-      // Without a scheme or "www.", a missed space as in "ready.in 2 days" would be a link.
-      .filter(({ schema, raw }) => schema !== '' || /^www\./i.test(raw))
+      // Without a scheme, "www." or a path, a missed space as in "ready.in 2 days" would be a link.
+      .filter(({ schema, raw }) => schema !== '' || /^www\.|\/\w/i.test(raw))
       .map(({ schema, index, lastIndex, url }) => ({
         kind: schema === 'mailto:' ? 'email' : 'link',
         start: index,
@@ -48,7 +50,7 @@ export function webLinksIn(text: string): WebLink[] {
 }
 
 function wordsWithDigits(text: string): TextRange[] {
-  return [...text.matchAll(WORD)]
+  return [...text.replace(LIST_MARK, ' ').matchAll(WORD)]
     .filter(([word]) => /\p{N}/u.test(word))
     .map(({ 0: word, index }) => {
       const marked = !/^\p{L}/u.test(word) && LEADING_MARK.test(text.slice(Math.max(0, index - 2), index));
@@ -58,7 +60,7 @@ function wordsWithDigits(text: string): TextRange[] {
 
 /**
  * How many words from `first` on make one phone or account number, or 0. Groups join until there are ten digits
- * besides a country code, and further only in fours.
+ * besides a country code, and further only in fours, of which the last may be short.
  */
 function groupsInNumber(text: string, words: TextRange[], first: number): number {
   let groups = 0;
@@ -70,8 +72,10 @@ function groupsInNumber(text: string, words: TextRange[], first: number): number
     const length = group.replace(/\D/g, '').length;
     const adjoins =
       groups === 0 || BETWEEN_GROUPS.test(text.slice(words[first + groups - 1]?.end, word.start));
+    if (!adjoins || !DIGIT_GROUP.test(group)) break;
+    if (inFours && digits >= NATIONAL_DIGITS && length < 4) return groups + 1;
     inFours &&= length === 4;
-    if (!adjoins || !DIGIT_GROUP.test(group) || (digits >= NATIONAL_DIGITS && !inFours)) break;
+    if (digits >= NATIONAL_DIGITS && !inFours) break;
     if (groups === 0 && /^\+\d{1,3}$/.test(group)) countryCode = true;
     // Short numbers side by side are sizes or counts, unless a country code leads them.
     else if (length < (countryCode ? 2 : 3) || (groups > 0 && group.startsWith('+'))) break;

@@ -15,10 +15,12 @@ type ChatPages = InfiniteData<Page<ChatSummary>>;
 
 const keys = cacheKeys.chats;
 
+/** A chat that is in both lists comes from the one fetched later, since the other may have missed events. */
 export function cachedChats(): ChatSummary[] {
-  const chats = queryClient
-    .getQueriesData<ChatPages>({ queryKey: keys.lists })
-    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? []);
+  const chats = [false, true]
+    .flatMap((unreadOnly) => queryClient.getQueryState<ChatPages>(keys.list(unreadOnly)) ?? [])
+    .sort((a, b) => a.dataUpdatedAt - b.dataUpdatedAt)
+    .flatMap(({ data }) => data?.pages.flatMap(({ items }) => items) ?? []);
   return [...new Map(chats.map((chat) => [chat.id, chat])).values()];
 }
 

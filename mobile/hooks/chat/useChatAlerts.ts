@@ -8,7 +8,6 @@ import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { useServerEvent } from '@/hooks/cache/useServerEvent';
 import { useAppActive } from '@/hooks/device/useAppActive';
 import { useAppSelector } from '@/hooks/device/useAppStore';
-import { fetchThread } from '@/services/api/chat';
 import { raiseAlertIfAllowed } from '@/services/realtime/pushGateway';
 import { onSocketConnect } from '@/services/realtime/socket';
 import type { QueuedMessage } from '@/store/outbox';
@@ -54,8 +53,8 @@ export function useChatAlerts(): { banner: ChatBanner | null; dismiss(): void } 
   useServerEvent('thread:activity', ({ authorId, row }) => authorId !== adminId && row && tell(row));
 
   const tellMissed = useEffectEvent(async () => {
-    const threadId = await chatMissedInOutage();
-    if (threadId) tell(await fetchThread(threadId));
+    const thread = await chatMissedInOutage();
+    if (thread) tell(thread);
   });
   // If the link fails again, the badge still catches up.
   useEffect(() => onSocketConnect(() => void tellMissed().catch(() => undefined)), []);

@@ -1,4 +1,4 @@
-import type { UnreadThreads } from '@rqa/domain/schemas/chat';
+import type { Thread, UnreadThreads } from '@rqa/domain/schemas/chat';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -8,7 +8,7 @@ import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { isRestored } from '@/hooks/cache/restoredData';
 import { pagesQuery, usePagedQuery, type Paged } from '@/hooks/cache/usePagedQuery';
 import { useInView } from '@/hooks/device/useInView';
-import { fetchThreadPage, fetchUnreadThreads } from '@/services/api/chat';
+import { fetchThread, fetchThreadPage, fetchUnreadThreads } from '@/services/api/chat';
 import type { PageRequest } from '@/services/api/paging';
 import { afterFirstScreen } from '@/services/device/firstScreen';
 import { onServerEvent } from '@/services/realtime/socket';
@@ -40,13 +40,26 @@ export function useUnreadChatCount(): number {
   return useQuery(unreadQuery).data?.threadIds.length ?? 0;
 }
 
-/** For just after a reconnect: the latest chat to have become unread while no events were heard. */
-export async function chatMissedInOutage(): Promise<string | undefined> {
+/** When the newest message that the device has heard of was written, if it has listed the chats since it started. */
+function lastHeardAt(): number | undefined {
+  const list = queryClient.getQueryState(cacheKeys.chats.list(false));
+  if (!list?.data || isRestored(list)) return undefined;
+  return cachedChats().reduce((latest, { lastMessage }) => Math.max(latest, lastMessage?.createdAt ?? 0), 0);
+}
+
+/** For just after a reconnect: the latest unread chat, if it got a message while no events were heard. */
+export async function chatMissedInOutage(): Promise<Thread | undefined> {
   const before = queryClient.getQueryState<UnreadThreads>(unreadQuery.queryKey);
   if (!before?.data || isRestored(before)) return undefined;
+  const heardAt = lastHeardAt();
   // This shares the request of the catch-up that follows each connect.
   const [latest] = (await queryClient.fetchQuery({ ...unreadQuery, staleTime: 0 })).threadIds;
-  return latest && !before.data.threadIds.includes(latest) ? latest : undefined;
+  if (!latest) return undefined;
+  if (!before.data.threadIds.includes(latest)) return fetchThread(latest);
+  if (heardAt === undefined) return undefined;
+  // It was unread already, so the badge does not show that more came.
+  const thread = await fetchThread(latest);
+  return thread.lastMessage && thread.lastMessage.createdAt > heardAt ? thread : undefined;
 }
 
 /** For as long as the sign-in lasts: keeps the list of chats and every unread count current. */

@@ -34,7 +34,7 @@ const wantedMarks = new Map<string, number>();
 /** One request at a time for each thread, so that a long scroll costs few. It finishes after the chat is closed. */
 async function markRead(threadId: string, seq: number): Promise<void> {
   const sending = wantedMarks.has(threadId);
-  wantedMarks.set(threadId, seq);
+  wantedMarks.set(threadId, Math.max(seq, wantedMarks.get(threadId) ?? 0));
   if (sending) return;
   for (let sent = 0, next; (next = wantedMarks.get(threadId) ?? 0) > sent; sent = next) {
     // A mark that fails is sent again on reconnecting, or with the next one.

@@ -28,7 +28,9 @@ async function openForm(page: Page, { open }: WriteKind): Promise<void> {
 for (const [index, kind] of WRITE_KINDS.entries()) {
   const { fault, next } = DEALT![index % pairs.length]!;
 
-  test(`${kind.action}: the link ${fault}, followed by ${next} (seed ${SEED})`, async ({ app, company }) => {
+  const testKind = test.extend({ serverSettings: kind.serverSettings ?? {} });
+
+  testKind(`${kind.action}: the link ${fault}, followed by ${next} (seed ${SEED})`, async ({ app, company }) => {
     const [path, cached] = await kind.prepare(company);
     const events = async () =>
       (await company.admin.all('/audit')).filter(({ action }) => action === kind.action);

@@ -1,15 +1,20 @@
 import type { Page } from '@playwright/test';
 import { showDate } from '@rqa/domain/calendar';
 
+import type { Environment } from '../../server/test/support/program.ts';
 import { daysFromToday, type Company } from './company.ts';
 import { directoryRow } from './office.ts';
 import { orderAt, readyToOrder, uploadDocument } from './orders.ts';
+import { button, sheet } from './review.ts';
+import { OWNER_EMAIL } from './server.ts';
 
 export interface WriteKind {
   /** The audit event that it makes. */
   action: string;
   /** Makes the record. Resolves to the address of its screen, and a text that the device caches with it. */
   prepare(company: Company): Promise<[path: string, cached: string]>;
+  /** In place of the usual ones. */
+  serverSettings?: Environment;
   /** The button that opens the form, or the steps that do. */
   open?: string | ((page: Page) => Promise<void>);
   /** What is typed, by label. */
@@ -249,6 +254,28 @@ export const WRITE_KINDS: WriteKind[] = [
     open: 'Revoke Store desk',
     confirm: 'Revoke key',
     shows: /^Revoked /,
+  },
+  {
+    action: 'staff.sign_out',
+    prepare: staff,
+    async open(page) {
+      await row('Ravi')(page);
+      await button(page, 'Sign out everywhere').tap();
+    },
+    confirm: 'Confirm sign-out',
+    shows: 'Ravi Shah',
+  },
+  {
+    action: 'company.time_zone',
+    serverSettings: { TIME_ZONE: undefined },
+    prepare: async () => ['/app/settings', OWNER_EMAIL],
+    async open(page) {
+      await button(page, /^Time zone/).tap();
+      await sheet(page).getByRole('searchbox').fill('new york');
+      await page.getByRole('radio', { name: 'America/New York' }).tap();
+    },
+    confirm: 'Save time zone',
+    shows: 'America/New_York',
   },
   {
     action: 'staff.sign_out',

@@ -256,16 +256,6 @@ export const WRITE_KINDS: WriteKind[] = [
     shows: /^Revoked /,
   },
   {
-    action: 'staff.sign_out',
-    prepare: staff,
-    async open(page) {
-      await row('Ravi')(page);
-      await button(page, 'Sign out everywhere').tap();
-    },
-    confirm: 'Confirm sign-out',
-    shows: 'Ravi Shah',
-  },
-  {
     action: 'company.time_zone',
     serverSettings: { TIME_ZONE: undefined },
     prepare: async () => ['/app/settings', OWNER_EMAIL],
@@ -276,6 +266,17 @@ export const WRITE_KINDS: WriteKind[] = [
     },
     confirm: 'Save time zone',
     shows: 'America/New_York',
+  },
+  {
+    action: 'company.confirm_access',
+    async prepare(company) {
+      await company.server.restore(await company.server.backUp());
+      company.admin = await company.apiFor(OWNER_EMAIL);
+      return ['/app/settings', OWNER_EMAIL];
+    },
+    open: (page) => button(page, /^Who has access/).tap(),
+    confirm: 'Confirm admins and keys',
+    shows: /Active admins and live keys|Access has been confirmed/,
   },
   {
     action: 'staff.sign_out',

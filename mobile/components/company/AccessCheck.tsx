@@ -7,6 +7,7 @@ import { RevocationSheet } from '@/components/directory/sites/RevocationSheet';
 import { MemberSheet } from '@/components/directory/staff/MemberSheet';
 import { StackHeader } from '@/components/shared/frames/StackHeader';
 import { ActionNotice } from '@/components/shared/records/ActionNotice';
+import { PendingNotice } from '@/components/shared/records/PendingNotice';
 import { Button } from '@/components/ui/Button';
 import { FailedState } from '@/components/ui/FailedState';
 import { IconRow } from '@/components/ui/IconRow';
@@ -15,7 +16,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RowsCard } from '@/components/ui/RowsCard';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useAccessConfirmation, useAccessReview } from '@/hooks/company/useCompanySettings';
+import { COMPANY, useAccessConfirmation, useAccessReview } from '@/hooks/company/useCompanySettings';
 import { dayAndTimeText, dayText } from '@/utils/instants';
 
 function Situation({ restoredAt, backupEndsAt, accessUnconfirmed }: AccessReview): ReactElement | null {
@@ -108,6 +109,7 @@ export function AccessCheck(): ReactElement {
 
   return (
     <ScrollScreen header={<StackHeader title="Who has access" />} footer={footer} onRefresh={refetch}>
+      {!footer && <PendingNotice id={COMPANY.id} />}
       {data ? (
         <>
           <Situation {...data} />

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { PendingNotice } from '@/components/shared/records/PendingNotice';
 import { IconRow } from '@/components/ui/IconRow';
 import { RowsCard } from '@/components/ui/RowsCard';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useIsSuperAdmin, useSignedInAdmin } from '@/hooks/auth/useSession';
+import { COMPANY } from '@/hooks/company/useCompanySettings';
 import { serverAddress } from '@/services/storage/serverAddress';
 
 import { TimeZoneSheet } from './TimeZoneSheet';
@@ -17,6 +19,7 @@ export function CompanySettings(): ReactElement {
   return (
     <>
       <SectionHeading title="Company" />
+      {!choosingZone && <PendingNotice id={COMPANY.id} />}
       <RowsCard>
         <IconRow
           icon="time-outline"

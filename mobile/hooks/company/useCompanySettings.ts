@@ -12,7 +12,7 @@ import {
 } from '@/services/api/company';
 import { checkAccess } from '@/store/sessionLifecycle';
 
-const COMPANY = { type: 'company', id: 'company', name: 'Company' } as const;
+export const COMPANY = { type: 'company', id: 'company', name: 'Company' } as const;
 
 function useCompanyWrite<Input>(
   label: string,

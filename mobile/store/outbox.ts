@@ -22,7 +22,7 @@ export interface QueuedMessage {
 }
 
 type Outbox = Record<string, QueuedMessage>;
-type Written = Omit<QueuedMessage, 'attachmentUrl' | 'refusal' | 'untried'>;
+type NewMessage = Omit<QueuedMessage, 'attachmentUrl' | 'refusal' | 'untried'>;
 type Change = Pick<QueuedMessage, 'clientId'> &
   Partial<Pick<QueuedMessage, 'attachmentUrl' | 'refusal' | 'untried'>>;
 
@@ -31,7 +31,7 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: {} as Outbox,
   reducers: {
-    messageQueued(outbox, { payload }: PayloadAction<Written>) {
+    messageQueued(outbox, { payload }: PayloadAction<NewMessage>) {
       const queuedAt = Math.max(
         payload.queuedAt,
         ...Object.values(outbox).map((earlier) => earlier.queuedAt + 1),

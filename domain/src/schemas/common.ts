@@ -48,7 +48,7 @@ export function boundedList<Item extends z.ZodType>(
   );
 }
 
-export const reasonText = requiredText(LIMITS.note, WORDING.reasonRequired);
+const reasonText = requiredText(LIMITS.note, WORDING.reasonRequired);
 export const reasonBody = loadedVersion.extend({ reason: reasonText });
 export type ReasonBody = z.infer<typeof reasonBody>;
 

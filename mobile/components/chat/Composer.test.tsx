@@ -50,7 +50,7 @@ jest.mock('expo-file-system', () => {
   return { Paths: { document: 'file:///documents', cache: 'file:///cache' }, File: Entry, Directory: Entry };
 });
 
-const keptFiles = () => [...mockDisk.keys()].filter((uri) => uri.startsWith('file:///documents/outbox/'));
+const outboxFiles = () => [...mockDisk.keys()].filter((uri) => uri.startsWith('file:///documents/outbox/'));
 const queued = () => Object.values(appStore.getState().outbox);
 const allowPhotos = (granted: boolean) =>
   jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted } as any);
@@ -93,7 +93,7 @@ test('a portrait HEIC under a .jpg name is encoded again as a JPEG, and that cop
   expect(mockPhoto.save).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
   expect(queued()).toMatchObject([{ body: 'receipt.jpg' }]);
   expect(await readLocalFile(queued()[0]!.file!)).toEqual({
-    uri: keptFiles()[0],
+    uri: outboxFiles()[0],
     name: 'receipt.jpg',
     type: 'image/jpeg',
   });
@@ -123,9 +123,9 @@ test('a PDF keeps its name and bytes, and removing it frees the space', async ()
   await screen.findByText('PDF · 2 KB');
   // Expo Go on Android may not read the picker's own copy.
   expect(jest.mocked(getDocumentAsync).mock.calls[0]![0]!.copyToCacheDirectory).toBe(Platform.OS === 'ios');
-  expect(keptFiles()).toHaveLength(1);
+  expect(outboxFiles()).toHaveLength(1);
   await press('Remove રસીદ 1.pdf');
-  await waitFor(() => expect(keptFiles()).toEqual([]));
+  await waitFor(() => expect(outboxFiles()).toEqual([]));
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
@@ -134,7 +134,7 @@ test('a file past the limit is refused with its size, though the picker gave non
   offerFile('scan.pdf', 'application/pdf', 20 * 1_048_576);
   await attachFrom('File');
   await screen.findByText('scan.pdf is 20 MB. The limit is 15 MB.');
-  expect(keptFiles()).toEqual([]);
+  expect(outboxFiles()).toEqual([]);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('The scan');
 });
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useKeptPlace } from '@/components/ui/useKeptPlace';
+import { useScrollAnchoring } from '@/components/ui/useScrollAnchoring';
 import { cacheKeys } from '@/hooks/cache/cacheKeys';
 import { refreshQueries } from '@/hooks/cache/recordCache';
 import { useNow } from '@/hooks/device/useClock';
@@ -33,7 +33,7 @@ export function Inbox(): ReactElement {
   const unread = useUnreadTotal();
   const markAll = useMarkAllRead();
   const lines = underDayHeadings(inbox.items, useNow());
-  const keptPlace = useKeptPlace();
+  const anchoring = useScrollAnchoring();
 
   const refetch = (): Promise<boolean> => {
     refreshQueries(cacheKeys.notifications.unread);
@@ -63,7 +63,7 @@ export function Inbox(): ReactElement {
           />
         }
         empty={{ icon: 'notifications-outline', message: 'No notifications yet.' }}
-        {...keptPlace}
+        {...anchoring}
       />
     </Screen>
   );

@@ -39,7 +39,7 @@ export async function startSignIn(
 }
 
 /** Ends one device's sign-in, or all of an admin's, with their tokens and sockets. */
-export async function endSignIns(
+async function endSignIns(
   tx: Writing<Context>,
   which: { id: string } | { adminId: string },
   exceptId = '',

@@ -12,9 +12,9 @@ const KEY_LIFETIME = 30 * DAY;
 
 /** A write's Idempotency-Key. */
 export interface Idempotency {
-  /** Of the key and its caller, which is all that settling knows. */
+  /** A hash of the key and its caller, since a request to settle the key gives nothing else. */
   keyHash: string;
-  /** Of those, the route and the body. Only a request with the same hash is a repeat. */
+  /** A hash of the key, the caller, the route and the body. Only a request with the same hash is a repeat. */
   requestHash: string;
   /** Reads the record that a repeat answers with. */
   reread: (recordId: string) => Promise<unknown>;

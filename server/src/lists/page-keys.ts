@@ -10,7 +10,7 @@ import type { Selection } from './selection.ts';
 
 /** Sorting this many rows costs about as much as scanning for something that is slightly more common. */
 export const MAX_CANDIDATES = 1000;
-/** So many matches are enough to tell where a page ends at the latest. */
+/** How many matches are sampled to find a row past the end of the page. */
 const SAMPLE = 250;
 
 export interface KeysQuery {

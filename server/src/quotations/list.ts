@@ -32,7 +32,7 @@ const findPage = recordList('quotations', selectSummaries);
 const EVERY_STATUS = [...QUOTE_STATUSES, ...CLOSED_STATUSES];
 
 /** A status filter leaves closed quotations out, unless they are asked for. With no filter, all are listed. */
-export function storedStatusesFor({
+function storedStatusesFor({
   status,
   closed,
   toCheck,

@@ -11,7 +11,7 @@ import { insertRows } from '../db/inserts.ts';
 import { LINE_COLUMNS, toLine } from './stored-lines.ts';
 
 const PRICES_SHOWN = 5;
-/** Of each likeness. It bounds the work, and leaves out prices that are long out of date. */
+/** How many recent lines are compared for each kind of match. It bounds the work, and leaves out old prices. */
 const LATEST_COMPARED = 30;
 
 const COLUMNS = LINE_COLUMNS.map((column) => `lineItems.${column}` as const);

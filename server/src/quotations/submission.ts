@@ -23,7 +23,7 @@ import {
   revisionColumns,
 } from './revisions.ts';
 
-/** `deed` is followed by the total and the customer: "Zaveri Bazaar submitted". */
+/** `deed` starts the text, as in "Zaveri Bazaar submitted". The total and the customer follow it. */
 export function announceSubmission(tx: Writing, quotation: QuotationDetail, deed: string): Promise<void> {
   const { id, ref, customerLabel, total, currency, resubmitted } = quotation;
   return notifyAdmins(tx, {

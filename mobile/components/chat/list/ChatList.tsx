@@ -10,7 +10,7 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { useKeptPlace } from '@/components/ui/useKeptPlace';
+import { useScrollAnchoring } from '@/components/ui/useScrollAnchoring';
 import { space } from '@/constants/theme';
 import type { ChatSummary } from '@/hooks/chat/chatCache';
 import { useChatList } from '@/hooks/chat/useChats';
@@ -60,7 +60,7 @@ function Chats({ filter, onFilter }: { filter: Filter; onFilter: (filter: Filter
   const chats = useChatList(filter === 'unread');
   const now = useNow();
   const list = useRef<FlashListRef<ChatSummary>>(null);
-  const keptPlace = useKeptPlace();
+  const anchoring = useScrollAnchoring();
   useScrollToTop(list);
   return (
     <PagedList
@@ -86,7 +86,7 @@ function Chats({ filter, onFilter }: { filter: Filter; onFilter: (filter: Filter
               message: 'No messages yet. Start a chat from a quotation or an order.',
             }
       }
-      {...keptPlace}
+      {...anchoring}
     />
   );
 }

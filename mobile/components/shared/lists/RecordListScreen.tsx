@@ -9,7 +9,7 @@ import { FilterChips } from '@/components/ui/FilterChips';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchRow } from '@/components/ui/SearchRow';
-import { useKeptPlace } from '@/components/ui/useKeptPlace';
+import { useScrollAnchoring } from '@/components/ui/useScrollAnchoring';
 import { space } from '@/constants/theme';
 import type { RecordList } from '@/hooks/lists/useRecordList';
 
@@ -39,7 +39,7 @@ export function RecordListScreen<Row extends { id: string }>({
   const navigation = useNavigation();
   const filters = useActiveFilters(kind, list);
   const rows = useRef<FlashListRef<Row>>(null);
-  const keptPlace = useKeptPlace();
+  const anchoring = useScrollAnchoring();
   useScrollToTop(rows);
 
   const toTop = (): void => rows.current?.scrollToOffset({ offset: 0, animated: false });
@@ -84,7 +84,7 @@ export function RecordListScreen<Row extends { id: string }>({
             message: list.narrowed ? `No ${kind.name} match.` : kind.noneYet,
             action: { label: 'Clear filters', disabled: !list.narrowed, onPress: list.clear },
           }}
-          {...keptPlace}
+          {...anchoring}
         />
         <ArrivalsPill
           count={list.arrivals}

@@ -29,7 +29,7 @@ export interface OrderTables {
     /** The part of `searchText` that the unit may read. */
     unitSearchText: string;
   };
-  /** Kept by triggers. `unitId` is '' for orders with no unit. */
+  /** Maintained by triggers. `unitId` is '' for orders with no unit. */
   orderCounts: { status: OrderStage; unitId: string; storeId: string; count: number };
   instructions: Instruction;
   productionUpdates: Omit<ProductionUpdate, 'rework'> & { rework: Flag };

@@ -51,7 +51,7 @@ export interface QuotationTables {
     remindAt: number | null;
     orderId: string | null;
   };
-  /** Kept by triggers. */
+  /** Maintained by triggers. */
   quotationCounts: { storeId: string; type: GoodsType; status: StoredStatus; count: number };
   revisions: {
     quotationId: string;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import type { KeptPlace } from './useKeptPlace';
+import type { ScrollAnchoring } from './useScrollAnchoring';
 
-/** A browser's scroll view has no `autoscrollToTopThreshold`, so at the top the place is not kept at all. */
-export function useKeptPlace(): KeptPlace {
+/** A browser's scroll view has no `autoscrollToTopThreshold`, so anchoring is off at the top. */
+export function useScrollAnchoring(): ScrollAnchoring {
   const [atTop, setAtTop] = useState(true);
   return {
     maintainVisibleContentPosition: { disabled: atTop },

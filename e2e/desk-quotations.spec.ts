@@ -163,3 +163,26 @@ test('a store reads why a document was rejected or a quotation closed', async ({
   await expect(page.getByText('The customer walked away')).toBeVisible();
   await expect(page.getByLabel('Add a document')).toHaveCount(0);
 });
+
+test('a tab takes over the write of another that was closed on its way', async ({
+  page,
+  context,
+  company,
+}) => {
+  await page.clock.install();
+  await openDesk(page, await company.store(), '/quotations/new');
+  await writeQuotation(page);
+  const other = await context.newPage();
+  const saved = new Promise(
+    (done) => void other.route('**/partner/quotations', (route) => route.fetch().then(done)),
+  );
+  await other.goto('/desk/quotations/new');
+  await button(other, 'Submit quotation').click();
+  await expect(button(page, 'Submit quotation')).toBeDisabled();
+  await saved;
+  await other.close();
+
+  await page.clock.fastForward(25_000);
+  await expect(page.getByRole('heading', { name: /00001$/ })).toBeVisible();
+  expect((await company.admin.get('/quotations')).items).toHaveLength(1);
+});

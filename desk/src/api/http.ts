@@ -19,7 +19,7 @@ export function problemText(error: Error): string {
   return error instanceof Refused ? error.message : 'The server cannot be reached. Check your connection.';
 }
 
-const ANSWER_TIMEOUT_MS = 20_000;
+export const ANSWER_TIMEOUT_MS = 20_000;
 
 async function request(path: string, { headers, ...init }: RequestInit): Promise<Response> {
   const response = await fetch(path, {

@@ -1,9 +1,9 @@
 import type { Settlement } from '@rqa/domain/schemas/idempotency';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 
-import { postJson, Refused } from '../api/http.ts';
+import { ANSWER_TIMEOUT_MS, postJson, Refused } from '../api/http.ts';
 import { refresh } from '../api/queries.ts';
 import { useStored } from './useStored.ts';
 
@@ -56,9 +56,15 @@ export function useWrite(path: string, onSaved: (recordId: string) => void): Wri
   });
 
   // A write that another tab has just sent is that tab's to settle: settling would cancel it on its way.
-  const [keyAtOpening] = useState(pending.value?.key);
-  const ownKey = mutation.variables?.key ?? keyAtOpening;
-  const unconfirmed = !mutation.isPending && pending.value?.key === ownKey ? pending.value : null;
+  // This tab takes it over once the other would have stopped waiting, since that one may have been closed.
+  const pendingKey = pending.value?.key;
+  const [adoptedKey, adopt] = useState(pendingKey);
+  useEffect(() => {
+    const timer = setTimeout(() => adopt(pendingKey), ANSWER_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [pendingKey]);
+  const isOwn = pendingKey === mutation.variables?.key ? !mutation.isPending : pendingKey === adoptedKey;
+  const unconfirmed = isOwn ? pending.value : null;
   useQuery({
     queryKey: ['settlement', unconfirmed?.key],
     enabled: unconfirmed !== null,

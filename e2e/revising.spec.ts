@@ -151,7 +151,7 @@ test('edits carry over to the store’s next version, which must be seen before 
   await expect(app.getByTestId('overview')).toContainText('Under review');
   await button(app, 'Continue').tap();
   await button(app, 'Send revision').tap();
-  await expect(app.getByTestId('overview')).toContainText(/Revision 4.*₹273\.00/);
+  await expect(app.getByTestId('overview')).toContainText(/₹273\.00.*Revision 4/);
 });
 
 test('a half-typed revision survives a restart, and goes only when discarded', async ({ app, company }) => {

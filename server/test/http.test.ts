@@ -62,6 +62,14 @@ describe('requests and the web build', () => {
     expect((await anonymous.send('GET', '/app/missing.js')).status).toBe(404);
   });
 
+  test('a JSON answer, a refusal included, can be neither run nor framed', async () => {
+    for (const path of ['/health', '/quotations']) {
+      const { headers } = await company.server.anonymous.send('GET', path);
+      expect(headers.get('content-security-policy')).toBe("default-src 'none'; frame-ancestors 'none'");
+      expect(headers.get('x-content-type-options')).toBe('nosniff');
+    }
+  });
+
   test('a hashed file is sent precompressed and cached for good', async () => {
     const { body, headers } = await company.server.anonymous.send('GET', `/app/${script}`, undefined, {
       'accept-encoding': 'br',

@@ -34,7 +34,8 @@ function whenFontLoads(redraw: () => void): () => void {
  * three components, since a screen draws dozens. Its box holds the place while the font loads.
  */
 export function Icon({ name, size = 18, color = palette.muted }: IconProps): ReactElement {
-  const drawable = useSyncExternalStore(whenFontLoads, () => ready);
+  // A browser swaps the font in by itself, so there the icons need no second drawing.
+  const drawable = useSyncExternalStore(whenFontLoads, () => ready || Platform.OS === 'web');
   return (
     <Text
       aria-hidden

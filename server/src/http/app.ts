@@ -33,6 +33,12 @@ const CONTENT_POLICY = {
   frameAncestors: ["'none'"],
 };
 
+/** JSON is never shown as a page, and a page's headers would be a fifth of a decision's bytes. */
+const JSON_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
 function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   // The route's pattern is logged, never the URL, which may be a signed link.
   const { status, body } = answerFor(error, request.log.child({ route: request.routeOptions.url }));
@@ -77,18 +83,23 @@ export async function createHttpApp(
     exposedHeaders: ['last-restore'],
     maxAge: 86_400,
   });
-  const addSecurityHeaders = helmet({
+  const addPageHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     // The reverse proxy handles HTTPS.
     strictTransportSecurity: false,
   });
   // Fastify's own plugin for helmet would set it up again for every request.
-  app.addHook('onRequest', ({ raw }, reply, done) => addSecurityHeaders(raw, reply.raw, () => done()));
-  // The lightest level already takes a page to a quarter of its size. Request bodies are never inflated.
+  app.addHook('onSend', ({ raw }, reply, _payload, done) => {
+    if (!String(reply.getHeader('content-type')).startsWith('application/json')) {
+      return addPageHeaders(raw, reply.raw, () => done());
+    }
+    reply.headers(JSON_HEADERS);
+    done();
+  });
+  // Request bodies are never inflated.
   await app.register(compress, {
     encodings: ['gzip'],
-    zlibOptions: { level: 1 },
     syncThreshold: 65_536,
     globalDecompression: false,
   });

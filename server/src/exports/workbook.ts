@@ -10,7 +10,7 @@ export type SheetLayout = Pick<Sheet, 'name' | 'columns'> & { timeZone: string }
 
 const WRITER = fileURLToPath(new URL('write-workbook.js', import.meta.url));
 /** Few enough that reading them holds up no other request. */
-const BATCH = 500;
+const BATCH = 200;
 const oneAtATime = pLimit(1);
 
 async function* linesOf(sheet: Sheet): AsyncGenerator<string> {

@@ -15,7 +15,8 @@ const CURRENCY_SIGNS: Record<string, string> = {
 // Thousands groups, or lakh groups ending in a thousand; "_" stands for the separator.
 const GROUPED = /^(?:[1-9]\d{0,2}(?:_\d{3})+|[1-9]\d?(?:_\d{2})+_\d{3})$/;
 
-export const AMOUNT_LIMIT_MESSAGE = `must be below ${Number(LIMITS.amount).toLocaleString('en-US')}`;
+// Not toLocaleString, whose first call loads locale data and would delay the app's start.
+export const AMOUNT_LIMIT_MESSAGE = `must be below ${LIMITS.amount.replace(/\B(?=(\d{3})+$)/g, ',')}`;
 
 function refuse(message: string): Reading<never> {
   return { ok: false, message };

@@ -3,6 +3,7 @@ import type { QuoteLine } from '@rqa/domain/schemas/quotations';
 import { searchText, type SearchFields } from '@rqa/domain/search';
 import { linesForUnit, type UnitLine } from '@rqa/domain/unit-view';
 import type { Db } from '../db/connection.ts';
+import { prepared, type Placeholders } from '../db/prepared.ts';
 import type { OrderRow } from '../db/tables/orders.ts';
 import { LINE_COLUMNS, toLine } from '../quotations/stored-lines.ts';
 import type { ListedTable } from './selection.ts';
@@ -38,37 +39,42 @@ export function orderSearchTexts(
   };
 }
 
-/** With its latest revision, which the quotation's own row may not name yet. */
-async function readSearched(db: Db, id: string): Promise<SearchedQuotation> {
-  const { number, ...quotation } = await db
+const findLatestRevision = prepared((db, { id }: Placeholders<{ id: string }>) =>
+  db
     .selectFrom('revisions')
     .innerJoin('quotations', 'quotations.id', 'quotationId')
     .select(['ref', 'customerLabel', 'requirements', 'number'])
     .where('quotationId', '=', id)
     .orderBy('number', 'desc')
-    .limit(1)
-    .executeTakeFirstOrThrow();
-  const lines = await db
+    .limit(1),
+);
+
+const findLines = prepared((db, { id, number }: Placeholders<{ id: string; number: number }>) =>
+  db
     .selectFrom('lineItems')
     .select(LINE_COLUMNS)
     .where('quotationId', '=', id)
     .where('revision', '=', number)
-    .orderBy('position')
-    .execute();
-  return { ...quotation, lines: lines.map(toLine) };
+    .orderBy('position'),
+);
+
+// Most revisions change only numbers, and then the index need not be rewritten.
+const saveQuotationText = prepared((db, { id, text }: Placeholders<{ id: string; text: string }>) =>
+  db.updateTable('quotations').set({ searchText: text }).where('id', '=', id).where('searchText', '<>', text),
+);
+
+/** With its latest revision, which the quotation's own row may not name yet. */
+async function readSearched(db: Db, id: string): Promise<SearchedQuotation> {
+  const [latest] = (await findLatestRevision(db, { id })).rows;
+  if (!latest) throw new Error('A quotation is stored without its revision');
+  const { rows } = await findLines(db, { id, number: latest.number });
+  return { ...latest, lines: rows.map(toLine) };
 }
 
 /** Call it in the transaction that makes a record or changes what it is found by. It leaves `updatedAt` alone. */
 export async function refreshSearchText(db: Db, table: ListedTable, id: string): Promise<void> {
   if (table === 'quotations') {
-    const text = quotationSearchText(await readSearched(db, id));
-    // Most revisions change only numbers, and then the index need not be rewritten.
-    await db
-      .updateTable(table)
-      .set({ searchText: text })
-      .where('id', '=', id)
-      .where('searchText', '<>', text)
-      .execute();
+    await saveQuotationText(db, { id, text: quotationSearchText(await readSearched(db, id)) });
     return;
   }
   const { quotationId, ...order } = await db

@@ -10,6 +10,8 @@ const PATTERNS: Record<Haptic, () => Promise<void>> = {
 };
 
 export function playHaptic(haptic: Haptic): void {
+  // A browser refuses to vibrate before the page's first tap, as when a write settles after a reload.
+  if (globalThis.navigator?.userActivation?.hasBeenActive === false) return;
   // Rejects on a phone with no vibrator, which must not fail the action.
   PATTERNS[haptic]().catch(() => undefined);
 }
